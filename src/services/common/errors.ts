@@ -1,0 +1,48 @@
+import type { Messages } from '../../i18n/messages';
+import { isStorageError, type StorageErrorKind } from '../../ports/storage';
+
+/** Typed by the English messages, so that an error without a translation does not compile. */
+export type ErrorCode = keyof Messages['errors'];
+
+/** A parameter whose name ends in `Bytes` is displayed as a size. */
+export type ErrorParams = Record<string, string | number>;
+
+/** The serialisable form of an error that the user is shown. */
+export interface ErrorInfo {
+  code: ErrorCode;
+  params: ErrorParams;
+}
+
+/** An expected failure. Screens translate `code`; `message` is for developers. */
+export class EngineError extends Error implements ErrorInfo {
+  override readonly name = 'EngineError';
+
+  constructor(
+    readonly code: ErrorCode,
+    readonly params: ErrorParams = {},
+  ) {
+    super(`${code} ${JSON.stringify(params)}`);
+  }
+}
+
+export function isEngineError(error: unknown, code: ErrorCode): error is EngineError {
+  return error instanceof EngineError && error.code === code;
+}
+
+const STORAGE_ERROR_CODES: Record<StorageErrorKind, ErrorCode> = {
+  auth: 'providerAuth',
+  full: 'providerFull',
+  throttled: 'providerThrottled',
+  unreachable: 'providerUnreachable',
+  missing: 'providerMissing',
+  tooLarge: 'providerTooLarge',
+  refused: 'providerRefused',
+};
+
+export function toErrorInfo(error: unknown): ErrorInfo {
+  if (error instanceof EngineError) return { code: error.code, params: error.params };
+  if (isStorageError(error)) {
+    return { code: STORAGE_ERROR_CODES[error.kind], params: { detail: error.message } };
+  }
+  return { code: 'unexpected', params: {} };
+}

@@ -1,0 +1,10 @@
+export const KIB = 1024;
+export const MIB = 1024 * KIB;
+export const GIB = 1024 * MIB;
+
+/** Splits `[start, end)` into consecutive ranges of at most `maxLength` bytes. */
+export function* splitRange(start: number, end: number, maxLength: number) {
+  for (let offset = start; offset < end; offset += maxLength) {
+    yield { offset, length: Math.min(maxLength, end - offset) };
+  }
+}
