@@ -1,0 +1,58 @@
+import { StorageError, type StorageErrorKind } from '../../../src/ports/storage';
+import type { HttpResponse } from './http';
+
+const MAX_MESSAGE_LENGTH = 300;
+
+/** 404 is absent on purpose: only an adapter can tell a missing object from a wrong address. */
+const ERROR_KINDS: Record<number, StorageErrorKind> = {
+  401: 'auth',
+  407: 'unreachable',
+  408: 'unreachable',
+  413: 'tooLarge',
+  429: 'throttled',
+  507: 'full',
+  509: 'throttled',
+};
+
+export function isSuccess({ status }: HttpResponse): boolean {
+  return status >= 200 && status < 300;
+}
+
+/** True for a web page, and false for a stored HTML file that is served as a download. */
+export function isHtmlPage({ status, headers, body }: HttpResponse): boolean {
+  const isHtml = /^(text\/html|application\/xhtml)/i.test(headers.get('content-type') ?? '');
+  const isDownload = status === 206 || headers.has('content-disposition');
+  return isHtml && !isDownload && body.length > 0;
+}
+
+/** Reduces each URL to its host and removes query strings, which can hold a signature or token. */
+export function redactUrls(text: string): string {
+  return text.replace(/https?:\/\/(?:[^\s/@]*@)?([^\s/?#]*)\S*/gi, '$1').replace(/\?\S+=\S*/g, '');
+}
+
+/** The error for a failed response. `kind` defaults to the one that the status implies. */
+export function createHttpError(
+  response: HttpResponse,
+  providerMessage?: string,
+  kind: StorageErrorKind = getErrorKind(response),
+): StorageError {
+  const message = providerMessage?.trim() || `The server answered HTTP ${response.status}.`;
+  return new StorageError(
+    kind,
+    redactUrls(message.slice(0, MAX_MESSAGE_LENGTH)),
+    kind === 'throttled' ? parseRetryAfterMs(response.headers) : undefined,
+  );
+}
+
+function getErrorKind({ status, headers }: HttpResponse): StorageErrorKind {
+  if (status === 503 && headers.has('retry-after')) return 'throttled';
+  return ERROR_KINDS[status] ?? (status >= 400 && status < 500 ? 'refused' : 'unreachable');
+}
+
+/** `Retry-After` holds either seconds or a date. */
+function parseRetryAfterMs(headers: Headers): number | undefined {
+  const value = headers.get('retry-after') ?? '';
+  if (/^\d+$/.test(value)) return Number(value) * 1000;
+  const delayMs = Date.parse(value) - (Date.parse(headers.get('date') ?? '') || Date.now());
+  return delayMs >= 0 ? delayMs : undefined;
+}
