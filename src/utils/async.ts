@@ -7,11 +7,22 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new AbortError();
 }
 
+// Thousands of queued parts share one signal, and EventTarget removes a listener in linear time.
+const abortListeners = new WeakMap<AbortSignal, Set<() => void>>();
+
 /** Calls `listener` when `signal` aborts, at once if it already has. Returns the unsubscriber. */
 export function onAbort(signal: AbortSignal | undefined, listener: () => void): () => void {
-  if (signal?.aborted) listener();
-  else signal?.addEventListener('abort', listener);
-  return () => signal?.removeEventListener('abort', listener);
+  if (!signal || signal.aborted) {
+    if (signal) listener();
+    return () => {};
+  }
+  const listeners = abortListeners.get(signal) ?? new Set();
+  if (!abortListeners.has(signal)) {
+    abortListeners.set(signal, listeners);
+    signal.addEventListener('abort', () => listeners.forEach((callback) => callback()));
+  }
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 export function sleep(durationMs: number, signal?: AbortSignal): Promise<void> {
@@ -30,4 +41,27 @@ export function sleep(durationMs: number, signal?: AbortSignal): Promise<void> {
 /** Lets rendering and input run during a long computation. */
 export function yieldToEventLoop(): Promise<void> {
   return sleep(0);
+}
+
+/**
+ * Runs `tasks` concurrently. The first failure aborts the others, and is rethrown only after all
+ * have settled, so that no task outlives the call.
+ */
+export async function runTaskGroup(
+  parentSignal: AbortSignal | undefined,
+  tasks: ((signal: AbortSignal) => Promise<unknown>)[],
+): Promise<void> {
+  const controller = new AbortController();
+  const unsubscribe = onAbort(parentSignal, () => controller.abort());
+  const errors: unknown[] = [];
+  await Promise.all(
+    tasks.map((task) =>
+      task(controller.signal).catch((error: unknown) => {
+        errors.push(error);
+        controller.abort();
+      }),
+    ),
+  );
+  unsubscribe();
+  if (errors.length > 0) throw errors[0];
 }

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import type { KeyValueStore } from '../../ports/key-value';
+import { createPersistedStore, type PersistedStore } from '../common/persisted-store';
+
+const preferencesSchema = z.object({
+  themeMode: z.enum(['system', 'light', 'dark']).catch('system'),
+  accent: z.enum(['blue', 'violet', 'teal', 'green', 'amber', 'rose']).catch('blue'),
+  trueBlack: z.boolean().catch(false),
+  /** Null follows the device's language. */
+  language: z.string().nullable().catch(null),
+  sortField: z.enum(['name', 'date', 'size', 'type']).catch('name'),
+  sortDescending: z.boolean().catch(false),
+  viewMode: z.enum(['list', 'grid']).catch('list'),
+  onboardingCompleted: z.boolean().catch(false),
+  lockEnabled: z.boolean().catch(false),
+  adFree: z.boolean().catch(false),
+  fileManagerEnabled: z.boolean().catch(false),
+  textRecognitionEnabled: z.boolean().catch(true),
+});
+
+/** Settings that belong to this device. `PoolSettings` travel with the pool. */
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export function createPreferences(keyValue: KeyValueStore): PersistedStore<Preferences> {
+  return createPersistedStore(keyValue, 'preferences', preferencesSchema);
+}
