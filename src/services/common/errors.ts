@@ -1,5 +1,7 @@
 import type { Messages } from '../../i18n/messages';
+import type { Ports } from '../../ports';
 import { isStorageError, type StorageErrorKind } from '../../ports/storage';
+import { AbortError } from '../../utils/async';
 
 /** Typed by the English messages, so that an error without a translation does not compile. */
 export type ErrorCode = keyof Messages['errors'];
@@ -45,4 +47,13 @@ export function toErrorInfo(error: unknown): ErrorInfo {
     return { code: STORAGE_ERROR_CODES[error.kind], params: { detail: error.message } };
   }
   return { code: 'unexpected', params: {} };
+}
+
+/** A rejection handler for unattended work: only a programming error is reported. */
+export function ignoreExpectedError(ports: Pick<Ports, 'reportCrash'>): (error: unknown) => void {
+  return (error) => {
+    const isExpected =
+      error instanceof EngineError || error instanceof AbortError || isStorageError(error);
+    if (!isExpected) ports.reportCrash(error);
+  };
 }
