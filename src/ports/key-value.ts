@@ -6,7 +6,7 @@ export interface KeyValueStore {
   listKeys(): Promise<readonly string[]>;
 }
 
-/** Keys match `[A-Za-z0-9._-]+`, and values stay under 2 KB. */
+/** Keys match `[A-Za-z0-9._-]+`. */
 export interface SecretStore {
   /** A rejection means that the store is temporarily unavailable, not that the secret is gone. */
   getSecret(key: string): Promise<string | null>;

@@ -1,7 +1,7 @@
 export interface Thumbnail {
   /** An encoded image in any format that the image view decodes. */
   bytes: Uint8Array;
-  /** Set for a video. */
+  /** Set for a video whose duration the system can read. */
   durationMs: number | null;
 }
 

@@ -1,6 +1,9 @@
 import type { Unsubscribe } from './device';
 
-/** A file whose `uri` stays readable after a restart. */
+/**
+ * A file whose `uri` stays readable after a restart. The exception is a file that the device has no
+ * space to copy, which is readable until the process ends.
+ */
 export interface PickedFile {
   uri: string;
   name: string;
