@@ -82,3 +82,9 @@ export interface ChunkRef {
   versionId: string;
   chunkIndex: number;
 }
+
+/** Identifies a file or a folder in a selection that may hold both. */
+export interface ItemRef {
+  type: 'file' | 'folder';
+  id: string;
+}

@@ -1,0 +1,311 @@
+import type { ZodType } from 'zod';
+import type { Ports } from '../../ports';
+import { forEachBatch } from '../../utils/batches';
+import { Emitter } from '../../utils/emitter';
+import { getOrCreate } from '../../utils/maps';
+import { createFlag, createReplicaFields, encodeReplica, getReplicaPath } from './file-fields';
+import { FileLookup } from './file-lookup';
+import { FolderContents, type FolderStats } from './folder-contents';
+import { FolderTree } from './folder-tree';
+import {
+  ROOT_FOLDER_ID,
+  type Chunk,
+  type ChunkRef,
+  type FileItem,
+  type Folder,
+  type ItemRef,
+  type Replica,
+  type Version,
+} from './model';
+import { createUniqueName, sanitizeName } from './names';
+import { FILE_KIND, FOLDER_KIND, type Field } from './record';
+import type { RecordEntry } from './record-entry';
+import { RecordStore } from './record-store';
+import { Table } from './table';
+import { recordVersion, type AddVersionRequest } from './versions';
+
+const FLUSH_DELAY_MS = 200;
+const MAX_PARSED_FILE_COUNT = 1000;
+
+export interface CatalogChange {
+  fileIds: string[];
+  folderIds: string[];
+}
+
+/**
+ * The pool's folders, files and shared tables. Reads and mutations are synchronous and in memory.
+ * Returned objects are immutable, and files and folders keep their identity until they change.
+ */
+export class Catalog {
+  readonly changes = new Emitter<CatalogChange>();
+  /** Increases whenever a file or folder changes. */
+  revision = 0;
+  /** The stored form, for this directory and for the services that publish the index. */
+  readonly records: RecordStore;
+  readonly tree: FolderTree;
+
+  private readonly contents: FolderContents;
+  private readonly filesByHash = new FileLookup(
+    (file) => file.sha256,
+    () => this.listStoredFiles(),
+  );
+  private readonly filesBySize = new FileLookup(
+    (file) => file.sizeBytes,
+    () => this.listStoredFiles(),
+  );
+  private readonly versionsByFile = new Map<string, Version[]>();
+  private purgedHashes: Set<string> | null = null;
+  private readonly tables = new Map<string, Table<object>>();
+  private pendingChange: { fileIds: Set<string>; folderIds: Set<string> } | null = null;
+  private flushTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(readonly ports: Pick<Ports, 'keyValue' | 'clock' | 'crypto' | 'reportCrash'>) {
+    this.records = new RecordStore(ports);
+    this.tree = new FolderTree(this.records);
+    this.contents = new FolderContents(this.records, this.tree);
+    this.records.changes.subscribe(({ entry, previousFile }) =>
+      this.handleRecordChange(entry, previousFile),
+    );
+  }
+
+  /** Must finish before any file or folder is read and before anything is changed. */
+  async load(): Promise<void> {
+    await this.records.load();
+    this.revision++;
+    this.tables.forEach((table) => table.handleLoad());
+  }
+
+  /** Resolves when every earlier mutation is durable locally. Concurrent calls share one write. */
+  flush(): Promise<void> {
+    clearTimeout(this.flushTimer);
+    this.flushTimer = undefined;
+    return this.records.flush();
+  }
+
+  getFile(fileId: string): FileItem | undefined {
+    const file = this.records.getEntries(FILE_KIND).get(fileId)?.file;
+    return file ? this.contents.resolveFile(file) : undefined;
+  }
+
+  getFolder(folderId: string): Folder | undefined {
+    return this.tree.getFolder(folderId);
+  }
+
+  getItem({ type, id }: ItemRef): FileItem | Folder | undefined {
+    return type === 'file' ? this.getFile(id) : this.getFolder(id);
+  }
+
+  /** Unsorted, and without the files that were themselves trashed. */
+  listFiles(folderId: string): FileItem[] {
+    return this.contents.listFiles(folderId);
+  }
+
+  /** Every file that has a version, including trashed and system files. */
+  listAllFiles(): FileItem[] {
+    return this.listStoredFiles().map(this.contents.resolveFile);
+  }
+
+  getFolderStats(folderId: string): FolderStats {
+    return this.contents.getStats(folderId);
+  }
+
+  /** `fileCount` and `totalBytes` cover live files; `recordCount` covers every file ever added. */
+  getTotals(): { recordCount: number; fileCount: number; totalBytes: number } {
+    const { fileCount, sizeBytes } = this.getFolderStats(ROOT_FOLDER_ID);
+    return {
+      recordCount: this.records.getEntries(FILE_KIND).size,
+      fileCount,
+      totalBytes: sizeBytes,
+    };
+  }
+
+  /** Includes the trash, old versions and system files. */
+  getStoredBytes(accountId: string): number {
+    return this.records.storedBytesByAccount.get(accountId) ?? 0;
+  }
+
+  /** True when the folder exists and neither it nor an ancestor is trashed. */
+  isFolderWritable(folderId: string): boolean {
+    const path = this.tree.getPath(folderId);
+    return path.length > 0 && path.every((folder) => folder.trashedAt === null);
+  }
+
+  isFileTrashed(file: FileItem): boolean {
+    return file.trashedAt !== null || !this.isFolderWritable(file.folderId);
+  }
+
+  /** A live file is not trashed, is under no trashed folder and is not a system file. */
+  isFileLive(file: FileItem): boolean {
+    return !this.isFileTrashed(file) && this.tree.getPath(file.folderId)[0]?.id === ROOT_FOLDER_ID;
+  }
+
+  isPurged(fileId: string): boolean {
+    return this.records.getEntries(FILE_KIND).get(fileId)?.file === null;
+  }
+
+  hasPurgedContent(sha256: string): boolean {
+    this.purgedHashes ??= new Set(
+      this.records
+        .listTaggedEntries('purged')
+        .flatMap(({ id }) => this.records.readFile(id).purgedHashes),
+    );
+    return this.purgedHashes.has(sha256);
+  }
+
+  findFileByName(folderId: string, name: string): FileItem | undefined {
+    return this.contents.findFile(folderId, sanitizeName(name));
+  }
+
+  findFolderByName(parentId: string, name: string): Folder | undefined {
+    return this.tree.findSubfolder(parentId, sanitizeName(name));
+  }
+
+  /** Matches current versions, including those of trashed and system files. */
+  findFilesByHash(sha256: string): FileItem[] {
+    return this.filesByHash.findFiles(sha256).map(this.contents.resolveFile);
+  }
+
+  /** Matches current versions, including those of trashed and system files. */
+  findFilesBySize(sizeBytes: number): FileItem[] {
+    return this.filesBySize.findFiles(sizeBytes).map(this.contents.resolveFile);
+  }
+
+  /** Numbers `name` if a file or folder in `folderId` already has it. */
+  getUniqueName(folderId: string, name: string, type: 'file' | 'folder'): string {
+    return createUniqueName(name, type, (candidate) =>
+      Boolean(
+        this.contents.findFile(folderId, candidate) ?? this.tree.findSubfolder(folderId, candidate),
+      ),
+    );
+  }
+
+  /** The current version first. */
+  getVersions(fileId: string): Version[] {
+    if (this.versionsByFile.size > MAX_PARSED_FILE_COUNT) this.versionsByFile.clear();
+    return getOrCreate(this.versionsByFile, fileId, () =>
+      this.records.readFile(fileId).versions.map(({ version }) => version),
+    );
+  }
+
+  getVersion(fileId: string, versionId: string): Version | undefined {
+    return this.getVersions(fileId).find(({ id }) => id === versionId);
+  }
+
+  getChunk(ref: ChunkRef): Chunk | undefined {
+    return this.getVersion(ref.fileId, ref.versionId)?.chunks[ref.chunkIndex];
+  }
+
+  /**
+   * Records a finished upload, idempotently by `version.id`. Stored bytes are never refused: a
+   * taken name is numbered, a deleted folder falls back to the root, a trashed file is restored,
+   * and a purged file is succeeded by a new one.
+   */
+  addVersion(request: AddVersionRequest): FileItem {
+    return this.batchChanges(() => recordVersion(this, request));
+  }
+
+  /** If the version is gone, the replica is queued for remote deletion. */
+  addReplica(ref: ChunkRef, replica: Replica): void {
+    this.writeFields(FILE_KIND, ref.fileId, createReplicaFields(ref, replica));
+  }
+
+  updateReplica(
+    ref: ChunkRef,
+    replicaId: string,
+    { state, checkedAt }: Partial<Pick<Replica, 'state' | 'checkedAt'>>,
+  ): void {
+    const replica = this.getChunk(ref)?.replicas.find(({ id }) => id === replicaId);
+    if (!replica) return;
+    const path = getReplicaPath(ref, replicaId);
+    const values: Record<string, unknown> = {};
+    if (state !== undefined && state !== replica.state) values[`state/${path}`] = state;
+    if (checkedAt !== undefined && checkedAt !== replica.checkedAt) {
+      values[`replica/${path}`] = encodeReplica({ ...replica, checkedAt });
+    }
+    this.writeValues(FILE_KIND, ref.fileId, values);
+  }
+
+  /** Queues the replica for remote deletion. A chunk's last stored replica stays until it has another. */
+  removeReplica(ref: ChunkRef, replicaId: string): void {
+    const flag = createFlag(`removed/${getReplicaPath(ref, replicaId)}`);
+    this.writeFields(FILE_KIND, ref.fileId, [flag]);
+  }
+
+  /** Applies to every version of the file. */
+  setRequiredCopies(fileId: string, copies: number): void {
+    const versions = this.getVersions(fileId).filter(
+      (version) => version.requiredCopies !== copies,
+    );
+    const values = Object.fromEntries(versions.map(({ id }) => [`copies/${id}`, copies]));
+    this.writeValues(FILE_KIND, fileId, values);
+  }
+
+  /** Every caller of one `name` must pass the same schema. */
+  getTable<T extends object>(name: string, schema: ZodType<T>): Table<T> {
+    return getOrCreate(
+      this.tables,
+      name,
+      () => new Table<object>(this.records, name, schema),
+    ) as Table<T>;
+  }
+
+  writeFields(kind: string, id: string, fields: Field[]): void {
+    if (fields.length > 0) this.batchChanges(() => this.records.mergeRecord([kind, id, fields]));
+  }
+
+  /** Writes each of `values` as a field with a new stamp. */
+  writeValues(kind: string, id: string, values: Record<string, unknown>): void {
+    const stamp = this.records.clock.createStamp();
+    const fields = Object.entries(values).map(([key, value]): Field => [key, stamp, value]);
+    this.writeFields(kind, id, fields);
+  }
+
+  /** Emits the mutations that `mutate` makes as one change. */
+  batchChanges<T>(mutate: () => T): T {
+    if (this.pendingChange) return mutate();
+    const change = { fileIds: new Set<string>(), folderIds: new Set<string>() };
+    this.pendingChange = change;
+    try {
+      return mutate();
+    } finally {
+      this.pendingChange = null;
+      if (change.fileIds.size + change.folderIds.size > 0) {
+        this.changes.emit({ fileIds: [...change.fileIds], folderIds: [...change.folderIds] });
+      }
+    }
+  }
+
+  /** Applies `mutate` to any number of items without blocking the event loop. */
+  mutateEach<T>(items: readonly T[], mutate: (item: T) => void): Promise<void> {
+    return forEachBatch(items, (batch) => this.batchChanges(() => batch.forEach(mutate)));
+  }
+
+  private listStoredFiles(): FileItem[] {
+    const files: FileItem[] = [];
+    this.records.getEntries(FILE_KIND).forEach(({ file }) => file && files.push(file));
+    return files;
+  }
+
+  private handleRecordChange(entry: RecordEntry, previousFile: FileItem | null): void {
+    this.flushTimer ??= setTimeout(
+      () => this.flush().catch(this.ports.reportCrash),
+      FLUSH_DELAY_MS,
+    );
+    if (entry.page.kind === FOLDER_KIND) {
+      this.tree.handleFolderChange(entry.id);
+      this.contents.handleFolderChange();
+      this.pendingChange?.folderIds.add(entry.id);
+      this.revision++;
+    } else if (entry.page.kind === FILE_KIND) {
+      this.contents.handleFileChange(previousFile, entry.file);
+      for (const lookup of [this.filesByHash, this.filesBySize]) {
+        if (previousFile) lookup.removeFile(previousFile);
+        if (entry.file) lookup.addFile(entry.file);
+      }
+      this.versionsByFile.delete(entry.id);
+      if (this.records.hasTag(entry, 'purged')) this.purgedHashes = null;
+      this.pendingChange?.fileIds.add(entry.id);
+      this.revision++;
+    }
+  }
+}

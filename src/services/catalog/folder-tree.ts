@@ -1,0 +1,164 @@
+import { getOrCreate } from '../../utils/maps';
+import { ROOT_FOLDER_ID, SYSTEM_FOLDER_ID, type Folder } from './model';
+import { FieldReader, FOLDER_KIND } from './record';
+import type { RecordStore } from './record-store';
+
+interface StoredFolder {
+  folder: Folder & { parentId: string };
+  parentStamp: number;
+  /** The same folder under the root, kept so that its identity is stable. */
+  rootedFolder?: Folder;
+}
+
+interface ResolvedTree {
+  foldersById: Map<string, Folder>;
+  /** By parent id, then by name. Concurrent renames can give siblings one name. */
+  childrenByParent: Map<string | null, Map<string, Folder[]>>;
+  missingParentIds: Set<string>;
+  cycleBreakerIds: string[];
+}
+
+const TOP_FOLDERS: Folder[] = [ROOT_FOLDER_ID, SYSTEM_FOLDER_ID].map((id) => ({
+  id,
+  parentId: null,
+  name: '',
+  createdAt: 0,
+  trashedAt: null,
+}));
+
+function getNamesakes(tree: ResolvedTree, { parentId, name }: Folder): Folder[] {
+  const children = getOrCreate(tree.childrenByParent, parentId, () => new Map());
+  return getOrCreate(children, name, () => []);
+}
+
+function putFolder(tree: ResolvedTree, folder: Folder): void {
+  const previous = tree.foldersById.get(folder.id);
+  if (previous) {
+    const namesakes = getNamesakes(tree, previous);
+    namesakes.splice(namesakes.indexOf(previous), 1);
+  }
+  tree.foldersById.set(folder.id, folder);
+  const namesakes = getNamesakes(tree, folder);
+  namesakes.push(folder);
+  namesakes.sort((left, right) => (left.id < right.id ? -1 : 1));
+}
+
+function putUnderRoot(tree: ResolvedTree, stored: StoredFolder): void {
+  stored.rootedFolder ??= { ...stored.folder, parentId: ROOT_FOLDER_ID };
+  putFolder(tree, stored.rootedFolder);
+}
+
+function selectLastMoved(left: StoredFolder, right: StoredFolder): StoredFolder {
+  const order = left.parentStamp - right.parentStamp || (left.folder.id > right.folder.id ? 1 : -1);
+  return order > 0 ? left : right;
+}
+
+/**
+ * Reads the folder records as a tree. A folder whose parent is purged or unknown appears under the
+ * root, as does the last-moved folder of a cycle that concurrent moves have formed.
+ */
+export class FolderTree {
+  /** Null for a purged folder. */
+  private readonly storedFolders = new Map<string, StoredFolder | null>();
+  private resolvedTree: ResolvedTree | null = null;
+
+  constructor(private readonly records: RecordStore) {}
+
+  getFolder(folderId: string): Folder | undefined {
+    return this.getTree().foldersById.get(folderId);
+  }
+
+  listFolders(): Folder[] {
+    return Array.from(this.getTree().foldersById.values());
+  }
+
+  /** Leaves out the subfolders that were themselves trashed. */
+  listSubfolders(parentId: string): Folder[] {
+    const groups = Array.from(this.getTree().childrenByParent.get(parentId)?.values() ?? []);
+    return groups.flat().filter((folder) => folder.trashedAt === null);
+  }
+
+  findSubfolder(parentId: string, name: string): Folder | undefined {
+    const namesakes = this.getTree().childrenByParent.get(parentId)?.get(name);
+    return namesakes?.find((folder) => folder.trashedAt === null);
+  }
+
+  /** From the root or system folder down to `folderId`. Empty if the folder does not exist. */
+  getPath(folderId: string): Folder[] {
+    const path: Folder[] = [];
+    let folder = this.getFolder(folderId);
+    while (folder) {
+      path.push(folder);
+      folder = folder.parentId === null ? undefined : this.getFolder(folder.parentId);
+    }
+    return path.reverse();
+  }
+
+  listCycleBreakerIds(): string[] {
+    return this.getTree().cycleBreakerIds;
+  }
+
+  handleFolderChange(folderId: string): void {
+    this.storedFolders.delete(folderId);
+    const tree = this.resolvedTree;
+    if (!tree) return;
+    const folder = this.readFolder(folderId)?.folder;
+    const affectsNoOtherFolder =
+      folder !== undefined &&
+      tree.cycleBreakerIds.length === 0 &&
+      !tree.missingParentIds.has(folderId) &&
+      tree.foldersById.has(folder.parentId) &&
+      !this.getPath(folder.parentId).some(({ id }) => id === folderId);
+    if (affectsNoOtherFolder) putFolder(tree, folder);
+    else this.resolvedTree = null;
+  }
+
+  private readFolder(id: string): StoredFolder | null {
+    return getOrCreate(this.storedFolders, id, () => {
+      const reader = new FieldReader(this.records.readFields(FOLDER_KIND, id));
+      const name = reader.getValue<string | null>('name', null);
+      if (name === null || TOP_FOLDERS.some((folder) => folder.id === id)) return null;
+      const folder = {
+        id,
+        parentId: reader.getValue('parent', ROOT_FOLDER_ID),
+        name,
+        createdAt: reader.getValue('created', 0),
+        trashedAt: reader.getValue<number | null>('trashed', null),
+      };
+      return { folder, parentStamp: reader.getStamp('parent') };
+    });
+  }
+
+  private getTree(): ResolvedTree {
+    this.resolvedTree ??= this.resolveTree();
+    return this.resolvedTree;
+  }
+
+  private resolveTree(): ResolvedTree {
+    const tree: ResolvedTree = {
+      foldersById: new Map(TOP_FOLDERS.map((folder) => [folder.id, folder])),
+      childrenByParent: new Map(),
+      missingParentIds: new Set(),
+      cycleBreakerIds: [],
+    };
+    for (const folderId of this.records.getEntries(FOLDER_KIND).keys()) {
+      const chain: StoredFolder[] = [];
+      let ancestor = this.readFolder(folderId);
+      while (ancestor && !tree.foldersById.has(ancestor.folder.id)) {
+        putFolder(tree, ancestor.folder);
+        chain.push(ancestor);
+        ancestor = this.readFolder(ancestor.folder.parentId);
+      }
+      const topmost = chain[chain.length - 1];
+      if (ancestor && chain.includes(ancestor)) {
+        const lastMoved = chain.slice(chain.indexOf(ancestor)).reduce(selectLastMoved);
+        tree.cycleBreakerIds.push(lastMoved.folder.id);
+        putUnderRoot(tree, lastMoved);
+      } else if (topmost && !tree.foldersById.has(topmost.folder.parentId)) {
+        tree.missingParentIds.add(topmost.folder.parentId);
+        putUnderRoot(tree, topmost);
+      }
+    }
+    return tree;
+  }
+}

@@ -1,0 +1,73 @@
+import { EngineError } from '../common/errors';
+import type { Catalog } from './catalog';
+import { assertDepthLimit, getParentId, listFolderTree, requireWritableFolder } from './folders';
+import { ROOT_FOLDER_ID, type ItemRef } from './model';
+import { FOLDER_KIND } from './record';
+import { moveVersions } from './versions';
+
+/** `replace` makes a file the newest version of its namesake. Folders are then kept both. */
+export type ClashPolicy = 'keepBoth' | 'replace' | 'skip';
+
+export interface MoveResult {
+  movedCount: number;
+  skippedCount: number;
+}
+
+/** The items whose names are already taken in `folderId`, for which the user chooses a policy. */
+export function listNameClashes(catalog: Catalog, refs: ItemRef[], folderId: string): ItemRef[] {
+  return refs.filter((ref) => {
+    const item = catalog.getItem(ref);
+    if (!item || getParentId(item) === folderId) return false;
+    return catalog.getUniqueName(folderId, item.name, ref.type) !== item.name;
+  });
+}
+
+function assertFolderCanMove(catalog: Catalog, folderId: string, targetId: string): void {
+  if (catalog.tree.getPath(targetId).some(({ id }) => id === folderId)) {
+    throw new EngineError('moveIntoItself');
+  }
+  const deepest = listFolderTree(catalog, folderId).pop();
+  if (!deepest) return;
+  const height = catalog.tree.getPath(deepest.id).length - catalog.tree.getPath(folderId).length;
+  assertDepthLimit(catalog, targetId, height + 1);
+}
+
+/**
+ * Rejects with an EngineError, before anything moves, if the target is gone, is inside a moved
+ * folder or is too deep. `policy` applies to `listNameClashes`; namesakes within `refs` are all kept.
+ */
+export async function moveItems(
+  catalog: Catalog,
+  refs: ItemRef[],
+  folderId: string,
+  policy: ClashPolicy = 'keepBoth',
+): Promise<MoveResult> {
+  requireWritableFolder(catalog, folderId);
+  for (const { type, id } of refs) {
+    if (type === 'folder') assertFolderCanMove(catalog, id, folderId);
+  }
+  // A folder that broke a cycle would leave the root again if this move opened that cycle.
+  for (const id of catalog.tree.listCycleBreakerIds()) {
+    catalog.writeValues(FOLDER_KIND, id, { parent: ROOT_FOLDER_ID });
+  }
+
+  const clashes = new Set(listNameClashes(catalog, refs, folderId));
+  let movedCount = 0;
+  await catalog.mutateEach(refs, (ref) => {
+    const item = catalog.getItem(ref);
+    const action = clashes.has(ref) ? policy : 'keepBoth';
+    if (!item || getParentId(item) === folderId || action === 'skip') return;
+    const replaced = action === 'replace' && catalog.findFileByName(folderId, item.name);
+    if (replaced && 'folderId' in item) {
+      moveVersions(catalog, item, replaced);
+    } else {
+      const name = catalog.getUniqueName(folderId, item.name, ref.type);
+      catalog.writeValues(ref.type, ref.id, {
+        parent: folderId,
+        ...(name !== item.name && { name }),
+      });
+    }
+    movedCount++;
+  });
+  return { movedCount, skippedCount: refs.length - movedCount };
+}

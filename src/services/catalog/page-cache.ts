@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import type { KeyValueStore } from '../../ports/key-value';
+import { parseJson } from '../../utils/json';
+
+const ROOT_KEY = 'catalog.root';
+const PAGE_KEY_PREFIX = 'catalog.page.';
+/** In UTF-16 code units, each of which takes at most 3 bytes of UTF-8. */
+const MAX_PART_LENGTH = 250_000;
+const PAGES_PER_READ = 16;
+
+const locationSchema = z.tuple([z.int(), z.int().max(10_000), z.int()]);
+const rootSchema = z.object({
+  generation: z.int(),
+  locations: z.array(locationSchema),
+  metadata: z.unknown(),
+});
+
+type PageLocation = [generation: number, partCount: number, textLength: number];
+
+function listPartKeys(pageIndex: number, [generation, partCount]: PageLocation): string[] {
+  return Array.from(
+    { length: partCount },
+    (_, partIndex) => `${PAGE_KEY_PREFIX}${pageIndex}.${generation}.${partIndex}`,
+  );
+}
+
+function splitText(text: string): string[] {
+  const parts: string[] = [];
+  for (let start = 0; start < text.length;) {
+    let end = start + MAX_PART_LENGTH;
+    // Half of a surrogate pair would not survive the store's conversion to UTF-8.
+    if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end -= 1;
+    parts.push(text.slice(start, end));
+    start = end;
+  }
+  return parts;
+}
+
+/**
+ * Stores numbered pages of text atomically: changed pages are written under new keys, and then one
+ * root key is switched to them. A crash at any point leaves either the old state or the new.
+ */
+export class PageCache {
+  private generation = 0;
+  private locations: PageLocation[] = [];
+
+  constructor(private readonly keyValue: KeyValueStore) {}
+
+  /** Passes each page in order, as null if it is damaged, and returns the saved metadata. */
+  async loadPages(onPage: (text: string | null) => void): Promise<unknown> {
+    const [rootJson] = await this.keyValue.getMany([ROOT_KEY]);
+    const root = rootSchema.safeParse(parseJson(rootJson ?? '')).data;
+    this.generation = root?.generation ?? 0;
+    this.locations = root?.locations ?? [];
+
+    const keysByPage = this.locations.map((location, index) => listPartKeys(index, location));
+    for (let start = 0; start < keysByPage.length; start += PAGES_PER_READ) {
+      const end = start + PAGES_PER_READ;
+      const parts = await this.keyValue.getMany(keysByPage.slice(start, end).flat());
+      for (const [, partCount, textLength] of this.locations.slice(start, end)) {
+        const text = parts.splice(0, partCount).join('');
+        onPage(text.length === textLength ? text : null);
+      }
+    }
+    await this.removeOrphanKeys(new Set(keysByPage.flat()));
+    return root?.metadata;
+  }
+
+  /** Calls must not overlap. */
+  async savePages(textsByIndex: Map<number, string>, metadata: unknown): Promise<void> {
+    // Never reused, even after a failed save, whose root may have been written all the same.
+    const generation = ++this.generation;
+    const locations = [...this.locations];
+    const entries: [string, string][] = [];
+    const replacedKeys: string[] = [];
+    for (const [index, text] of textsByIndex) {
+      const parts = splitText(text);
+      const location: PageLocation = [generation, parts.length, text.length];
+      if (locations[index]) replacedKeys.push(...listPartKeys(index, locations[index]));
+      locations[index] = location;
+      listPartKeys(index, location).forEach((key, part) => entries.push([key, parts[part] ?? '']));
+    }
+    await this.keyValue.setMany(entries);
+    await this.keyValue.setMany([[ROOT_KEY, JSON.stringify({ generation, locations, metadata })]]);
+    this.locations = locations;
+    if (replacedKeys.length > 0) await this.keyValue.removeMany(replacedKeys);
+  }
+
+  private async removeOrphanKeys(usedKeys: Set<string>): Promise<void> {
+    const keys = await this.keyValue.listKeys();
+    const orphanKeys = keys.filter((key) => key.startsWith(PAGE_KEY_PREFIX) && !usedKeys.has(key));
+    if (orphanKeys.length > 0) await this.keyValue.removeMany(orphanKeys);
+  }
+}

@@ -1,0 +1,225 @@
+import { z } from 'zod';
+import type { Ports } from '../../ports';
+import { CoalescedTask } from '../../utils/coalesced-task';
+import { Emitter } from '../../utils/emitter';
+import { parseJson } from '../../utils/json';
+import { getOrCreate } from '../../utils/maps';
+import { createId } from '../common/ids';
+import { decodeFile, type FileView } from './file-view';
+import { LogicalClock } from './logical-clock';
+import type { FileItem } from './model';
+import { PageCache } from './page-cache';
+import { FILE_KIND, mergeFields, type Field, type IndexRecord } from './record';
+import {
+  decodeFileRow,
+  encodeEntryRow,
+  listTags,
+  type EntryRow,
+  type RecordEntry,
+  type RecordPage,
+  type RecordTag,
+} from './record-entry';
+
+const RECORDS_PER_PAGE = 200;
+
+const metadataSchema = z.object({
+  cacheId: z.string(),
+  sequence: z.int(),
+  lastStamp: z.int(),
+  storedBytes: z.array(z.tuple([z.string(), z.number()])),
+});
+
+// Validating each row would take longer than the rest of opening the pool.
+const pageSchema = z.tuple([z.string(), z.custom<EntryRow[]>(Array.isArray)]);
+
+/** Holds every record in memory, numbers each change, and saves changed pages to the cache. */
+export class RecordStore {
+  readonly changes = new Emitter<{ entry: RecordEntry; previousFile: FileItem | null }>();
+  readonly clock: LogicalClock;
+  /** Replaced when cached records are lost, which invalidates every saved sequence number. */
+  cacheId = '';
+  /** Counts the changes to records on this device, whether made here or merged. */
+  sequence = 0;
+  /** The total length of the serialised records. */
+  totalLength = 0;
+  storedBytesByAccount = new Map<string, number>();
+
+  private readonly entriesByKind = new Map<string, Map<string, RecordEntry>>();
+  private readonly tagsByEntry = new Map<RecordEntry, RecordTag[]>();
+  /** The entry of each change since `load`; the last element has the current `sequence`. */
+  private readonly changeLog: RecordEntry[] = [];
+  private readonly lastPageByKind = new Map<string, RecordPage>();
+  private pageCount = 0;
+  private dirtyPages = new Set<RecordPage>();
+  private readonly cache: PageCache;
+  private readonly saveTask = new CoalescedTask(() => this.saveDirtyPages());
+
+  constructor(private readonly ports: Pick<Ports, 'keyValue' | 'clock' | 'crypto'>) {
+    this.clock = new LogicalClock(ports.clock);
+    this.cache = new PageCache(ports.keyValue);
+  }
+
+  async load(): Promise<void> {
+    const saved = await this.cache.loadPages((text) => this.loadPage(text));
+    const metadata = metadataSchema.safeParse(saved).data;
+    this.clock.observeStamp(metadata?.lastStamp ?? 0);
+    if (metadata && this.dirtyPages.size === 0) {
+      this.cacheId = metadata.cacheId;
+      this.sequence = metadata.sequence;
+      this.storedBytesByAccount = new Map(metadata.storedBytes);
+      return;
+    }
+    this.cacheId = createId(this.ports.crypto);
+    for (const { id, page, sequence } of this.listEntries()) {
+      this.sequence = Math.max(this.sequence, sequence);
+      if (page.kind === FILE_KIND) this.countStoredBytes(this.readFile(id), 1);
+    }
+  }
+
+  flush(): Promise<void> {
+    return this.saveTask.requestRun();
+  }
+
+  getEntries(kind: string): Map<string, RecordEntry> {
+    return getOrCreate(this.entriesByKind, kind, () => new Map());
+  }
+
+  listEntries(): RecordEntry[] {
+    const all: RecordEntry[] = [];
+    this.entriesByKind.forEach((entries) => entries.forEach((entry) => all.push(entry)));
+    return all;
+  }
+
+  hasTag(entry: RecordEntry, tag: RecordTag): boolean {
+    return this.tagsByEntry.get(entry)?.includes(tag) ?? false;
+  }
+
+  listTaggedEntries(tag: RecordTag): RecordEntry[] {
+    const entries: RecordEntry[] = [];
+    this.tagsByEntry.forEach((tags, entry) => tags.includes(tag) && entries.push(entry));
+    return entries;
+  }
+
+  /** The entries that changed after `sequence`, the least recently changed first. */
+  listEntriesSince(sequence: number): RecordEntry[] {
+    const logIndex = this.changeLog.length - (this.sequence - sequence);
+    const entries =
+      logIndex >= 0
+        ? Array.from(new Set(this.changeLog.slice(logIndex)))
+        : this.listEntries().filter((entry) => entry.sequence > sequence);
+    return entries.sort((left, right) => left.sequence - right.sequence);
+  }
+
+  readFields(kind: string, id: string): Field[] {
+    const entry = this.getEntries(kind).get(id);
+    return entry ? (JSON.parse(entry.json) as IndexRecord)[2] : [];
+  }
+
+  readFile(fileId: string): FileView {
+    return decodeFile(fileId, this.readFields(FILE_KIND, fileId));
+  }
+
+  /** The only way that a record changes: a local edit is a merge of newly stamped fields. */
+  mergeRecord([kind, id, incomingFields]: IndexRecord): RecordEntry {
+    for (const field of incomingFields) this.clock.observeStamp(field[1]);
+    const previousFields = this.readFields(kind, id);
+    const fields = mergeFields(previousFields, incomingFields);
+    const json = JSON.stringify([kind, id, fields]);
+    const entry = getOrCreate(this.getEntries(kind), id, () => this.createEntry(kind, id));
+    if (entry.json === json) return entry;
+
+    const previousFile = entry.file;
+    const view = kind === FILE_KIND ? decodeFile(id, fields) : null;
+    this.totalLength += json.length - entry.json.length;
+    entry.json = json;
+    entry.sequence = ++this.sequence;
+    this.changeLog.push(entry);
+    this.dirtyPages.add(entry.page);
+    if (view) {
+      entry.file = view.file;
+      this.setTags(entry, listTags(view));
+      if (previousFile) this.countStoredBytes(decodeFile(id, previousFields), -1);
+      this.countStoredBytes(view, 1);
+    }
+    this.changes.emit({ entry, previousFile });
+
+    // A device that has not yet seen a version move still edits it under its former file.
+    view?.ownerIds.forEach((ownerId, versionId) => {
+      const versionFields = fields.filter(([key]) => key.split('/')[1] === versionId);
+      if (ownerId !== id) this.mergeRecord([FILE_KIND, ownerId, versionFields]);
+    });
+    return entry;
+  }
+
+  private setTags(entry: RecordEntry, tags: RecordTag[]): void {
+    if (tags.length > 0) this.tagsByEntry.set(entry, tags);
+    else this.tagsByEntry.delete(entry);
+  }
+
+  private countStoredBytes(view: FileView, sign: 1 | -1): void {
+    for (const chunk of view.versions.flatMap(({ version }) => version.chunks)) {
+      for (const { accountId } of chunk.replicas) {
+        const storedBytes = this.storedBytesByAccount.get(accountId) ?? 0;
+        this.storedBytesByAccount.set(accountId, storedBytes + sign * chunk.storedBytes);
+      }
+    }
+  }
+
+  /** New records share the last page, so a burst of uploads rewrites only that one. */
+  private createEntry(kind: string, id: string): RecordEntry {
+    const lastPage = this.lastPageByKind.get(kind);
+    const hasRoom = lastPage !== undefined && lastPage.entries.length < RECORDS_PER_PAGE;
+    const page = hasRoom ? lastPage : this.createPage(kind);
+    const entry = { id, json: '', sequence: 0, file: null, page };
+    page.entries.push(entry);
+    return entry;
+  }
+
+  private createPage(kind: string): RecordPage {
+    const page = { index: this.pageCount++, kind, entries: [] };
+    this.lastPageByKind.set(kind, page);
+    return page;
+  }
+
+  private loadPage(text: string | null): void {
+    const parsed = pageSchema.safeParse(parseJson(text ?? ''));
+    if (!parsed.success) {
+      this.dirtyPages.add(this.createPage(FILE_KIND));
+      return;
+    }
+    const [kind, rows] = parsed.data;
+    const page = this.createPage(kind);
+    const entries = this.getEntries(kind);
+    let file: FileItem | null = null;
+    rows.forEach((row) => {
+      file = row[3] && decodeFileRow(row[0], row[3], file);
+      const entry = { id: row[0], json: row[1], sequence: row[2], file, page };
+      entries.set(entry.id, entry);
+      page.entries.push(entry);
+      this.totalLength += entry.json.length;
+      if (row[4]) this.tagsByEntry.set(entry, row[4]);
+    });
+  }
+
+  private async saveDirtyPages(): Promise<void> {
+    const pages = this.dirtyPages;
+    if (pages.size === 0) return;
+    this.dirtyPages = new Set();
+    const textsByIndex = new Map<number, string>();
+    for (const { index, kind, entries } of pages) {
+      const rows = entries.map((entry) => encodeEntryRow(entry, this.tagsByEntry.get(entry)));
+      textsByIndex.set(index, JSON.stringify([kind, rows]));
+    }
+    try {
+      await this.cache.savePages(textsByIndex, {
+        cacheId: this.cacheId,
+        sequence: this.sequence,
+        lastStamp: this.clock.lastStamp,
+        storedBytes: Array.from(this.storedBytesByAccount),
+      });
+    } catch (error) {
+      for (const page of pages) this.dirtyPages.add(page);
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,106 @@
+import { MAX_FILE_COUNT } from '../common/limits';
+import type { Catalog } from './catalog';
+import { getFileKind } from './file-kind';
+import type { FileItem, Folder } from './model';
+
+export interface SortOrder {
+  sortField: 'name' | 'date' | 'size' | 'type';
+  sortDescending: boolean;
+}
+
+const NON_ASCII = /[^ -~]/;
+/** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel marks. */
+const COMBINING_MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
+/** Letters that Unicode does not decompose. */
+const BASE_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+/** Arabic, Persian and Devanagari. */
+const ZERO_CODES = [0x0966, 0x06f0, 0x0660];
+
+function toAsciiDigit(digit: string): string {
+  const code = digit.charCodeAt(0);
+  return String(code - (ZERO_CODES.find((zeroCode) => zeroCode <= code) ?? code));
+}
+
+/** Removes the differences of case, accents and digit script, for sorting and searching. */
+export function foldText(text: string): string {
+  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_MARKS, '')
+    .replace(/[ßæœøłđı]/g, (letter) => BASE_LETTERS[letter] ?? letter)
+    .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g, toAsciiDigit);
+}
+
+/** A number's length precedes its digits, so that it sorts by value. */
+function encodeNumber(_match: string, digits: string): string {
+  return '0' + String.fromCharCode(digits.length) + digits;
+}
+
+const keysByName = new Map<string, string>();
+
+function getNameKey(name: string): string {
+  let key = keysByName.get(name);
+  if (key === undefined) {
+    const encoded = foldText(name).replace(/0*(\d+)/g, encodeNumber);
+    // The extension's dot sorts lowest, so that `a.txt` precedes `a (2).txt`.
+    const dotIndex = encoded.lastIndexOf('.');
+    key = dotIndex > 0 ? encoded.slice(0, dotIndex) + '\0' + encoded.slice(dotIndex) : encoded;
+    if (keysByName.size >= MAX_FILE_COUNT) keysByName.clear();
+    keysByName.set(name, key);
+  }
+  return key;
+}
+
+function sortItems<T extends FileItem | Folder>(
+  items: readonly T[],
+  getValue: (item: T) => number | string,
+  isDescending: boolean,
+): T[] {
+  const rows = items.map((item) => ({ item, value: getValue(item), key: getNameKey(item.name) }));
+  rows.sort((left, right) => {
+    if (left.value !== right.value) return left.value < right.value ? -1 : 1;
+    if (left.key !== right.key) return left.key < right.key ? -1 : 1;
+    if (left.item.id === right.item.id) return 0;
+    return left.item.id < right.item.id ? -1 : 1;
+  });
+  if (isDescending) rows.reverse();
+  return rows.map((row) => row.item);
+}
+
+/** Returns a new array. Ties are ordered by name. */
+export function sortFiles(files: readonly FileItem[], order: SortOrder): FileItem[] {
+  const getValue = {
+    name: () => 0,
+    date: (file: FileItem) => file.modifiedAt,
+    size: (file: FileItem) => file.sizeBytes,
+    type: (file: FileItem) => getFileKind(file.mime) + file.mime,
+  }[order.sortField];
+  return sortItems(files, getValue, order.sortDescending);
+}
+
+/** A folder's untrashed subfolders and files, each sorted. */
+export function listFolder(
+  catalog: Catalog,
+  folderId: string,
+  order: SortOrder,
+): { folders: Folder[]; files: FileItem[] } {
+  const getValue = {
+    name: () => 0,
+    date: (folder: Folder) => folder.createdAt,
+    size: (folder: Folder) => catalog.getFolderStats(folder.id).sizeBytes,
+    type: () => 0,
+  }[order.sortField];
+  return {
+    folders: sortItems(catalog.tree.listSubfolders(folderId), getValue, order.sortDescending),
+    files: sortFiles(catalog.listFiles(folderId), order),
+  };
+}
