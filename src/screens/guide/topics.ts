@@ -1,0 +1,1 @@
+export type GuideTopic = 'pooling' | 'copies' | 'trash' | 'recovery' | 'sharing' | 'versions';

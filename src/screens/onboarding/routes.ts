@@ -1,0 +1,10 @@
+import type { ScreenMap } from '../../navigation/routes';
+import { OnboardingScreen } from './OnboardingScreen';
+
+export type OnboardingParams = {
+  Onboarding: undefined;
+};
+
+export const onboardingScreens: ScreenMap<OnboardingParams> = {
+  Onboarding: OnboardingScreen,
+};

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { PropsWithChildren } from 'react';
+
+export function LockGate({ children }: PropsWithChildren) {
+  return children;
+}

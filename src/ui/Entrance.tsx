@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import { motion, spacing } from './tokens';
+
+/** Fades its children in as they rise, unless the device asks for reduced motion. */
+export function Entrance({ delayMs = 0, style, ...props }: ViewProps & { delayMs?: number }) {
+  const progress = useSharedValue(useReducedMotion() ? 1 : 0);
+  useEffect(() => {
+    const timing = { duration: motion.entranceMs, easing: Easing.out(Easing.cubic) };
+    progress.set(withDelay(delayMs, withTiming(1, timing)));
+  }, [delayMs, progress]);
+  const entranceStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * spacing.sm }],
+  }));
+  return <Animated.View {...props} style={[style, entranceStyle]} />;
+}

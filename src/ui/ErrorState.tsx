@@ -1,0 +1,23 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title?: string;
+  message: string;
+  onRetry?: () => void;
+}
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={CircleAlert}
+      tone="danger"
+      title={title ?? t('common.errorTitle')}
+      message={message}
+      action={onRetry && { label: t('common.tryAgain'), icon: RotateCw, onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IsInTabsContext } from './bottom-layout';
+import { IconButton } from './IconButton';
+import { layoutStyles } from './layout-styles';
+import { Text } from './Text';
+import { spacing } from './tokens';
+
+/** A longer title uses a smaller variant, so that it fits beside the actions. */
+const MAX_LARGE_TITLE_LENGTH = 14;
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Replaces the back button. */
+  leading?: ReactNode;
+  /** Defaults to leaving the screen. On a tab, the back button shows only when this is set. */
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, leading, onBack, actions }: HeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isInTabs = use(IsInTabsContext);
+  const hasBackButton = leading === undefined && (!isInTabs || onBack !== undefined);
+  const isLongTitle = title.length > MAX_LARGE_TITLE_LENGTH;
+  return (
+    <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
+      {hasBackButton ? (
+        <IconButton
+          icon={ArrowLeft}
+          iconSize={24}
+          label={t('common.back')}
+          onPress={onBack ?? navigation.goBack}
+        />
+      ) : (
+        leading
+      )}
+      <View style={layoutStyles.fill}>
+        <Text
+          role="heading"
+          variant={isLongTitle ? 'bar' : 'heading'}
+          numberOfLines={isLongTitle ? 2 : 1}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" color="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 68,
+    paddingVertical: spacing.sm,
+    paddingStart: spacing.list,
+    paddingEnd: spacing.list,
+  },
+  headerWithBackButton: { gap: spacing.xs, paddingStart: 10 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,36 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { layoutStyles } from './layout-styles';
+import { useTheme } from './useTheme';
+
+const DIRECTIONAL_ICONS = new Set([ArrowLeft, ArrowRight, ChevronLeft, ChevronRight]);
+
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  /** Defaults to the main text colour. */
+  color?: string;
+  isFilled?: boolean;
+  strokeWidth?: number;
+}
+
+/** A decorative glyph. Horizontal arrows and chevrons are mirrored in right-to-left languages. */
+export function Icon({ icon: Glyph, size = 20, color, isFilled, strokeWidth = 2 }: IconProps) {
+  const { colors, direction } = useTheme();
+  const stroke = color ?? colors.text;
+  const isMirrored = direction === 'rtl' && DIRECTIONAL_ICONS.has(Glyph);
+  return (
+    <View aria-hidden style={isMirrored && layoutStyles.mirrored}>
+      <Glyph
+        size={size}
+        color={stroke}
+        fill={isFilled ? stroke : 'none'}
+        strokeWidth={strokeWidth}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,126 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Hint } from './Hint';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Stepper, type StepperProps } from './Stepper';
+import { SwitchIndicator, type SwitchProps } from './Switch';
+import { Text } from './Text';
+import type { Tint, Tone } from './theme';
+import { spacing } from './tokens';
+import { Touchable } from './Touchable';
+import { useTheme } from './useTheme';
+
+interface RowLabelProps {
+  icon?: LucideIcon;
+  tone?: Tone | Tint;
+  label: string;
+  hint?: string;
+}
+
+function RowLabel({ icon, tone, label, hint }: RowLabelProps) {
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} size={38} radius={10} />}
+      <View style={styles.label}>
+        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
+          {label}
+        </Text>
+        <Hint text={hint} />
+      </View>
+    </>
+  );
+}
+
+interface SettingsRowProps extends RowLabelProps {
+  value?: string;
+  /** May contain a control only when the row has no `onPress`. */
+  trailing?: ReactNode;
+  /** Makes the row a button with a chevron. */
+  onPress?: () => void;
+  isPending?: boolean;
+  disabled?: boolean;
+}
+
+export function SettingsRow({
+  value,
+  trailing,
+  onPress,
+  isPending,
+  disabled,
+  ...labelProps
+}: SettingsRowProps) {
+  const { colors } = useTheme();
+  const content = (
+    <>
+      <RowLabel {...labelProps} />
+      {value ? (
+        <Text variant="small" color="secondary" numberOfLines={3} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled || isPending}
+      aria-busy={isPending}
+      style={styles.row}
+    >
+      {content}
+      {isPending ? (
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      ) : (
+        <Icon icon={ChevronRight} size={18} color={colors.outline} />
+      )}
+    </Touchable>
+  );
+}
+
+export function SwitchRow({
+  value,
+  onChange,
+  disabled,
+  ...labelProps
+}: RowLabelProps & SwitchProps) {
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <RowLabel {...labelProps} />
+      <SwitchIndicator isOn={value} />
+    </Touchable>
+  );
+}
+
+export function StepperRow({ icon, tone, hint, ...stepperProps }: RowLabelProps & StepperProps) {
+  return (
+    <View style={[styles.row, styles.wrappingRow]}>
+      <RowLabel icon={icon} tone={tone} label={stepperProps.label} hint={hint} />
+      <Stepper {...stepperProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 70,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+  value: { maxWidth: '42%' },
+});

@@ -1,0 +1,243 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import X from 'lucide-react-native/icons/x';
+import {
+  createContext,
+  use,
+  useId,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { layoutStyles } from './layout-styles';
+import { Text } from './Text';
+import { motion, radii, spacing } from './tokens';
+import { useModal } from './useModal';
+import { createThemedStyles } from './useTheme';
+
+export interface SheetHandle {
+  /** Slides the sheet away, then calls its `onClose`, then `onClosed`. */
+  close(onClosed?: () => void): void;
+}
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Shown before the title, such as a thumbnail. */
+  leading?: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  /** Gives the sheet a fixed height and no scroll view, for children that bring their own list. */
+  hasOwnList?: boolean;
+  /** Called once the sheet has closed. The parent must then unmount it. */
+  onClose: () => void;
+  ref?: Ref<SheetHandle>;
+  children?: ReactNode;
+}
+
+const ANIMATION = { duration: motion.durationMs, easing: Easing.out(Easing.cubic) };
+const LIST_SNAP_POINTS = ['88%'];
+
+const SheetContext = createContext<SheetHandle | null>(null);
+
+export function useSheet(): SheetHandle {
+  const sheet = use(SheetContext);
+  if (!sheet) throw new Error('useSheet must be called inside a Sheet.');
+  return sheet;
+}
+
+/** A bottom sheet that opens when it is mounted. */
+export function Sheet(props: SheetProps) {
+  const portalKey = useId();
+  return (
+    <Portal>
+      <SheetLayer key={portalKey} {...props} />
+    </Portal>
+  );
+}
+
+function SheetLayer({ onClose, ref, ...contentProps }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomSheetRef = useRef<BottomSheet>(null);
+  const onClosedRef = useRef<() => void>(undefined);
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
+
+  const handle = useMemo<SheetHandle>(
+    () => ({
+      close(onClosed) {
+        onClosedRef.current ??= onClosed;
+        Keyboard.dismiss();
+        bottomSheetRef.current?.forceClose();
+      },
+    }),
+    [],
+  );
+  const dismissSheet = () => handle.close();
+  useImperativeHandle(ref, () => handle);
+  useModal(dismissSheet);
+
+  function handleClosed() {
+    const onClosed = onClosedRef.current;
+    onClosedRef.current = undefined;
+    onClose();
+    onClosed?.();
+  }
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={contentProps.title}
+      onAccessibilityEscape={dismissSheet}
+      style={StyleSheet.absoluteFill}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={dismissSheet}
+          style={layoutStyles.fill}
+        />
+      </Animated.View>
+      <View style={[layoutStyles.column, styles.container]}>
+        <BottomSheet
+          ref={bottomSheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={animatedIndex}
+          animationConfigs={ANIMATION}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetGrip}
+          enablePanDownToClose
+          enableDynamicSizing={!contentProps.hasOwnList}
+          snapPoints={contentProps.hasOwnList ? LIST_SNAP_POINTS : undefined}
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + spacing.gutter}
+          onClose={handleClosed}
+        >
+          <SheetContext value={handle}>
+            <SheetContent {...contentProps} />
+          </SheetContext>
+        </BottomSheet>
+      </View>
+    </View>
+  );
+}
+
+function SheetContent({
+  title,
+  subtitle,
+  leading,
+  footer,
+  hasOwnList,
+  children,
+}: Omit<SheetProps, 'onClose' | 'ref'>) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const sheet = useSheet();
+  const bottomPadding = useSafeAreaInsets().bottom + spacing.gutter;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = footer ? footerHeight : bottomPadding;
+
+  const header = (
+    <View style={styles.header}>
+      {leading}
+      <View style={layoutStyles.fill}>
+        <Text role="heading" variant="bar" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" color="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton
+        icon={X}
+        iconSize={20}
+        tone="neutral"
+        label={t('common.close')}
+        onPress={sheet.close}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      {hasOwnList ? (
+        <View style={[layoutStyles.fill, { paddingBottom }]}>
+          {header}
+          {children}
+        </View>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          {header}
+          <View style={[styles.body, { paddingBottom }]}>{children}</View>
+        </BottomSheetScrollView>
+      )}
+      {footer ? (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+// The library's own background and handle carry untranslated accessibility labels.
+function SheetBackground() {
+  return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
+}
+
+function SheetGrip() {
+  return <View style={useStyles().grip} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  container: { flex: 1, pointerEvents: 'box-none' },
+  background: {
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: 10,
+    marginBottom: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+    opacity: 0.4,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingStart: spacing.gutter,
+    paddingEnd: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  body: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.card,
+  },
+}));

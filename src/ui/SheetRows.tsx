@@ -1,0 +1,93 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+import { Hint } from './Hint';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { useSheet } from './Sheet';
+import { Text } from './Text';
+import type { Tint, Tone } from './theme';
+import { radii, spacing } from './tokens';
+import { Touchable } from './Touchable';
+import { createThemedStyles, useTheme } from './useTheme';
+
+interface SheetRowProps {
+  icon: LucideIcon;
+  label: string;
+  hint?: string;
+  disabled?: boolean;
+  /** Runs after the sheet has closed. */
+  onPress: () => void;
+}
+
+export function SheetAction({
+  icon,
+  label,
+  hint,
+  disabled,
+  onPress,
+  isDestructive,
+}: SheetRowProps & { isDestructive?: boolean }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const sheet = useSheet();
+  const color = isDestructive ? 'danger' : 'text';
+  return (
+    <Touchable
+      disabled={disabled}
+      onPress={() => sheet.close(onPress)}
+      style={[styles.row, isDestructive && styles.destructiveRow]}
+    >
+      <Icon icon={icon} color={colors[color]} />
+      <View style={styles.label}>
+        <Text weight={600} color={color}>
+          {label}
+        </Text>
+        <Hint text={hint} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function SheetCreateAction({
+  icon,
+  label,
+  hint,
+  disabled,
+  onPress,
+  tone,
+}: SheetRowProps & { tone?: Tone | Tint }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const sheet = useSheet();
+  return (
+    <Touchable
+      disabled={disabled}
+      onPress={() => sheet.close(onPress)}
+      style={[styles.row, styles.createRow]}
+    >
+      <IconTile icon={icon} tone={tone} size={48} iconSize={24} />
+      <View style={styles.label}>
+        <Text variant="row">{label}</Text>
+        <Hint text={hint} />
+      </View>
+      <Icon icon={ChevronRight} size={18} color={colors.outline} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: 48,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.row,
+    backgroundColor: colors.page,
+  },
+  destructiveRow: { backgroundColor: tones.danger.wash },
+  createRow: { minHeight: 80 },
+  label: { flex: 1, gap: 2 },
+}));
