@@ -44,6 +44,10 @@ export function createHttpError(
   );
 }
 
+export function createNotStoredError(): StorageError {
+  return new StorageError('unreachable', 'The server accepted the upload but did not store it.');
+}
+
 function getErrorKind({ status, headers }: HttpResponse): StorageErrorKind {
   if (status === 503 && headers.has('retry-after')) return 'throttled';
   return ERROR_KINDS[status] ?? (status >= 400 && status < 500 ? 'refused' : 'unreachable');

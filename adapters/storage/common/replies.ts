@@ -33,8 +33,12 @@ export function tryParseJson<T>(response: HttpResponse, schema: z.ZodType<T>): T
 }
 
 /** As `tryParseJson`. Validation is on, since a truncated document would otherwise parse. */
+export function tryParseXmlText<T>(xml: string, schema: z.ZodType<T>): T | null {
+  return tryParse(schema, () => xmlParser.parse(xml.trim(), true));
+}
+
 export function tryParseXml<T>(response: HttpResponse, schema: z.ZodType<T>): T | null {
-  return tryParse(schema, () => xmlParser.parse(decodeText(response).trim(), true));
+  return tryParseXmlText(decodeText(response), schema);
 }
 
 /** Throws `unreachable` if the body is malformed or does not match `schema`. */

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { StorageError, type PutRequest, type RemoteObject } from '../../../src/ports/storage';
+import type { PutRequest, RemoteObject } from '../../../src/ports/storage';
 import { throwIfAborted } from '../../../src/utils/async';
 import { parseCheckpoint } from './checkpoint';
+import { createNotStoredError } from './http-errors';
 import type { ObjectStore } from './object-store';
 import {
   formatSetId,
@@ -104,9 +105,7 @@ export class SegmentUpload {
     const segments = await store.statObjects(objectIds, request.signal);
     const setId = formatSetId(store.addressing, request.path, { ...layout, objectIds });
     const object = this.isWhole ? segments[0] : mergeSegments(setId, layout, segments);
-    if (!object) {
-      throw new StorageError('unreachable', 'The server accepted the upload but did not store it.');
-    }
+    if (!object) throw createNotStoredError();
     return object;
   }
 }

@@ -7,11 +7,14 @@ export interface LoopbackListener {
   close(): Promise<void>;
 }
 
-/** Serves `handler`, such as an Express app, on an ephemeral loopback port. */
-export async function listenOnLoopback(handler: RequestListener): Promise<LoopbackListener> {
+/** Serves `handler`, such as an Express app, on loopback. Port 0 selects an ephemeral one. */
+export async function listenOnLoopback(
+  handler: RequestListener,
+  port = 0,
+): Promise<LoopbackListener> {
   // Clients close idle connections. A server-side timeout could close one just as it is reused.
   const server = createServer({ keepAliveTimeout: 0, requestTimeout: 0 }, handler);
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(port, '127.0.0.1'), 'listening');
   return {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     async close() {
