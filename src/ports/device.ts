@@ -23,7 +23,11 @@ export interface Clock {
 export type PermissionKind =
   'media' | 'mediaLocation' | 'notifications' | 'backgroundActivity' | 'allFiles';
 
-/** `unavailable` means that this system or build has no such permission. */
+/**
+ * `unavailable` means that this system or build has no such permission. `limited` is access to
+ * selected photos for `media`, and Android's default battery optimisation for `backgroundActivity`,
+ * under which scheduled runs still happen but may be late.
+ */
 export type PermissionStatus = 'granted' | 'limited' | 'denied' | 'undetermined' | 'unavailable';
 
 export interface Permissions {

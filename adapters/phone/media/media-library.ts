@@ -1,0 +1,40 @@
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import type { MediaLibrary } from '../../../src/ports/media-library';
+import { resolveUri } from '../files/bookmarks';
+import { hasErrorCode } from '../native-errors';
+import { ANDROID_11, hasAndroidApiLevel, IS_ANDROID } from '../system';
+import { listAssets } from './list-assets';
+import { openAsset } from './open-asset';
+
+/** `PHPhotosError.userCancelled`, which reaches JavaScript only as text. */
+const IOS_USER_CANCELLED_PATTERN = /PHPhotosErrorDomain\D+3072/;
+
+function isPromptDeclined(error: unknown): boolean {
+  return hasErrorCode(error, 'ERR_PERMISSIONS') || IOS_USER_CANCELLED_PATTERN.test(String(error));
+}
+
+export const mediaLibrary: MediaLibrary = {
+  collections: IS_ANDROID
+    ? ['all', 'camera', 'videos', 'screenshots', 'messagingMedia']
+    : ['all', 'camera', 'videos', 'screenshots'],
+  deletionNeedsPrompt: !IS_ANDROID || hasAndroidApiLevel(ANDROID_11),
+  deletionReachesCloud: !IS_ANDROID,
+  listAssets,
+  openAsset,
+
+  async deleteAssets(assetIds) {
+    try {
+      await Asset.delete(assetIds.map((id) => new Asset(id)));
+      return true;
+    } catch (error) {
+      if (isPromptDeclined(error)) return false;
+      throw error;
+    }
+  },
+
+  async saveAsset(uri) {
+    // From Android 11, adding to the library needs no permission.
+    if (!hasAndroidApiLevel(ANDROID_11)) await requestPermissionsAsync(true);
+    await Asset.create(await resolveUri(uri));
+  },
+};

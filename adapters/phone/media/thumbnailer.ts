@@ -1,0 +1,69 @@
+import { randomUUID } from 'expo-crypto';
+import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { createVideoPlayer } from 'expo-video';
+import { getThumbnailAsync } from 'expo-video-thumbnails';
+import { getAndroidModule } from '../../../modules/tarn-files/android-module';
+import type { Thumbnail, Thumbnailer } from '../../../src/ports/media-analysis';
+import { resolveUri } from '../files/bookmarks';
+import { deleteEntry } from '../files/operations';
+import { createMutex } from '../mutex';
+import { IS_ANDROID } from '../system';
+
+const JPEG_QUALITY = 80;
+const VIDEO_LOAD_TIMEOUT_MS = 5000;
+
+const runExclusive = createMutex();
+
+/** expo-image encodes an image only into its disk cache. */
+async function encodeScaledImage(uri: string, maxPixels: number): Promise<Uint8Array> {
+  const image = await Image.loadAsync({ uri }, { maxWidth: maxPixels, maxHeight: maxPixels });
+  try {
+    const cacheKey = randomUUID();
+    await Image.writeToCacheAsync(image, cacheKey);
+    const path = await Image.getCachePathAsync(cacheKey);
+    if (!path) throw new Error('expo-image did not cache the scaled image');
+    // Android caches a PNG, which is several times the size of a JPEG of the same photo.
+    if (IS_ANDROID) return await getAndroidModule().encodeJpeg(path, JPEG_QUALITY);
+    return await new File(`file://${path}`).bytes();
+  } finally {
+    image.release();
+    // The cache would otherwise keep a plain thumbnail of an encrypted file.
+    await Image.clearDiskCache();
+  }
+}
+
+async function readVideoDuration(uri: string): Promise<number | null> {
+  const player = createVideoPlayer({ uri });
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const durationMs = await new Promise<number | null>((resolve) => {
+    timer = setTimeout(() => resolve(null), VIDEO_LOAD_TIMEOUT_MS);
+    player.addListener('sourceLoad', ({ duration }) =>
+      resolve(Math.round(duration * 1000) || null),
+    );
+  });
+  clearTimeout(timer);
+  player.release();
+  return durationMs;
+}
+
+async function createImageThumbnail(uri: string, maxPixels: number): Promise<Thumbnail> {
+  return { bytes: await runExclusive(() => encodeScaledImage(uri, maxPixels)), durationMs: null };
+}
+
+async function createVideoThumbnail(uri: string, maxPixels: number): Promise<Thumbnail> {
+  const frame = await getThumbnailAsync(uri, { time: 0 });
+  try {
+    const { bytes } = await createImageThumbnail(frame.uri, maxPixels);
+    return { bytes, durationMs: await readVideoDuration(uri) };
+  } finally {
+    deleteEntry(frame.uri);
+  }
+}
+
+export const thumbnailer: Thumbnailer = {
+  createThumbnail: async (uri, kind, maxPixels) =>
+    kind === 'video'
+      ? createVideoThumbnail(await resolveUri(uri), maxPixels)
+      : createImageThumbnail(await resolveUri(uri), maxPixels),
+};

@@ -1,0 +1,4 @@
+/** Expo derives `code` from the name of the native exception class. */
+export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return error instanceof Error && 'code' in error && codes.includes(String(error.code));
+}
