@@ -34,6 +34,8 @@ export interface LocalServer {
   accounts: TestAccount[];
   setFault(accountId: string, fault: AccountFault | null): Promise<void>;
   setQuota(accountId: string, quotaBytes: number | null): Promise<void>;
+  /** The space that other apps use. Absent if the provider reports no usage. */
+  setExternalUsage?(accountId: string, usedBytes: number): Promise<void>;
   listObjects(accountId: string): Promise<StoredObject[]>;
   readObject(accountId: string, path: string): Promise<Uint8Array>;
   deleteObject(accountId: string, path: string): Promise<void>;
