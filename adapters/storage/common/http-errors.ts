@@ -19,10 +19,10 @@ export function isSuccess({ status }: HttpResponse): boolean {
 }
 
 /** True for a web page, and false for a stored HTML file that is served as a download. */
-export function isHtmlPage({ status, headers, body }: HttpResponse): boolean {
+export function isHtmlPage({ status, headers, receivedBytes }: HttpResponse): boolean {
   const isHtml = /^(text\/html|application\/xhtml)/i.test(headers.get('content-type') ?? '');
   const isDownload = status === 206 || headers.has('content-disposition');
-  return isHtml && !isDownload && body.length > 0;
+  return isHtml && !isDownload && receivedBytes > 0;
 }
 
 /** Reduces each URL to its host and removes query strings, which can hold a signature or token. */
@@ -48,7 +48,7 @@ export function createNotStoredError(): StorageError {
   return new StorageError('unreachable', 'The server accepted the upload but did not store it.');
 }
 
-function getErrorKind({ status, headers }: HttpResponse): StorageErrorKind {
+export function getErrorKind({ status, headers }: HttpResponse): StorageErrorKind {
   if (status === 503 && headers.has('retry-after')) return 'throttled';
   return ERROR_KINDS[status] ?? (status >= 400 && status < 500 ? 'refused' : 'unreachable');
 }

@@ -23,8 +23,8 @@ export interface HttpResponse {
   status: number;
   headers: Headers;
   body: Uint8Array;
-  /** The URL that responded, after redirects. */
-  url: string;
+  /** Exceeds the length of `body` when the server ignored `Range` and the body was sliced. */
+  receivedBytes: number;
 }
 
 const MAX_REPLY_BYTES = 32 * MIB;
@@ -142,8 +142,8 @@ async function fetchWithTimeout(fetch: Fetch, request: HttpRequest): Promise<Htt
     // A server that ignores `Range` sends the whole object with status 200.
     const slice = response.status === 200 ? range : undefined;
     const maxBytes = Math.max(MAX_REPLY_BYTES, range?.length ?? 0);
-    const responseBody = await readBody(response, { slice, maxBytes, onBytes: timeout.extend });
-    return { status: response.status, headers: response.headers, body: responseBody, url };
+    const content = await readBody(response, { slice, maxBytes, onBytes: timeout.extend });
+    return { status: response.status, headers: response.headers, ...content };
   } catch (error) {
     throwIfAborted(signal);
     if (error instanceof StorageError) throw error;
@@ -183,7 +183,7 @@ interface BodyOptions {
   onBytes: (byteCount: number) => void;
 }
 
-async function readBody(response: Response, options: BodyOptions): Promise<Uint8Array> {
+async function readBody(response: Response, options: BodyOptions) {
   const { slice = { offset: 0, length: Infinity }, maxBytes, onBytes } = options;
   const sliceEnd = slice.offset + slice.length;
   const reader = response.body?.getReader();
@@ -209,5 +209,5 @@ async function readBody(response: Response, options: BodyOptions): Promise<Uint8
       throw new StorageError('refused', `The server's reply exceeds ${maxBytes / MIB} MB.`);
     }
   }
-  return joinBytes(blocks);
+  return { body: joinBytes(blocks), receivedBytes };
 }

@@ -17,7 +17,7 @@ import {
 import { getObjectKey, unquoteEtag, type S3Client } from './client';
 import { ignoreRefusal } from './errors';
 
-/** Parses in about 50 ms on Hermes. */
+/** Below S3's 1,000, because parsing a page blocks the JavaScript thread. */
 export const S3_PAGE_SIZE = 250;
 
 const listingSchema = z.object({

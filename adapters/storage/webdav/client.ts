@@ -1,7 +1,7 @@
 import type { CryptoPrimitives } from '../../../src/ports/crypto';
 import type { WebDavCredentials } from '../../../src/ports/providers';
 import { sendRequest, type Fetch, type HttpRequest, type HttpResponse } from '../common/http';
-import { isHtmlPage } from '../common/http-errors';
+import { getErrorKind, isHtmlPage } from '../common/http-errors';
 import { encodePath, joinPath, ROOT_DIRECTORY } from '../common/paths';
 import {
   createBasicAuthorizer,
@@ -37,12 +37,15 @@ export class WebDavClient {
   }
 
   /**
-   * Returns a 404, or a 403 page, only once the account's own URL has answered as WebDAV. A captive
-   * portal, or a reverse proxy whose backend is down, gives the same statuses for every path.
+   * Returns a 404, or a refusal page, only once the account's own URL has answered as WebDAV. A
+   * captive portal, or a reverse proxy whose backend is down, gives the same statuses for every path.
    */
   async send(request: HttpRequest): Promise<HttpResponse> {
     const response = await this.sendAuthenticated(request);
-    if (response.status === 404 || (response.status === 403 && isHtmlPage(response))) {
+    // Apache refuses MKCOL with a page whenever the directory already exists.
+    const isRefusalPage =
+      request.method !== 'MKCOL' && isHtmlPage(response) && getErrorKind(response) === 'refused';
+    if (response.status === 404 || isRefusalPage) {
       await this.fetchBaseResource(request.signal);
     }
     return response;

@@ -20,7 +20,7 @@ export interface DavResource {
   quotaAvailableBytes: number | null;
 }
 
-/** Parses in about 50 ms on Hermes. */
+/** Parsing is synchronous, so a long listing yields to the event loop between batches. */
 const RESOURCES_PER_BATCH = 100;
 
 const propertiesSchema = defineXmlElement({
