@@ -1,14 +1,20 @@
-import type { mtp, tl } from '@mtcute/core';
+import type { ConnectionKind, mtp, tl } from '@mtcute/core';
 import { StorageError } from '../../../src/ports/storage';
-import { AbortError, onAbort, throwIfAborted } from '../../../src/utils/async';
+import { onAbort, throwIfAborted } from '../../../src/utils/async';
+import { waitUnlessAborted } from './abort';
 import type { CredentialStore } from './credential-store';
 import { isTelegramError, TelegramError } from './errors';
 import type { ConnectRpcClient, RpcClient, RpcOptions, RpcResult } from './rpc-client';
 
 /** Includes the key exchange that precedes the first request to a data centre. */
-const REQUEST_TIMEOUT_MS = 60_000;
-/** File parts share the link: 4 MiB in flight take about nine minutes at 8 KiB/s. */
-const TRANSFER_TIMEOUT_MS = 600_000;
+const BASE_TIMEOUT_MS = 60_000;
+/** Added for each request in flight of the same kind, because they queue on a slow link. */
+const TRANSFER_ALLOWANCE_MS: Record<ConnectionKind, number> = {
+  main: 0,
+  upload: 180_000,
+  download: 15_000,
+  downloadSmall: 15_000,
+};
 const IDLE_TIMEOUT_MS = 120_000;
 
 /**
@@ -18,7 +24,7 @@ const IDLE_TIMEOUT_MS = 120_000;
 export class TelegramApi {
   private client: Promise<RpcClient> | null = null;
   private disconnection: Promise<unknown> = Promise.resolve();
-  private activeRequestCount = 0;
+  private readonly activeRequests = new Set<RpcOptions>();
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -53,8 +59,13 @@ export class TelegramApi {
   }
 
   private getClient(): Promise<RpcClient> {
-    this.client ??= this.disconnection.then(() => this.connectClient(this.credentials));
-    return this.client;
+    if (this.client) return this.client;
+    const client = this.disconnection.then(() => this.connectClient(this.credentials));
+    this.client = client;
+    client.catch(() => {
+      if (this.client === client) this.client = null;
+    });
+    return client;
   }
 
   private async sendRequest<Request extends tl.RpcMethod>(
@@ -64,16 +75,14 @@ export class TelegramApi {
     throwIfAborted(abortSignal);
     const controller = new AbortController();
     const unsubscribe = onAbort(abortSignal, () => controller.abort());
-    const timeoutMs = kind === 'main' ? REQUEST_TIMEOUT_MS : TRANSFER_TIMEOUT_MS;
-    const timer = setTimeout(() => controller.abort(), timeoutMs);
-    this.updateActiveRequestCount(1);
+    const options = { kind, dcId, abortSignal: controller.signal };
+    this.activeRequests.add(options);
+    this.resetIdleTimer();
+    const timer = setTimeout(() => controller.abort(), this.getTimeoutMs(kind));
 
     try {
-      const options = { kind, dcId, abortSignal: controller.signal };
-      const reply = await Promise.race([
-        this.getClient().then((client) => client.call(request, options)),
-        rejectOnAbort(controller.signal),
-      ]);
+      const call = this.getClient().then((client) => client.call(request, options));
+      const reply = await waitUnlessAborted(call, controller.signal);
       if (isRpcError(reply)) throw new TelegramError(reply);
       return reply;
     } catch (error) {
@@ -84,22 +93,23 @@ export class TelegramApi {
     } finally {
       clearTimeout(timer);
       unsubscribe();
-      this.updateActiveRequestCount(-1);
+      this.activeRequests.delete(options);
+      this.resetIdleTimer();
     }
+  }
+
+  private getTimeoutMs(kind: ConnectionKind): number {
+    const requestCount = [...this.activeRequests].filter((active) => active.kind === kind).length;
+    return BASE_TIMEOUT_MS + requestCount * TRANSFER_ALLOWANCE_MS[kind];
   }
 
   /** An idle client is closed, because its pings and reconnections would drain the battery. */
-  private updateActiveRequestCount(delta: number): void {
-    this.activeRequestCount += delta;
+  private resetIdleTimer(): void {
     clearTimeout(this.idleTimer);
-    if (this.activeRequestCount === 0 && this.client) {
+    if (this.activeRequests.size === 0 && this.client) {
       this.idleTimer = setTimeout(() => void this.disconnect(), IDLE_TIMEOUT_MS);
     }
   }
-}
-
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
-  return new Promise((_resolve, reject) => onAbort(signal, () => reject(new AbortError())));
 }
 
 function isRpcError(reply: unknown): reply is mtp.RawMt_rpc_error {

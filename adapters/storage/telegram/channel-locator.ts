@@ -1,9 +1,10 @@
 import type { tl } from '@mtcute/core';
 import Long from 'long';
+import { isStorageError } from '../../../src/ports/storage';
 import type { TelegramApi } from './api';
 import { formatSubdirectoryTag } from './captions';
 import { Channel } from './channel';
-import { listOwnChannels } from './dialogs';
+import { DialogScan } from './dialogs';
 import { createUnexpectedReplyError } from './errors';
 
 const CREDENTIAL_KEY = 'channel';
@@ -15,6 +16,9 @@ const CHANNEL_DESCRIPTION = `Tarn keeps your files here. Deleting this channel o
 export class ChannelLocator {
   private search: Promise<Channel | null> | null = null;
   private creation: Promise<Channel> | null = null;
+  /** A long chat list causes flood waits, so a search that restarted each time might never end. */
+  private throttledScan: DialogScan | null = null;
+  private readonly unrelatedChannelIds = new Set<number>();
 
   constructor(private readonly api: TelegramApi) {}
 
@@ -53,11 +57,20 @@ export class ChannelLocator {
   }
 
   private async searchChannel(): Promise<Channel | null> {
-    for (const chat of await listOwnChannels(this.api)) {
-      const channel = this.toChannel(chat);
-      if (await isStorageChannel(channel)) return this.saveChannel(channel);
+    const scan = this.throttledScan ?? new DialogScan(this.api);
+    this.throttledScan = null;
+    try {
+      for (const chat of await scan.listOwnChannels()) {
+        if (this.unrelatedChannelIds.has(chat.id)) continue;
+        const channel = this.toChannel(chat);
+        if (await isStorageChannel(channel)) return await this.saveChannel(channel);
+        this.unrelatedChannelIds.add(chat.id);
+      }
+      return null;
+    } catch (error) {
+      if (isStorageError(error, 'throttled')) this.throttledScan = scan;
+      throw error;
     }
-    return null;
   }
 
   private async createChannel(): Promise<Channel> {

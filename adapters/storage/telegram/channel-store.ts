@@ -9,6 +9,7 @@ import type {
 import { throwIfAborted } from '../../../src/utils/async';
 import type { ObjectStore } from '../common/object-store';
 import { getBaseName } from '../common/paths';
+import { waitUnlessAborted } from './abort';
 import type { TelegramApi } from './api';
 import type { Channel, ChannelEntry } from './channel';
 import { ChannelLocator } from './channel-locator';
@@ -41,7 +42,7 @@ export class ChannelStore implements ObjectStore {
 
   async putObject(request: PutRequest): Promise<string> {
     throwIfAborted(request.signal);
-    const channel = await this.locator.findOrCreateChannel();
+    const channel = await waitUnlessAborted(this.locator.findOrCreateChannel(), request.signal);
     const parts = new PartUpload(this.api, this.crypto, request);
     const messageId = await this.withContext(channel, ({ directories }) =>
       uploadDocument(directories, parts, request),
@@ -95,7 +96,7 @@ export class ChannelStore implements ObjectStore {
 
   private findChannel(signal: AbortSignal | undefined): Promise<Channel | null> {
     throwIfAborted(signal);
-    return this.locator.findChannel();
+    return waitUnlessAborted(this.locator.findChannel(), signal);
   }
 
   private async withContext<T>(

@@ -171,13 +171,17 @@ function getMessages(reply: tl.messages.TypeMessages): tl.TypeMessage[] {
   return reply.messages;
 }
 
-/** Returns no entry for a deleted message, or for one that the user wrote or forwarded. */
+/** Returns no entry for a deleted or forwarded message, or for the user's own text. */
 function toEntries(message: tl.TypeMessage): ChannelEntry[] {
   if (message._ !== 'message' || message.fwdFrom) return [];
-  const path = parseCaption(message.message);
-  if (path === null) return [];
   const { id, date, media } = message;
   const attachment = media?._ === 'messageMediaDocument' ? media.document : undefined;
   const document = attachment?._ === 'document' ? attachment : null;
-  return [{ messageId: id, path, sentAt: date * 1000, document }];
+  if (media && !document) return [];
+  // A document stays readable by its id after the user has edited its caption.
+  const fileName = document?.attributes.find(
+    (item) => item._ === 'documentAttributeFilename',
+  )?.fileName;
+  const path = parseCaption(message.message) ?? fileName;
+  return path === undefined ? [] : [{ messageId: id, path, sentAt: date * 1000, document }];
 }

@@ -6,41 +6,58 @@ import { createUnexpectedReplyError } from './errors';
 type DialogPage = tl.messages.RawDialogs | tl.messages.RawDialogsSlice;
 type PageOffset = Pick<tl.messages.RawGetDialogsRequest, 'offsetDate' | 'offsetId' | 'offsetPeer'>;
 
-const MAIN_FOLDER_ID = 0;
-const ARCHIVE_FOLDER_ID = 1;
+/** The main chat list and the archive. */
+const FOLDER_IDS = [0, 1];
 const PAGE_SIZE = 100;
 const FIRST_PAGE: PageOffset = { offsetDate: 0, offsetId: 0, offsetPeer: { _: 'inputPeerEmpty' } };
 
-/** Every channel that the user created, oldest first. Rejects unless all dialogs were read. */
-export async function listOwnChannels(api: TelegramApi): Promise<tl.RawChannel[]> {
-  const channels = new Map<number, tl.RawChannel>();
-  for (const folderId of [MAIN_FOLDER_ID, ARCHIVE_FOLDER_ID]) {
-    for (const chat of await listChats(api, folderId)) {
+/** One pass over the user's dialogs. After a failure, the next call resumes at the same page. */
+export class DialogScan {
+  private readonly channels = new Map<number, tl.RawChannel>();
+  /** By folder id. Null once a folder's last page has been read. */
+  private readonly nextOffsets = new Map<number, PageOffset | null>(
+    FOLDER_IDS.map((folderId) => [folderId, FIRST_PAGE]),
+  );
+
+  constructor(private readonly api: TelegramApi) {}
+
+  /** Every channel that the user created, oldest first. Rejects unless all dialogs were read. */
+  async listOwnChannels(): Promise<tl.RawChannel[]> {
+    for (const folderId of FOLDER_IDS) await this.readRemainingPages(folderId);
+    for (const folderId of FOLDER_IDS) {
+      // Pinned dialogs are out of date order, so the pages exclude them.
+      this.collectChannels(await this.api.call({ _: 'messages.getPinnedDialogs', folderId }));
+      // A dialog that received a message during the scan has moved to the first page.
+      this.collectChannels(await fetchPage(this.api, folderId, FIRST_PAGE));
+    }
+    return [...this.channels.values()].sort(
+      (left, right) => left.date - right.date || left.id - right.id,
+    );
+  }
+
+  private async readRemainingPages(folderId: number): Promise<void> {
+    let offset = this.nextOffsets.get(folderId);
+    while (offset) {
+      const page = await fetchPage(this.api, folderId, offset);
+      this.collectChannels(page);
+      const nextOffset = getNextOffset(page);
+      if (isEqual(nextOffset, offset)) throw createUnexpectedReplyError(page);
+      offset = nextOffset;
+      this.nextOffsets.set(folderId, offset);
+    }
+  }
+
+  private collectChannels({ chats }: { chats: tl.TypeChat[] }): void {
+    for (const chat of chats) {
       if (chat._ === 'channel' && chat.creator && chat.broadcast && !chat.min) {
-        channels.set(chat.id, chat);
+        this.channels.set(chat.id, chat);
       }
     }
   }
-  return [...channels.values()].sort((left, right) => left.date - right.date || left.id - right.id);
 }
 
-async function listChats(api: TelegramApi, folderId: number): Promise<tl.TypeChat[]> {
-  // Pinned dialogs are out of date order, so they would corrupt the page offsets.
-  const { chats } = await api.call({ _: 'messages.getPinnedDialogs', folderId });
-  let offset: PageOffset | null = FIRST_PAGE;
-  let pageCount = 0;
-  while (offset) {
-    const page = await fetchPage(api, folderId, offset);
-    chats.push(...page.chats);
-    const nextOffset = getNextOffset(page);
-    if (JSON.stringify(nextOffset) === JSON.stringify(offset))
-      throw createUnexpectedReplyError(page);
-    offset = nextOffset;
-    pageCount++;
-  }
-  // A dialog that received a message during the scan has moved to the first page.
-  if (pageCount > 1) chats.push(...(await fetchPage(api, folderId, FIRST_PAGE)).chats);
-  return chats;
+function isEqual(left: unknown, right: unknown): boolean {
+  return JSON.stringify(left) === JSON.stringify(right);
 }
 
 async function fetchPage(
@@ -67,7 +84,7 @@ function getNextOffset(page: DialogPage): PageOffset | null {
     if (dialog._ !== 'dialog') continue;
     const { peer, topMessage } = dialog;
     const message = page.messages.find(
-      ({ id, peerId }) => id === topMessage && JSON.stringify(peerId) === JSON.stringify(peer),
+      ({ id, peerId }) => id === topMessage && isEqual(peerId, peer),
     );
     if (message && message._ !== 'messageEmpty') {
       return {

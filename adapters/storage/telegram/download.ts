@@ -2,9 +2,10 @@ import { LruMap } from '@fuman/utils';
 import type { tl } from '@mtcute/core';
 import PQueue from 'p-queue';
 import { isStorageError, StorageError, type ByteRange } from '../../../src/ports/storage';
-import { onAbort, throwIfAborted } from '../../../src/utils/async';
+import { throwIfAborted } from '../../../src/utils/async';
 import { KIB, splitRange } from '../../../src/utils/bytes';
 import { joinBytes } from '../common/join-bytes';
+import { withCancellation } from './abort';
 import type { TelegramApi } from './api';
 import type { Channel } from './channel';
 import { createUnexpectedReplyError, isTelegramError } from './errors';
@@ -36,7 +37,9 @@ export class Downloader {
     this.throttledReads.delete(readKey);
     try {
       return await this.withDocument(messageId, signal, (document) =>
-        this.readDocument(document, range, blocks, signal),
+        withCancellation(signal, (readSignal) =>
+          this.readDocument(document, range, blocks, readSignal),
+        ),
       );
     } catch (error) {
       if (isStorageError(error, 'throttled')) this.throttledReads.set(readKey, blocks);
@@ -71,30 +74,22 @@ export class Downloader {
     document: tl.RawDocument,
     range: ByteRange,
     blocks: Blocks,
-    signal?: AbortSignal,
+    signal: AbortSignal,
   ): Promise<Uint8Array> {
     const end = Math.min(range.offset + range.length, document.size);
     if (range.offset >= end) return new Uint8Array(0);
-    const controller = new AbortController();
-    const unsubscribe = onAbort(signal, () => controller.abort());
     const queue = new PQueue({ concurrency: MAX_BLOCKS_IN_FLIGHT });
 
     const readBlock = async ({ offset, length }: ByteRange) => {
       const start = Math.max(offset, range.offset);
       const block =
-        blocks.get(offset) ??
-        (await this.fetchBytes(document, start, offset + length, controller.signal));
+        blocks.get(offset) ?? (await this.fetchBytes(document, start, offset + length, signal));
       blocks.set(offset, block);
       return block;
     };
     const blockRanges = [...splitRange(alignDown(range.offset, BLOCK_BYTES), end, BLOCK_BYTES)];
     const tasks = blockRanges.map((blockRange) => () => readBlock(blockRange));
-    try {
-      return joinBytes(await queue.addAll(tasks, { throwOnTimeout: true }));
-    } finally {
-      controller.abort();
-      unsubscribe();
-    }
+    return joinBytes(await queue.addAll(tasks, { throwOnTimeout: true }));
   }
 
   /** Fetches `[start, end)`, which lies within one block. */

@@ -3,10 +3,10 @@ import Long from 'long';
 import { z } from 'zod';
 import type { CryptoPrimitives } from '../../../src/ports/crypto';
 import { isStorageError, StorageError, type PutRequest } from '../../../src/ports/storage';
-import { onAbort } from '../../../src/utils/async';
 import { KIB, MIB, splitRange } from '../../../src/utils/bytes';
 import { parseCheckpoint } from '../common/checkpoint';
 import { getBaseName } from '../common/paths';
+import { withCancellation } from './abort';
 import type { TelegramApi } from './api';
 import type { UploadedFile } from './channel';
 
@@ -71,18 +71,15 @@ export class PartUpload {
   async sendRemainingParts(): Promise<void> {
     const initialPartCount = this.progress.confirmedPartCount;
     if (initialPartCount === this.partCount) return;
-    const controller = new AbortController();
-    const unsubscribe = onAbort(this.request.signal, () => controller.abort());
     try {
-      await this.sendPartsFrom(initialPartCount, controller.signal);
+      await withCancellation(this.request.signal, (signal) =>
+        this.sendPartsFrom(initialPartCount, signal),
+      );
     } catch (error) {
-      controller.abort();
       // Flood waits can come more often than checkpoints, and each attempt must still advance.
       const hasAdvanced = this.progress.confirmedPartCount > initialPartCount;
       if (isStorageError(error, 'throttled') && hasAdvanced) await this.saveProgress();
       throw error;
-    } finally {
-      unsubscribe();
     }
   }
 

@@ -23,10 +23,12 @@ interface SignInAttempt {
   challenge?: SrpChallenge;
 }
 
+/** Created on first use, because hashing the password is slow. */
+let verifier: SrpVerifier | undefined;
+
 /** The methods that need no authorisation. */
 export function createAuthHandlers(state: AccountState): Handlers {
   const attemptsByKey = new Map<string, SignInAttempt>();
-  let verifier: SrpVerifier | undefined;
 
   function getPasswordAttempt(authKey: string): SignInAttempt {
     const attempt = attemptsByKey.get(authKey);

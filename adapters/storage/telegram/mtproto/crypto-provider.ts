@@ -4,7 +4,7 @@ import {
   type ICryptoProvider,
   type IEncryptionScheme,
 } from '@mtcute/core/utils.js';
-import { decompressSync, inflateSync } from 'fflate';
+import { decompressSync, unzlibSync } from 'fflate';
 import type * as NodeCrypto from 'node:crypto';
 import { decryptIge, encryptIge } from './aes-ige';
 
@@ -68,7 +68,9 @@ export class MtprotoCryptoProvider extends BaseCryptoProvider implements ICrypto
   }
 
   inflate(data: Uint8Array, maxSize: number): Uint8Array {
-    return inflateSync(data, { out: new Uint8Array(maxSize) });
+    const output = unzlibSync(data, { out: new Uint8Array(maxSize + 1) });
+    if (output.length > maxSize) throw new Error(`The inflated data exceeds maxSize=${maxSize}.`);
+    return output;
   }
 
   randomFill(buffer: Uint8Array): void {
