@@ -20,6 +20,8 @@ export class DriveAccount {
   fault: AccountFault | null = null;
   /** If set, the API denies access tokens that lack this scope. */
   requiredScope: string | null = null;
+  private externalUsedBytes: number;
+  private readonly externalUsagePath: string;
 
   constructor(
     readonly profile: AccountProfile,
@@ -29,16 +31,25 @@ export class DriveAccount {
     this.tree = new FileTree(join(directory, 'files'));
     this.uploads = new UploadStore(join(directory, 'uploads'), hashContent);
     this.quotaBytes = profile.quotaBytes;
+    this.externalUsagePath = join(directory, 'external-usage.txt');
+    const savedUsage = fs.readFileSync(this.externalUsagePath, { encoding: 'utf8', flag: 'a+' });
+    this.externalUsedBytes = Number(savedUsage);
+  }
+
+  /** Sets the space that other apps use. */
+  setExternalUsage(usedBytes: number): void {
+    this.externalUsedBytes = usedBytes;
+    fs.writeFileSync(this.externalUsagePath, String(usedBytes));
   }
 
   getUsedBytes(): number {
     if (this.fault === 'full' && this.quotaBytes !== null) return this.quotaBytes;
-    return this.tree.usedBytes;
+    return this.tree.usedBytes + this.externalUsedBytes;
   }
 
   hasSpaceFor(sizeBytes: number): boolean {
     if (this.fault === 'full') return false;
-    return this.quotaBytes === null || this.tree.usedBytes + sizeBytes <= this.quotaBytes;
+    return this.quotaBytes === null || this.getUsedBytes() + sizeBytes <= this.quotaBytes;
   }
 
   deleteData(): void {

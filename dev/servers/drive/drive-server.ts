@@ -13,6 +13,7 @@ import { ApiError, handleApiError, sendContent } from './http';
 import type { HashContent } from './upload-store';
 
 export interface DriveServer extends LocalServer {
+  setExternalUsage(accountId: string, usedBytes: number): Promise<void>;
   expireAccessTokens(accountId: string): Promise<void>;
   expireUploadSessions(accountId: string): Promise<void>;
   /** Invalidates every token, as removing the app in the provider's settings does. */
@@ -131,6 +132,8 @@ export async function startDriveServer(
     async setQuota(accountId, quotaBytes) {
       getAccount(accountId).quotaBytes = quotaBytes;
     },
+    setExternalUsage: async (accountId, usedBytes) =>
+      getAccount(accountId).setExternalUsage(usedBytes),
     async requireScope(accountId, scope) {
       getAccount(accountId).requiredScope = scope;
     },
