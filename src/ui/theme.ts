@@ -27,6 +27,10 @@ interface ThemeOptions {
   trueBlack: boolean;
 }
 
+export function getAccentGradient(accent: AccentName): string[] {
+  return [ACCENTS[accent].light, ...ACCENTS[accent].gradientStops];
+}
+
 export function createTheme({ mode, accent: accentName, trueBlack }: ThemeOptions) {
   const isDark = mode === 'dark';
   const surfaces = SURFACES[isDark && trueBlack ? 'black' : mode];
@@ -59,7 +63,7 @@ export function createTheme({ mode, accent: accentName, trueBlack }: ThemeOption
       media: BLACK,
       scrim: applyAlpha(BLACK, isDark ? 0.7 : 0.4),
     },
-    gradient: [accent.light, ...accent.gradientStops],
+    gradient: getAccentGradient(accentName),
     tones: {
       accent: createTint(accent[mode]),
       danger: createTint(TEXT_COLORS.danger[mode]),

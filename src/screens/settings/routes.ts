@@ -2,6 +2,7 @@ import type { ScreenMap } from '../../navigation/routes';
 import { AboutScreen } from './AboutScreen';
 import { AppearanceScreen } from './AppearanceScreen';
 import { LanguageScreen } from './LanguageScreen';
+import { LicensesScreen } from './LicensesScreen';
 import { SettingsScreen } from './SettingsScreen';
 
 export type SettingsParams = {
@@ -9,6 +10,7 @@ export type SettingsParams = {
   Appearance: undefined;
   Language: undefined;
   About: undefined;
+  Licenses: undefined;
 };
 
 export const settingsScreens: ScreenMap<SettingsParams> = {
@@ -16,4 +18,5 @@ export const settingsScreens: ScreenMap<SettingsParams> = {
   Appearance: AppearanceScreen,
   Language: LanguageScreen,
   About: AboutScreen,
+  Licenses: LicensesScreen,
 };

@@ -1,0 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/Card';
+import { blendColors } from '../../ui/color';
+import { Gradient } from '../../ui/Gradient';
+import { Hint } from '../../ui/Hint';
+import { IconTile } from '../../ui/IconTile';
+import { Text } from '../../ui/Text';
+import { selectTint } from '../../ui/theme';
+import { radii, spacing } from '../../ui/tokens';
+import { useTheme } from '../../ui/useTheme';
+
+interface ShortcutTileProps {
+  icon: LucideIcon;
+  /** An index into the theme's `folderTints`. */
+  tintIndex: number;
+  label: string;
+  hint: string;
+  onPress: () => void;
+}
+
+export function ShortcutTile({ icon, tintIndex, label, hint, onPress }: ShortcutTileProps) {
+  const { colors, folderTints } = useTheme();
+  const { color } = selectTint(folderTints, tintIndex);
+  return (
+    <Card aria-label={label} accessibilityHint={hint} onPress={onPress} style={styles.tile}>
+      <Gradient colors={[blendColors(color, colors.card, 0.08), colors.card]} radius={radii.card} />
+      <IconTile icon={icon} tone={{ color: colors.onGradient, wash: color }} />
+      <View style={styles.text}>
+        <Text variant="row">{label}</Text>
+        <Hint text={hint} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.md, padding: spacing.lg },
+  text: { gap: 2 },
+});
