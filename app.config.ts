@@ -10,6 +10,7 @@ import {
 } from './plugins/permission-prompts';
 import { withAsyncStorageSize } from './plugins/with-async-storage-size';
 import { withDocumentPage } from './plugins/with-document-page';
+import { withHttpClient } from './plugins/with-http-client';
 import { withManifestOverrides } from './plugins/with-manifest-overrides';
 import { withNetworkSecurity } from './plugins/with-network-security';
 import { withTextFileShares } from './plugins/with-text-file-shares';
@@ -112,6 +113,7 @@ const baseConfig: ExpoConfig = {
 const localPlugins = [
   withAsyncStorageSize,
   withDocumentPage,
+  withHttpClient,
   withManifestOverrides,
   withNetworkSecurity,
   withTextFileShares,

@@ -5,12 +5,14 @@ import { z } from 'zod';
 const LOCALES_DIRECTORY = path.join(__dirname, '../src/i18n/locales');
 
 const localeSchema = z.object({
-  permissionPrompts: z.object({
-    readPhotos: z.string(),
-    savePhotos: z.string(),
-    faceId: z.string(),
-    localNetwork: z.string(),
-  }),
+  permissionPrompts: z
+    .object({
+      readPhotos: z.string(),
+      savePhotos: z.string(),
+      faceId: z.string(),
+      localNetwork: z.string(),
+    })
+    .optional(),
 });
 
 export function listLanguages(): string[] {
@@ -30,6 +32,10 @@ function findLocaleFile(language: string): string {
 export function readPermissionPrompts(language: string): Record<string, string> {
   const json = readFileSync(findLocaleFile(language), 'utf8');
   const { permissionPrompts } = localeSchema.parse(JSON.parse(json));
+  if (!permissionPrompts) {
+    if (language === 'en') throw new Error('The English locale has no permissionPrompts section');
+    return readPermissionPrompts('en');
+  }
   return {
     NSPhotoLibraryUsageDescription: permissionPrompts.readPhotos,
     NSPhotoLibraryAddUsageDescription: permissionPrompts.savePhotos,

@@ -5,7 +5,7 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 import { buildDocumentPage } from './build-document-page';
-import { writeProjectFile } from './write-project-file';
+import { writeProjectFile } from './project-files';
 
 const PAGE_NAME = 'document-page.html';
 

@@ -4,7 +4,7 @@ import {
   withDangerousMod,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import { writeProjectFile } from './write-project-file';
+import { writeProjectFile } from './project-files';
 
 /** The hosted providers never need plain HTTP or a user-installed certificate authority. */
 const PROVIDER_DOMAINS = [

@@ -1,4 +1,5 @@
 import { withMainActivity, type ConfigPlugin } from 'expo/config-plugins';
+import { editSource, type SourceEdit } from './project-files';
 
 const ACTIVITY_METHODS = `
   override fun onNewIntent(intent: Intent) {
@@ -13,7 +14,7 @@ const ACTIVITY_METHODS = `
   }
 `;
 
-const EDITS: [pattern: RegExp, replacement: string][] = [
+const EDITS: SourceEdit[] = [
   [/^import android\.os\.Bundle$/m, 'import android.content.Intent\n$&'],
   [/^( +)super\.onCreate\(/m, '$1retypeSharedTextFile(intent)\n$&'],
   [/}\s*$/, `${ACTIVITY_METHODS}$&`],
@@ -25,12 +26,6 @@ const EDITS: [pattern: RegExp, replacement: string][] = [
  */
 export const withTextFileShares: ConfigPlugin = (config) =>
   withMainActivity(config, (mod) => {
-    const activity = mod.modResults;
-    if (activity.contents.includes(ACTIVITY_METHODS)) return mod;
-    for (const [pattern, replacement] of EDITS) {
-      if (!pattern.test(activity.contents))
-        throw new Error(`MainActivity does not match ${pattern}`);
-      activity.contents = activity.contents.replace(pattern, replacement);
-    }
+    editSource(mod.modResults, 'retypeSharedTextFile', EDITS);
     return mod;
   });

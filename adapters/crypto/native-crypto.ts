@@ -1,7 +1,7 @@
 import { hchacha } from '@noble/ciphers/chacha.js';
 import { concatBytes, u32, u8, utf8ToBytes } from '@noble/ciphers/utils.js';
 import type * as NodeCrypto from 'node:crypto';
-import type { AeadParams, CryptoPrimitives } from '../../src/ports/crypto';
+import type { AeadParams, CryptoPrimitives, Hasher } from '../../src/ports/crypto';
 
 /** The part of `node:crypto` that react-native-quick-crypto also implements. */
 export type NativeCryptoModule = Pick<
@@ -26,8 +26,20 @@ function deriveSubkey({ key, nonce }: AeadParams): { subkey: Uint8Array; iv: Uin
 
 export function createNativeCrypto(native: NativeCryptoModule): CryptoPrimitives {
   return {
-    getRandomBytes: (length) => Uint8Array.from(native.randomBytes(length)),
-    createHasher: (algorithm) => native.createHash(algorithm),
+    getRandomBytes: (length) => new Uint8Array(native.randomBytes(length)),
+
+    createHasher(algorithm) {
+      const hash = native.createHash(algorithm);
+      const hasher: Hasher = {
+        update(bytes) {
+          hash.update(bytes);
+          return hasher;
+        },
+        // A Buffer would differ from the reference's result: its `slice` does not copy.
+        digest: () => new Uint8Array(hash.digest()),
+      };
+      return hasher;
+    },
 
     encrypt(params, plaintext) {
       const { subkey, iv } = deriveSubkey(params);

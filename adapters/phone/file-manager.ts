@@ -1,9 +1,9 @@
 import { AppRegistry } from 'react-native';
+import { getAndroidModule } from '../../modules/tarn-files/android-module';
 import {
   FILE_MANAGER_TASK,
-  getAndroidModule,
   type FileManagerRequest,
-} from '../../modules/tarn-files/android-module';
+} from '../../modules/tarn-files/file-manager-request';
 import type { FileManagerBridge, FileManagerHandler } from '../../src/ports/file-manager';
 import { onAbort } from '../../src/utils/async';
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
 import type { AppDirectory } from '../../../src/ports/file-system';
+import { encodeComponent } from '../../storage/common/paths';
 import { IS_ANDROID } from '../system';
 
 const APP_DIRECTORY_URIS: Record<AppDirectory, string> = {
@@ -14,12 +15,9 @@ const APP_DIRECTORY_URIS: Record<AppDirectory, string> = {
 
 const IOS_CONTAINER_PATTERN = /^file:.*\/Application\/[\dA-F-]{36}(?=\/Library\/)/;
 
-/** Android finds no MIME type for a URI that holds one of `!'*~`, so those are escaped too. */
+/** Android finds no MIME type for a URI that holds an unescaped `~`. */
 function encodeSegment(segment: string): string {
-  return encodeURIComponent(segment).replace(
-    /[!'*~]/g,
-    (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
-  );
+  return encodeComponent(segment).replaceAll('~', '%7E');
 }
 
 /** `Paths.join` leaves characters such as `[` and `|` unescaped, which Android's parser rejects. */

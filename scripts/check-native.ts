@@ -1,0 +1,21 @@
+/** Checks the release build as far as Node alone can. It compiles no native code. */
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { checkBundles } from './native/check-bundles';
+import { checkProjects } from './native/check-projects';
+
+async function runChecks(): Promise<void> {
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'tarn-native-'));
+  try {
+    await checkProjects(temporaryDirectory);
+    checkBundles(temporaryDirectory);
+  } finally {
+    rmSync(temporaryDirectory, { recursive: true, force: true });
+  }
+}
+
+runChecks().catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
