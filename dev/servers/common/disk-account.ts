@@ -1,8 +1,8 @@
-import { mkdirSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import type { Request, Response } from 'express';
-import type { AccountFault, LocalServer, StoredObject, TestAccount } from '../local-server';
+import type { AccountFault, LocalServer, StoredObject } from '../local-server';
 
 const ROOT_PREFIX = 'Tarn/';
 
@@ -18,6 +18,8 @@ interface DiskLayout {
 export class DiskAccount {
   fault: AccountFault | null = null;
   quotaBytes: number | null;
+  private externalBytes = 0;
+  private readonly externalUsagePath: string;
   /** By key. Includes uploads in progress, so that concurrent ones cannot exceed the quota. */
   private readonly objectSizes = new Map<string, number>();
 
@@ -28,13 +30,25 @@ export class DiskAccount {
   ) {
     this.quotaBytes = defaultQuotaBytes;
     mkdirSync(layout.directory, { recursive: true });
+    this.externalUsagePath = `${layout.directory}.external-usage`;
+    if (existsSync(this.externalUsagePath)) {
+      this.externalBytes = Number(readFileSync(this.externalUsagePath, 'utf8'));
+    }
     for (const { path, sizeBytes } of this.listObjects()) {
       this.objectSizes.set(ROOT_PREFIX + path, sizeBytes);
     }
   }
 
   getUsedBytes(): number {
-    return [...this.objectSizes.values()].reduce((sum, sizeBytes) => sum + sizeBytes, 0);
+    return [...this.objectSizes.values()].reduce(
+      (sum, sizeBytes) => sum + sizeBytes,
+      this.externalBytes,
+    );
+  }
+
+  async setExternalUsage(usedBytes: number): Promise<void> {
+    this.externalBytes = usedBytes;
+    await writeFile(this.externalUsagePath, String(usedBytes));
   }
 
   /** Returns the fault with which to reject a request for `key`, or else tracks its effect on usage. */
@@ -89,6 +103,7 @@ export class DiskAccount {
     await rm(this.layout.directory, { recursive: true, force: true, maxRetries: 3 });
     await mkdir(this.layout.directory, { recursive: true });
     this.objectSizes.clear();
+    await this.setExternalUsage(0);
   }
 
   private getFilePath(key: string, suffix = this.layout.contentSuffix ?? ''): string {
@@ -122,6 +137,7 @@ export function createDiskControls(
     async setQuota(accountId, quotaBytes) {
       getAccount(accountId).quotaBytes = quotaBytes;
     },
+    setExternalUsage: (accountId, usedBytes) => getAccount(accountId).setExternalUsage(usedBytes),
     listObjects: async (accountId) => getAccount(accountId).listObjects(),
     readObject: (accountId, path) => getAccount(accountId).readObject(path),
     deleteObject: (accountId, path) => getAccount(accountId).deleteObject(path),

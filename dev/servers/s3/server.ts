@@ -75,6 +75,8 @@ export async function startS3Server(options: LocalServerOptions): Promise<LocalS
   return {
     ...listener,
     ...createDiskControls([...accountsByBucket.values()]),
+    // S3 reports no usage.
+    setExternalUsage: undefined,
     accounts: PROFILES.map(({ bucket, ...profile }) => ({
       ...profile,
       type: 's3',
