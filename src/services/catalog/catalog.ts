@@ -119,6 +119,11 @@ export class Catalog {
     };
   }
 
+  /** True once any file has been added, even if it has since been purged. */
+  hasFiles(): boolean {
+    return this.records.getEntries(FILE_KIND).size > 0;
+  }
+
   /** Includes the trash, old versions and system files. */
   getStoredBytes(accountId: string): number {
     return this.records.storedBytesByAccount.get(accountId) ?? 0;
@@ -145,9 +150,9 @@ export class Catalog {
 
   hasPurgedContent(sha256: string): boolean {
     this.purgedHashes ??= new Set(
-      this.records
-        .listTaggedEntries('purged')
-        .flatMap(({ id }) => this.records.readFile(id).purgedHashes),
+      Array.from(this.records.getTaggedEntries('purged')).flatMap(
+        ({ id }) => this.records.readFile(id).purgedHashes,
+      ),
     );
     return this.purgedHashes.has(sha256);
   }
@@ -303,7 +308,10 @@ export class Catalog {
         if (entry.file) lookup.addFile(entry.file);
       }
       this.versionsByFile.delete(entry.id);
-      if (this.records.hasTag(entry, 'purged')) this.purgedHashes = null;
+      if (this.purgedHashes && this.records.getTaggedEntries('purged').has(entry)) {
+        for (const hash of this.records.readFile(entry.id).purgedHashes)
+          this.purgedHashes.add(hash);
+      }
       this.pendingChange?.fileIds.add(entry.id);
       this.revision++;
     }

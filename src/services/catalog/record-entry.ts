@@ -2,7 +2,8 @@ import type { FileView } from './file-view';
 import type { FileItem } from './model';
 
 /** Marks the few file records that a query must parse, so that the rest stay unparsed. */
-export type RecordTag = 'garbage' | 'purged' | 'moved';
+export const RECORD_TAGS = ['garbage', 'purged', 'moved'] as const;
+export type RecordTag = (typeof RECORD_TAGS)[number];
 
 /** A record in memory: its serialised form, and what listings need without parsing it. */
 export interface RecordEntry {
@@ -56,7 +57,7 @@ export type EntryRow = [
   tags: RecordTag[] | null,
 ];
 
-export function encodeEntryRow(entry: RecordEntry, tags: RecordTag[] | undefined): EntryRow {
+export function encodeEntryRow(entry: RecordEntry, tags: RecordTag[]): EntryRow {
   const { file } = entry;
   const fileRow: FileRow | null = file && [
     file.folderId,
@@ -74,7 +75,7 @@ export function encodeEntryRow(entry: RecordEntry, tags: RecordTag[] | undefined
     file.captureOffsetMinutes,
     file.durationMs,
   ];
-  return [entry.id, entry.json, entry.sequence, fileRow, tags ?? null];
+  return [entry.id, entry.json, entry.sequence, fileRow, tags.length > 0 ? tags : null];
 }
 
 /** Shares the strings that equal those of `previous`, the preceding file, to save memory. */

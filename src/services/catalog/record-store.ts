@@ -14,6 +14,7 @@ import {
   decodeFileRow,
   encodeEntryRow,
   listTags,
+  RECORD_TAGS,
   type EntryRow,
   type RecordEntry,
   type RecordPage,
@@ -45,7 +46,7 @@ export class RecordStore {
   storedBytesByAccount = new Map<string, number>();
 
   private readonly entriesByKind = new Map<string, Map<string, RecordEntry>>();
-  private readonly tagsByEntry = new Map<RecordEntry, RecordTag[]>();
+  private readonly entriesByTag = new Map<RecordTag, Set<RecordEntry>>();
   /** The entry of each change since `load`; the last element has the current `sequence`. */
   private readonly changeLog: RecordEntry[] = [];
   private readonly lastPageByKind = new Map<string, RecordPage>();
@@ -57,6 +58,11 @@ export class RecordStore {
   constructor(private readonly ports: Pick<Ports, 'keyValue' | 'clock' | 'crypto'>) {
     this.clock = new LogicalClock(ports.clock);
     this.cache = new PageCache(ports.keyValue);
+  }
+
+  /** The value that `sequence` had when the cache was loaded. */
+  get loadedSequence(): number {
+    return this.sequence - this.changeLog.length;
   }
 
   async load(): Promise<void> {
@@ -90,19 +96,13 @@ export class RecordStore {
     return all;
   }
 
-  hasTag(entry: RecordEntry, tag: RecordTag): boolean {
-    return this.tagsByEntry.get(entry)?.includes(tag) ?? false;
-  }
-
-  listTaggedEntries(tag: RecordTag): RecordEntry[] {
-    const entries: RecordEntry[] = [];
-    this.tagsByEntry.forEach((tags, entry) => tags.includes(tag) && entries.push(entry));
-    return entries;
+  getTaggedEntries(tag: RecordTag): Set<RecordEntry> {
+    return getOrCreate(this.entriesByTag, tag, () => new Set());
   }
 
   /** The entries that changed after `sequence`, the least recently changed first. */
   listEntriesSince(sequence: number): RecordEntry[] {
-    const logIndex = this.changeLog.length - (this.sequence - sequence);
+    const logIndex = sequence - this.loadedSequence;
     const entries =
       logIndex >= 0
         ? Array.from(new Set(this.changeLog.slice(logIndex)))
@@ -152,8 +152,14 @@ export class RecordStore {
   }
 
   private setTags(entry: RecordEntry, tags: RecordTag[]): void {
-    if (tags.length > 0) this.tagsByEntry.set(entry, tags);
-    else this.tagsByEntry.delete(entry);
+    for (const tag of RECORD_TAGS) {
+      if (tags.includes(tag)) this.getTaggedEntries(tag).add(entry);
+      else this.getTaggedEntries(tag).delete(entry);
+    }
+  }
+
+  private getTags(entry: RecordEntry): RecordTag[] {
+    return RECORD_TAGS.filter((tag) => this.getTaggedEntries(tag).has(entry));
   }
 
   private countStoredBytes(view: FileView, sign: 1 | -1): void {
@@ -197,7 +203,7 @@ export class RecordStore {
       entries.set(entry.id, entry);
       page.entries.push(entry);
       this.totalLength += entry.json.length;
-      if (row[4]) this.tagsByEntry.set(entry, row[4]);
+      if (row[4]) this.setTags(entry, row[4]);
     });
   }
 
@@ -207,7 +213,7 @@ export class RecordStore {
     this.dirtyPages = new Set();
     const textsByIndex = new Map<number, string>();
     for (const { index, kind, entries } of pages) {
-      const rows = entries.map((entry) => encodeEntryRow(entry, this.tagsByEntry.get(entry)));
+      const rows = entries.map((entry) => encodeEntryRow(entry, this.getTags(entry)));
       textsByIndex.set(index, JSON.stringify([kind, rows]));
     }
     try {

@@ -1,0 +1,114 @@
+import type { RemoteObject } from '../../ports/storage';
+import { KIB, MIB } from '../../utils/bytes';
+import { forEachConcurrently } from '../../utils/concurrency';
+import { ignoreExpectedError } from '../common/errors';
+import { MAX_INDEX_PAGE_BYTES } from '../common/limits';
+import type { AccountIndex } from './account-index';
+import { INDEX_REQUEST_CONCURRENCY, QUARANTINE_PREFIX } from './index-directory';
+import { getFileType, isPlaintextName } from './index-file';
+import { joinLines, splitIntoPages } from './record-pages';
+
+/** A file that reads as damaged for less time than this may be another device's running upload. */
+export const DAMAGE_GRACE_PERIOD_MS = 2 * 60_000;
+const MIN_FOLD_FILE_COUNT = 64;
+const MAX_FOLD_FILE_COUNT = 600;
+/** A larger snapshot is written only on Wi-Fi and in the foreground, where it has time to finish. */
+const SMALL_SNAPSHOT_BYTES = 2 * MIB;
+
+function isIndexEncrypted(index: AccountIndex): boolean {
+  return index.deps.keyring.getIndexKey() !== null;
+}
+
+function deleteObjects(index: AccountIndex, objects: RemoteObject[]): Promise<void> {
+  return forEachConcurrently(objects, INDEX_REQUEST_CONCURRENCY, ({ remoteId }) =>
+    index.directory.deleteObject(remoteId),
+  );
+}
+
+/** Moves damaged files aside. The device that wrote one notices its absence and publishes again. */
+async function quarantineDamagedFiles(index: AccountIndex): Promise<boolean> {
+  const now = index.deps.ports.clock.getMonotonicTime();
+  const { files, quarantinedFiles } = index.listing;
+  const damagedFiles = files.filter(({ name, sizeBytes }) => {
+    const detectedAt = index.damagedFiles.get(name)?.detectedAt ?? now;
+    return now - detectedAt >= DAMAGE_GRACE_PERIOD_MS && sizeBytes <= MAX_INDEX_PAGE_BYTES;
+  });
+  for (const object of damagedFiles) {
+    const name = QUARANTINE_PREFIX + object.name;
+    // A kept key file would outlive a password change.
+    const isWorthKeeping = object.sizeBytes > 0 && getFileType(object.name) !== 'keys';
+    if (isWorthKeeping && !quarantinedFiles.some((file) => file.name === name)) {
+      await index.directory.writeBytes(name, await index.directory.readBytes(object));
+    }
+    await index.directory.deleteObject(object.remoteId);
+  }
+  return damagedFiles.length > 0;
+}
+
+function isFoldDue(index: AccountIndex, unabsorbedFiles: RemoteObject[]): boolean {
+  const snapshotBytes = index.deps.catalog.records.totalLength;
+  const { network, isForeground } = index.deps.ports.device.getState();
+  if (snapshotBytes > SMALL_SNAPSHOT_BYTES && !(network === 'wifi' && isForeground)) return false;
+  const changeFileCount = unabsorbedFiles.filter(
+    ({ name }) => getFileType(name) === 'changes',
+  ).length;
+  const maxFileCount = Math.min(
+    MIN_FOLD_FILE_COUNT + snapshotBytes / (32 * KIB),
+    MAX_FOLD_FILE_COUNT,
+  );
+  const totalBytes = unabsorbedFiles.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  // `totalLength` counts characters, so a fresh snapshot of non-Latin names can be three times that.
+  return changeFileCount > maxFileCount || totalBytes > 3 * snapshotBytes + MIB;
+}
+
+/** `absorbedFiles` must already be merged into the catalog. */
+async function writeSnapshot(
+  index: AccountIndex,
+  absorbedFiles: RemoteObject[],
+  shouldReadBack: boolean,
+): Promise<void> {
+  const pageFiles: RemoteObject[] = [];
+  try {
+    for (const { lines } of splitIntoPages(index.deps.catalog.records.listEntries())) {
+      pageFiles.push(await index.writeFile('page', joinLines(lines), { shouldReadBack }));
+    }
+  } catch (error) {
+    for (const { name } of pageFiles) index.mergedFiles.delete(name);
+    await deleteObjects(index, pageFiles).catch(ignoreExpectedError(index.deps.ports));
+    throw error;
+  }
+  const snapshot = {
+    pages: pageFiles.map(({ name }) => name),
+    absorbed: absorbedFiles.map(({ name }) => name),
+  };
+  await index.writeFile('snapshot', JSON.stringify(snapshot), { snapshot, shouldReadBack });
+  await index.save();
+}
+
+async function foldIndex(index: AccountIndex): Promise<boolean> {
+  const { files, quarantinedFiles } = index.listing;
+  const absorbedNames = index.collectAbsorbedNames();
+  const previousFiles = files.filter(({ name }) => absorbedNames.has(name));
+  const currentFiles = files.filter(
+    ({ name }) =>
+      !absorbedNames.has(name) && index.mergedFiles.has(name) && getFileType(name) !== 'keys',
+  );
+  const isExposed = ({ name }: RemoteObject) => isPlaintextName(name) && isIndexEncrypted(index);
+  const exposedFiles = currentFiles.concat(quarantinedFiles).filter(isExposed);
+  const isEncrypting = exposedFiles.length > 0 || previousFiles.some(isExposed);
+  if (!isEncrypting && !isFoldDue(index, currentFiles)) return false;
+
+  // Encrypting leaves no previous generation to fall back on, so the snapshot is read back first.
+  await writeSnapshot(index, previousFiles.concat(currentFiles), isEncrypting);
+  await deleteObjects(index, previousFiles.concat(exposedFiles));
+  return true;
+}
+
+/**
+ * Folds the account's files into a snapshot when due, or else sets damaged ones aside. Must be
+ * called straight after a successful sync, with no `await` between, because it takes every file
+ * that the listing shows as absorbed to be merged. Returns true if it changed the directory.
+ */
+export async function compactIndex(index: AccountIndex): Promise<boolean> {
+  return (await foldIndex(index)) || quarantineDamagedFiles(index);
+}

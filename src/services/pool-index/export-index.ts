@@ -1,0 +1,81 @@
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { base64 } from '@scure/base';
+import { lightFormat } from 'date-fns/lightFormat';
+import { yieldToEventLoop } from '../../utils/async';
+import { KIB } from '../../utils/bytes';
+import { EngineError } from '../common/errors';
+import { createId } from '../common/ids';
+import { encryptMessage } from '../encryption/frames';
+import type { IndexDependencies } from './index-dependencies';
+import { FORMAT_VERSION } from './index-file';
+import type { PoolIndex } from './pool-index';
+import { joinLines, splitIntoPages } from './record-pages';
+
+export const EXPORT_FORMAT = 'tarn-export';
+const EXPORT_DIRECTORY = 'export';
+/** Small, because base64 runs in JavaScript. */
+const PAGE_LENGTH = 32 * KIB;
+
+export type ExportDependencies = Omit<IndexDependencies, 'accounts'> & { poolIndex: PoolIndex };
+
+/** Writes the index to a file in the app's cache, encrypted if the pool has a password. */
+export async function exportIndex({
+  ports,
+  catalog,
+  keyring,
+  poolIndex,
+}: ExportDependencies): Promise<{ uri: string; name: string; mime: string }> {
+  const { poolId } = poolIndex.store.getState();
+  const key = keyring.getIndexKey();
+  if (poolId === null) throw new EngineError('poolNotReady');
+  const { keyFile } = keyring.store.getState();
+  const pages = splitIntoPages(catalog.records.listEntries(), PAGE_LENGTH);
+  const lineCount = key ? pages.length : pages.reduce((sum, page) => sum + page.lines.length, 0);
+  const exportId = createId(ports.crypto);
+  const headerLine = JSON.stringify({
+    format: EXPORT_FORMAT,
+    version: FORMAT_VERSION,
+    poolId,
+    exportId,
+    lineCount,
+    keyFile,
+  });
+
+  const name = `tarn-export-${lightFormat(ports.clock.getTime(), 'yyyy-MM-dd')}.txt`;
+  const uri = ports.files.getAppUri('cache', EXPORT_DIRECTORY, name);
+  await ports.files.deleteEntry(ports.files.getAppUri('cache', EXPORT_DIRECTORY));
+
+  const hasher = ports.crypto.createHasher('sha256');
+  let offset = 0;
+  const appendLines = async (lines: string[]) => {
+    const bytes = utf8ToBytes(joinLines(lines));
+    await ports.files.writeBytes(uri, offset, bytes);
+    offset += bytes.length;
+    return bytes;
+  };
+
+  hasher.update(await appendLines([headerLine]));
+  for (const [lineIndex, { lines }] of pages.entries()) {
+    if (lineIndex > 0) await yieldToEventLoop();
+    const message =
+      key &&
+      encryptMessage(
+        ports.crypto,
+        key.key,
+        getLineContext(headerLine, lineIndex),
+        utf8ToBytes(joinLines(lines)),
+      );
+    hasher.update(await appendLines(message ? [base64.encode(message)] : lines));
+  }
+  await appendLines([createTrailerLine(hasher.digest())]);
+  return { uri, name, mime: 'text/plain' };
+}
+
+/** Binds an encrypted line to its export and its position. */
+export function getLineContext(headerLine: string, lineIndex: number): string {
+  return `${lineIndex}:${headerLine}`;
+}
+
+export function createTrailerLine(sha256: Uint8Array): string {
+  return JSON.stringify({ sha256: bytesToHex(sha256) });
+}

@@ -1,0 +1,77 @@
+import type { RemoteObject } from '../../ports/storage';
+import { isEngineError } from '../common/errors';
+import type { KeyFile } from '../encryption/keyring-file';
+import type { IndexDependencies } from './index-dependencies';
+import { IndexDirectory } from './index-directory';
+import { getFileType, isPlaintextName } from './index-file';
+import { parseKeyFile } from './merge-index';
+
+export const POOL_ID_PATTERN = /^pool-[a-z2-7]{16}$/;
+
+/** One pool's index on one account. */
+export interface DiscoveredPool {
+  poolId: string;
+  accountId: string;
+  hasFiles: boolean;
+  isEncrypted: boolean;
+  needsUpdate: boolean;
+  /** When the index was last written, by the provider's clock. */
+  modifiedAt: number;
+  files: RemoteObject[];
+}
+
+/** A file that cannot be read counts as holding files. */
+async function inspectHeaders(directory: IndexDirectory, files: RemoteObject[]) {
+  try {
+    for (const object of files) {
+      const file = await directory.readFile(object);
+      if (!file || file.header.hasFiles) return { hasFiles: true, needsUpdate: false };
+    }
+    return { hasFiles: false, needsUpdate: false };
+  } catch (error) {
+    if (!isEngineError(error, 'updateNeeded')) throw error;
+    return { hasFiles: true, needsUpdate: true };
+  }
+}
+
+/** Describes every pool on the account except `ownPoolId`. Rejects if any request fails. */
+export async function discoverPools(
+  deps: IndexDependencies,
+  accountId: string,
+  ownPoolId: string | null,
+  signal: AbortSignal,
+): Promise<DiscoveredPool[]> {
+  const { directoryNames } = await deps.accounts.withConnection(
+    accountId,
+    ({ storage }) => storage.list('', signal),
+    { signal },
+  );
+  const pools: DiscoveredPool[] = [];
+  for (const poolId of directoryNames) {
+    if (!POOL_ID_PATTERN.test(poolId) || poolId === ownPoolId) continue;
+    const directory = new IndexDirectory(deps, accountId, poolId, signal);
+    const { files } = await directory.listObjects();
+    const [newest] = files.sort((left, right) => (right.modifiedAt ?? 0) - (left.modifiedAt ?? 0));
+    if (!newest) continue;
+    pools.push({
+      poolId,
+      accountId,
+      ...(await inspectHeaders(directory, files)),
+      isEncrypted: files.some(({ name }) => !isPlaintextName(name)),
+      modifiedAt: newest.modifiedAt ?? 0,
+      files,
+    });
+  }
+  return pools;
+}
+
+export async function readKeyFiles(
+  deps: IndexDependencies,
+  pool: DiscoveredPool,
+  signal: AbortSignal,
+): Promise<KeyFile[]> {
+  const directory = new IndexDirectory(deps, pool.accountId, pool.poolId, signal);
+  const objects = pool.files.filter(({ name }) => getFileType(name) === 'keys');
+  const bodies = await Promise.all(objects.map((object) => directory.readBody(object)));
+  return bodies.flatMap((body) => (body && parseKeyFile(body)) ?? []);
+}

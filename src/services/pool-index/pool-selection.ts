@@ -1,0 +1,168 @@
+import { z } from 'zod';
+import { EngineError } from '../common/errors';
+import { createId } from '../common/ids';
+import { createPersistedStore } from '../common/persisted-store';
+import type { IndexDependencies } from './index-dependencies';
+import { discoverPools, readKeyFiles, type DiscoveredPool } from './pool-discovery';
+
+const savedSchema = z.object({
+  poolId: z.string().nullable().catch(null),
+  /** True from finding a pool until its index has been read. */
+  isAdopting: z.boolean().catch(false),
+  isPoolFound: z.boolean().catch(false),
+  /** Pools that the user chose to leave separate. */
+  ignoredPoolIds: z.array(z.string()).catch([]),
+});
+
+/** A pool that was merged into this one, with the provider time of its last write before that. */
+const formerPoolSchema = z.object({ modifiedAt: z.number() });
+
+export interface OtherPool {
+  poolId: string;
+  accountIds: string[];
+  isEncrypted: boolean;
+  /** True once the user has chosen to leave it separate. */
+  isIgnored: boolean;
+}
+
+/** The most recently used pool with files comes first. Empty pools go by id, so that devices agree. */
+function comparePools(left: DiscoveredPool, right: DiscoveredPool): number {
+  if (left.hasFiles !== right.hasFiles) return left.hasFiles ? -1 : 1;
+  const ageDifference = left.hasFiles ? right.modifiedAt - left.modifiedAt : 0;
+  return ageDifference || (left.poolId < right.poolId ? -1 : 1);
+}
+
+/** Decides which of the pools on the accounts this device belongs to. */
+export class PoolSelection {
+  readonly saved;
+  /** The unencrypted index files of a pool that the user chose to merge. */
+  approvedNames: string[] = [];
+
+  private readonly formerPools;
+  private readonly poolsByAccount = new Map<string, DiscoveredPool[]>();
+  /** Pools that turned out to be empty and were left, and are not adopted a second time. */
+  private readonly abandonedPoolIds = new Set<string | null>();
+
+  constructor(
+    private readonly deps: IndexDependencies,
+    private readonly signal: AbortSignal,
+  ) {
+    this.saved = createPersistedStore(deps.ports.keyValue, 'pool', savedSchema);
+    this.formerPools = deps.catalog.getTable('formerPools', formerPoolSchema);
+  }
+
+  async inspectAccount(accountId: string): Promise<void> {
+    const { poolId, isAdopting } = this.saved.getState();
+    const pools = await discoverPools(
+      this.deps,
+      accountId,
+      isAdopting ? null : poolId,
+      this.signal,
+    );
+    this.poolsByAccount.set(accountId, pools);
+  }
+
+  /** Adopts a discovered pool, or creates one. A device that holds files never changes pool by itself. */
+  async selectPool(): Promise<void> {
+    const { poolId, isAdopting, ignoredPoolIds } = this.saved.getState();
+    const pools = this.listDiscoveredPools();
+    const isEveryAccountInspected = this.listAccountIds().every((id) =>
+      this.poolsByAccount.has(id),
+    );
+    const isAdoptedPoolGone =
+      isAdopting && isEveryAccountInspected && !pools.some((pool) => pool.poolId === poolId);
+    if (poolId !== null && this.deps.catalog.hasFiles()) {
+      if (isAdoptedPoolGone) await this.finishAdoption();
+      return;
+    }
+    const [best] = pools
+      .filter((pool) => pool.poolId !== poolId && !ignoredPoolIds.includes(pool.poolId))
+      .filter((pool) => !this.abandonedPoolIds.has(pool.poolId))
+      .sort(comparePools);
+
+    if (poolId === null || isAdoptedPoolGone) {
+      if (best) await this.saved.update({ poolId: best.poolId, isAdopting: true });
+      else if (isEveryAccountInspected) await this.createPool();
+    } else if (!isAdopting && best && (best.hasFiles || best.poolId < poolId)) {
+      if (pools.some((pool) => pool.poolId === poolId && pool.hasFiles))
+        this.abandonedPoolIds.add(poolId);
+      await this.saved.update({ poolId: best.poolId, isAdopting: true });
+    }
+  }
+
+  finishAdoption(): Promise<void> {
+    return this.saved.update({ isAdopting: false, isPoolFound: this.deps.catalog.hasFiles() });
+  }
+
+  createPool(): Promise<void> {
+    return this.saved.update({
+      poolId: `pool-${createId(this.deps.ports.crypto)}`,
+      isAdopting: false,
+    });
+  }
+
+  ignorePool(poolId: string): Promise<void> {
+    return this.saved.update({ ignoredPoolIds: [...this.saved.getState().ignoredPoolIds, poolId] });
+  }
+
+  /** Moves this device, with all its records, into another pool. Its former index is left as it is. */
+  async joinPool(poolId: string, password: string | undefined): Promise<void> {
+    const { deps, signal } = this;
+    const formerPoolId = this.saved.getState().poolId;
+    const discoveries = deps.accounts
+      .listUsableAccounts()
+      .map(({ id }) => discoverPools(deps, id, null, signal));
+    const pools = (await Promise.all(discoveries)).flat();
+    const targets = pools.filter((pool) => pool.poolId === poolId);
+    if (targets.length === 0) throw new EngineError('poolNotReady');
+    if (targets.some((pool) => pool.needsUpdate)) throw new EngineError('updateNeeded');
+
+    const keyFiles = (
+      await Promise.all(targets.map((pool) => readKeyFiles(deps, pool, signal)))
+    ).flat();
+    const isEncrypted = targets.some((pool) => pool.isEncrypted);
+    const opened = isEncrypted ? await deps.keyring.openKeyFiles(keyFiles, password) : null;
+
+    this.approvedNames = targets.flatMap((pool) => pool.files.map(({ name }) => name));
+    await this.saved.update({ poolId, isAdopting: false });
+    if (opened) await deps.keyring.addKeys(opened);
+    if (formerPoolId !== null && formerPoolId !== poolId) {
+      const times = pools
+        .filter((pool) => pool.poolId === formerPoolId)
+        .map((pool) => pool.modifiedAt);
+      this.formerPools.updateRow(formerPoolId, { modifiedAt: Math.max(0, ...times) });
+    }
+  }
+
+  /** A former pool is listed again if some device has written to it since it was merged. */
+  listOtherPools(): OtherPool[] {
+    const { poolId: ownPoolId, ignoredPoolIds } = this.saved.getState();
+    const pools = this.listDiscoveredPools().filter(
+      ({ poolId, hasFiles, modifiedAt }) =>
+        hasFiles &&
+        poolId !== ownPoolId &&
+        modifiedAt > (this.formerPools.getRow(poolId)?.modifiedAt ?? -1),
+    );
+    return Array.from(new Set(pools.map((pool) => pool.poolId)), (poolId) => {
+      const matches = pools.filter((pool) => pool.poolId === poolId);
+      return {
+        poolId,
+        accountIds: matches.map((pool) => pool.accountId),
+        isEncrypted: matches.some((pool) => pool.isEncrypted),
+        isIgnored: ignoredPoolIds.includes(poolId),
+      };
+    });
+  }
+
+  /** The signed-in accounts, reachable or not. */
+  listAccountIds(): string[] {
+    return this.deps.accounts
+      .listAccounts()
+      .filter((account) => account.isSignedIn)
+      .map(({ id }) => id);
+  }
+
+  private listDiscoveredPools(): DiscoveredPool[] {
+    return this.listAccountIds().flatMap((id) => this.poolsByAccount.get(id) ?? []);
+  }
+}
