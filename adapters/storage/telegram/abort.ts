@@ -7,20 +7,3 @@ export function waitUnlessAborted<T>(work: Promise<T>, signal?: AbortSignal): Pr
     work.then(resolve, reject).finally(unsubscribe);
   });
 }
-
-/** Gives `operation` a signal that follows `signal`, and that cancels its requests if it fails. */
-export async function withCancellation<T>(
-  signal: AbortSignal | undefined,
-  operation: (signal: AbortSignal) => Promise<T>,
-): Promise<T> {
-  const controller = new AbortController();
-  const unsubscribe = onAbort(signal, () => controller.abort());
-  try {
-    return await operation(controller.signal);
-  } catch (error) {
-    controller.abort();
-    throw error;
-  } finally {
-    unsubscribe();
-  }
-}

@@ -2,10 +2,9 @@ import { LruMap } from '@fuman/utils';
 import type { tl } from '@mtcute/core';
 import PQueue from 'p-queue';
 import { isStorageError, StorageError, type ByteRange } from '../../../src/ports/storage';
-import { throwIfAborted } from '../../../src/utils/async';
+import { runTaskGroup, throwIfAborted } from '../../../src/utils/async';
 import { KIB, splitRange } from '../../../src/utils/bytes';
 import { joinBytes } from '../common/join-bytes';
-import { withCancellation } from './abort';
 import type { TelegramApi } from './api';
 import type { Channel } from './channel';
 import { createUnexpectedReplyError, isTelegramError } from './errors';
@@ -37,9 +36,7 @@ export class Downloader {
     this.throttledReads.delete(readKey);
     try {
       return await this.withDocument(messageId, signal, (document) =>
-        withCancellation(signal, (readSignal) =>
-          this.readDocument(document, range, blocks, readSignal),
-        ),
+        this.readDocument(document, range, blocks, signal),
       );
     } catch (error) {
       if (isStorageError(error, 'throttled')) this.throttledReads.set(readKey, blocks);
@@ -74,22 +71,24 @@ export class Downloader {
     document: tl.RawDocument,
     range: ByteRange,
     blocks: Blocks,
-    signal: AbortSignal,
+    signal?: AbortSignal,
   ): Promise<Uint8Array> {
     const end = Math.min(range.offset + range.length, document.size);
     if (range.offset >= end) return new Uint8Array(0);
-    const queue = new PQueue({ concurrency: MAX_BLOCKS_IN_FLIGHT });
 
-    const readBlock = async ({ offset, length }: ByteRange) => {
-      const start = Math.max(offset, range.offset);
-      const block =
-        blocks.get(offset) ?? (await this.fetchBytes(document, start, offset + length, signal));
-      blocks.set(offset, block);
-      return block;
-    };
+    const queue = new PQueue({ concurrency: MAX_BLOCKS_IN_FLIGHT });
+    const readBlock = ({ offset, length }: ByteRange, taskSignal: AbortSignal) =>
+      queue.add(async () => {
+        const start = Math.max(offset, range.offset);
+        blocks.set(offset, await this.fetchBytes(document, start, offset + length, taskSignal));
+      });
     const blockRanges = [...splitRange(alignDown(range.offset, BLOCK_BYTES), end, BLOCK_BYTES)];
-    const tasks = blockRanges.map((blockRange) => () => readBlock(blockRange));
-    return joinBytes(await queue.addAll(tasks, { throwOnTimeout: true }));
+    const missingRanges = blockRanges.filter(({ offset }) => !blocks.has(offset));
+    await runTaskGroup(
+      signal,
+      missingRanges.map((blockRange) => (taskSignal) => readBlock(blockRange, taskSignal)),
+    );
+    return joinBytes(blockRanges.flatMap(({ offset }) => blocks.get(offset) ?? []));
   }
 
   /** Fetches `[start, end)`, which lies within one block. */

@@ -3,10 +3,10 @@ import Long from 'long';
 import { z } from 'zod';
 import type { CryptoPrimitives } from '../../../src/ports/crypto';
 import { isStorageError, StorageError, type PutRequest } from '../../../src/ports/storage';
+import { runTaskGroup } from '../../../src/utils/async';
 import { KIB, MIB, splitRange } from '../../../src/utils/bytes';
 import { parseCheckpoint } from '../common/checkpoint';
 import { getBaseName } from '../common/paths';
-import { withCancellation } from './abort';
 import type { TelegramApi } from './api';
 import type { UploadedFile } from './channel';
 
@@ -72,9 +72,9 @@ export class PartUpload {
     const initialPartCount = this.progress.confirmedPartCount;
     if (initialPartCount === this.partCount) return;
     try {
-      await withCancellation(this.request.signal, (signal) =>
-        this.sendPartsFrom(initialPartCount, signal),
-      );
+      await runTaskGroup(this.request.signal, [
+        (signal) => this.sendPartsFrom(initialPartCount, signal),
+      ]);
     } catch (error) {
       // Flood waits can come more often than checkpoints, and each attempt must still advance.
       const hasAdvanced = this.progress.confirmedPartCount > initialPartCount;
