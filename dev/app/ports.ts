@@ -1,7 +1,7 @@
 import { nobleCrypto } from '../../adapters/crypto/noble-crypto';
 import { version } from '../../package.json';
 import type { Ports } from '../../src/ports';
-import type { ProviderDescriptor } from '../../src/ports/providers';
+import { DeviceBilling } from '../device/billing';
 import { clock, deviceState, deviceStore } from '../device/device-store';
 import { STANDARD_DIRECTORIES } from '../device/directories';
 import { fileManagerBridge } from '../device/file-manager';
@@ -13,12 +13,14 @@ import { permissions } from '../device/permissions';
 import { pickers } from '../device/pickers';
 import { sharing } from '../device/sharing';
 import { authentication, background, notifications } from '../device/system-services';
-import { pdfReader } from '../media/pdf-reader';
+import { getStorageUri } from '../device/uris';
 import { textRecognizer } from '../media/text-recognizer';
 import { thumbnailer } from '../media/thumbnailer';
-import { getStorageUri } from '../device/uris';
 
-export function createBrowserPorts(providers: ProviderDescriptor[]): Ports {
+export function createBrowserPorts({
+  providers,
+  pdfReader,
+}: Pick<Ports, 'providers' | 'pdfReader'>): Ports {
   const { platform } = deviceStore.getState();
   const isAndroid = platform === 'android';
   return {
@@ -46,7 +48,7 @@ export function createBrowserPorts(providers: ProviderDescriptor[]): Ports {
     textRecognizer,
     pdfReader,
     fileManager: isAndroid ? fileManagerBridge : null,
-    billing: null,
+    billing: new DeviceBilling(),
     reportCrash: console.error,
   };
 }

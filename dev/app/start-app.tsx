@@ -1,18 +1,40 @@
 import { registerRootComponent } from 'expo';
+import { createDocumentAdapters } from '../../adapters/documents/document-adapters';
 import { App } from '../../src/App';
+import { startNotifications } from '../../src/notifications/start-notifications';
 import type { Views } from '../../src/ports/views';
 import { createEngine } from '../../src/services/engine';
 import { createStandardDirectories } from '../device/directories';
 import { startFileServer } from '../device/file-server';
+import { fileSystem } from '../device/file-system';
 import { AdBanner } from '../views/AdBanner';
-import { DocumentViewer } from '../views/DocumentViewer';
+import { DocumentFrame } from '../views/DocumentFrame';
+import { createDevHandle, HANDLE_READY_EVENT } from './handle';
 import { createBrowserPorts } from './ports';
-
-const views: Views = { DocumentViewer, PdfReaderHost: null, AdBanner };
+import { createLocalDescriptors } from './providers';
+import { runScheduledReset } from './reset';
 
 export async function startApp(): Promise<void> {
-  await Promise.all([startFileServer(), createStandardDirectories()]);
-  const engine = createEngine(createBrowserPorts([]));
+  await runScheduledReset();
+  const [providers] = await Promise.all([
+    createLocalDescriptors(),
+    startFileServer(),
+    createStandardDirectories(),
+  ]);
+
+  const { pdfReader, ...documentViews } = createDocumentAdapters(DocumentFrame, fileSystem);
+  const engine = createEngine(createBrowserPorts({ providers, pdfReader }));
+  const views: Views = { ...documentViews, AdBanner };
+  startNotifications(engine);
   registerRootComponent(() => <App engine={engine} views={views} />);
-  Object.assign(window, { tarn: { engine } });
+
+  await engine.start();
+  window.tarn = createDevHandle(engine);
+  window.parent.dispatchEvent(new Event(HANDLE_READY_EVENT));
+
+  if (new URLSearchParams(location.search).has('sample')) {
+    await window.tarn.loadSample();
+    // Otherwise a reload would bring back the sample files that the user has since renamed.
+    for (const { history } of [window, window.parent]) history.replaceState(null, '', '/');
+  }
 }

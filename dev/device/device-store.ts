@@ -35,6 +35,7 @@ interface DeviceActivity {
   isKeepAwakeEnabled: boolean;
   isScreenPrivacyEnabled: boolean;
   isFileManagerRootVisible: boolean;
+  fileManagerRevision: number;
   clipboardText: string | null;
   sharedText: string | null;
 }
@@ -65,6 +66,7 @@ const INITIAL_STATE: FakeDeviceState = {
   isKeepAwakeEnabled: false,
   isScreenPrivacyEnabled: false,
   isFileManagerRootVisible: false,
+  fileManagerRevision: 0,
   clipboardText: null,
   sharedText: null,
 };

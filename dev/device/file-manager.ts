@@ -1,10 +1,8 @@
 import type { FileManagerBridge, FileManagerHandler } from '../../src/ports/file-manager';
-import { Emitter } from '../../src/utils/emitter';
 import { deviceStore } from './device-store';
 import { downloadFile } from './sharing';
 
 let registeredHandler: FileManagerHandler | null = null;
-const changes = new Emitter();
 
 function getHandler(): FileManagerHandler {
   if (!registeredHandler || !deviceStore.getState().isFileManagerRootVisible) {
@@ -21,12 +19,13 @@ export const fileManagerBridge: FileManagerBridge = {
   setHandler(handler) {
     registeredHandler = handler;
   },
-  notifyChanged: () => changes.emit(),
+  notifyChanged() {
+    deviceStore.setState((state) => ({ fileManagerRevision: state.fileManagerRevision + 1 }));
+  },
 };
 
 /** The system file manager's side of the bridge. */
 export const fileManagerClient = {
-  changes,
   listChildren: async (folderId: string) => getHandler().listChildren(folderId),
 
   async openFile(fileId: string): Promise<void> {

@@ -1,15 +1,19 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../src/ui/Text';
+import { useTheme } from '../../src/ui/useTheme';
 
-/** Occupies the space of a standard 320 × 50 banner. */
+/** Occupies the height of a standard 320 × 50 banner. */
 export function AdBanner() {
+  const { colors } = useTheme();
   return (
-    <View style={styles.banner} testID="ad-banner">
-      <Text style={styles.text}>Advertisement</Text>
+    <View style={[styles.banner, { backgroundColor: colors.inset }]}>
+      <Text variant="detail" color="secondary">
+        Advertisement
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { height: 50, borderRadius: 12, alignItems: 'center', justifyContent: 'center' },
-  text: { fontSize: 13 },
 });

@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: require.resolve('./test/browser/support/web-build.ts'),
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    colorScheme: 'light',
+    contextOptions: { reducedMotion: 'reduce' },
+    permissions: ['clipboard-read', 'clipboard-write'],
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    // On macOS and Windows, Chrome is not on PATH and Playwright knows where it is installed.
+    launchOptions: executablePath
+      ? { executablePath, args: ['--disable-gpu', '--disable-quic'] }
+      : { channel: 'chrome' },
+  },
+});
