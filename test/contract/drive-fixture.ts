@@ -14,7 +14,7 @@ import type { AuthorizationRequest } from '../../src/ports/auth-prompt';
 import { nativeCrypto, startLocalFixture } from './storage-fixture';
 
 /** Never requested: the tests read the code from the redirect. */
-export const REDIRECT_URI = 'http://localhost/oauth-callback';
+const REDIRECT_URI = 'http://localhost/oauth-callback';
 
 export const GOOGLE_DRIVE = {
   name: 'Google Drive',

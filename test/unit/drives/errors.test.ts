@@ -96,6 +96,7 @@ describe.each(DRIVES)('$name behind an intermediary', (definition) => {
       drive.putObject('small.bin'),
       drive.putObject('large.bin', TWO_PIECE_BYTES),
       drive.storage.getChunk('id', FIRST_BYTES),
+      drive.storage.getChunk('id', { offset: 5000, length: 10 }),
       drive.storage.stat('id'),
       drive.storage.delete({ remoteId: 'id' }),
       drive.storage.list('a'),
