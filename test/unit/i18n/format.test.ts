@@ -1,0 +1,150 @@
+import { t } from 'i18next';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { isolateText } from '../../../src/i18n/bidi';
+import { translateError, translateErrorInfo } from '../../../src/i18n/errors';
+import {
+  formatBytes,
+  formatDate,
+  formatDuration,
+  formatList,
+  formatNumber,
+  formatPercent,
+  formatPlaybackTime,
+  formatRatio,
+  formatRelativeTime,
+  formatSpeed,
+  joinDetails,
+} from '../../../src/i18n/format';
+import { applyLocale } from '../../../src/i18n/i18n';
+import { EngineError } from '../../../src/services/common/errors';
+import { GIB, KIB, MIB } from '../../../src/utils/bytes';
+
+const NOW = new Date(2026, 5, 15, 12).getTime();
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+beforeEach(() => applyLocale({ language: 'en', formatTag: 'en-US' }));
+
+describe('formats', () => {
+  it.each([
+    [0, '0 bytes'],
+    [1, '1 byte'],
+    [1023, '1,023 bytes'],
+    [KIB, '1 KB'],
+    [MIB - 1, '1 MB'],
+    [324.2 * MIB, '324 MB'],
+    [7.356 * GIB, '7.36 GB'],
+    [20 * GIB, '20 GB'],
+    [2048 * GIB, '2 TB'],
+  ])('shows %d bytes as %s', (byteCount, expected) => {
+    expect(formatBytes(byteCount)).toBe(expected);
+  });
+
+  it('shows a speed as a size per second', () => {
+    expect(formatSpeed(2.5 * MIB)).toBe('2.5 MB/s');
+  });
+
+  it.each([
+    [0.29, '29%'],
+    [0.999, '99%'],
+    [1, '100%'],
+    [NaN, '0%'],
+  ])('shows the fraction %d as %s', (fraction, expected) => {
+    expect(formatPercent(fraction)).toBe(expected);
+  });
+
+  it.each([
+    [-MINUTE_MS, 'just now'],
+    [MINUTE_MS, '1 minute ago'],
+    [150 * MINUTE_MS, '2 hours ago'],
+    [3 * DAY_MS, '3 days ago'],
+    [10 * DAY_MS, 'Jun 5'],
+    [365 * DAY_MS, 'Jun 15, 2025'],
+  ])('shows an age of %d ms as %s', (ageMs, expected) => {
+    expect(formatRelativeTime(NOW - ageMs, NOW)).toBe(expected);
+  });
+
+  it.each([
+    [200, '1 sec'],
+    [12 * MINUTE_MS, '12 min'],
+    [125 * MINUTE_MS, '2 hr 5 min'],
+    [3 * DAY_MS, '3 days'],
+  ])('shows a duration of %d ms as %s', (durationMs, expected) => {
+    expect(formatDuration(durationMs)).toBe(expected);
+  });
+
+  it.each([
+    [187_000, '3:07'],
+    [3_729_000, '1:02:09'],
+  ])('shows a playback position of %d ms as %s', (positionMs, expected) => {
+    expect(formatPlaybackTime(positionMs)).toBe(expected);
+  });
+
+  it.each([
+    [['A'], 'A'],
+    [['A', 'B', 'C'], 'A, B and C'],
+  ])('shows the list %j as %s', (items, expected) => {
+    expect(formatList(items)).toBe(expected);
+  });
+
+  it('omits absent details', () => {
+    expect(joinDetails('4 MB', false, null, 'Jan 7')).toBe('4 MB · Jan 7');
+  });
+
+  it('orders a date by the region', () => {
+    applyLocale({ language: 'en', formatTag: 'en-GB' });
+    expect(formatDate(NOW)).toBe('15 Jun 2026');
+  });
+
+  it('uses the separators of the language', () => {
+    applyLocale({ language: 'de', formatTag: 'de' });
+    expect(formatNumber(1234.5)).toBe('1.234,5');
+  });
+});
+
+describe('placeholders', () => {
+  it('shows a count in the digits of the language', () => {
+    applyLocale({ language: 'fa', formatTag: 'fa' });
+    expect(t('common.fileCount', { count: 25 })).toContain('۲۵');
+  });
+
+  it('shows a parameter that ends in Bytes as a size', () => {
+    expect(t('common.usedOfTotal', { usedBytes: MIB, totalBytes: GIB })).toBe('1 MB of 1 GB');
+  });
+
+  it('inserts user text literally', () => {
+    const name = '<b>$t(common.back) {{name}} $& a/b';
+    expect(t('common.moreActionsFor', { name })).toBe(`More actions for ${name}`);
+  });
+});
+
+describe('bidirectional text', () => {
+  it('adds no marks in a left-to-right language', () => {
+    expect(isolateText('IMG_1.jpg')).toBe('IMG_1.jpg');
+  });
+
+  it('isolates a file name in a Hebrew message', () => {
+    applyLocale({ language: 'he', formatTag: 'he' });
+    expect(t('common.moreActionsFor', { name: 'IMG_1.jpg' })).toContain('\u2068IMG_1.jpg\u2069');
+  });
+
+  it('keeps a ratio left-to-right in Hebrew', () => {
+    applyLocale({ language: 'he', formatTag: 'he' });
+    expect(formatRatio(1, 2)).toBe('\u20661/2\u2069');
+  });
+});
+
+describe('error messages', () => {
+  it('includes the parameters of an EngineError', () => {
+    const error = new EngineError('providerRefused', { detail: 'No such bucket' });
+    expect(translateError(error)).toContain('No such bucket');
+  });
+
+  it('hides the message of an unexpected error', () => {
+    expect(translateError(new Error('token=abc'))).toBe(t('errors.unexpected'));
+  });
+
+  it('shows the general message for an unknown code', () => {
+    expect(translateErrorInfo({ code: 'removedCode', params: {} })).toBe(t('errors.unexpected'));
+  });
+});
