@@ -1,20 +1,23 @@
 import type { Ports } from '../ports';
-import { Emitter } from '../utils/emitter';
-import type { Alert } from './alerts';
-import { createPreferences } from './settings/preferences';
+import { createCore } from './core';
+import { Lifecycle } from './lifecycle';
+import { Trash } from './trash/trash';
 
 export type Engine = ReturnType<typeof createEngine>;
 
+/** Builds the whole app without its screens. Does no I/O until `start`. */
 export function createEngine(ports: Ports) {
-  const alerts = new Emitter<Alert>();
-  const preferences = createPreferences(ports.keyValue);
-  let startup: Promise<void> | undefined;
-  const start = () => (startup ??= preferences.load());
+  const core = createCore(ports);
+  const features = {
+    trash: new Trash(core),
+  };
+
+  const lifecycle = new Lifecycle(core, Object.values(features));
   return {
-    ports,
-    alerts,
-    preferences,
-    start,
-    runBackgroundTask: (_signal: AbortSignal) => start(),
+    ...core,
+    ...features,
+    start: () => lifecycle.start(),
+    stop: () => lifecycle.stop(),
+    runBackgroundTask: (signal: AbortSignal) => lifecycle.runBackgroundTask(signal),
   };
 }

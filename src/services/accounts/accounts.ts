@@ -5,6 +5,7 @@ import type { Connection, ProviderType } from '../../ports/providers';
 import { isStorageError, StorageError, type Quota } from '../../ports/storage';
 import { MIB } from '../../utils/bytes';
 import { Emitter } from '../../utils/emitter';
+import { getOrCreate } from '../../utils/maps';
 import { createThrottle } from '../../utils/throttle';
 import type { Alert } from '../alerts';
 import type { Catalog } from '../catalog/catalog';
@@ -271,10 +272,11 @@ export class Accounts {
   }
 
   private getRetryPolicy(id: string): RetryPolicy {
-    const policy =
-      this.retryPolicies.get(id) ?? new RetryPolicy(this.deps.ports, this.storeUpdate.flush);
-    this.retryPolicies.set(id, policy);
-    return policy;
+    return getOrCreate(
+      this.retryPolicies,
+      id,
+      () => new RetryPolicy(this.deps.ports, this.storeUpdate.flush),
+    );
   }
 
   private getSession(id: string): AccountSession | undefined {

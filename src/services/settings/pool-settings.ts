@@ -26,11 +26,9 @@ export class PoolSettings {
 
   constructor(catalog: Catalog) {
     this.table = catalog.getTable('settings', settingsSchema);
-    this.table.changes.subscribe(() => this.load());
-  }
-
-  load(): void {
-    this.store.setState(settingsSchema.parse(this.table.getRow(ROW_ID) ?? {}));
+    this.table.changes.subscribe(() =>
+      this.store.setState(settingsSchema.parse(this.table.getRow(ROW_ID) ?? {})),
+    );
   }
 
   update(patch: Partial<Settings>): void {

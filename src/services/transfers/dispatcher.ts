@@ -1,0 +1,185 @@
+import { isStorageError } from '../../ports/storage';
+import { createThrottle } from '../../utils/throttle';
+import { isAccountUsable } from '../accounts/account';
+import { ignoreExpectedError, isEngineError, toErrorInfo } from '../common/errors';
+import type { JobRunner } from './job-runner';
+import { isSmallFile, needsIsolation, ReadyQueue } from './ready-queue';
+import type { Transfer } from './transfer';
+import type { JobControl, TransferContext } from './transfer-context';
+import type { TransferList } from './transfer-list';
+
+/** A job that waits for a slow account holds no buffer, so many may be open at once. */
+const MAX_SMALL_JOB_COUNT = 256;
+/** Jobs start in bursts, so that each burst sees the backlog that the previous one created. */
+const MAX_STARTS_PER_TURN = 16;
+
+interface Job {
+  transfer: Transfer;
+  controller: AbortController;
+  ended: Promise<void>;
+}
+
+/** True if the error ends by itself or by the user's signing in, so that it is not a failure. */
+function isTemporaryBlock(error: unknown): boolean {
+  return (
+    isStorageError(error, 'auth') ||
+    isStorageError(error, 'throttled') ||
+    isEngineError(error, 'accountUnavailable') ||
+    isEngineError(error, 'passwordNeeded')
+  );
+}
+
+/** Starts queued transfers when there is capacity, and records how each run ends. */
+export class Dispatcher {
+  private readonly jobs = new Map<string, Job>();
+  private readonly readyQueue: ReadyQueue;
+  /** Queued transfers that need an account which is not available. */
+  private readonly blockedIds = new Set<string>();
+  private availabilityRevision = 0;
+  private readonly nextTurn = createThrottle(() => this.startJobs(), 0);
+
+  constructor(
+    private readonly context: TransferContext,
+    private readonly list: TransferList,
+    private readonly runner: JobRunner,
+    private readonly canRun: (transfer: Transfer) => boolean,
+  ) {
+    this.readyQueue = new ReadyQueue(
+      (transfer) => list.getTransfer(transfer.id) === transfer && !this.jobs.has(transfer.id),
+    );
+    list.changes.subscribe((transfer) => {
+      if (!this.jobs.has(transfer.id)) this.requeueTransfer(transfer.id);
+    });
+  }
+
+  isBlocked(transferId: string): boolean {
+    return this.blockedIds.has(transferId);
+  }
+
+  /** Interrupts the jobs that may no longer run, and starts those that now may. */
+  applyConditions(): void {
+    for (const [id, job] of this.jobs) {
+      if (!this.canRun(this.list.getTransfer(id) ?? job.transfer)) job.controller.abort();
+    }
+    this.nextTurn.flush();
+  }
+
+  unblockTransfers(): void {
+    this.availabilityRevision++;
+    [...this.blockedIds].forEach((id) => this.requeueTransfer(id));
+    this.nextTurn.schedule();
+  }
+
+  async abortJob(transferId: string): Promise<void> {
+    const job = this.jobs.get(transferId);
+    job?.controller.abort();
+    await job?.ended;
+  }
+
+  /** Resolves when nothing is running and nothing can start. */
+  async waitUntilIdle(): Promise<void> {
+    for (this.nextTurn.flush(); this.jobs.size > 0; this.nextTurn.flush()) {
+      await Promise.all([...this.jobs.values()].map((job) => job.ended));
+    }
+  }
+
+  startJob(transfer: Transfer): void {
+    const controller = new AbortController();
+    const ended = this.runJob(transfer, controller.signal)
+      .catch(this.context.ports.reportCrash)
+      .finally(() => {
+        this.jobs.delete(transfer.id);
+        if (!this.blockedIds.has(transfer.id)) this.requeueTransfer(transfer.id);
+        this.nextTurn.schedule();
+      });
+    this.jobs.set(transfer.id, { transfer, controller, ended });
+  }
+
+  private requeueTransfer(transferId: string): void {
+    this.blockedIds.delete(transferId);
+    const transfer = this.list.getTransfer(transferId);
+    if (transfer?.state !== 'queued') return;
+    this.readyQueue.addTransfer(transfer);
+    this.nextTurn.schedule();
+  }
+
+  private startJobs(): void {
+    for (let startCount = 0; startCount < MAX_STARTS_PER_TURN; startCount++) {
+      const transfer = this.findNextTransfer();
+      if (!transfer) {
+        if (this.jobs.size === 0) this.runner.downloader.clearDirectoryCache();
+        return;
+      }
+      this.startJob(transfer);
+    }
+    this.nextTurn.schedule();
+  }
+
+  private findNextTransfer(): Transfer | undefined {
+    const active = [...this.jobs.keys()].flatMap((id) => this.list.getTransfer(id) ?? []);
+    const candidates = this.readyQueue.listHeads().filter(this.canRun);
+    const isolated = [...active, ...candidates].find(needsIsolation);
+    if (isolated) return active.length === 0 ? isolated : undefined;
+    return candidates.find((candidate) => this.hasCapacity(candidate, active));
+  }
+
+  /** Each origin has its own capacity, so that a long backup never delays what the user asks for. */
+  private hasCapacity(candidate: Transfer, active: Transfer[]): boolean {
+    const { accounts, partScheduler, settings } = this.context;
+    const peerCount = active.filter(
+      (transfer) =>
+        transfer.origin === candidate.origin && isSmallFile(transfer) === isSmallFile(candidate),
+    ).length;
+    if (peerCount < settings.getParallelParts()) return true;
+    if (!isSmallFile(candidate) || peerCount >= MAX_SMALL_JOB_COUNT) return false;
+    return accounts.store
+      .getState()
+      .accounts.some(
+        (account) => isAccountUsable(account) && !partScheduler.hasSmallFileBacklog(account.id),
+      );
+  }
+
+  private async runJob(transfer: Transfer, signal: AbortSignal): Promise<void> {
+    const { id } = transfer;
+    const revisionAtStart = this.availabilityRevision;
+    let result;
+    try {
+      result = await this.runner.runJob(transfer, this.createControl(transfer, signal));
+    } catch (error) {
+      // A job that the user paused keeps that state.
+      if (this.list.getTransfer(id)?.state === 'paused') return;
+      if (signal.aborted || isTemporaryBlock(error)) {
+        if (!signal.aborted && revisionAtStart === this.availabilityRevision)
+          this.blockedIds.add(id);
+        this.list.updateTransfer(id, { state: 'queued', crashCount: 0 });
+      } else {
+        ignoreExpectedError(this.context.ports)(error);
+        this.list.updateTransfer(id, { state: 'failed', crashCount: 0, error: toErrorInfo(error) });
+      }
+      return;
+    }
+    const bytesDone = this.list.getTransfer(id)?.bytesTotal;
+    this.list.updateTransfer(id, { ...result, state: 'done', crashCount: 0, bytesDone });
+    await this.list.flush();
+    await this.runner.discardProgress(id);
+  }
+
+  private createControl({ id, attempts }: Transfer, signal: AbortSignal): JobControl {
+    return {
+      signal,
+      markRunning: async () => {
+        if (this.list.getTransfer(id)?.state !== 'queued') return;
+        this.list.updateTransfer(id, { state: 'running', attempts: attempts + 1 });
+        await this.list.flush();
+      },
+      reportProgress: (bytesDone, bytesTotal) => {
+        const hasAdvanced = bytesDone > (this.list.getTransfer(id)?.bytesDone ?? 0);
+        this.list.updateTransfer(id, {
+          bytesDone,
+          bytesTotal,
+          ...(hasAdvanced && { crashCount: 0 }),
+        });
+      },
+    };
+  }
+}

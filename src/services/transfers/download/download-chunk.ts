@@ -1,0 +1,65 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import type { Chunk, Replica, Version } from '../../catalog/model';
+import { hashFileRange } from '../../common/hash-file';
+import { decryptFrames, FRAME_BYTES, getPlaintextSize } from '../../encryption/frames';
+import { getFrameStream } from '../frame-stream';
+import type { TransferContext } from '../transfer-context';
+import { DamagedReplicaError, streamReplica } from './read-replica';
+
+export interface ChunkDownload {
+  version: Version;
+  chunk: Chunk;
+  /** The partial file, and where in it the chunk's plaintext starts. */
+  partialUri: string;
+  fileOffset: number;
+  /** How many of the stored bytes are already in the partial file. */
+  getOffset(): number;
+  saveOffset(storedOffset: number): Promise<void>;
+  signal: AbortSignal;
+}
+
+/** Returns false if a plain chunk's hash differs. An encrypted chunk is authenticated by frame. */
+async function downloadRemainder(
+  context: TransferContext,
+  download: ChunkDownload,
+  replica: Replica,
+): Promise<boolean> {
+  const { ports } = context;
+  const { version, chunk, partialUri, fileOffset, signal } = download;
+  const frameStream = getFrameStream(context, version.keyId, chunk);
+  let offset = download.getOffset();
+  const hasher = frameStream
+    ? null
+    : await hashFileRange(ports, partialUri, { offset: fileOffset, length: offset }, signal);
+
+  const range = { offset, length: chunk.storedBytes - offset };
+  await streamReplica(context, { replica, range, signal }, async (bytes) => {
+    const plaintext = frameStream
+      ? decryptFrames(ports.crypto, frameStream, offset / FRAME_BYTES, bytes)
+      : bytes;
+    if (!plaintext) throw new DamagedReplicaError();
+    hasher?.update(bytes);
+    const plaintextOffset = frameStream ? getPlaintextSize(offset) : offset;
+    await ports.files.writeBytes(partialUri, fileOffset + plaintextOffset, plaintext);
+    offset += bytes.length;
+    // The final offset marks the chunk as verified, so it is saved only after the hash check.
+    if (offset < chunk.storedBytes) await download.saveOffset(offset);
+  });
+
+  const isIntact = !hasher || bytesToHex(hasher.digest()) === chunk.sha256;
+  await download.saveOffset(isIntact ? chunk.storedBytes : 0);
+  return isIntact;
+}
+
+/** Completes the chunk from `replica`, and throws DamagedReplicaError only if that is to blame. */
+export async function downloadChunk(
+  context: TransferContext,
+  download: ChunkDownload,
+  replica: Replica,
+): Promise<void> {
+  const isResumed = download.getOffset() > 0;
+  if (await downloadRemainder(context, download, replica)) return;
+  // The bad bytes may be among those downloaded earlier, from another replica.
+  if (isResumed && (await downloadRemainder(context, download, replica))) return;
+  throw new DamagedReplicaError();
+}

@@ -1,0 +1,89 @@
+import { getOrCreate } from '../../../utils/maps';
+import { EngineError, isEngineError } from '../../common/errors';
+import type { Download, DownloadResult } from '../transfer';
+import type { JobControl, TransferContext } from '../transfer-context';
+import { DestinationDirectory } from './destination-directory';
+import { toSafeLocalName } from './local-names';
+import { VersionFetch } from './version-fetch';
+
+function throwDestinationError(): never {
+  throw new EngineError('destinationUnavailable');
+}
+
+/** Runs a download: fetches the content, verifies it, and only then gives it its final name. */
+export class Downloader {
+  private readonly directories = new Map<string, Promise<DestinationDirectory>>();
+
+  constructor(private readonly context: TransferContext) {}
+
+  async runDownload(download: Download, control: JobControl): Promise<DownloadResult> {
+    const { destination } = download;
+    if (destination.kind === 'directory') {
+      const directory = await this.openDirectory(destination.directoryUri);
+      const existingFile = await directory.findIdenticalFile(download, control.signal);
+      if (existingFile) return existingFile;
+    }
+    const verifiedUri = await this.fetchContent(download, control);
+    return this.deliverFile(download, verifiedUri).catch(throwDestinationError);
+  }
+
+  /** Called between batches, since other apps may change the directories meanwhile. */
+  clearDirectoryCache(): void {
+    this.directories.clear();
+  }
+
+  private async fetchContent(download: Download, control: JobControl): Promise<string> {
+    const { catalog } = this.context;
+    const versions = catalog
+      .getVersions(download.fileId)
+      .filter(({ sha256 }) => sha256 === download.sha256);
+    const currentVersionId = catalog.getFile(download.fileId)?.currentVersionId;
+    const version = versions.find(({ id }) => id === currentVersionId) ?? versions[0];
+    if (!version) throw new EngineError('fileRemoved');
+    try {
+      return await new VersionFetch(this.context, download, version, control).fetchVerifiedFile();
+    } catch (error) {
+      // Encrypting a file replaces its version with another of the same content.
+      if (isEngineError(error, 'fileRemoved')) return this.fetchContent(download, control);
+      throw error;
+    }
+  }
+
+  private async deliverFile(download: Download, verifiedUri: string): Promise<DownloadResult> {
+    const { destination } = download;
+    switch (destination.kind) {
+      case 'directory':
+        return (await this.openDirectory(destination.directoryUri)).saveFile(download, verifiedUri);
+      case 'appFile':
+        await this.context.ports.files.moveFile(verifiedUri, destination.uri);
+        return { uri: destination.uri, savedName: download.name, wasAlreadyPresent: false };
+      case 'mediaLibrary':
+        return this.saveToMediaLibrary(download, verifiedUri);
+    }
+  }
+
+  private async saveToMediaLibrary(
+    download: Download,
+    verifiedUri: string,
+  ): Promise<DownloadResult> {
+    const { files, mediaLibrary } = this.context.ports;
+    const savedName = toSafeLocalName(download.name);
+    // The library takes the asset's name and type from the file's name.
+    const namedUri = files.getAppUri('cache', 'downloads', download.id, savedName);
+    await files.moveFile(verifiedUri, namedUri);
+    try {
+      await mediaLibrary.saveAsset(namedUri);
+    } finally {
+      await files.deleteEntry(files.getAppUri('cache', 'downloads', download.id));
+    }
+    return { uri: null, savedName, wasAlreadyPresent: false };
+  }
+
+  private openDirectory(directoryUri: string): Promise<DestinationDirectory> {
+    const { ports } = this.context;
+    return getOrCreate(this.directories, directoryUri, async () => {
+      const entries = await ports.files.listDirectory(directoryUri).catch(throwDestinationError);
+      return new DestinationDirectory(ports, directoryUri, entries);
+    });
+  }
+}

@@ -1,0 +1,147 @@
+import { AbortError, onAbort, throwIfAborted } from '../../utils/async';
+import { MIB } from '../../utils/bytes';
+import { getOrCreate } from '../../utils/maps';
+import type { Accounts } from '../accounts/accounts';
+import type { PoolSettings } from '../settings/pool-settings';
+import { SMALL_FILE_BYTES, TRANSFER_ORIGINS, type TransferOrigin } from './transfer';
+
+/** A part buffers the piece in flight and the next one. */
+const MAX_PART_BUFFER_BYTES = 16 * MIB;
+const MEMORY_BUDGET_BYTES = 112 * MIB;
+/** Enough to keep one link busy, and little enough that a slow account cannot take the budget. */
+const SMALL_BYTES_PER_ACCOUNT = 12 * MIB;
+
+/** The transfer of one chunk to or from one account. */
+export interface Part {
+  accountId: string;
+  storedBytes: number;
+  fileBytes: number;
+  origin: TransferOrigin;
+}
+
+/** `preview` has its own slots, so that it never waits for a long upload to end. */
+type Lane = 'small' | 'large' | 'preview';
+
+interface Waiter {
+  bufferBytes: number;
+  priority: number;
+  start(): void;
+}
+
+interface PartQueue {
+  accountId: string;
+  lane: Lane;
+  waiters: Waiter[];
+  activeCount: number;
+  activeBytes: number;
+}
+
+function getLane(part: Part): Lane {
+  if (part.origin === 'preview') return 'preview';
+  return part.fileBytes <= SMALL_FILE_BYTES ? 'small' : 'large';
+}
+
+/** Limits the parts in flight: by count, for each account, and by one shared memory budget. */
+export class PartScheduler {
+  private readonly queues = new Map<string, PartQueue>();
+
+  constructor(
+    private readonly accounts: Accounts,
+    private readonly settings: PoolSettings,
+  ) {
+    settings.store.subscribe(() => this.startWaiters());
+  }
+
+  async runPart<T>(part: Part, signal: AbortSignal | undefined, task: () => Promise<T>) {
+    throwIfAborted(signal);
+    const queue = this.getQueue(part.accountId, getLane(part));
+    const bufferBytes = Math.min(part.storedBytes, MAX_PART_BUFFER_BYTES);
+    await this.waitForSlot(queue, bufferBytes, TRANSFER_ORIGINS.indexOf(part.origin), signal);
+    try {
+      return await task();
+    } finally {
+      queue.activeCount--;
+      queue.activeBytes -= bufferBytes;
+      this.startWaiters();
+    }
+  }
+
+  /** The number of parts that are running on or waiting for the account. */
+  getAccountLoad(accountId: string): number {
+    return this.sumQueues((queue) =>
+      queue.accountId === accountId ? queue.activeCount + queue.waiters.length : 0,
+    );
+  }
+
+  hasSmallFileBacklog(accountId: string): boolean {
+    return this.getQueue(accountId, 'small').waiters.length > 0;
+  }
+
+  private waitForSlot(
+    queue: PartQueue,
+    bufferBytes: number,
+    priority: number,
+    signal: AbortSignal | undefined,
+  ): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const unsubscribe = onAbort(signal, () => {
+        queue.waiters.splice(queue.waiters.indexOf(waiter), 1);
+        reject(new AbortError());
+      });
+      const start = () => {
+        unsubscribe();
+        resolve();
+      };
+      const waiter = { bufferBytes, priority, start };
+      const predecessorIndex = queue.waiters.findLastIndex((other) => other.priority <= priority);
+      queue.waiters.splice(predecessorIndex + 1, 0, waiter);
+      this.startWaiters();
+    });
+  }
+
+  private startWaiters(): void {
+    for (;;) {
+      // Serving the queue with the fewest active parts first spreads the slots over the accounts.
+      const [queue] = [...this.queues.values()]
+        .filter((candidate) => candidate.waiters.length > 0 && this.hasFreeSlot(candidate))
+        .sort((a, b) => a.activeCount - b.activeCount);
+      const waiter = queue?.waiters.shift();
+      if (!queue || !waiter) return;
+      queue.activeCount++;
+      queue.activeBytes += waiter.bufferBytes;
+      waiter.start();
+    }
+  }
+
+  private hasFreeSlot(queue: PartQueue): boolean {
+    const bufferBytes = queue.waiters[0]?.bufferBytes ?? 0;
+    const sumLane = (field: 'activeCount' | 'activeBytes') =>
+      this.sumQueues((other) => (other.lane === queue.lane ? other[field] : 0));
+    // No lane may take the whole budget, so that small and large files never starve each other.
+    const hasMemory =
+      this.sumQueues((other) => other.activeBytes) + bufferBytes <= MEMORY_BUDGET_BYTES &&
+      sumLane('activeBytes') + bufferBytes <= MEMORY_BUDGET_BYTES - MAX_PART_BUFFER_BYTES;
+    if (!hasMemory) return false;
+    if (queue.lane !== 'small') return sumLane('activeCount') < this.settings.getParallelParts();
+    return (
+      queue.activeBytes < SMALL_BYTES_PER_ACCOUNT &&
+      queue.activeCount < (this.accounts.getAccount(queue.accountId)?.maxConcurrentRequests ?? 1)
+    );
+  }
+
+  private sumQueues(getValue: (queue: PartQueue) => number): number {
+    let sum = 0;
+    for (const queue of this.queues.values()) sum += getValue(queue);
+    return sum;
+  }
+
+  private getQueue(accountId: string, lane: Lane): PartQueue {
+    return getOrCreate(this.queues, `${lane}/${accountId}`, () => ({
+      accountId,
+      lane,
+      waiters: [],
+      activeCount: 0,
+      activeBytes: 0,
+    }));
+  }
+}

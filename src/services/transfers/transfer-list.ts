@@ -1,0 +1,162 @@
+import { createStore } from 'zustand/vanilla';
+import type { Ports } from '../../ports';
+import { Emitter } from '../../utils/emitter';
+import { createThrottle } from '../../utils/throttle';
+import { readJsonByPrefix, type BatchedWriter } from '../common/batched-writer';
+import {
+  isFinished,
+  isListed,
+  type Download,
+  type Transfer,
+  type TransferState,
+  type Upload,
+} from './transfer';
+
+const KEY_PREFIX = 'transfer-page/';
+const PAGE_LENGTH = 50;
+const MAX_FINISHED_COUNT = 200;
+const SUMMARY_INTERVAL_MS = 150;
+
+type TransferPatch = Partial<Omit<Upload, 'direction'> & Omit<Download, 'direction'>>;
+
+/** Totals of the listed transfers since the queue was last empty. */
+export interface TransferSummary {
+  counts: Record<TransferState, number>;
+  bytesDone: number;
+  bytesTotal: number;
+  /** Changes when a transfer is added, removed or changes state, but not on progress. */
+  revision: number;
+}
+
+const createEmptySummary = (revision: number): TransferSummary => ({
+  counts: { queued: 0, running: 0, paused: 0, failed: 0, done: 0, cancelled: 0 },
+  bytesDone: 0,
+  bytesTotal: 0,
+  revision,
+});
+
+/** Holds the transfers, saves the unfinished ones in pages, and notifies views of changes. */
+export class TransferList {
+  readonly summaryStore = createStore<TransferSummary>(() => createEmptySummary(0));
+  readonly changes = new Emitter<Transfer>();
+
+  private readonly transfers = new Map<string, Transfer>();
+  private readonly unfinishedBySequenceNumber = new Map<number, Transfer>();
+  private readonly finishedIds = new Set<string>();
+  private summary = createEmptySummary(0);
+  private lastSequenceNumber = -1;
+  private readonly summaryUpdate = createThrottle(
+    () => this.summaryStore.setState({ ...this.summary, counts: { ...this.summary.counts } }),
+    SUMMARY_INTERVAL_MS,
+  );
+
+  constructor(
+    private readonly ports: Ports,
+    private readonly writer: BatchedWriter,
+  ) {}
+
+  async load(): Promise<void> {
+    const pages = await readJsonByPrefix<Transfer[]>(this.ports.keyValue, KEY_PREFIX);
+    const transfers = [...pages.values()]
+      .flat()
+      .sort((a, b) => a.sequenceNumber - b.sequenceNumber);
+    for (const transfer of transfers) {
+      this.setInMemory(transfer);
+      this.changes.emit(transfer);
+    }
+    this.lastSequenceNumber = transfers.at(-1)?.sequenceNumber ?? -1;
+    this.summaryUpdate.flush();
+  }
+
+  stop(): void {
+    this.summaryUpdate.cancel();
+  }
+
+  getTransfer(id: string): Transfer | undefined {
+    return this.transfers.get(id);
+  }
+
+  /** In the order of queueing. */
+  listTransfers(): Transfer[] {
+    return [...this.transfers.values()];
+  }
+
+  allocateSequenceNumber(): number {
+    return ++this.lastSequenceNumber;
+  }
+
+  /** Adds or replaces the transfer. It is durable after the next `flush`. */
+  saveTransfer(transfer: Transfer): void {
+    this.setInMemory(transfer);
+    const pageIndex = Math.floor(transfer.sequenceNumber / PAGE_LENGTH);
+    this.writer
+      .writeJson(KEY_PREFIX + pageIndex, () => this.readPage(pageIndex))
+      .catch(this.ports.reportCrash);
+    this.changes.emit(transfer);
+  }
+
+  updateTransfer(id: string, patch: TransferPatch): void {
+    const transfer = this.transfers.get(id);
+    if (transfer) this.saveTransfer({ ...transfer, ...patch });
+  }
+
+  flush(): Promise<void> {
+    return this.writer.flush();
+  }
+
+  clearFinished(): void {
+    this.finishedIds.forEach((id) => this.transfers.delete(id));
+    this.finishedIds.clear();
+    this.resetSummary();
+    this.summaryUpdate.flush();
+  }
+
+  private readPage(pageIndex: number): Transfer[] | null {
+    const page = Array.from({ length: PAGE_LENGTH }).flatMap(
+      (_, index) => this.unfinishedBySequenceNumber.get(pageIndex * PAGE_LENGTH + index) ?? [],
+    );
+    return page.length > 0 ? page : null;
+  }
+
+  private setInMemory(transfer: Transfer): void {
+    const previous = this.transfers.get(transfer.id);
+    if (isListed(transfer)) this.updateSummary(previous, transfer);
+    this.transfers.set(transfer.id, transfer);
+    if (!isFinished(transfer)) {
+      this.unfinishedBySequenceNumber.set(transfer.sequenceNumber, transfer);
+      return;
+    }
+    this.unfinishedBySequenceNumber.delete(transfer.sequenceNumber);
+    this.finishedIds.add(transfer.id);
+    const [oldestId] = this.finishedIds;
+    if (oldestId && this.finishedIds.size > MAX_FINISHED_COUNT) {
+      this.finishedIds.delete(oldestId);
+      this.transfers.delete(oldestId);
+    }
+  }
+
+  private updateSummary(previous: Transfer | undefined, next: Transfer): void {
+    const { queued, running, paused, done, cancelled } = this.summary.counts;
+    const startsNewBatch = !previous && queued + running + paused === 0 && done + cancelled > 0;
+    if (startsNewBatch) this.resetSummary();
+    if (previous) this.addToSummary(previous, -1);
+    this.addToSummary(next, 1);
+    if (previous?.state !== next.state || previous.wifiOnly !== next.wifiOnly)
+      this.summary.revision++;
+    this.summaryUpdate.schedule();
+  }
+
+  private resetSummary(): void {
+    this.summary = createEmptySummary(this.summary.revision + 1);
+    for (const transfer of this.unfinishedBySequenceNumber.values()) {
+      if (isListed(transfer)) this.addToSummary(transfer, 1);
+    }
+  }
+
+  private addToSummary(transfer: Transfer, sign: 1 | -1): void {
+    this.summary.counts[transfer.state] += sign;
+    if (transfer.state === 'cancelled') return;
+    this.summary.bytesDone += sign * transfer.bytesDone;
+    this.summary.bytesTotal += sign * transfer.bytesTotal;
+  }
+}

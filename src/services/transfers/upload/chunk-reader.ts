@@ -1,0 +1,115 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import type { Ports } from '../../../ports';
+import type { FileStat } from '../../../ports/file-system';
+import type { ByteRange, ByteSource } from '../../../ports/storage';
+import { throwIfAborted } from '../../../utils/async';
+import { EngineError } from '../../common/errors';
+import { createTimeSlicer } from '../../common/time-slicer';
+import { encryptFrame, FRAME_BYTES, FRAME_PLAINTEXT_BYTES } from '../../encryption/frames';
+import { getChunkRange, getStoredSize } from '../../placement/plan-chunks';
+import { getFrameStream } from '../frame-stream';
+import type { TransferContext } from '../transfer-context';
+import type { ChunkProgress, UploadProgress } from './upload-progress';
+
+const BLOCK_DIGEST_BYTES = 8;
+
+export async function statSource(ports: Ports, uri: string): Promise<FileStat> {
+  const stat = await ports.files.statFile(uri).catch(() => {
+    throw new EngineError('sourceUnreadable');
+  });
+  if (!stat) throw new EngineError('sourceMissing');
+  return stat;
+}
+
+export function isSameStat(a: FileStat, b: FileStat): boolean {
+  return a.sizeBytes === b.sizeBytes && a.modifiedAt === b.modifiedAt;
+}
+
+/**
+ * Reads one chunk of a local file, a block at a time. The first read of a block records its digest
+ * and every later read must match. So all replicas and the file hash see the same bytes, even
+ * across restarts, and a nonce never encrypts two different plaintexts.
+ */
+export class ChunkReader {
+  readonly range: ByteRange;
+  readonly storedBytes: number;
+  private readonly frameStream;
+  private readonly blockBytes: number;
+  private readonly yieldIfDue;
+  private savedDigestCount = 0;
+
+  constructor(
+    private readonly context: TransferContext,
+    private readonly sourceUri: string,
+    private readonly progress: UploadProgress,
+    readonly chunk: ChunkProgress,
+  ) {
+    const { stat, chunkCount, keyId } = progress.plan;
+    this.range = getChunkRange(stat.sizeBytes, chunkCount, chunk.index);
+    this.storedBytes = getStoredSize(this.range.length, keyId !== null);
+    this.frameStream = getFrameStream(context, keyId, { ...chunk, sizeBytes: this.range.length });
+    this.blockBytes = keyId === null ? FRAME_BYTES : FRAME_PLAINTEXT_BYTES;
+    this.yieldIfDue = createTimeSlicer(context.ports.clock);
+  }
+
+  async readPlaintext(onBlock: (block: Uint8Array) => void, signal: AbortSignal): Promise<void> {
+    for (let blockIndex = 0; blockIndex * this.blockBytes < this.range.length; blockIndex++) {
+      onBlock(await this.readBlock(blockIndex, signal));
+    }
+  }
+
+  /** The chunk as it is stored: encrypted, if the upload is. */
+  createStoredSource(signal: AbortSignal): ByteSource {
+    return { sizeBytes: this.storedBytes, read: (range) => this.readStored(range, signal) };
+  }
+
+  async assertSourceUnchanged(): Promise<void> {
+    const stat = await statSource(this.context.ports, this.sourceUri);
+    if (!isSameStat(stat, this.progress.plan.stat)) throw new EngineError('sourceChanged');
+  }
+
+  private async readStored(range: ByteRange, signal: AbortSignal): Promise<Uint8Array> {
+    const bytes = new Uint8Array(Math.min(range.length, this.storedBytes - range.offset));
+    let blockIndex = Math.floor(range.offset / FRAME_BYTES);
+    for (let filledBytes = 0; filledBytes < bytes.length; blockIndex++) {
+      const block = await this.readBlock(blockIndex, signal);
+      const frame = this.frameStream
+        ? encryptFrame(this.context.ports.crypto, this.frameStream, blockIndex, block)
+        : block;
+      const start = (range.offset + filledBytes) % FRAME_BYTES;
+      const slice = frame.subarray(start, start + bytes.length - filledBytes);
+      bytes.set(slice, filledBytes);
+      filledBytes += slice.length;
+    }
+    await this.assertSourceUnchanged();
+    // The digests must be durable before the bytes leave the device.
+    if (blockIndex > this.savedDigestCount) {
+      const digestCount = this.chunk.blockDigests.length;
+      await this.progress.saveChunk(this.chunk);
+      this.savedDigestCount = digestCount;
+    }
+    return bytes;
+  }
+
+  private async readBlock(blockIndex: number, signal: AbortSignal): Promise<Uint8Array> {
+    const { files, crypto } = this.context.ports;
+    if (blockIndex > 0) await this.yieldIfDue();
+    throwIfAborted(signal);
+
+    const start = blockIndex * this.blockBytes;
+    const length = Math.min(this.blockBytes, this.range.length - start);
+    const block = await files
+      .readBytes(this.sourceUri, { offset: this.range.offset + start, length })
+      .catch(async () => {
+        await this.assertSourceUnchanged();
+        throw new EngineError('sourceUnreadable');
+      });
+
+    const hash = crypto.createHasher('sha256').update(block).digest();
+    const digest = bytesToHex(hash.subarray(0, BLOCK_DIGEST_BYTES));
+    const expectedDigest = (this.chunk.blockDigests[blockIndex] ??= digest);
+    if (block.length !== length || digest !== expectedDigest)
+      throw new EngineError('sourceChanged');
+    return block;
+  }
+}

@@ -1,0 +1,73 @@
+import type { ByteRange, ByteSource } from '../../../ports/storage';
+import { MIB, splitRange } from '../../../utils/bytes';
+
+const CATCH_UP_READ_BYTES = 4 * MIB;
+
+/**
+ * Feeds each byte of `source` to `onBytes` exactly once and in order, even when the adapter
+ * resumes in the middle or reads a range again. Reads the next piece while the current one is sent.
+ */
+export class HashingSource implements ByteSource {
+  readonly sizeBytes: number;
+  private hashedBytes = 0;
+  private lastRead: Promise<unknown> = Promise.resolve();
+  private readAhead: { range: ByteRange; bytes: Promise<Uint8Array> } | null = null;
+
+  constructor(
+    private readonly source: ByteSource,
+    private readonly onBytes: (bytes: Uint8Array) => void,
+  ) {
+    this.sizeBytes = source.sizeBytes;
+  }
+
+  async read(range: ByteRange): Promise<Uint8Array> {
+    const { readAhead } = this;
+    const isHit =
+      readAhead?.range.offset === range.offset && readAhead.range.length === range.length;
+    this.readAhead = null;
+    const bytes = await (isHit ? readAhead.bytes : this.queueRead(range));
+
+    const offset = range.offset + range.length;
+    const nextRange = { offset, length: Math.min(range.length, this.sizeBytes - offset) };
+    if (nextRange.length > 0)
+      this.readAhead = { range: nextRange, bytes: this.queueRead(nextRange) };
+    return bytes;
+  }
+
+  /** Feeds the bytes that the adapter never asked for, because an earlier run had sent them. */
+  async hashRemainingBytes(): Promise<void> {
+    await this.waitForReads();
+    await this.hashUpTo(this.sizeBytes);
+  }
+
+  async waitForReads(): Promise<void> {
+    await this.lastRead;
+  }
+
+  private queueRead(range: ByteRange): Promise<Uint8Array> {
+    const bytes = this.lastRead.then(async () => {
+      await this.hashUpTo(range.offset);
+      return this.readAndHash(range);
+    });
+    // Drops the result, so that the chain keeps no piece alive.
+    this.lastRead = bytes.then(
+      () => {},
+      () => {},
+    );
+    return bytes;
+  }
+
+  private async hashUpTo(offset: number): Promise<void> {
+    for (const range of splitRange(this.hashedBytes, offset, CATCH_UP_READ_BYTES)) {
+      await this.readAndHash(range);
+    }
+  }
+
+  private async readAndHash(range: ByteRange): Promise<Uint8Array> {
+    const bytes = await this.source.read(range);
+    const newBytes = bytes.subarray(this.hashedBytes - range.offset);
+    this.onBytes(newBytes);
+    this.hashedBytes += newBytes.length;
+    return bytes;
+  }
+}

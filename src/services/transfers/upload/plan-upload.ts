@@ -1,0 +1,54 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import type { FileStat } from '../../../ports/file-system';
+import { EngineError } from '../../common/errors';
+import { createId } from '../../common/ids';
+import { MAX_FILE_BYTES } from '../../common/limits';
+import { NONCE_PREFIX_BYTES } from '../../encryption/frames';
+import type { Upload } from '../transfer';
+import type { TransferContext } from '../transfer-context';
+import { getWritablePoolId } from './pending-replica';
+import { UploadProgress, type UploadPlan } from './upload-progress';
+
+/** True if the pool was replaced, or encryption enabled or rekeyed, after `plan` was made. */
+export function isPlanObsolete(context: TransferContext, plan: UploadPlan): boolean {
+  if (getWritablePoolId(context) !== plan.poolId) return true;
+  const writeKey = context.keyring.getWriteKey();
+  return writeKey !== null && writeKey.id !== plan.keyId;
+}
+
+/** Decides how the file is cut and encrypted. The result has no replicas and is not saved yet. */
+export function planUpload(
+  context: TransferContext,
+  upload: Upload,
+  stat: FileStat,
+): UploadProgress {
+  const { crypto } = context.ports;
+  const { sizeBytes } = stat;
+  if (sizeBytes > MAX_FILE_BYTES)
+    throw new EngineError('fileTooLarge', { maxBytes: MAX_FILE_BYTES });
+
+  const poolId = getWritablePoolId(context);
+  const keyId = context.keyring.getWriteKey()?.id ?? null;
+  const isEncrypted = keyId !== null;
+  const copies = upload.copies ?? context.settings.store.getState().copies;
+  const chunkCount = context.placement.planChunkCount({ sizeBytes, isEncrypted, copies });
+  const plan = {
+    versionId: createId(crypto),
+    poolId,
+    keyId,
+    requiredCopies: copies,
+    chunkCount,
+    stat,
+    sha256: null,
+    isComplete: false,
+  };
+  const chunks = Array.from({ length: chunkCount }, (_, index) => ({
+    id: createId(crypto),
+    index,
+    nonce: isEncrypted ? bytesToHex(crypto.getRandomBytes(NONCE_PREFIX_BYTES)) : null,
+    blockDigests: [],
+    sha256: null,
+    replicas: [],
+  }));
+  return new UploadProgress(context, upload.id, plan, chunks);
+}

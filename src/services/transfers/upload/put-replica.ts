@@ -1,0 +1,91 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import type { ProviderHasher } from '../../../ports/providers';
+import { isStorageError, type ByteSource } from '../../../ports/storage';
+import { isAccountWritable } from '../../accounts/account';
+import type { Replica } from '../../catalog/model';
+import { EngineError, isEngineError } from '../../common/errors';
+import { isMatchingObject } from '../replica-metadata';
+import type { TransferContext } from '../transfer-context';
+import { HashingSource } from './hashing-source';
+import type { PendingReplica } from './pending-replica';
+
+interface PutReplicaRequest {
+  /** Its checkpoint and confirmed bytes are updated in place. */
+  pending: PendingReplica;
+  source: ByteSource;
+  saveProgress(): Promise<void>;
+  signal: AbortSignal | undefined;
+}
+
+/** True if the failure is particular to one account, so that another may still take the chunk. */
+export function isAccountFailure(error: unknown): boolean {
+  return (
+    isStorageError(error) ||
+    isEngineError(error, 'accountUnavailable') ||
+    isEngineError(error, 'verificationFailed')
+  );
+}
+
+/**
+ * Sends one chunk to one account, from its checkpoint if it has one, and checks the provider's
+ * size and hash. Returns the replica and the SHA-256 of all of its bytes.
+ */
+export async function putReplica(
+  { ports, accounts, throughput }: TransferContext,
+  { pending, source, saveProgress, signal }: PutReplicaRequest,
+): Promise<{ replica: Replica; sha256: string }> {
+  const { id, accountId, path } = pending;
+  if (!isAccountWritable(accounts.getAccount(accountId)))
+    throw new EngineError('accountUnavailable');
+
+  const sha256Hasher = ports.crypto.createHasher('sha256');
+  let providerHasher: ProviderHasher | undefined;
+  const hashingSource = new HashingSource(source, (bytes) => {
+    sha256Hasher.update(bytes);
+    providerHasher?.update(bytes);
+  });
+  const confirmBytes = (confirmedBytes: number) => {
+    throughput.recordBytes(accountId, Math.max(0, confirmedBytes - pending.confirmedBytes));
+    pending.confirmedBytes = confirmedBytes;
+  };
+
+  const object = await accounts
+    .withConnection(
+      accountId,
+      ({ storage, createHasher }, resetRetries) => {
+        providerHasher ??= createHasher?.();
+        return storage.putChunk({
+          path,
+          signal,
+          source: hashingSource,
+          checkpoint: pending.checkpoint,
+          onCheckpoint(checkpoint, confirmedBytes) {
+            if (confirmedBytes > pending.confirmedBytes) resetRetries();
+            confirmBytes(confirmedBytes);
+            pending.checkpoint = checkpoint;
+            return saveProgress();
+          },
+        });
+      },
+      { signal },
+    )
+    .finally(() => hashingSource.waitForReads());
+
+  await hashingSource.hashRemainingBytes();
+  const expected = {
+    storedBytes: source.sizeBytes,
+    providerHash: providerHasher?.digest() ?? null,
+  };
+  if (!isMatchingObject(object, expected)) throw new EngineError('verificationFailed');
+  confirmBytes(source.sizeBytes);
+
+  const replica: Replica = {
+    id,
+    accountId,
+    remoteId: object.remoteId,
+    state: 'stored',
+    checkedAt: ports.clock.getTime(),
+    providerHash: expected.providerHash ?? object.hash,
+  };
+  return { replica, sha256: bytesToHex(sha256Hasher.digest()) };
+}

@@ -1,0 +1,117 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { runTaskGroup, sleep } from '../../../utils/async';
+import { MAX_RETRIES } from '../../accounts/retry-policy';
+import { isEngineError } from '../../common/errors';
+import { getStoredSize } from '../../placement/plan-chunks';
+import { SpaceReservation } from '../../placement/space-reservation';
+import type { Upload } from '../transfer';
+import type { JobControl, TransferContext } from '../transfer-context';
+import { ChunkReader, isSameStat, statSource } from './chunk-reader';
+import { ChunkUpload } from './chunk-upload';
+import { isPlanObsolete, planUpload } from './plan-upload';
+import { UploadProgress } from './upload-progress';
+
+const STABILITY_INTERVAL_MS = 3000;
+const MAX_STABILITY_CHECKS = 10;
+
+/** The file's bytes in proportion to the confirmed share of all of its replicas. */
+function computeBytesDone(progress: UploadProgress): number {
+  const { stat, chunkCount, keyId } = progress.plan;
+  const replicas = progress.listReplicas();
+  const confirmedBytes = replicas.reduce((sum, replica) => sum + replica.confirmedBytes, 0);
+  const totalBytes = replicas.length * getStoredSize(stat.sizeBytes / chunkCount, keyId !== null);
+  return Math.round(stat.sizeBytes * Math.min(1, confirmedBytes / totalBytes));
+}
+
+/** Reads the file independently of the uploads, so that a concurrent edit cannot go unseen. */
+async function hashWholeFile(
+  { ports }: TransferContext,
+  progress: UploadProgress,
+  readers: ChunkReader[],
+  signal: AbortSignal,
+): Promise<void> {
+  if (progress.plan.sha256 !== null) return;
+  const hasher = ports.crypto.createHasher('sha256');
+  for (const reader of readers) await reader.readPlaintext((block) => hasher.update(block), signal);
+  await progress.savePlan({ sha256: bytesToHex(hasher.digest()) });
+}
+
+async function storeChunks(
+  context: TransferContext,
+  run: { upload: Upload; progress: UploadProgress; reservation: SpaceReservation },
+  control: JobControl,
+): Promise<void> {
+  const { upload, progress } = run;
+  const onProgress = () =>
+    control.reportProgress(computeBytesDone(progress), progress.plan.stat.sizeBytes);
+  const readers = progress.chunks.map(
+    (chunk) => new ChunkReader(context, upload.sourceUri, progress, chunk),
+  );
+  const chunkUploads = readers.map(
+    (reader) =>
+      new ChunkUpload(context, { ...run, markRunning: control.markRunning, onProgress }, reader),
+  );
+
+  // Every chunk gets its first replica before any gets a second, in case space runs out.
+  for (let replicaCount = 1; replicaCount <= progress.plan.requiredCopies; replicaCount++) {
+    chunkUploads.forEach((chunkUpload) => chunkUpload.placeReplica(replicaCount));
+  }
+  await progress.savePlan();
+
+  const tasks = chunkUploads.map(
+    (chunkUpload) => (signal: AbortSignal) => chunkUpload.storeReplicas(signal),
+  );
+  const hashFile = (signal: AbortSignal) => hashWholeFile(context, progress, readers, signal);
+  // A split file is hashed while it uploads, and any other afterwards, when its link is free again.
+  await runTaskGroup(control.signal, readers.length > 1 ? [...tasks, hashFile] : tasks);
+  await hashFile(control.signal);
+  await readers[0]?.assertSourceUnchanged();
+  for (const chunkUpload of chunkUploads) await chunkUpload.dropUnusableReplicas();
+}
+
+async function waitUntilStable({ ports }: TransferContext, uri: string, signal: AbortSignal) {
+  for (let checkCount = 0; checkCount < MAX_STABILITY_CHECKS; checkCount++) {
+    const previousStat = await statSource(ports, uri);
+    await sleep(STABILITY_INTERVAL_MS, signal);
+    if (isSameStat(previousStat, await statSource(ports, uri))) return;
+  }
+}
+
+/**
+ * Stores every chunk of the upload, resuming from its journal. Starts again if the source changes.
+ * The caller releases `reservation` after it has recorded the result.
+ */
+export async function storeFile(
+  context: TransferContext,
+  upload: Upload,
+  reservation: SpaceReservation,
+  control: JobControl,
+): Promise<UploadProgress> {
+  let progress = UploadProgress.load(context, upload.id);
+  const discardProgress = async () => {
+    await progress?.discard();
+    progress = null;
+    reservation.releaseAll();
+  };
+
+  for (let restartCount = 0; !progress?.plan.isComplete; restartCount++) {
+    try {
+      const stat = await statSource(context.ports, upload.sourceUri);
+      if (
+        progress &&
+        (!isSameStat(stat, progress.plan.stat) || isPlanObsolete(context, progress.plan))
+      ) {
+        await discardProgress();
+      }
+      progress ??= planUpload(context, upload, stat);
+      await storeChunks(context, { upload, progress, reservation }, control);
+      if (!isPlanObsolete(context, progress.plan)) await progress.savePlan({ isComplete: true });
+    } catch (error) {
+      const hasSourceChanged = isEngineError(error, 'sourceChanged');
+      if (hasSourceChanged || isEngineError(error, 'sourceMissing')) await discardProgress();
+      if (!hasSourceChanged || restartCount >= MAX_RETRIES) throw error;
+      await waitUntilStable(context, upload.sourceUri, control.signal);
+    }
+  }
+  return progress;
+}

@@ -1,0 +1,75 @@
+import type { FileStat } from '../../../ports/file-system';
+import type { TransferContext } from '../transfer-context';
+import type { PendingReplica } from './pending-replica';
+
+const PLAN_ENTRY = 'plan';
+
+export interface UploadPlan {
+  versionId: string;
+  poolId: string;
+  keyId: string | null;
+  requiredCopies: number;
+  chunkCount: number;
+  /** The source as it was when the upload began. */
+  stat: FileStat;
+  /** The whole file's hash, once it has been read to the end. */
+  sha256: string | null;
+  /** True once every chunk is stored. From then on the upload is recorded, never discarded. */
+  isComplete: boolean;
+}
+
+export interface ChunkProgress {
+  id: string;
+  index: number;
+  nonce: string | null;
+  /** A digest of each source block read so far. Every later read of the block must match it. */
+  blockDigests: string[];
+  /** The hash of the stored bytes, once a replica is stored. */
+  sha256: string | null;
+  replicas: PendingReplica[];
+}
+
+/** An upload's entries in the progress journal. */
+export class UploadProgress {
+  constructor(
+    private readonly context: TransferContext,
+    private readonly transferId: string,
+    readonly plan: UploadPlan,
+    readonly chunks: ChunkProgress[],
+  ) {}
+
+  static load(context: TransferContext, transferId: string): UploadProgress | null {
+    const journal = context.progressJournal;
+    const plan = journal.getEntry<UploadPlan>(transferId, PLAN_ENTRY);
+    if (!plan) return null;
+    const chunks = Array.from({ length: plan.chunkCount }).flatMap(
+      (_, index) => journal.getEntry<ChunkProgress>(transferId, `${plan.versionId}-${index}`) ?? [],
+    );
+    // Chunks are missing only if the first save was interrupted, before anything was sent.
+    if (chunks.length < plan.chunkCount) return null;
+    return new UploadProgress(context, transferId, plan, chunks);
+  }
+
+  listReplicas(): PendingReplica[] {
+    return this.chunks.flatMap((chunk) => chunk.replicas);
+  }
+
+  saveChunk(chunk: ChunkProgress): Promise<void> {
+    const name = `${this.plan.versionId}-${chunk.index}`;
+    return this.context.progressJournal.saveEntry(this.transferId, name, chunk);
+  }
+
+  /** Saves the chunks first: `sha256` and `isComplete` vouch for what they hold. */
+  async savePlan(patch: Partial<UploadPlan> = {}): Promise<void> {
+    await Promise.all(this.chunks.map((chunk) => this.saveChunk(chunk)));
+    Object.assign(this.plan, patch);
+    await this.context.progressJournal.saveEntry(this.transferId, PLAN_ENTRY, this.plan);
+  }
+
+  /** Forgets the upload, then deletes what it sent. */
+  async discard(): Promise<void> {
+    await this.context.progressJournal.removeEntry(this.transferId, PLAN_ENTRY);
+    await this.context.abandonedUploads.abandonReplicas(this.listReplicas());
+    await this.context.progressJournal.removeTransfer(this.transferId);
+  }
+}

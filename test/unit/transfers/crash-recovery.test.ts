@@ -1,0 +1,99 @@
+import { expect, test } from 'vitest';
+import { KIB, MIB } from '../../../src/utils/bytes';
+import { computeSha256, createBytes } from '../../support/bytes';
+import { beforeDataPiece, countDataRequests, createTestPool } from '../../support/test-pool';
+
+/** Returns false if the queue went idle before the process reached that step. */
+async function killAfterSteps(device, stepCount) {
+  device.process.killAtStep = device.process.stepCount + stepCount;
+  await Promise.race([device.process.killed, device.engine.transfers.waitUntilIdle()]);
+  return device.process.isKilled;
+}
+
+test('a kill at every step of an upload loses nothing and leaves no duplicate', async () => {
+  const bytes = createBytes(3 * KIB);
+  const settings = { copies: 2, chunkMB: (2 * KIB) / MIB, parallelParts: 2 };
+  let stepCount = 1;
+  for (; ; stepCount++) {
+    const accountOptions = [{ pieceBytes: KIB }, { pieceBytes: KIB, hasHash: false }];
+    const { device, providers } = await createTestPool(accountOptions, settings);
+    const { fileId } = await device.enqueueUpload('a.bin', bytes, { ownsSource: true });
+    if (!(await killAfterSteps(device, stepCount))) break;
+
+    await device.restart();
+    await device.engine.transfers.waitUntilIdle();
+
+    expect(device.engine.catalog.getVersions(fileId)).toHaveLength(1);
+    expect(providers.flatMap((provider) => provider.listDataPaths())).toHaveLength(4);
+    expect(computeSha256(await device.downloadFile(fileId))).toBe(computeSha256(bytes));
+    device.process.kill();
+  }
+  expect(stepCount).toBeGreaterThan(30);
+});
+
+test('a kill at every step of a download saves the file exactly once', async () => {
+  const { device } = await createTestPool([{}], { chunkMB: (2 * KIB) / MIB });
+  const bytes = createBytes(3 * KIB);
+  const file = await device.uploadFile('a.bin', bytes);
+  let stepCount = 1;
+  for (; ; stepCount++) {
+    const destination = { kind: 'directory', directoryUri: `file:///saved/${stepCount}` };
+    await device.engine.transfers.enqueueDownloads([{ fileId: file.id, destination }]);
+    if (!(await killAfterSteps(device, stepCount))) break;
+
+    await device.restart();
+    await device.engine.transfers.waitUntilIdle();
+
+    const uris = device.ports.files.listUris(destination.directoryUri);
+    expect(uris.map((uri) => computeSha256(device.ports.files.getBytes(uri)))).toEqual([
+      computeSha256(bytes),
+    ]);
+  }
+  expect(stepCount).toBeGreaterThan(15);
+});
+
+test('a killed upload resumes inside its chunk', async () => {
+  const { device, providers } = await createTestPool();
+  beforeDataPiece(providers[0], 7, () => device.process.kill());
+  const { id } = await device.enqueueUpload('a.bin', createBytes(10 * MIB));
+  await device.process.killed;
+
+  await device.restart();
+  await device.engine.transfers.waitForTransfer(id);
+
+  expect(countDataRequests(providers[0], 'putChunk')).toBe(11);
+});
+
+test('a chunk that was deleted while the app was closed is sent again', async () => {
+  const { device, providers } = await createTestPool([{}], { chunkMB: 5, parallelParts: 1 });
+  beforeDataPiece(providers[0], 7, () => device.process.kill());
+  const bytes = createBytes(10 * MIB);
+  const { id, fileId } = await device.enqueueUpload('a.bin', bytes);
+  await device.process.killed;
+  providers[0].objects.delete(providers[0].listDataPaths()[0]);
+
+  await device.restart();
+  await device.engine.transfers.waitForTransfer(id);
+
+  expect(computeSha256(await device.downloadFile(fileId))).toBe(computeSha256(bytes));
+});
+
+test('a file that crashes the app each time is set aside, and the rest finish', async () => {
+  const { device, providers } = await createTestPool([{ latencyMs: 50 }]);
+  providers[0].beforeRequest = ({ operation, path }) => {
+    if (operation === 'putChunk' && path.includes('/item3-')) device.process.kill();
+  };
+  await Promise.all(
+    [3, 1, 2, 4, 5].map((n) => device.enqueueUpload(`item${n}.bin`, createBytes(n))),
+  );
+
+  for (let launchCount = 0; launchCount < 5; launchCount++) {
+    await Promise.race([device.process.killed, device.engine.transfers.waitUntilIdle()]);
+    await device.restart();
+  }
+
+  expect(device.engine.catalog.getTotals().fileCount).toBe(4);
+  expect(device.engine.transfers.list.listTransfers()).toMatchObject([
+    { name: 'item3.bin', state: 'failed', error: { code: 'transferCrashed' } },
+  ]);
+});
