@@ -1,6 +1,7 @@
 import type { Ports } from '../ports';
 import { createCore } from './core';
 import { Lifecycle } from './lifecycle';
+import { createSourceCopySweep } from './transfers/source-copy-sweep';
 import { Trash } from './trash/trash';
 
 export type Engine = ReturnType<typeof createEngine>;
@@ -9,6 +10,7 @@ export type Engine = ReturnType<typeof createEngine>;
 export function createEngine(ports: Ports) {
   const core = createCore(ports);
   const features = {
+    sourceCopySweep: createSourceCopySweep(core),
     trash: new Trash(core),
   };
 

@@ -41,7 +41,9 @@ export class TestDevice {
     this.process = new AppProcess();
     this.process.killAtStep = killAtStep;
     this.engine = createEngine(this.process.wrapPorts(this.ports));
-    await Promise.race([this.engine.start(), this.process.killed]);
+    // Uploads begin only after the index has been read.
+    const startup = this.engine.start().then(() => this.engine.poolIndex.sync());
+    await Promise.race([startup, this.process.killed]);
   }
 
   /** Returns the account's id. */

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { KeyValueStore } from '../../ports/key-value';
+import { parseJson } from '../../utils/json';
 
 /** A small device-local object, such as preferences, as a store that survives restarts. */
 export interface PersistedStore<T> extends Omit<StoreApi<T>, 'setState'> {
@@ -20,7 +21,9 @@ export function createPersistedStore<T extends object>(
     ...store,
     async load() {
       const [json] = await keyValue.getMany([key]);
-      if (json) setState(schema.parse(JSON.parse(json)));
+      const result = schema.safeParse(parseJson(json ?? '{}'));
+      // A corrupt value falls back to the defaults, so that it cannot keep the app from starting.
+      if (result.success) setState(result.data);
     },
     update(patch) {
       setState(patch);

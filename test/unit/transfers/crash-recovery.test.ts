@@ -97,3 +97,19 @@ test('a file that crashes the app each time is set aside, and the rest finish', 
     { name: 'item3.bin', state: 'failed', error: { code: 'transferCrashed' } },
   ]);
 });
+
+test('a restart deletes the picked copies that no queued upload reads', async () => {
+  const { device } = await createTestPool();
+  const { files } = device.ports;
+  const [queuedUri, orphanedUri] = ['1', '2'].map((id) =>
+    files.getAppUri('data', 'imports', id, 'a.bin'),
+  );
+  files.setFile(queuedUri, createBytes(KIB));
+  files.setFile(orphanedUri, createBytes(KIB));
+  await device.engine.transfers.setPausedAll(true);
+  await device.enqueueUpload('a.bin', createBytes(KIB), { sourceUri: queuedUri });
+
+  await device.restart();
+
+  expect(files.listUris(files.getAppUri('data', 'imports'))).toEqual([queuedUri]);
+});
