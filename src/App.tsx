@@ -11,6 +11,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import type { Views } from './ports/views';
 import { LockGate } from './screens/security/LockGate';
 import type { Engine } from './services/engine';
+import { clearDialogs } from './ui/dialogs';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -27,6 +28,7 @@ export function App({ engine, views }: { engine: Engine; views: Views }) {
               {status === 'ready' ? (
                 <ErrorBoundary
                   FallbackComponent={CrashScreen}
+                  onReset={clearDialogs}
                   onError={(error) => engine.ports.reportCrash(error)}
                 >
                   {views.PdfReaderHost && <views.PdfReaderHost />}

@@ -2,15 +2,15 @@ import { useLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
-import { useEffect, useLayoutEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import { useEffect, useLayoutEffect, useMemo, type PropsWithChildren } from 'react';
 import { Appearance, useColorScheme, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEngine } from '../hooks/useEngine';
+import { useLoadedScript } from '../hooks/useLoadedScript';
 import { usePreferences } from '../hooks/usePreferences';
 import { applyLocale } from '../i18n/i18n';
-import { LANGUAGES, resolveLocale, type Locale, type Script } from '../i18n/languages';
+import { LANGUAGES, resolveLocale, type Locale } from '../i18n/languages';
 import { localeStore } from '../i18n/locale-store';
-import { loadFonts } from '../ui/fonts';
 import { createTheme, type Theme } from '../ui/theme';
 import { ThemeContext } from '../ui/useTheme';
 
@@ -67,20 +67,4 @@ function usePreferredLocale(): Locale {
     applyLocale(resolveLocale(preferredLanguage, deviceLocales));
   }, [preferredLanguage, deviceLocales]);
   return useStore(localeStore);
-}
-
-/** Returns `script` once its fonts have loaded or failed, and the previous script until then. */
-function useLoadedScript(script: Script): Script | null {
-  const { ports } = useEngine();
-  const [loadedScript, setLoadedScript] = useState<Script | null>(null);
-  useEffect(() => {
-    let isCurrent = true;
-    void loadFonts(script)
-      .catch(ports.reportCrash)
-      .then(() => isCurrent && setLoadedScript(script));
-    return () => {
-      isCurrent = false;
-    };
-  }, [script, ports]);
-  return loadedScript;
 }

@@ -6,7 +6,6 @@ import {
   use,
   useId,
   useImperativeHandle,
-  useMemo,
   useRef,
   useState,
   type ReactNode,
@@ -44,6 +43,7 @@ interface SheetProps {
 }
 
 const ANIMATION = { duration: motion.durationMs, easing: Easing.out(Easing.cubic) };
+const CLOSED_INDEX = -1;
 const LIST_SNAP_POINTS = ['88%'];
 
 const SheetContext = createContext<SheetHandle | null>(null);
@@ -54,12 +54,20 @@ export function useSheet(): SheetHandle {
   return sheet;
 }
 
-/** A bottom sheet that opens when it is mounted. */
-export function Sheet(props: SheetProps) {
-  const portalKey = useId();
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet({ onClose, ...props }: SheetProps) {
+  const sheetId = useId();
+  // A new key reopens a sheet that stays mounted, whose invisible scrim would block the app.
+  const [closeCount, setCloseCount] = useState(0);
+
+  function handleClose() {
+    setCloseCount(closeCount + 1);
+    onClose();
+  }
+
   return (
     <Portal>
-      <SheetLayer key={portalKey} {...props} />
+      <SheetLayer key={`${sheetId}-${closeCount}`} {...props} onClose={handleClose} />
     </Portal>
   );
 }
@@ -69,22 +77,8 @@ function SheetLayer({ onClose, ref, ...contentProps }: SheetProps) {
   const insets = useSafeAreaInsets();
   const bottomSheetRef = useRef<BottomSheet>(null);
   const onClosedRef = useRef<() => void>(undefined);
-  const animatedIndex = useSharedValue(-1);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
-
-  const handle = useMemo<SheetHandle>(
-    () => ({
-      close(onClosed) {
-        onClosedRef.current ??= onClosed;
-        Keyboard.dismiss();
-        bottomSheetRef.current?.forceClose();
-      },
-    }),
-    [],
-  );
-  const dismissSheet = () => handle.close();
-  useImperativeHandle(ref, () => handle);
-  useModal(dismissSheet);
 
   function handleClosed() {
     const onClosed = onClosedRef.current;
@@ -92,6 +86,19 @@ function SheetLayer({ onClose, ref, ...contentProps }: SheetProps) {
     onClose();
     onClosed?.();
   }
+
+  const handle: SheetHandle = {
+    close(onClosed) {
+      onClosedRef.current ??= onClosed;
+      Keyboard.dismiss();
+      // The library reports no close for a sheet that has not started to open.
+      if (animatedIndex.get() <= CLOSED_INDEX) handleClosed();
+      else bottomSheetRef.current?.forceClose();
+    },
+  };
+  const dismissSheet = () => handle.close();
+  useImperativeHandle(ref, () => handle);
+  useModal(dismissSheet);
 
   return (
     <View

@@ -18,6 +18,11 @@ export function DialogHost() {
   return dialog && <Fragment key={dialog.id}>{dialog.element}</Fragment>;
 }
 
+/** Drops every dialog unanswered. For use after a crash, which has unmounted their callers. */
+export function clearDialogs(): void {
+  useDialogQueue.setState({ dialogs: [] });
+}
+
 /** Queues a `Dialog` and resolves with the value that it passes to `closeDialog`. */
 export function showDialog<T>(
   renderDialog: (closeDialog: (result: T) => void) => ReactNode,

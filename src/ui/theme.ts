@@ -38,9 +38,9 @@ export function createTheme({ mode, accent: accentName, trueBlack }: ThemeOption
   const shadowColor = isDark ? BLACK : TEXT_COLORS.text.light;
   const neutral: Tint = { color: TEXT_COLORS.secondary[mode], wash: surfaces.inset };
 
-  const createTint = (color: string): Tint => ({
+  const createTint = (color: string, washColor = color): Tint => ({
     color,
-    wash: blendColors(color, surfaces.card, isDark ? 0.16 : 0.12),
+    wash: blendColors(washColor, surfaces.card, isDark ? 0.16 : 0.12),
   });
   const createTypeTint = (colors: ColorPair & { pastel: string }): Tint =>
     isDark ? createTint(colors.dark) : { color: colors.light, wash: colors.pastel };
@@ -67,8 +67,9 @@ export function createTheme({ mode, accent: accentName, trueBlack }: ThemeOption
     tones: {
       accent: createTint(accent[mode]),
       danger: createTint(TEXT_COLORS.danger[mode]),
-      success: createTint(TEXT_COLORS.success[mode]),
-      warning: createTint(TEXT_COLORS.warning[mode]),
+      // A wash of the deep green or brown of the light theme would look grey.
+      success: createTint(TEXT_COLORS.success[mode], TEXT_COLORS.success.dark),
+      warning: createTint(TEXT_COLORS.warning[mode], TEXT_COLORS.warning.dark),
       neutral,
     },
     typeTints: {

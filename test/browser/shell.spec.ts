@@ -1,0 +1,98 @@
+import { expect, test } from './support/fixtures';
+
+const getPageColor = (page) =>
+  page.locator('div[lang]').evaluate((root) => getComputedStyle(root).backgroundColor);
+
+test.describe('theme', () => {
+  test('follows the device until a theme is chosen', async ({ app, page }) => {
+    await app.open({});
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await expect.poll(() => getPageColor(page)).toBe('rgb(13, 15, 26)');
+
+    await app.navigateTo('Appearance');
+    await page.getByRole('radio', { name: 'Light' }).click();
+    await expect.poll(() => getPageColor(page)).toBe('rgb(247, 248, 252)');
+  });
+
+  test('keeps the chosen mode, accent and true black after a restart', async ({ app, page }) => {
+    await app.open({});
+    await page.getByRole('tab', { name: 'More' }).click();
+    await page.getByRole('button', { name: 'Settings' }).click();
+    await page.getByRole('button', { name: 'Appearance' }).click();
+    await page.getByRole('radio', { name: 'Dark' }).click();
+    await page.getByRole('radio', { name: 'Teal' }).click();
+    await page.getByRole('switch', { name: 'True black' }).click();
+    await expect.poll(() => getPageColor(page)).toBe('rgb(0, 0, 0)');
+
+    await app.restart();
+    await expect(page.getByRole('tab').getByText('Home')).toHaveCSS('color', 'rgb(45, 212, 191)');
+    expect(await getPageColor(page)).toBe('rgb(0, 0, 0)');
+  });
+});
+
+test('choosing Arabic mirrors the open screen at once', async ({ app, page }) => {
+  await app.open({});
+  await app.navigateTo('Language');
+  const backButton = await page.getByRole('button', { name: 'Back', exact: true }).elementHandle();
+
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await expect.poll(async () => (await backButton.boundingBox()).x).toBeGreaterThan(300);
+});
+
+test.describe('on a Hebrew device', () => {
+  test.use({ locale: 'he-IL' });
+
+  test('the app loads only the Hebrew fonts', async ({ app, page }) => {
+    await app.open({});
+    await expect(page.locator('div[lang=he]')).toHaveAttribute('dir', 'rtl');
+    const families = await page.evaluate(() => [...document.fonts].map((font) => font.family));
+    expect(families.sort()).toEqual([400, 500, 600, 700].map((weight) => `tarn-hebrew-${weight}`));
+  });
+});
+
+test('a guide topic leads to the next one', async ({ app, page }) => {
+  await app.open({});
+  await app.navigateTo('Guide');
+  await page.getByRole('button', { name: 'How Trash works' }).click();
+  await expect(page.getByRole('heading', { name: 'Kept for 30 days' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'How recovery works' }).click();
+  await expect(page.getByRole('heading', { name: 'Sign in to any one account' })).toBeVisible();
+});
+
+test('About shows the licence of a bundled font', async ({ app, page }) => {
+  await app.open({});
+  await app.navigateTo('About');
+  await page.getByRole('button', { name: 'Licenses' }).click();
+  await page.getByRole('button', { name: '@expo-google-fonts/inter' }).click();
+  await expect(page.getByRole('dialog')).toContainText('SIL Open Font License');
+});
+
+test.describe('a sheet', () => {
+  test('closes when the scrim is tapped', async ({ app, page }) => {
+    await app.open({});
+    await page.getByRole('button', { name: 'Add to your pool' }).click();
+    await expect(page.getByRole('dialog').getByRole('button', { name: 'Close' })).toBeInViewport();
+
+    await page.mouse.click(195, 10);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+
+  test('closes when dismissed before it has started to open', async ({ app, page }) => {
+    await app.open({});
+    const createButton = page.getByRole('button', { name: 'Add to your pool' });
+    await createButton.evaluate(
+      (button) =>
+        new Promise((resolve) => {
+          new MutationObserver((_records, observer) => {
+            const closeButton = document.querySelector('[role=dialog] [aria-label=Close]');
+            if (!closeButton) return;
+            observer.disconnect();
+            resolve(closeButton.click());
+          }).observe(document.body, { childList: true, subtree: true });
+          button.click();
+        }),
+    );
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
+});
