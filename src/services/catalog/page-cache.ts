@@ -6,7 +6,7 @@ const ROOT_KEY = 'catalog.root';
 const PAGE_KEY_PREFIX = 'catalog.page.';
 /** In UTF-16 code units, each of which takes at most 3 bytes of UTF-8. */
 const MAX_PART_LENGTH = 250_000;
-const PAGES_PER_READ = 16;
+const PAGES_PER_REQUEST = 8;
 
 const locationSchema = z.tuple([z.int(), z.int().max(10_000), z.int()]);
 const rootSchema = z.object({
@@ -37,7 +37,7 @@ function splitText(text: string): string[] {
 }
 
 /**
- * Stores numbered pages of text atomically: changed pages are written under new keys, and then one
+ * Stores numbered pages of JSON atomically: changed pages are written under new keys, and then one
  * root key is switched to them. A crash at any point leaves either the old state or the new.
  */
 export class PageCache {
@@ -46,41 +46,46 @@ export class PageCache {
 
   constructor(private readonly keyValue: KeyValueStore) {}
 
-  /** Passes each page in order, as null if it is damaged, and returns the saved metadata. */
-  async loadPages(onPage: (text: string | null) => void): Promise<unknown> {
+  /** Passes each page in order, as undefined if it is damaged, and returns the saved metadata. */
+  async loadPages(onPage: (content: unknown) => void): Promise<unknown> {
     const [rootJson] = await this.keyValue.getMany([ROOT_KEY]);
     const root = rootSchema.safeParse(parseJson(rootJson ?? '')).data;
     this.generation = root?.generation ?? 0;
     this.locations = root?.locations ?? [];
 
     const keysByPage = this.locations.map((location, index) => listPartKeys(index, location));
-    for (let start = 0; start < keysByPage.length; start += PAGES_PER_READ) {
-      const end = start + PAGES_PER_READ;
+    for (let start = 0; start < keysByPage.length; start += PAGES_PER_REQUEST) {
+      const end = start + PAGES_PER_REQUEST;
       const parts = await this.keyValue.getMany(keysByPage.slice(start, end).flat());
       for (const [, partCount, textLength] of this.locations.slice(start, end)) {
         const text = parts.splice(0, partCount).join('');
-        onPage(text.length === textLength ? text : null);
+        onPage(text.length === textLength ? parseJson(text) : undefined);
       }
     }
     await this.removeOrphanKeys(new Set(keysByPage.flat()));
     return root?.metadata;
   }
 
-  /** Calls must not overlap. */
-  async savePages(textsByIndex: Map<number, string>, metadata: unknown): Promise<void> {
+  /** Serialises a few pages at a time, so `pages` must not change meanwhile. Calls must not overlap. */
+  async savePages(pages: [index: number, content: unknown][], metadata: unknown): Promise<void> {
     // Never reused, even after a failed save, whose root may have been written all the same.
     const generation = ++this.generation;
     const locations = [...this.locations];
-    const entries: [string, string][] = [];
     const replacedKeys: string[] = [];
-    for (const [index, text] of textsByIndex) {
-      const parts = splitText(text);
-      const location: PageLocation = [generation, parts.length, text.length];
-      if (locations[index]) replacedKeys.push(...listPartKeys(index, locations[index]));
-      locations[index] = location;
-      listPartKeys(index, location).forEach((key, part) => entries.push([key, parts[part] ?? '']));
+    for (let start = 0; start < pages.length; start += PAGES_PER_REQUEST) {
+      const entries: [string, string][] = [];
+      for (const [index, content] of pages.slice(start, start + PAGES_PER_REQUEST)) {
+        const text = JSON.stringify(content);
+        const parts = splitText(text);
+        const location: PageLocation = [generation, parts.length, text.length];
+        if (locations[index]) replacedKeys.push(...listPartKeys(index, locations[index]));
+        locations[index] = location;
+        listPartKeys(index, location).forEach((key, part) =>
+          entries.push([key, parts[part] ?? '']),
+        );
+      }
+      await this.keyValue.setMany(entries);
     }
-    await this.keyValue.setMany(entries);
     await this.keyValue.setMany([[ROOT_KEY, JSON.stringify({ generation, locations, metadata })]]);
     this.locations = locations;
     if (replacedKeys.length > 0) await this.keyValue.removeMany(replacedKeys);

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import type { Ports } from '../../ports';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { Emitter } from '../../utils/emitter';
-import { parseJson } from '../../utils/json';
 import { getOrCreate } from '../../utils/maps';
 import { createId } from '../common/ids';
 import { decodeFile, type FileView } from './file-view';
@@ -66,7 +65,7 @@ export class RecordStore {
   }
 
   async load(): Promise<void> {
-    const saved = await this.cache.loadPages((text) => this.loadPage(text));
+    const saved = await this.cache.loadPages((content) => this.loadPage(content));
     const metadata = metadataSchema.safeParse(saved).data;
     this.clock.observeStamp(metadata?.lastStamp ?? 0);
     if (metadata && this.dirtyPages.size === 0) {
@@ -187,8 +186,8 @@ export class RecordStore {
     return page;
   }
 
-  private loadPage(text: string | null): void {
-    const parsed = pageSchema.safeParse(parseJson(text ?? ''));
+  private loadPage(content: unknown): void {
+    const parsed = pageSchema.safeParse(content);
     if (!parsed.success) {
       this.dirtyPages.add(this.createPage(FILE_KIND));
       return;
@@ -211,13 +210,12 @@ export class RecordStore {
     const pages = this.dirtyPages;
     if (pages.size === 0) return;
     this.dirtyPages = new Set();
-    const textsByIndex = new Map<number, string>();
-    for (const { index, kind, entries } of pages) {
+    const contents = Array.from(pages, ({ index, kind, entries }): [number, unknown] => {
       const rows = entries.map((entry) => encodeEntryRow(entry, this.getTags(entry)));
-      textsByIndex.set(index, JSON.stringify([kind, rows]));
-    }
+      return [index, [kind, rows]];
+    });
     try {
-      await this.cache.savePages(textsByIndex, {
+      await this.cache.savePages(contents, {
         cacheId: this.cacheId,
         sequence: this.sequence,
         lastStamp: this.clock.lastStamp,

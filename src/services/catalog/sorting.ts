@@ -53,7 +53,8 @@ function getNameKey(name: string): string {
     const encoded = foldText(name).replace(/0*(\d+)/g, encodeNumber);
     // The extension's dot sorts lowest, so that `a.txt` precedes `a (2).txt`.
     const dotIndex = encoded.lastIndexOf('.');
-    key = dotIndex > 0 ? encoded.slice(0, dotIndex) + '\0' + encoded.slice(dotIndex) : encoded;
+    const hasExtension = dotIndex > 0 && encoded[dotIndex + 1] !== '0';
+    key = hasExtension ? encoded.slice(0, dotIndex) + '\0' + encoded.slice(dotIndex) : encoded;
     if (keysByName.size >= MAX_FILE_COUNT) keysByName.clear();
     keysByName.set(name, key);
   }

@@ -74,12 +74,12 @@ export class Keyring {
   constructor(private readonly deps: KeyringDependencies) {
     this.saved = createPersistedStore(deps.ports.keyValue, 'keyring', savedSchema);
     this.settings = deps.catalog.getTable('encryption', settingsSchema);
-    this.settings.changes.subscribe(() => this.updateStore());
   }
 
   async load(): Promise<void> {
     await this.saved.load();
     await this.queue.add(() => this.openWithStoredKeys([]));
+    this.settings.changes.subscribe(() => this.updateStore());
     this.updateStore();
   }
 
@@ -148,7 +148,6 @@ export class Keyring {
 
   async addKeys(opened: OpenKeyFile): Promise<void> {
     await this.queue.add(() => this.mergeKeys(opened));
-    this.updateStore();
   }
 
   /** Records the key files that an account now holds. One that no stored key opens locks the pool. */
@@ -199,7 +198,9 @@ export class Keyring {
       for (const file of keyFile ? [keyFile, ...files] : files) {
         const key = this.findKey(file.keyId) ?? (await this.readStoredKey(file.keyId));
         const opened = key && openWithKey(this.deps.ports.crypto, file, key);
-        if (opened) await this.mergeKeys(opened);
+        if (!opened) continue;
+        if (file === keyFile) this.current ??= opened;
+        else await this.mergeKeys(opened);
       }
       this.isSecureStoreFailing = false;
     } catch (error) {
@@ -233,6 +234,7 @@ export class Keyring {
       .catch(throwKeysUnavailable);
     await this.saved.update({ keyFile: next.file });
     this.current = next;
+    this.updateStore();
     if (previous && previous.file.keyId !== next.file.keyId) {
       // If this fails, the secure store merely keeps a key that the new one also opens.
       await secrets.removeSecret(getSecretName(previous.file.keyId)).catch(() => undefined);

@@ -46,6 +46,8 @@ export class AccountIndex {
   offeredSequence = 0;
   /** `offeredSequence` as it was before the latest read of the account. */
   deletableSequence = 0;
+  /** The monotonic time at which the account last refused the index for being full. */
+  refusedAt = -Infinity;
   /** By name: the files that this device wrote or has merged. */
   mergedFiles = new Map<string, MergedFile>();
   /** Records beyond `publishedSequence` that were read from the account and need no publishing. */
@@ -120,11 +122,20 @@ export class AccountIndex {
     );
   }
 
+  /** False while the account lacks the key file that opens what this device would write. */
+  hasWriteKey(): boolean {
+    const key = this.deps.keyring.getIndexKey();
+    return (
+      !key || Array.from(this.mergedFiles.values()).some(({ keyFile }) => keyFile?.keyId === key.id)
+    );
+  }
+
   async writeFile(
     type: IndexFileType,
     text: string,
     { shouldReadBack = false, ...content }: FileContent & { shouldReadBack?: boolean } = {},
   ): Promise<RemoteObject> {
+    if (type !== 'keys' && !this.hasWriteKey()) throw new EngineError('poolNotReady');
     const { name, bytes } = this.directory.encodeFile(type, text);
     this.pendingNames.add(name);
     try {

@@ -96,7 +96,7 @@ async function foldIndex(index: AccountIndex): Promise<boolean> {
   const isExposed = ({ name }: RemoteObject) => isPlaintextName(name) && isIndexEncrypted(index);
   const exposedFiles = currentFiles.concat(quarantinedFiles).filter(isExposed);
   const isEncrypting = exposedFiles.length > 0 || previousFiles.some(isExposed);
-  if (!isEncrypting && !isFoldDue(index, currentFiles)) return false;
+  if (!index.hasWriteKey() || !(isEncrypting || isFoldDue(index, currentFiles))) return false;
 
   // Encrypting leaves no previous generation to fall back on, so the snapshot is read back first.
   await writeSnapshot(index, previousFiles.concat(currentFiles), isEncrypting);
@@ -105,9 +105,9 @@ async function foldIndex(index: AccountIndex): Promise<boolean> {
 }
 
 /**
- * Folds the account's files into a snapshot when due, or else sets damaged ones aside. Must be
- * called straight after a successful sync, with no `await` between, because it takes every file
- * that the listing shows as absorbed to be merged. Returns true if it changed the directory.
+ * Folds the account's files into a snapshot when due, or else quarantines damaged ones. Call it only
+ * at the end of a successful sync, when every absorbed file's records are known to be in the
+ * catalog. Returns true if it changed the directory.
  */
 export async function compactIndex(index: AccountIndex): Promise<boolean> {
   return (await foldIndex(index)) || quarantineDamagedFiles(index);

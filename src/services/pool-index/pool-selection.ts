@@ -40,8 +40,8 @@ export class PoolSelection {
 
   private readonly formerPools;
   private readonly poolsByAccount = new Map<string, DiscoveredPool[]>();
-  /** Pools that turned out to be empty and were left, and are not adopted a second time. */
-  private readonly abandonedPoolIds = new Set<string | null>();
+  /** Adopted as holding files. One that then yields none is not adopted a second time. */
+  private readonly triedPoolIds = new Set<string>();
 
   constructor(
     private readonly deps: IndexDependencies,
@@ -77,20 +77,23 @@ export class PoolSelection {
     }
     const [best] = pools
       .filter((pool) => pool.poolId !== poolId && !ignoredPoolIds.includes(pool.poolId))
-      .filter((pool) => !this.abandonedPoolIds.has(pool.poolId))
+      .filter((pool) => !this.triedPoolIds.has(pool.poolId))
       .sort(comparePools);
 
     if (poolId === null || isAdoptedPoolGone) {
-      if (best) await this.saved.update({ poolId: best.poolId, isAdopting: true });
+      if (best) await this.adoptPool(best);
       else if (isEveryAccountInspected) await this.createPool();
     } else if (!isAdopting && best && (best.hasFiles || best.poolId < poolId)) {
-      if (pools.some((pool) => pool.poolId === poolId && pool.hasFiles))
-        this.abandonedPoolIds.add(poolId);
-      await this.saved.update({ poolId: best.poolId, isAdopting: true });
+      await this.adoptPool(best);
     }
   }
 
   finishAdoption(): Promise<void> {
+    const { poolId } = this.saved.getState();
+    const adopted = this.listDiscoveredPools().find(
+      (pool) => pool.poolId === poolId && pool.hasFiles,
+    );
+    if (adopted) this.triedPoolIds.add(adopted.poolId);
     return this.saved.update({ isAdopting: false, isPoolFound: this.deps.catalog.hasFiles() });
   }
 
@@ -160,6 +163,10 @@ export class PoolSelection {
       .listAccounts()
       .filter((account) => account.isSignedIn)
       .map(({ id }) => id);
+  }
+
+  private adoptPool({ poolId }: DiscoveredPool): Promise<void> {
+    return this.saved.update({ poolId, isAdopting: true });
   }
 
   private listDiscoveredPools(): DiscoveredPool[] {

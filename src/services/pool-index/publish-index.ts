@@ -4,6 +4,7 @@ import { joinLines, splitIntoPages } from './record-pages';
 
 /** Without its key file an account is unreadable, so one damaged object must not be enough. */
 const KEY_FILE_REPLICA_COUNT = 2;
+const FULL_ACCOUNT_RETRY_DELAY_MS = 60_000;
 
 async function publishKeyFile(index: AccountIndex): Promise<void> {
   const { keyring } = index.deps;
@@ -41,15 +42,21 @@ async function publishRecords(index: AccountIndex): Promise<void> {
 
 /** Writes to the account whatever it lacks. Returns false if it is too full to take that. */
 export async function publishIndex(index: AccountIndex): Promise<boolean> {
-  const { sequence } = index.deps.catalog.records;
-  try {
-    await publishKeyFile(index);
-    await publishRecords(index);
-    index.offeredSequence = index.publishedSequence;
-    return true;
-  } catch (error) {
-    if (!isStorageError(error, 'full')) throw error;
-    index.offeredSequence = sequence;
-    return false;
+  const { accounts, catalog, ports } = index.deps;
+  const { sequence } = catalog.records;
+  const now = ports.clock.getMonotonicTime();
+  const isFull = accounts.getAccount(index.accountId)?.status === 'full';
+  if (!isFull || now - index.refusedAt >= FULL_ACCOUNT_RETRY_DELAY_MS) {
+    try {
+      await publishKeyFile(index);
+      await publishRecords(index);
+      index.offeredSequence = index.publishedSequence;
+      return true;
+    } catch (error) {
+      if (!isStorageError(error, 'full')) throw error;
+      index.refusedAt = now;
+    }
   }
+  index.offeredSequence = sequence;
+  return false;
 }

@@ -1,0 +1,117 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createFolder } from '../../../src/services/catalog/folders';
+import { ROOT_FOLDER_ID } from '../../../src/services/catalog/model';
+import { purgeItems } from '../../../src/services/catalog/trash-bin';
+import {
+  addFile,
+  createVersion,
+  listPaths,
+  listRecordLines,
+  openCatalog,
+  toFileRef,
+} from './catalog-harness';
+
+let catalog, keyValue;
+beforeEach(async () => {
+  vi.useFakeTimers();
+  catalog = await openCatalog();
+  keyValue = catalog.ports.keyValue;
+});
+afterEach(() => void vi.useRealTimers());
+
+const reopenCatalog = () => openCatalog(catalog.ports);
+const addFiles = (count) =>
+  Array.from({ length: count }, (_, index) => addFile(catalog, `${index}`));
+
+test('a flushed catalog reopens as it was', async () => {
+  const media = { capturedAt: 1, captureOffsetMinutes: -60, durationMs: 3 };
+  addFile(catalog, 'фото "1".jpg', {
+    folderId: createFolder(catalog, ROOT_FOLDER_ID, 'A').id,
+    media,
+  });
+  const [purged] = addFiles(2);
+  await purgeItems(catalog, [toFileRef(purged)]);
+  await catalog.flush();
+  const reopened = await reopenCatalog();
+  expect(listRecordLines(reopened)).toEqual(listRecordLines(catalog));
+  expect(reopened.listAllFiles()).toEqual(catalog.listAllFiles());
+  expect(reopened.getStoredBytes('account1')).toBe(catalog.getStoredBytes('account1'));
+  expect(reopened.hasPurgedContent(purged.sha256)).toBe(true);
+});
+
+test('a change is flushed without being asked', async () => {
+  addFile(catalog, 'a');
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(listPaths(await reopenCatalog())).toEqual(['a']);
+});
+
+test('stamps keep increasing after a restart with an earlier clock', async () => {
+  addFile(catalog, 'a');
+  await catalog.flush();
+  catalog.ports.clockSkew.offsetMs = -3_600_000;
+  expect((await reopenCatalog()).records.clock.createStamp()).toBeGreaterThan(
+    catalog.records.clock.lastStamp,
+  );
+});
+
+test.each([0, 1, 2, 3])(
+  'a crash after %i keys leaves the old state or the new',
+  async (keyCount) => {
+    addFile(catalog, 'old');
+    await catalog.flush();
+    addFile(catalog, 'new', { folderId: createFolder(catalog, ROOT_FOLDER_ID, 'A').id });
+    let remainingCount = keyCount;
+    vi.spyOn(keyValue, 'setMany').mockImplementation(async (entries) => {
+      for (const [key, value] of entries) {
+        if (remainingCount-- > 0) keyValue.values.set(key, value);
+        if (remainingCount <= 0) throw new Error('Killed');
+      }
+    });
+    await expect(catalog.flush()).rejects.toThrow('Killed');
+    expect(listPaths(await reopenCatalog())).toEqual(keyCount < 3 ? ['old'] : ['A/new', 'old']);
+  },
+);
+
+test('the flush after a failed one saves its changes', async () => {
+  addFile(catalog, 'a');
+  vi.spyOn(keyValue, 'setMany').mockRejectedValueOnce(new Error('Disk full'));
+  await expect(catalog.flush()).rejects.toThrow('Disk full');
+  await catalog.flush();
+  expect(listPaths(await reopenCatalog())).toEqual(['a']);
+});
+
+test('concurrent flushes write the last page once, and no other', async () => {
+  addFiles(450);
+  await catalog.flush();
+  const setMany = vi.spyOn(keyValue, 'setMany');
+  await Promise.all(['a', 'b', 'c'].map((name) => addFile(catalog, name) && catalog.flush()));
+  const keys = setMany.mock.calls.flatMap(([entries]) => entries.map(([key]) => key));
+  expect(keys).toEqual([expect.stringContaining('catalog.page.2.'), 'catalog.root']);
+});
+
+test('a huge record is split into values that are small and well-formed', async () => {
+  const version = createVersion();
+  version.chunks[0].replicas[0].remoteId = '😀x'.repeat(400_000);
+  const file = addFile(catalog, 'a', { version });
+  await catalog.flush();
+  for (const value of keyValue.values.values()) {
+    expect(Buffer.byteLength(value)).toBeLessThan(800_000);
+    expect(value.isWellFormed()).toBe(true);
+  }
+  expect((await reopenCatalog()).getVersions(file.id)).toEqual([version]);
+});
+
+test('a damaged page loses only its own records, and invalidates the cache id', async () => {
+  addFiles(250);
+  await catalog.flush();
+  keyValue.values.set(
+    [...keyValue.values.keys()].find((key) => key.startsWith('catalog.page.0.')),
+    '[',
+  );
+  const reopened = await reopenCatalog();
+  expect(reopened.getTotals()).toMatchObject({
+    fileCount: 50,
+    totalBytes: reopened.getStoredBytes('account1'),
+  });
+  expect(reopened.records.cacheId).not.toBe(catalog.records.cacheId);
+});

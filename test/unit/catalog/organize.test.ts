@@ -1,0 +1,193 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { renameItem, setMediaMetadata } from '../../../src/services/catalog/edits';
+import { createFolder, ensureFolderPath } from '../../../src/services/catalog/folders';
+import { ROOT_FOLDER_ID } from '../../../src/services/catalog/model';
+import { listNameClashes, moveItems } from '../../../src/services/catalog/move';
+import { sanitizeName, validateName } from '../../../src/services/catalog/names';
+import {
+  listTrash,
+  purgeItems,
+  restoreItems,
+  trashItems,
+} from '../../../src/services/catalog/trash-bin';
+import {
+  addFile,
+  createVersion,
+  listGarbageIds,
+  listPaths,
+  listRecordLines,
+  NO_MEDIA,
+  openCatalog,
+  toFileRef,
+  toFolderRef,
+} from './catalog-harness';
+
+let catalog;
+beforeEach(async () => {
+  catalog = await openCatalog();
+});
+
+const ensurePath = (...names) => ensureFolderPath(catalog, ROOT_FOLDER_ID, names);
+
+describe('names', () => {
+  test.each([
+    ['  ', 'nameEmpty'],
+    ['a/b', 'nameInvalid'],
+    ['a\nb', 'nameInvalid'],
+    ['..', 'nameInvalid'],
+    ['x'.repeat(256), 'nameTooLong'],
+  ])('typed name %# is refused with its cause', (name, code) => {
+    expect(() => validateName(name)).toThrow(code);
+  });
+
+  test('the length limit counts characters, not code units', () => {
+    expect(validateName('😀'.repeat(255))).toHaveLength(510);
+  });
+
+  test('a typed name is trimmed and normalised', () => {
+    expect(validateName(' cafe\u0301 ')).toBe('caf\u00e9');
+  });
+
+  test('an uploaded name that is too long keeps its extension', () => {
+    expect(sanitizeName(`${'x'.repeat(300)}.tar.gz`)).toBe(`${'x'.repeat(248)}.tar.gz`);
+  });
+
+  test('a rename to a taken name is refused', () => {
+    ensurePath('Docs');
+    expect(() => renameItem(catalog, toFileRef(addFile(catalog, 'a')), 'Docs ')).toThrow(
+      'nameTaken',
+    );
+  });
+});
+
+describe('folders', () => {
+  test('ensureFolderPath reuses existing folders', () => {
+    expect(ensurePath('A', 'B')).toBe(ensurePath('A', 'B'));
+  });
+
+  test('a new folder is distinct from a renamed one that had its name', () => {
+    const first = ensurePath('A');
+    renameItem(catalog, toFolderRef(first), 'B');
+    expect(createFolder(catalog, ROOT_FOLDER_ID, 'A').id).not.toBe(first.id);
+  });
+
+  test('the 65th level is refused', () => {
+    const deepest = ensurePath(...Array(64).fill('level'));
+    expect(() => createFolder(catalog, deepest.id, 'x')).toThrow('folderTooDeep');
+  });
+
+  test('totals are recursive and leave out the trash', async () => {
+    const folderId = ensurePath('A', 'B').id;
+    const file = addFile(catalog, 'a', { folderId, version: createVersion('123') });
+    addFile(catalog, 'b', { folderId, version: createVersion('12345') });
+    const getStats = () => catalog.getFolderStats(ensurePath('A').id);
+    expect(getStats()).toEqual({ fileCount: 2, folderCount: 1, sizeBytes: 8 });
+    await trashItems(catalog, [toFileRef(file)]);
+    expect(getStats()).toEqual({ fileCount: 1, folderCount: 1, sizeBytes: 5 });
+  });
+});
+
+test('setting one media value keeps the others', () => {
+  const file = addFile(catalog, 'a.mp4', { media: { ...NO_MEDIA, capturedAt: 5 } });
+  setMediaMetadata(catalog, file.id, { durationMs: 9 });
+  expect(catalog.getFile(file.id)).toMatchObject({ capturedAt: 5, durationMs: 9 });
+});
+
+describe('move', () => {
+  test('a folder cannot move into its descendant, and then nothing moves', async () => {
+    const refs = [toFileRef(addFile(catalog, 'a')), toFolderRef(ensurePath('A'))];
+    await expect(moveItems(catalog, refs, ensurePath('A', 'B').id)).rejects.toThrow(
+      'moveIntoItself',
+    );
+    expect(listPaths(catalog)).toEqual(['a']);
+  });
+
+  test('the depth limit counts the subfolders of a moved folder', async () => {
+    const target = ensurePath(...Array(63).fill('level'));
+    ensurePath('A', 'B');
+    await expect(moveItems(catalog, [toFolderRef(ensurePath('A'))], target.id)).rejects.toThrow(
+      'folderTooDeep',
+    );
+  });
+
+  test.each([
+    ['keepBoth', ['A/a (2).txt', 'A/a.txt']],
+    ['skip', ['A/a.txt', 'a.txt']],
+    ['replace', ['A/a.txt']],
+  ])('a clash is resolved by %s', async (policy, expectedPaths) => {
+    const folderId = ensurePath('A').id;
+    addFile(catalog, 'a.txt', { folderId });
+    const refs = [toFileRef(addFile(catalog, 'a.txt'))];
+    expect(listNameClashes(catalog, refs, folderId)).toEqual(refs);
+    await moveItems(catalog, refs, folderId, policy);
+    expect(listPaths(catalog)).toEqual(expectedPaths);
+  });
+
+  test('replacing keeps the old content as the previous version and deletes nothing', async () => {
+    const source = addFile(catalog, 'a.txt');
+    const target = addFile(catalog, 'a.txt', { folderId: ensurePath('A').id });
+    const versions = [source, target].flatMap(({ id }) => catalog.getVersions(id));
+    await moveItems(catalog, [toFileRef(source)], target.folderId, 'replace');
+    expect(catalog.getVersions(target.id)).toEqual(versions);
+    expect([source, target].flatMap((file) => listGarbageIds(catalog, file))).toEqual([]);
+  });
+
+  test('namesakes that move together do not replace each other', async () => {
+    const files = ['A', 'B'].map((name) =>
+      addFile(catalog, 'a', { folderId: ensurePath(name).id }),
+    );
+    await moveItems(catalog, files.map(toFileRef), ROOT_FOLDER_ID, 'replace');
+    expect(listPaths(catalog)).toEqual(['a', 'a (2)']);
+  });
+});
+
+describe('trash', () => {
+  let file, folder;
+  beforeEach(() => {
+    folder = ensurePath('A', 'B');
+    file = addFile(catalog, 'secret.txt', { folderId: folder.id });
+  });
+
+  test('a trashed folder is one item, and restoring it brings back its contents', async () => {
+    await trashItems(catalog, [toFolderRef(folder)]);
+    expect(listTrash(catalog)).toMatchObject([{ name: 'B', sizeBytes: file.sizeBytes }]);
+    expect(catalog.isFileLive(file)).toBe(false);
+    await restoreItems(catalog, listTrash(catalog));
+    expect(listPaths(catalog)).toEqual(['A/B/secret.txt']);
+  });
+
+  test('a file whose folder is trashed returns to the nearest live ancestor', async () => {
+    await trashItems(catalog, [toFileRef(file), toFolderRef(folder)]);
+    await restoreItems(catalog, [toFileRef(file)]);
+    expect(listPaths(catalog)).toEqual(['A/secret.txt']);
+  });
+
+  test('a file restored along with its folder returns to that folder', async () => {
+    const refs = [toFileRef(file), toFolderRef(folder)];
+    await trashItems(catalog, refs);
+    await restoreItems(catalog, refs);
+    expect(listPaths(catalog)).toEqual(['A/B/secret.txt']);
+  });
+
+  test('a file whose folder was purged returns to the root', async () => {
+    await trashItems(catalog, [toFileRef(file), toFolderRef(folder)]);
+    await purgeItems(catalog, [toFolderRef(folder)]);
+    await restoreItems(catalog, [toFileRef(file)]);
+    expect(listPaths(catalog)).toEqual(['secret.txt']);
+  });
+
+  test('a restored file is numbered if its name has been taken', async () => {
+    await trashItems(catalog, [toFileRef(file)]);
+    addFile(catalog, 'secret.txt', { folderId: folder.id });
+    await restoreItems(catalog, [toFileRef(file)]);
+    expect(catalog.getFile(file.id).name).toBe('secret (2).txt');
+  });
+
+  test('a purge keeps the id and the content hash but not the name', async () => {
+    expect(catalog.hasPurgedContent(file.sha256)).toBe(false);
+    await purgeItems(catalog, [toFolderRef(ensurePath('A'))]);
+    expect(catalog.isPurged(file.id)).toBe(true);
+    expect(catalog.hasPurgedContent(file.sha256)).toBe(true);
+    expect(listRecordLines(catalog).join()).not.toContain('secret');
+  });
+});

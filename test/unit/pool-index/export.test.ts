@@ -1,0 +1,98 @@
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { renameItem } from '../../../src/services/catalog/edits';
+import { purgeItems } from '../../../src/services/catalog/trash-bin';
+import { exportIndex } from '../../../src/services/pool-index/export-index';
+import { importIndex } from '../../../src/services/pool-index/import-index';
+import { GIB } from '../../../src/utils/bytes';
+import { addFile, listPaths, listRecordLines, toFileRef } from '../catalog/catalog-harness';
+import { createDevice, createProviders, publishFile, setUpPoolTests } from './pool-harness';
+
+setUpPoolTests();
+
+let source, target, file;
+beforeEach(async () => {
+  source = await createDevice(...createProviders(1));
+  target = await createDevice();
+  file = await publishFile(source, 'résumé.txt');
+});
+
+async function exportText() {
+  const { uri } = await exportIndex(source);
+  return Buffer.from(
+    await source.ports.files.readBytes(uri, { offset: 0, length: GIB }),
+  ).toString();
+}
+
+async function importText(device, text, password?) {
+  const uri = device.ports.files.getAppUri('cache', 'picked.txt');
+  await device.ports.files.writeBytes(uri, 0, Buffer.from(text));
+  return importIndex(device, uri, password);
+}
+
+describe.each([
+  ['a plain export', undefined],
+  ['an encrypted export', 'password'],
+])('%s', (_description, password) => {
+  beforeEach(async () => {
+    if (password) await source.keyring.setUp(password);
+  });
+
+  test('of many blocks rebuilds the catalog in an empty app', async () => {
+    for (let index = 0; index < 300; index++) addFile(source.catalog, `фото ${index}.jpg`);
+    expect(await importText(target, await exportText(), password)).toEqual({ fileCount: 301 });
+    expect(listRecordLines(target.catalog)).toEqual(listRecordLines(source.catalog));
+    expect(target.poolIndex.store.getState().poolId).toBe(source.poolIndex.getWritablePoolId());
+    expect(target.keyring.getWriteKey()).toEqual(source.keyring.getWriteKey());
+  });
+
+  test.each([
+    ['a byte order mark and CRLF', (text) => `\ufeff${text.replaceAll('\n', '\r\n')}`],
+    ['no final line break', (text) => text.trimEnd()],
+    ['blank lines around it', (text) => `\n${text}\n\n`],
+  ])('imports with %s', async (_change, editText) => {
+    await importText(target, editText(await exportText()), password);
+    expect(listPaths(target.catalog)).toEqual(['résumé.txt']);
+  });
+
+  test.each([
+    ['cut in its header', 'importTruncated', (text) => text.slice(0, 40)],
+    ['cut in a record', 'importTruncated', (text) => text.slice(0, -150)],
+    ['cut at a line break', 'importTruncated', (text) => text.replace(/.*\n$/, '')],
+    ['cut in its checksum', 'importTruncated', (text) => text.slice(0, -10)],
+    ['with an altered record', 'importDamaged', (text) => text.replace(/(\n.*?)[Aa]/, '$1b')],
+    ['of a later format', 'updateNeeded', (text) => text.replace('"version":1', '"version":2')],
+    ['replaced by other JSON', 'importForeign', () => '{"files":[]}'],
+  ])('%s is refused as %s and changes nothing', async (_change, code, editText) => {
+    await expect(importText(target, editText(await exportText()), password)).rejects.toThrow(code);
+    expect(listRecordLines(target.catalog)).toEqual([]);
+    expect([...target.ports.keyValue.values, ...target.ports.secrets.values]).toEqual([]);
+  });
+
+  test('undoes no later rename or purge', async () => {
+    const purged = addFile(source.catalog, 'purged.txt');
+    const text = await exportText();
+    renameItem(source.catalog, toFileRef(file), 'renamed.txt');
+    await purgeItems(source.catalog, [toFileRef(purged)]);
+    await importText(source, text);
+    expect(listPaths(source.catalog)).toEqual(['renamed.txt']);
+  });
+});
+
+test('an encrypted export shows no record and needs its password', async () => {
+  await source.keyring.setUp('password');
+  const text = await exportText();
+  expect(text).not.toMatch(/sumé|"file"/);
+  await expect(importText(target, text)).rejects.toThrow('passwordNeeded');
+  await expect(importText(target, text, 'wrong')).rejects.toThrow('passwordWrong');
+});
+
+test('an export of another pool is refused by an app that holds files', async () => {
+  const other = await createDevice(...createProviders(1));
+  await publishFile(other, 'b.txt');
+  await expect(importText(other, await exportText())).rejects.toThrow('importOtherPool');
+});
+
+test('an oversized export is refused before it is read', async () => {
+  vi.spyOn(target.ports.files, 'statFile').mockResolvedValue({ sizeBytes: GIB, modifiedAt: 0 });
+  await expect(importText(target, await exportText())).rejects.toThrow('importTooLarge');
+});
