@@ -8,13 +8,14 @@ const xmlBuilder = new XMLBuilder({ ignoreAttributes: false, attributeNamePrefix
 /** XML trees by their paths in the package. */
 type Parts = Record<string, object>;
 
-function createRelationship(type: string, target: string) {
-  return {
-    Relationships: {
-      $xmlns: `${SCHEMAS}/package/2006/relationships`,
-      Relationship: { $Id: 'rId1', $Type: `${RELATIONSHIP_TYPES}/${type}`, $Target: target },
-    },
-  };
+/** `targets` holds one path for each relationship type. */
+function createRelationships(targets: Record<string, string>) {
+  const Relationship = Object.entries(targets).map(([type, target], index) => ({
+    $Id: `rId${index + 1}`,
+    $Type: `${RELATIONSHIP_TYPES}/${type}`,
+    $Target: target,
+  }));
+  return { Relationships: { $xmlns: `${SCHEMAS}/package/2006/relationships`, Relationship } };
 }
 
 function createPackage(contentTypes: Record<string, string>, parts: Parts): BlobPart {
@@ -40,7 +41,7 @@ export function createDocx(paragraphs: string[]): BlobPart {
   return createPackage(
     { 'word/document.xml': 'wordprocessingml.document.main' },
     {
-      '_rels/.rels': createRelationship('officeDocument', 'word/document.xml'),
+      '_rels/.rels': createRelationships({ officeDocument: 'word/document.xml' }),
       'word/document.xml': {
         'w:document': { '$xmlns:w': `${SCHEMAS}/wordprocessingml/2006/main`, 'w:body': body },
       },
@@ -50,9 +51,10 @@ export function createDocx(paragraphs: string[]): BlobPart {
 
 export function createXlsx(rows: (string | number)[][]): BlobPart {
   const $xmlns = `${SCHEMAS}/spreadsheetml/2006/main`;
+  const strings = rows.flat().filter((value) => typeof value === 'string');
   const row = rows.map((values) => ({
     c: values.map((value) =>
-      typeof value === 'number' ? { v: value } : { $t: 'inlineStr', is: { t: value } },
+      typeof value === 'number' ? { v: value } : { $t: 's', v: strings.indexOf(value) },
     ),
   }));
   const sheet = { $name: 'Sheet1', $sheetId: 1, '$r:id': 'rId1' };
@@ -60,14 +62,19 @@ export function createXlsx(rows: (string | number)[][]): BlobPart {
     {
       'xl/workbook.xml': 'spreadsheetml.sheet.main',
       'xl/worksheets/sheet1.xml': 'spreadsheetml.worksheet',
+      'xl/sharedStrings.xml': 'spreadsheetml.sharedStrings',
     },
     {
-      '_rels/.rels': createRelationship('officeDocument', 'xl/workbook.xml'),
-      'xl/_rels/workbook.xml.rels': createRelationship('worksheet', 'worksheets/sheet1.xml'),
+      '_rels/.rels': createRelationships({ officeDocument: 'xl/workbook.xml' }),
+      'xl/_rels/workbook.xml.rels': createRelationships({
+        worksheet: 'worksheets/sheet1.xml',
+        sharedStrings: 'sharedStrings.xml',
+      }),
       'xl/workbook.xml': {
         workbook: { $xmlns, '$xmlns:r': RELATIONSHIP_TYPES, sheets: { sheet } },
       },
       'xl/worksheets/sheet1.xml': { worksheet: { $xmlns, sheetData: { row } } },
+      'xl/sharedStrings.xml': { sst: { $xmlns, si: strings.map((text) => ({ t: text })) } },
     },
   );
 }

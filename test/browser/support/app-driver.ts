@@ -49,6 +49,7 @@ export class AppDriver {
 
   readonly navigateTo = this.handle.navigateTo;
   readonly connectTestAccounts = this.handle.connectTestAccounts;
+  readonly setTelegramFileLimit = this.handle.setTelegramFileLimit;
   readonly uploadFile = this.handle.uploadFile;
   readonly startUpload = this.handle.startUpload;
   readonly waitForTransfers = this.handle.waitForTransfers;
