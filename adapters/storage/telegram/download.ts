@@ -9,7 +9,7 @@ import type { TelegramApi } from './api';
 import type { Channel } from './channel';
 import { createUnexpectedReplyError, isTelegramError } from './errors';
 
-/** Divides 1 MiB, as Telegram requires. Decrypting one blocks Hermes for about 30 ms. */
+/** Must divide 1 MiB. It is small because decrypting a reply occupies the JavaScript thread. */
 const BLOCK_BYTES = 128 * KIB;
 const MAX_BLOCKS_IN_FLIGHT = 16;
 const MAX_CACHED_DOCUMENT_COUNT = 100;

@@ -33,27 +33,26 @@ export function encryptIge(
 /** No standard mode chains through the inverse cipher, so decryption runs in JavaScript. */
 export function decryptIge(key: Uint8Array, iv: Uint8Array, ciphertext: Uint8Array): Uint8Array {
   const roundKeys = aesBlock.expandKeyDecLE(key);
-  // Both buffers start with block -1, so the block before `offset` always exists.
-  const input = new DataView(concatBytes(iv.subarray(0, BLOCK_BYTES), ciphertext).buffer);
-  const plaintext = new Uint8Array(input.byteLength);
-  plaintext.set(iv.subarray(BLOCK_BYTES));
-  const output = new DataView(plaintext.buffer);
+  // Both arrays start with block -1, so the block before `index` always exists.
+  const input = u32(concatBytes(iv.subarray(0, BLOCK_BYTES), ciphertext));
+  const output = new Uint32Array(input.length);
+  output.set(copyToWords(iv.subarray(BLOCK_BYTES)));
 
-  for (let offset = BLOCK_BYTES; offset < plaintext.length; offset += BLOCK_BYTES) {
-    const previous = offset - BLOCK_BYTES;
+  for (let index = BLOCK_WORDS, length = input.length; index < length; index += BLOCK_WORDS) {
+    const previous = index - BLOCK_WORDS;
     const { s0, s1, s2, s3 } = aesBlock.decrypt(
       roundKeys,
-      input.getInt32(offset, true) ^ output.getInt32(previous, true),
-      input.getInt32(offset + 4, true) ^ output.getInt32(previous + 4, true),
-      input.getInt32(offset + 8, true) ^ output.getInt32(previous + 8, true),
-      input.getInt32(offset + 12, true) ^ output.getInt32(previous + 12, true),
+      (input[index] ?? 0) ^ (output[previous] ?? 0),
+      (input[index + 1] ?? 0) ^ (output[previous + 1] ?? 0),
+      (input[index + 2] ?? 0) ^ (output[previous + 2] ?? 0),
+      (input[index + 3] ?? 0) ^ (output[previous + 3] ?? 0),
     );
-    output.setInt32(offset, s0 ^ input.getInt32(previous, true), true);
-    output.setInt32(offset + 4, s1 ^ input.getInt32(previous + 4, true), true);
-    output.setInt32(offset + 8, s2 ^ input.getInt32(previous + 8, true), true);
-    output.setInt32(offset + 12, s3 ^ input.getInt32(previous + 12, true), true);
+    output[index] = s0 ^ (input[previous] ?? 0);
+    output[index + 1] = s1 ^ (input[previous + 1] ?? 0);
+    output[index + 2] = s2 ^ (input[previous + 2] ?? 0);
+    output[index + 3] = s3 ^ (input[previous + 3] ?? 0);
   }
-  return plaintext.slice(BLOCK_BYTES);
+  return u8(output.slice(BLOCK_WORDS));
 }
 
 /** The copy guarantees the 4-byte alignment that a Uint32Array requires. */
