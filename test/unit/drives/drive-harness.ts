@@ -10,19 +10,6 @@ export const FIRST_BYTES = { offset: 0, length: 10 };
 export const isTokenRequest = (request) => request.url.endsWith('/oauth/token');
 export const isLastPiece = (request) => request.body?.length === LAST_PIECE_BYTES;
 
-/** A `PutRequest` that keeps its latest checkpoint, as the engine does between attempts. */
-export function createResumableRequest(path: string, sizeBytes: number) {
-  const request = {
-    path,
-    source: createRandomSource(sizeBytes),
-    checkpoint: null,
-    async onCheckpoint(checkpoint) {
-      request.checkpoint = checkpoint;
-    },
-  };
-  return request;
-}
-
 /**
  * Gives each test of the enclosing suite an empty account and a new connection. The adapter's
  * requests are recorded in `requests`, and pass through `intercept`, which a test may replace.

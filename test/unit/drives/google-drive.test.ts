@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { MIB } from '../../../src/utils/bytes';
 import { createFormPrompt, GOOGLE_DRIVE } from '../../contract/drive-fixture';
-import { createResumableRequest, setUpDrive, TWO_PIECE_BYTES } from './drive-harness';
+import { createResumableRequest } from '../../contract/resumable-request';
+import { setUpDrive, TWO_PIECE_BYTES } from './drive-harness';
 
 const isMultipartUpload = ({ url }) => url.includes('uploadType=multipart');
 const isSearch = ({ url }) => url.includes('files?q=');

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { DRIVES } from '../../contract/drive-fixture';
+import { createResumableRequest } from '../../contract/resumable-request';
 import { summarizeBytes } from '../../contract/storage-fixture';
-import { createResumableRequest, isLastPiece, setUpDrive, TWO_PIECE_BYTES } from './drive-harness';
+import { isLastPiece, setUpDrive, TWO_PIECE_BYTES } from './drive-harness';
 
 describe.each(DRIVES)('$name objects', (definition) => {
   const drive = setUpDrive(definition);

@@ -1,12 +1,7 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { ONEDRIVE } from '../../contract/drive-fixture';
-import {
-  createResumableRequest,
-  FIRST_BYTES,
-  isLastPiece,
-  setUpDrive,
-  TWO_PIECE_BYTES,
-} from './drive-harness';
+import { createResumableRequest } from '../../contract/resumable-request';
+import { FIRST_BYTES, isLastPiece, setUpDrive, TWO_PIECE_BYTES } from './drive-harness';
 
 const isDownload = ({ url }) => url.includes('/download/');
 const createErrorResponse = (status, code) => Response.json({ error: { code } }, { status });
