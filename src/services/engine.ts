@@ -1,6 +1,7 @@
 import type { Ports } from '../ports';
 import { createCore } from './core';
 import { Lifecycle } from './lifecycle';
+import { LocalCopies } from './local-copies/local-copies';
 import { createSourceCopySweep } from './transfers/source-copy-sweep';
 import { Trash } from './trash/trash';
 
@@ -9,9 +10,11 @@ export type Engine = ReturnType<typeof createEngine>;
 /** Builds the whole app without its screens. Does no I/O until `start`. */
 export function createEngine(ports: Ports) {
   const core = createCore(ports);
+  const localCopies = new LocalCopies(core);
   const features = {
     sourceCopySweep: createSourceCopySweep(core),
     trash: new Trash(core),
+    localCopies,
   };
 
   const lifecycle = new Lifecycle(core, Object.values(features));

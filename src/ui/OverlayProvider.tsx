@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { DialogHost } from './dialogs';
 import { layoutStyles } from './layout-styles';
+import { SheetHost } from './sheets';
 import { ToastHost } from './toast';
 import { useModalCount } from './useModal';
 
@@ -20,6 +21,7 @@ export function OverlayProvider({ children }: PropsWithChildren) {
         >
           {children}
         </View>
+        <SheetHost />
       </PortalProvider>
       <DialogHost />
       <ToastHost />

@@ -1,0 +1,53 @@
+import type { FileSystem } from '../../ports/file-system';
+import { toSafeLocalName } from '../transfers/download/local-names';
+import type { FileContent } from './file-content';
+import type { OfflineCopy } from './offline-records';
+
+const DIRECTORY_NAME = 'Offline';
+
+/** Null if the copy is absent, or if another app has edited it and it is therefore the user's file. */
+export async function findIntactUri(
+  files: FileSystem,
+  copy: OfflineCopy | null,
+): Promise<string | null> {
+  if (!copy) return null;
+  const uri = files.getAppUri(copy.directory, ...copy.segments);
+  const stat = await files.statFile(uri);
+  if (stat?.sizeBytes !== copy.sizeBytes) return null;
+  return copy.directory === 'data' || stat.modifiedAt === copy.modifiedAt ? uri : null;
+}
+
+/** The user browses the shared directory, so it is flat and numbers the names that are taken. */
+async function findUnusedSharedName(files: FileSystem, name: string): Promise<string> {
+  for (let copyNumber = 1; ; copyNumber++) {
+    const candidate = toSafeLocalName(name, copyNumber);
+    const stat = await files.statFile(files.getAppUri('shared', DIRECTORY_NAME, candidate));
+    if (!stat) return candidate;
+  }
+}
+
+/** Moves the verified app file at `sourceUri` to its offline location in `directory`. */
+export async function storeCopy(
+  files: FileSystem,
+  { id, name, sha256 }: FileContent,
+  sourceUri: string,
+  directory: OfflineCopy['directory'],
+): Promise<OfflineCopy | null> {
+  const segments =
+    directory === 'shared'
+      ? [DIRECTORY_NAME, await findUnusedSharedName(files, name)]
+      : [DIRECTORY_NAME, `file-${id}`, toSafeLocalName(name)];
+  const uri = files.getAppUri(directory, ...segments);
+  await files.moveFile(sourceUri, uri);
+  const stat = await files.statFile(uri);
+  return stat && { ...stat, directory, segments, name, sha256 };
+}
+
+/** Leaves a shared copy that the user has edited. */
+export async function deleteCopy(files: FileSystem, copy: OfflineCopy | null): Promise<void> {
+  const uri =
+    copy?.directory === 'data'
+      ? files.getAppUri('data', ...copy.segments.slice(0, -1))
+      : await findIntactUri(files, copy);
+  if (uri) await files.deleteEntry(uri);
+}
