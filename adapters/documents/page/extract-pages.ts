@@ -21,7 +21,8 @@ async function extractPage(page: PDFPageProxy): Promise<ExtractedPage> {
   const text = await readPageText(page);
   const isScan = text.length <= MAX_STAMP_LENGTH && (await containsImage(page));
   if (!isScan) return { text };
-  const canvas = await renderPage(page, RECOGNITION_WIDTH_PX);
+  // The `display` intent waits for animation frames, which an invisible view may never get.
+  const canvas = await renderPage(page, RECOGNITION_WIDTH_PX, 'print');
   const dataUrl = canvas.toDataURL('image/jpeg', 0.8);
   return { jpegBase64: dataUrl.slice(dataUrl.indexOf(',') + 1) };
 }

@@ -41,14 +41,18 @@ export function openPdf(sizeBytes: number): Promise<PDFDocumentProxy> {
   }).promise;
 }
 
-export async function renderPage(page: PDFPageProxy, widthPx: number): Promise<HTMLCanvasElement> {
+export async function renderPage(
+  page: PDFPageProxy,
+  widthPx: number,
+  intent: 'display' | 'print',
+): Promise<HTMLCanvasElement> {
   const { width, height } = page.getViewport({ scale: 1 });
   const scale = Math.min(widthPx / width, Math.sqrt(MAX_CANVAS_PIXELS / (width * height)));
   const viewport = page.getViewport({ scale });
   const canvas = window.document.createElement('canvas');
   canvas.width = Math.ceil(viewport.width);
   canvas.height = Math.ceil(viewport.height);
-  await page.render({ canvas, viewport }).promise;
+  await page.render({ canvas, viewport, intent }).promise;
   page.cleanup();
   return canvas;
 }

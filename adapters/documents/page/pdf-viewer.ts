@@ -14,7 +14,8 @@ function renderLazily(pdf: PDFDocumentProxy, sections: Element[]): void {
     if (!nearbySections.has(section)) return;
     const page = await pdf.getPage(sections.indexOf(section) + 1);
     const zoom = window.visualViewport?.scale ?? 1;
-    const canvas = await renderPage(page, section.clientWidth * window.devicePixelRatio * zoom);
+    const widthPx = section.clientWidth * window.devicePixelRatio * zoom;
+    const canvas = await renderPage(page, widthPx, 'display');
     // Screen readers read the fallback content of a canvas.
     canvas.textContent = await readPageText(page);
     if (!nearbySections.has(section)) return;

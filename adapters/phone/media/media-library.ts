@@ -6,8 +6,8 @@ import { ANDROID_11, hasAndroidApiLevel, IS_ANDROID } from '../system';
 import { listAssets } from './list-assets';
 import { openAsset } from './open-asset';
 
-/** `PHPhotosError.userCancelled`, which reaches JavaScript only as text. */
-const IOS_USER_CANCELLED_PATTERN = /PHPhotosErrorDomain\D+3072/;
+/** `PHPhotosError.userCancelled`, which reaches JavaScript only inside a localised message. */
+const IOS_USER_CANCELLED_PATTERN = /\b3072\b/;
 
 function isPromptDeclined(error: unknown): boolean {
   return hasErrorCode(error, 'ERR_PERMISSIONS') || IOS_USER_CANCELLED_PATTERN.test(String(error));
