@@ -64,7 +64,13 @@ export class RecordStore {
     return this.sequence - this.changeLog.length;
   }
 
+  /** Does nothing once it has succeeded, and starts afresh after a failure. */
   async load(): Promise<void> {
+    if (this.cacheId !== '') return;
+    for (const map of [this.entriesByKind, this.entriesByTag, this.lastPageByKind, this.dirtyPages])
+      map.clear();
+    this.pageCount = this.totalLength = 0;
+
     const saved = await this.cache.loadPages((content) => this.loadPage(content));
     const metadata = metadataSchema.safeParse(saved).data;
     this.clock.observeStamp(metadata?.lastStamp ?? 0);

@@ -1,4 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { Catalog } from '../../../src/services/catalog/catalog';
 import { createFolder } from '../../../src/services/catalog/folders';
 import { ROOT_FOLDER_ID } from '../../../src/services/catalog/model';
 import { purgeItems } from '../../../src/services/catalog/trash-bin';
@@ -114,4 +115,15 @@ test('a damaged page loses only its own records, and invalidates the cache id', 
     totalBytes: reopened.getStoredBytes('account1'),
   });
   expect(reopened.records.cacheId).not.toBe(catalog.records.cacheId);
+});
+
+test('a load that fails can be repeated', async () => {
+  addFile(catalog, 'a');
+  await catalog.flush();
+  const retried = new Catalog(catalog.ports);
+  vi.spyOn(keyValue, 'listKeys').mockRejectedValueOnce(new Error('Busy'));
+  await expect(retried.load()).rejects.toThrow('Busy');
+  await retried.load();
+  await retried.load();
+  expect(retried.records.totalLength).toBe(catalog.records.totalLength);
 });

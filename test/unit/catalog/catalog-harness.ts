@@ -1,33 +1,25 @@
-import * as nodeCrypto from 'node:crypto';
-import { createNativeCrypto } from '../../../adapters/crypto/native-crypto';
 import { Catalog } from '../../../src/services/catalog/catalog';
 import { ROOT_FOLDER_ID } from '../../../src/services/catalog/model';
 import { listLiveFiles } from '../../../src/services/catalog/queries';
 import { createId } from '../../../src/services/common/ids';
 import { createFakePorts } from '../../fakes/fake-ports';
-
-const nativeCrypto = createNativeCrypto(nodeCrypto);
-
-/** Real cryptography, except that scrypt is cheap. */
-export const crypto = {
-  ...nativeCrypto,
-  deriveKey: async (password, salt) => nodeCrypto.scryptSync(password, salt, 32, { N: 16 }),
-};
+import { computeSha256 } from '../../support/bytes';
+import { testCrypto } from '../../support/test-device';
 
 export const NO_MEDIA = { capturedAt: null, captureOffsetMinutes: null, durationMs: null };
 
 export const toFileRef = ({ id }) => ({ type: 'file' as const, id });
 export const toFolderRef = ({ id }) => ({ type: 'folder' as const, id });
-export const hashText = (text) => nodeCrypto.createHash('sha256').update(text).digest('hex');
+export const hashText = (text) => computeSha256(Buffer.from(text));
 
-export async function openCatalog(ports = createFakePorts(crypto, [])) {
+export async function openCatalog(ports = createFakePorts(testCrypto, [])) {
   const catalog = new Catalog(ports);
   await catalog.load();
   return catalog;
 }
 
 export function createReplica(accountId) {
-  const id = createId(crypto);
+  const id = createId(testCrypto);
   return {
     id,
     accountId,
@@ -38,12 +30,12 @@ export function createReplica(accountId) {
   };
 }
 
-export function createVersion(content = createId(crypto), accountIds = ['account1']) {
+export function createVersion(content = createId(testCrypto), accountIds = ['account1']) {
   const sha256 = hashText(content);
   const sizeBytes = content.length;
   const replicas = accountIds.map(createReplica).sort((a, b) => (a.id < b.id ? -1 : 1));
   return {
-    id: createId(crypto),
+    id: createId(testCrypto),
     sizeBytes,
     sha256,
     createdAt: Date.now(),
@@ -51,7 +43,7 @@ export function createVersion(content = createId(crypto), accountIds = ['account
     requiredCopies: accountIds.length,
     chunks: [
       {
-        id: createId(crypto),
+        id: createId(testCrypto),
         index: 0,
         sizeBytes,
         storedBytes: sizeBytes,
@@ -65,7 +57,7 @@ export function createVersion(content = createId(crypto), accountIds = ['account
 
 export function addFile(catalog, name, overrides = {}) {
   return catalog.addVersion({
-    fileId: createId(crypto),
+    fileId: createId(testCrypto),
     folderId: ROOT_FOLDER_ID,
     name,
     mime: 'text/plain',
@@ -85,12 +77,14 @@ export function getChunkRef(file) {
   return { fileId: file.id, versionId: file.currentVersionId, chunkIndex: 0 };
 }
 
+export function getFilePath(catalog, file) {
+  return [...catalog.tree.getPath(file.folderId).slice(1), file].map(({ name }) => name).join('/');
+}
+
 /** The sorted paths of the live files. */
 export function listPaths(catalog) {
-  const getNames = (file) =>
-    [...catalog.tree.getPath(file.folderId).slice(1), file].map(({ name }) => name);
   return listLiveFiles(catalog)
-    .map((file) => getNames(file).join('/'))
+    .map((file) => getFilePath(catalog, file))
     .sort();
 }
 

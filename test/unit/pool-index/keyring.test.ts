@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { keyFileSchema } from '../../../src/services/encryption/keyring-file';
 import { decodeIndexFile } from '../../../src/services/pool-index/index-file';
-import { crypto, listPaths } from '../catalog/catalog-harness';
+import { testCrypto } from '../../support/test-device';
+import { listPaths } from '../catalog/catalog-harness';
 import {
   createDevice,
   createProviders,
@@ -193,7 +194,7 @@ describe('changing the password', () => {
     await other.poolIndex.sync();
     const path = listIndexPaths(first).at(-1);
     const { keyId } = decodeIndexFile(
-      crypto,
+      testCrypto,
       path.split('/').at(-1),
       first.objects.get(path).bytes,
     ).header;

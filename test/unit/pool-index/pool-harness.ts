@@ -8,7 +8,8 @@ import { sleep } from '../../../src/utils/async';
 import { Emitter } from '../../../src/utils/emitter';
 import { createFakePorts } from '../../fakes/fake-ports';
 import { MemoryProvider } from '../../fakes/memory-provider';
-import { addFile, createVersion, crypto } from '../catalog/catalog-harness';
+import { testCrypto } from '../../support/test-device';
+import { addFile, createVersion } from '../catalog/catalog-harness';
 
 /** An account's credentials are its provider's index in this array. */
 const providers = [];
@@ -78,7 +79,7 @@ export function connectProvider(device, provider) {
 
 /** A new device that signs in to each provider in turn, as Add account does. */
 export async function createDevice(...signInProviders) {
-  const device = await loadDevice(createFakePorts(crypto, [descriptor]));
+  const device = await loadDevice(createFakePorts(testCrypto, [descriptor]));
   for (const provider of signInProviders) {
     await connectProvider(device, provider);
     await device.poolIndex.sync();
