@@ -1,6 +1,6 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro evaluates a module at its first require. */
 import type { LanguageCode } from './languages';
 
+/** Metro evaluates a module at its first `require`, so only the language in use is loaded. */
 export const TRANSLATION_LOADERS: Record<Exclude<LanguageCode, 'en'>, () => object> = {
   es: () => require('./locales/es.json'),
   pt: () => require('./locales/pt.json'),

@@ -81,7 +81,7 @@ export function createTheme({ mode, accent: accentName, trueBlack }: ThemeOption
       other: neutral,
     },
     /** For graphics, not text. */
-    folderTints: FOLDER_COLORS.map(createTint),
+    folderTints: FOLDER_COLORS.map((color) => createTint(color)),
     /** For graphics, not text: one for each account or chart series. */
     categoryTints: CATEGORY_COLORS.map((colors) => ({
       ...createTint(colors[mode]),

@@ -26,7 +26,6 @@ export function ThemeModePicker() {
     <View role="radiogroup" aria-label={t('appearance.theme')} style={styles.options}>
       {Object.values(THEME_MODES).map(({ themeMode, icon, labelKey }) => {
         const isSelected = themeMode === selectedMode;
-        const color = isSelected ? 'accent' : 'secondary';
         return (
           <Touchable
             key={themeMode}
@@ -35,8 +34,13 @@ export function ThemeModePicker() {
             onPress={() => updatePreferences({ themeMode })}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
-            <Icon icon={icon} size={22} color={colors[color]} />
-            <Text variant="detail" weight={isSelected ? 700 : 500} color={color} isCentered>
+            <Icon icon={icon} size={22} color={isSelected ? colors.accent : colors.secondary} />
+            <Text
+              variant="detail"
+              weight={isSelected ? 700 : 500}
+              color={isSelected ? 'accent' : 'secondary'}
+              isCentered
+            >
               {t(labelKey)}
             </Text>
           </Touchable>

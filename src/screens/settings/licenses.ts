@@ -12,7 +12,7 @@ export interface LicenseData {
   texts: string[];
 }
 
+/** The inline `require` keeps the large file from being evaluated at start-up. */
 export function loadLicenses(): LicenseData {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Keeps the file out of start-up.
   return require('../../../assets/licenses.json');
 }
