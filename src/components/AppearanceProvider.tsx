@@ -1,4 +1,5 @@
 import { useLocales } from 'expo-localization';
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import * as SystemUI from 'expo-system-ui';
@@ -30,6 +31,7 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
   return (
     <ThemeContext value={activeTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       <View
         {...{ dir: direction, lang: locale.language }}
         onLayout={() => SplashScreen.hide()}
