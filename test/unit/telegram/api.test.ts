@@ -4,7 +4,8 @@ import { TELEGRAM_TEST_REGISTRATION } from '../../../dev/telegram/test-logins';
 import { sleep } from '../../../src/utils/async';
 import { MIB } from '../../../src/utils/bytes';
 import { nativeCrypto } from '../../contract/storage-fixture';
-import { createFixture, createPutRequest, createRpcError, openConnection } from './fixture';
+import { createResumableRequest } from '../../contract/resumable-request';
+import { createFixture, createRpcError, openConnection } from './fixture';
 
 const CREDENTIALS = { loginId: 'login', authKey: 'key' };
 
@@ -53,7 +54,7 @@ describe('Telegram errors', () => {
         return sleep((filePart + 1) * 64_000).then(forwardRequest);
       });
     });
-    const upload = fixture.openStorage().putChunk(createPutRequest('a.bin', 4 * MIB));
+    const upload = fixture.openStorage().putChunk(createResumableRequest('a.bin', 4 * MIB));
     await partsSent;
     await vi.advanceTimersByTimeAsync(8 * 64_000);
     expect(await upload).toMatchObject({ sizeBytes: 4 * MIB });

@@ -1,18 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { addChannel } from '../../../dev/servers/telegram/channel-handlers';
 import { TELEGRAM_TEST_ACCOUNT } from '../../../dev/servers/telegram/server';
-import {
-  createFixture,
-  createPutRequest,
-  createRpcError,
-  listNames,
-  openConnection,
-} from './fixture';
+import { createResumableRequest } from '../../contract/resumable-request';
+import { createFixture, createRpcError, listNames, openConnection } from './fixture';
 
 async function createFixtureWithObject() {
   const fixture = createFixture();
   const storage = fixture.openStorage();
-  const object = await storage.putChunk(createPutRequest('index/a.bin'));
+  const object = await storage.putChunk(createResumableRequest('index/a.bin'));
   const [channel] = fixture.listChannels();
   const changeChannel = (change) =>
     fixture.telegram.state.commitChange({ channelId: channel.id, ...change });
@@ -38,7 +33,7 @@ describe('Telegram channel discovery', () => {
     async (method) => {
       const { fixture } = await createFixtureWithObject();
       fixture.intercept(method, () => createRpcError(500, 'RPC_CALL_FAIL'));
-      const upload = fixture.openStorage().putChunk(createPutRequest('b.bin'));
+      const upload = fixture.openStorage().putChunk(createResumableRequest('b.bin'));
       await expect(upload).rejects.toMatchObject({ kind: 'unreachable' });
       expect(fixture.listChannels()).toHaveLength(1);
     },
@@ -48,22 +43,24 @@ describe('Telegram channel discovery', () => {
     const fixture = createFixture();
     const storage = fixture.openStorage();
     fixture.dropNextReply('channels.createChannel');
-    await expect(storage.putChunk(createPutRequest('a.bin'))).rejects.toThrow();
-    await storage.putChunk(createPutRequest('a.bin'));
+    await expect(storage.putChunk(createResumableRequest('a.bin'))).rejects.toThrow();
+    await storage.putChunk(createResumableRequest('a.bin'));
     expect(fixture.listChannels()).toHaveLength(1);
   });
 
   it('creates one channel for concurrent first uploads', async () => {
     const fixture = createFixture();
     const storage = fixture.openStorage();
-    await Promise.all(['a', 'b', 'c'].map((path) => storage.putChunk(createPutRequest(path))));
+    await Promise.all(
+      ['a', 'b', 'c'].map((path) => storage.putChunk(createResumableRequest(path))),
+    );
     expect(fixture.listChannels()).toHaveLength(1);
   });
 
   it('settles on one channel when two devices each create one', async () => {
     const fixture = createFixture();
     await Promise.all(
-      ['a', 'b'].map((path) => fixture.openStorage().putChunk(createPutRequest(path))),
+      ['a', 'b'].map((path) => fixture.openStorage().putChunk(createResumableRequest(path))),
     );
     expect((await listNames(fixture.openStorage(), '')).sort()).toEqual(['a', 'b']);
   });
@@ -80,7 +77,7 @@ describe('Telegram channel discovery', () => {
   ])('writes nothing to %s', async (_description, fields) => {
     const fixture = createFixture();
     addChannel(fixture.telegram.state, fields);
-    await fixture.openStorage().putChunk(createPutRequest('a.bin'));
+    await fixture.openStorage().putChunk(createResumableRequest('a.bin'));
     expect(fixture.listChannels().map(({ messages }) => messages.size)).toEqual([0, 1]);
   });
 
@@ -116,7 +113,7 @@ describe('Telegram channel discovery', () => {
     const { fixture, object, changeChannel } = await createFixtureWithObject();
     changeChannel({ type: 'deleteChannel' });
     const storage = fixture.openStorage();
-    await storage.putChunk(createPutRequest('index/b.bin'));
+    await storage.putChunk(createResumableRequest('index/b.bin'));
     await storage.delete({ remoteId: object.remoteId });
     expect(await listNames(storage, 'index')).toEqual(['b.bin']);
   });
@@ -126,7 +123,7 @@ describe('Telegram directories', () => {
   it('lists a directory without paging through the rest of the channel', async () => {
     const { fixture, storage } = await createFixtureWithObject();
     for (let index = 0; index < 100; index++)
-      await storage.putChunk(createPutRequest(`data/${index}`));
+      await storage.putChunk(createResumableRequest(`data/${index}`));
     fixture.requests.length = 0;
     expect(await listNames(storage, 'index')).toEqual(['a.bin']);
     expect(fixture.requests).toHaveLength(3);
@@ -134,7 +131,7 @@ describe('Telegram directories', () => {
 
   it('sends no second message for a directory that another device created', async () => {
     const { fixture } = await createFixtureWithObject();
-    await fixture.openStorage().putChunk(createPutRequest('index/b.bin'));
+    await fixture.openStorage().putChunk(createResumableRequest('index/b.bin'));
     expect(fixture.listRequests('messages.sendMessage')).toHaveLength(1);
   });
 
@@ -142,7 +139,7 @@ describe('Telegram directories', () => {
     const { storage, channel, changeChannel } = await createFixtureWithObject();
     changeChannel({ type: 'deleteMessages', messageIds: [...channel.messages.keys()] });
     await storage.list('');
-    await storage.putChunk(createPutRequest('index/b.bin'));
+    await storage.putChunk(createResumableRequest('index/b.bin'));
     expect((await storage.list('')).directoryNames).toEqual(['index']);
   });
 

@@ -6,7 +6,7 @@ import { FakeTelegram } from '../../../dev/servers/telegram/fake-telegram';
 import { TELEGRAM_TEST_ACCOUNT } from '../../../dev/servers/telegram/server';
 import { createLocalTelegramDescriptor } from '../../../dev/telegram/descriptor';
 import { decodeMessage, encodeMessage } from '../../../dev/telegram/wire-format';
-import { createRandomSource, nativeCrypto, summarizeBytes } from '../../contract/storage-fixture';
+import { nativeCrypto, summarizeBytes } from '../../contract/storage-fixture';
 
 /** The real adapter on an in-process fake Telegram, whose requests a test can observe or replace. */
 export function createFixture() {
@@ -77,19 +77,6 @@ export function openConnection(descriptor, credentials, saveCredentials = async 
 
 export function createRpcError(errorCode, errorMessage) {
   return { _: 'mt_rpc_error', errorCode, errorMessage };
-}
-
-/** A request that keeps its latest checkpoint, so that passing it again resumes the upload. */
-export function createPutRequest(path, sizeBytes = 100) {
-  const request = {
-    path,
-    source: createRandomSource(sizeBytes),
-    checkpoint: null,
-    async onCheckpoint(checkpoint) {
-      request.checkpoint = checkpoint;
-    },
-  };
-  return request;
 }
 
 export async function listNames(storage, directoryPath) {

@@ -1,13 +1,8 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { TELEGRAM_TEST_ACCOUNT } from '../../../dev/servers/telegram/server';
 import { TELEGRAM_TEST_LOGIN } from '../../../dev/telegram/test-logins';
-import {
-  createFixture,
-  createPutRequest,
-  createRpcError,
-  listNames,
-  openConnection,
-} from './fixture';
+import { createResumableRequest } from '../../contract/resumable-request';
+import { createFixture, createRpcError, listNames, openConnection } from './fixture';
 
 const { phoneNumber, code, password } = TELEGRAM_TEST_LOGIN;
 
@@ -31,7 +26,7 @@ describe('Telegram sign-in', () => {
 
   it("returns credentials that open the user's existing files", async () => {
     const fixture = createFixture();
-    await fixture.openStorage().putChunk(createPutRequest('a.bin'));
+    await fixture.openStorage().putChunk(createResumableRequest('a.bin'));
     const session = await startSessionAtCode(fixture);
     await session.submitCode(code);
     const { result } = await session.submitPassword(password);

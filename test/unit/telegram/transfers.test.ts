@@ -2,12 +2,13 @@ import { describe, expect, it } from 'vitest';
 import { yieldToEventLoop } from '../../../src/utils/async';
 import { KIB, MIB } from '../../../src/utils/bytes';
 import { summarizeBytes } from '../../contract/storage-fixture';
-import { createFixture, createPutRequest, expectStoredBytes, listNames } from './fixture';
+import { createResumableRequest } from '../../contract/resumable-request';
+import { createFixture, expectStoredBytes, listNames } from './fixture';
 
 function prepareUpload(sizeBytes, options = {}) {
   const fixture = createFixture();
   const storage = fixture.openStorage(options);
-  return { fixture, storage, request: createPutRequest('data/a.bin', sizeBytes) };
+  return { fixture, storage, request: createResumableRequest('data/a.bin', sizeBytes) };
 }
 
 async function prepareDownload(sizeBytes) {
