@@ -4,6 +4,7 @@ import { deviceStore } from '../device/device-store';
 import { generateFile, type FileSpec } from '../sample/generated-file';
 import type { SampleStepName } from '../sample/load-sample';
 import { createDeviceControls } from './device-controls';
+import { fillCatalog } from './fill-catalog';
 import { navigateTo, skipOnboarding } from './navigation';
 import { setTelegramFileLimit } from './providers';
 import { scheduleReset } from './reset';
@@ -33,6 +34,7 @@ export function createDevHandle(engine: Engine) {
     skipOnboarding: () => skipOnboarding(engine),
     connectTestAccounts: (testAccountIds: string[]) => connectTestAccounts(engine, testAccountIds),
     waitForTransfers: () => engine.transfers.waitUntilIdle(),
+    fillCatalog: (options: Parameters<typeof fillCatalog>[1]) => fillCatalog(engine, options),
 
     async setTelegramFileLimit(sizeBytes: number) {
       await setTelegramFileLimit(sizeBytes);

@@ -7,8 +7,12 @@ const MIN_INTERVAL_MS = 250;
 /** A query may scan the whole pool, so the interval grows with it: 3 s at 100,000 files. */
 const INTERVAL_MS_PER_FILE = 0.03;
 
+function getDefaultInterval(catalog: Catalog): number {
+  return Math.max(MIN_INTERVAL_MS, catalog.getTotals().recordCount * INTERVAL_MS_PER_FILE);
+}
+
 /** Follows the first change at once and later ones at intervals, but none while unfocused. */
-function useThrottledRevision(catalog: Catalog): number {
+function useThrottledRevision(catalog: Catalog, intervalMs?: number): number {
   const navigation = use(NavigationContext);
   const [revision, setRevision] = useState(catalog.revision);
   useEffect(() => {
@@ -17,13 +21,12 @@ function useThrottledRevision(catalog: Catalog): number {
       if (timer !== undefined || navigation?.isFocused() === false) return;
       const publishedRevision = catalog.revision;
       setRevision(publishedRevision);
-      const intervalMs = catalog.getTotals().recordCount * INTERVAL_MS_PER_FILE;
       timer = setTimeout(
         () => {
           timer = undefined;
           if (catalog.revision !== publishedRevision) publishRevision();
         },
-        Math.max(MIN_INTERVAL_MS, intervalMs),
+        intervalMs ?? getDefaultInterval(catalog),
       );
     }
     const syncRevision = () => setRevision(catalog.revision);
@@ -35,14 +38,18 @@ function useThrottledRevision(catalog: Catalog): number {
       unsubscribeFromChanges();
       unsubscribeFromFocus?.();
     };
-  }, [catalog, navigation]);
+  }, [catalog, navigation, intervalMs]);
   return revision;
 }
 
 /** Like `useMemo`, but also recomputes, at a bounded rate, when a file or a folder changes. */
-export function useCatalogQuery<T>(compute: (catalog: Catalog) => T, deps: DependencyList): T {
+export function useCatalogQuery<T>(
+  compute: (catalog: Catalog) => T,
+  deps: DependencyList,
+  intervalMs?: number,
+): T {
   const { catalog } = useEngine();
-  const revision = useThrottledRevision(catalog);
+  const revision = useThrottledRevision(catalog, intervalMs);
   // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- `deps` lists what `compute` reads.
   return useMemo(() => compute(catalog), [catalog, revision, ...deps]);
 }

@@ -1,3 +1,4 @@
+import { lookup as lookUpMime } from 'mime-types';
 import { EngineError } from '../common/errors';
 import { MAX_NAME_LENGTH } from '../common/limits';
 
@@ -24,6 +25,16 @@ export function splitExtension(name: string): { stem: string; extension: string 
   const index = name.search(EXTENSION);
   if (index <= 0) return { stem: name, extension: '' };
   return { stem: name.slice(0, index), extension: name.slice(index) };
+}
+
+/** Appends the extension of `previousName`, unless `input` is empty or has that or a known one. */
+export function keepExtension(input: string, previousName: string): string {
+  const name = normalizeName(input);
+  const { extension } = splitExtension(name);
+  const previousExtension = splitExtension(previousName).extension;
+  const hasExtension =
+    extension.toLowerCase() === previousExtension.toLowerCase() || lookUpMime(extension);
+  return name === '' || hasExtension ? name : name + previousExtension;
 }
 
 function joinWithinLimit(stem: string, suffix: string): string {

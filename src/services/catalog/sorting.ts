@@ -8,6 +8,8 @@ export interface SortOrder {
   sortDescending: boolean;
 }
 
+/** Above this many new files, one full sort is faster than inserting each. */
+const MAX_INSERT_COUNT = 200;
 const NON_ASCII = /[^ -~]/;
 /** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel marks. */
 const COMBINING_MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
@@ -88,20 +90,61 @@ export function sortFiles(files: readonly FileItem[], order: SortOrder): FileIte
   return sortItems(files, getValue, order.sortDescending);
 }
 
-/** A folder's untrashed subfolders and files, each sorted. */
-export function listFolder(
+/** The index in `sortedFiles` before which `file` belongs. */
+function findInsertIndex(sortedFiles: FileItem[], file: FileItem, order: SortOrder): number {
+  let low = 0;
+  let high = sortedFiles.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const [first] = sortFiles([file, ...sortedFiles.slice(middle, middle + 1)], order);
+    if (first === file) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/**
+ * Returns a `sortFiles` for a list that changes little between calls. It sorts only the files that
+ * are new since the last call, and returns the same array when nothing has changed.
+ */
+export function createFileSorter(order: SortOrder): (files: readonly FileItem[]) => FileItem[] {
+  let sortedFiles: FileItem[] = [];
+  return (files) => {
+    const newFiles = new Set(files);
+    const keptFiles = sortedFiles.filter((file) => newFiles.delete(file));
+    if (newFiles.size > MAX_INSERT_COUNT) {
+      sortedFiles = sortFiles(files, order);
+    } else if (newFiles.size > 0 || keptFiles.length < sortedFiles.length) {
+      for (const file of newFiles)
+        keptFiles.splice(findInsertIndex(keptFiles, file, order), 0, file);
+      sortedFiles = keptFiles;
+    }
+    return sortedFiles;
+  };
+}
+
+export function listSortedSubfolders(
   catalog: Catalog,
   folderId: string,
   order: SortOrder,
-): { folders: Folder[]; files: FileItem[] } {
+): Folder[] {
   const getValue = {
     name: () => 0,
     date: (folder: Folder) => folder.createdAt,
     size: (folder: Folder) => catalog.getFolderStats(folder.id).sizeBytes,
     type: () => 0,
   }[order.sortField];
+  return sortItems(catalog.tree.listSubfolders(folderId), getValue, order.sortDescending);
+}
+
+/** A folder's untrashed subfolders and files, each sorted. */
+export function listFolder(
+  catalog: Catalog,
+  folderId: string,
+  order: SortOrder,
+): { folders: Folder[]; files: FileItem[] } {
   return {
-    folders: sortItems(catalog.tree.listSubfolders(folderId), getValue, order.sortDescending),
+    folders: listSortedSubfolders(catalog, folderId, order),
     files: sortFiles(catalog.listFiles(folderId), order),
   };
 }

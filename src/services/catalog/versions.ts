@@ -7,7 +7,7 @@ import { ROOT_FOLDER_ID, type FileItem, type MediaMetadata, type Version } from 
 import { sanitizeName } from './names';
 import { FILE_KIND, INITIAL_STAMP, type Field } from './record';
 
-const MAX_VERSION_COUNT = 10;
+export const MAX_VERSION_COUNT = 10;
 
 export interface AddVersionRequest {
   fileId: string;

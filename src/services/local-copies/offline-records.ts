@@ -1,5 +1,6 @@
 import type { FileStat } from '../../ports/file-system';
 import type { KeyValueStore } from '../../ports/key-value';
+import { getBucketIndex } from '../../utils/buckets';
 import { getOrCreate } from '../../utils/maps';
 import { BatchedWriter, readJsonByPrefix } from '../common/batched-writer';
 
@@ -20,11 +21,7 @@ export interface OfflineCopy extends FileStat {
 type Page = Map<string, OfflineCopy | null>;
 
 function getPageId(fileId: string): string {
-  const hash = Array.from(fileId).reduce(
-    (sum, character) => (sum * 31 + character.charCodeAt(0)) % PAGE_COUNT,
-    0,
-  );
-  return String(hash);
+  return String(getBucketIndex(fileId, PAGE_COUNT));
 }
 
 /** The offline files of this device by file id, saved in pages. */

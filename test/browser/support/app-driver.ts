@@ -54,6 +54,7 @@ export class AppDriver {
   readonly startUpload = this.handle.startUpload;
   readonly waitForTransfers = this.handle.waitForTransfers;
   readonly loadSample = this.handle.loadSample;
+  readonly fillCatalog = this.handle.fillCatalog;
 
   constructor(readonly page: Page) {}
 

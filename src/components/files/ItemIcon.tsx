@@ -1,0 +1,7 @@
+import { isFile, type Item } from '../../services/catalog/items';
+import { FileThumbnail } from './pending-imports';
+import { FolderIcon } from './FolderIcon';
+
+export function ItemIcon({ item }: { item: Item }) {
+  return isFile(item) ? <FileThumbnail file={item} size={44} /> : <FolderIcon folderId={item.id} />;
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Item } from '../../services/catalog/items';
+import { layoutStyles } from '../../ui/layout-styles';
+import { Text } from '../../ui/Text';
+import { radii, sizes, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { createThemedStyles } from '../../ui/useTheme';
+import { FileName } from './FileName';
+import { getItemPressProps, type ItemInteraction } from './item-press';
+import { ItemIcon } from './ItemIcon';
+import { ItemMenuButton } from './ItemMenuButton';
+
+export interface ItemRowProps extends ItemInteraction {
+  item: Item;
+  details: string;
+  /** Follows `details` on the same line. */
+  indicators?: ReactNode;
+  /** Replaces the menu button. */
+  trailing?: ReactNode;
+  /** An extra line below the details. */
+  children?: ReactNode;
+}
+
+/** The layout of a file or a folder in a list. It includes the list's side margin. */
+export function ItemRow({
+  item,
+  details,
+  indicators,
+  trailing,
+  children,
+  ...interaction
+}: ItemRowProps) {
+  const styles = useStyles();
+  const isSelected = interaction.selection?.selectedIds.has(item.id);
+  return (
+    <View style={styles.row}>
+      <Touchable
+        {...getItemPressProps(item.id, interaction)}
+        style={[styles.body, !trailing && styles.bodyUnderMenu, isSelected && styles.selectedBody]}
+      >
+        <ItemIcon item={item} />
+        <View style={styles.text}>
+          <FileName name={item.name} />
+          <View style={styles.details}>
+            <Text variant="detail" color="secondary" numberOfLines={1} style={layoutStyles.shrink}>
+              {details}
+            </Text>
+            {indicators}
+          </View>
+          {children}
+        </View>
+      </Touchable>
+      {trailing || <ItemMenuButton item={item} {...interaction} style={styles.menu} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ tones }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 2,
+    paddingHorizontal: spacing.sm,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: 68,
+    paddingVertical: spacing.sm,
+    paddingStart: spacing.md,
+    paddingEnd: spacing.sm,
+    borderRadius: radii.row,
+  },
+  bodyUnderMenu: { paddingEnd: sizes.touchTarget + spacing.xs },
+  selectedBody: { backgroundColor: tones.accent.wash },
+  text: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20 },
+  menu: { top: 0, bottom: 0, end: spacing.sm },
+}));

@@ -1,0 +1,51 @@
+import { t } from 'i18next';
+import Download from 'lucide-react-native/icons/download';
+import { getFileKind } from '../../services/catalog/file-kind';
+import { isFile, type Item } from '../../services/catalog/items';
+import type { Engine } from '../../services/engine';
+import type { DownloadDestination } from '../../services/transfers/transfer';
+import { showChoiceDialog } from '../../ui/dialogs';
+import { showToast } from '../../ui/toast';
+
+function isMediaFile(item: Item): boolean {
+  return isFile(item) && ['image', 'video'].includes(getFileKind(item.mime));
+}
+
+async function chooseDestination({ ports }: Engine, items: Item[]) {
+  const kind = items.every(isMediaFile)
+    ? await showChoiceDialog({
+        icon: Download,
+        title: t('common.saveToPhone'),
+        choices: [
+          { value: 'mediaLibrary', label: t('files.save.toLibrary') },
+          { value: 'directory', label: t('files.save.toDirectory') },
+        ],
+      })
+    : 'directory';
+  if (kind !== 'directory') return kind && { kind };
+  const directory = await ports.pickers.pickDirectory();
+  return directory && { kind, directoryUri: directory.uri };
+}
+
+async function saveFile({ transfers }: Engine, fileId: string, destination: DownloadDestination) {
+  const [transferId = ''] = await transfers.enqueueDownloads([{ fileId, destination }]);
+  const transfer = await transfers.waitForTransfer(transferId);
+  if (transfer.direction !== 'down' || !transfer.result) return;
+  const { savedName: name, wasAlreadyPresent } = transfer.result;
+  showToast(
+    wasAlreadyPresent ? t('files.save.alreadyPresent', { name }) : t('files.save.done', { name }),
+  );
+}
+
+/** Asks where on the device `items` should go, calls `onChosen`, and queues their downloads. */
+export async function saveToDevice(engine: Engine, items: Item[], onChosen?: () => void) {
+  const destination = await chooseDestination(engine, items);
+  if (!destination) return;
+  onChosen?.();
+  const [firstItem] = items;
+  if (items.length === 1 && firstItem && isFile(firstItem))
+    return saveFile(engine, firstItem.id, destination);
+  const requests = items.filter(isFile).map(({ id }) => ({ fileId: id, destination }));
+  const count = (await engine.transfers.enqueueDownloads(requests)).length;
+  showToast(t('files.save.started', { count }));
+}
