@@ -47,7 +47,6 @@ export class AppDriver {
     ),
   );
 
-  readonly navigateTo = this.handle.navigateTo;
   readonly connectTestAccounts = this.handle.connectTestAccounts;
   readonly setTelegramFileLimit = this.handle.setTelegramFileLimit;
   readonly uploadFile = this.handle.uploadFile;
@@ -60,8 +59,8 @@ export class AppDriver {
 
   /** Without `options` this is a fresh install. With any, onboarding is already completed. */
   async open(options?: OpenOptions): Promise<void> {
-    await this.page.goto('/');
-    await this.waitUntilReady();
+    await this.launch();
+    await this.waitForNavigator();
     if (!options) return;
     await this.updatePreferences({ ...TEST_PREFERENCES, ...options.preferences });
     await this.handle.skipOnboarding();
@@ -72,13 +71,17 @@ export class AppDriver {
 
   /** Kills the app without warning and launches it again. */
   async restart(): Promise<void> {
-    await this.page.reload();
-    await this.waitUntilReady();
+    await this.launch();
   }
 
   async reset(scope: ResetScope): Promise<void> {
     await this.handle.scheduleReset(scope);
     await this.restart();
+  }
+
+  async navigateTo(...route: Parameters<DevHandle['navigateTo']>): Promise<void> {
+    await this.waitForNavigator();
+    await this.handle.navigateTo(...route);
   }
 
   async updatePreferences(patch: Partial<Preferences>): Promise<void> {
@@ -125,7 +128,18 @@ export class AppDriver {
       );
   }
 
-  private async waitUntilReady(): Promise<void> {
-    await this.page.waitForFunction(() => window.tarn?.navigationRef.isReady());
+  private async waitForNavigator(): Promise<void> {
+    await this.page.waitForFunction(() => window.tarn.navigationRef.isReady());
+  }
+
+  /** Rejects at the first uncaught error, instead of timing out on an app that cannot start. */
+  private launch(): Promise<unknown> {
+    return new Promise((resolve, reject) => {
+      this.page.once('pageerror', reject);
+      this.page
+        .goto('/')
+        .then(() => this.page.waitForFunction(() => 'tarn' in window))
+        .then(resolve, reject);
+    });
   }
 }
