@@ -6,7 +6,7 @@ export interface AuthorizationRequest {
   extraParams: Record<string, string>;
 }
 
-export interface AuthorizationGrant {
+interface AuthorizationGrant {
   code: string;
   codeVerifier: string;
 }

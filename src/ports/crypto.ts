@@ -13,7 +13,7 @@ export interface AeadParams {
   associatedData: Uint8Array;
 }
 
-export interface ScryptParams {
+interface ScryptParams {
   N: number;
   r: number;
   p: number;

@@ -17,7 +17,10 @@ export interface DirectoryEntry extends FileStat {
  */
 export type AppDirectory = 'data' | 'cache' | 'shared';
 
-/** Files by URI. A URI inside an app directory can be given to an image or video view as it is. */
+/**
+ * Files by URI. Every port accepts a URI that was saved in an earlier run. An image or video view
+ * accepts only one that `getAppUri` built in this run, because iOS moves app directories on an update.
+ */
 export interface FileSystem {
   /** Builds a URI inside an app directory. Each segment is escaped. */
   getAppUri(directory: AppDirectory, ...segments: string[]): string;

@@ -13,7 +13,7 @@ const APP_DIRECTORY_URIS: Record<AppDirectory, string> = {
   shared: IS_ANDROID ? joinUri(Paths.document.uri, 'shared') : Paths.document.uri,
 };
 
-const IOS_CONTAINER_PATTERN = /^file:.*\/Application\/[\dA-F-]{36}(?=\/Library\/)/;
+const IOS_CONTAINER_PATTERN = /^file:.*?\/Data\/Application\/[\dA-F-]{36}/;
 
 /** Android finds no MIME type for a URI that holds an unescaped `~`. */
 function encodeSegment(segment: string): string {
@@ -54,7 +54,7 @@ export function rebaseAppUri(uri: string): string {
 
 export function isAppUri(uri: string): boolean {
   return Object.values(APP_DIRECTORY_URIS).some((root) =>
-    `${uri}/`.startsWith(`${joinUri(root)}/`),
+    `${rebaseAppUri(uri)}/`.startsWith(`${joinUri(root)}/`),
   );
 }
 

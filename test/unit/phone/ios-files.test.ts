@@ -11,11 +11,14 @@ it('keeps private data outside the directory that the Files app shows', () => {
   expect(files.getAppUri('data')).toBe(`${IOS_CONTAINER_URI}/Library/Application%20Support/Tarn`);
 });
 
-it('finds a file by a URI saved before an update moved the container', async () => {
-  const uri = files.getAppUri('data', 'imports', 'a.jpg');
-  writeText(uri, 'abc');
-  expect(await files.statFile(uri.replaceAll('1', 'A'))).toMatchObject({ sizeBytes: 3 });
-});
+it.each(['data', 'cache', 'shared'])(
+  'finds a %s file after an update moved the container',
+  async (directory) => {
+    const uri = files.getAppUri(directory, 'a.jpg');
+    writeText(uri, 'abc');
+    expect(await files.statFile(uri.replaceAll('1', 'A'))).toMatchObject({ sizeBytes: 3 });
+  },
+);
 
 it('reads the children of a bookmarked directory that has moved', async () => {
   const directoryUri = await createBookmarkUri('file:///drive/Scans/');
