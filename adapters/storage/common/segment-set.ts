@@ -18,7 +18,7 @@ const SEGMENT_NAME_PATTERN = /^(.+)\.(\d+)-([1-9]\d*)-([1-9]\d*)\.tarnpart$/s;
 /** No object id starts with a slash, so a set's id is never mistaken for one. */
 const SET_ID_PATTERN = /^\/(\d+)\/(\d+)\/(.*)$/s;
 
-export function countSegments({ totalBytes, segmentBytes }: SegmentLayout): number {
+function countSegments({ totalBytes, segmentBytes }: SegmentLayout): number {
   return Math.ceil(totalBytes / segmentBytes);
 }
 
@@ -27,7 +27,7 @@ export function getSegmentLength(layout: SegmentLayout, index: number): number {
 }
 
 /** Every name carries the layout, so any one segment reveals which others must exist. */
-export function formatSegmentPath(path: string, layout: SegmentLayout, index: number): string {
+function formatSegmentPath(path: string, layout: SegmentLayout, index: number): string {
   const number = String(index + 1).padStart(4, '0');
   return `${path}.${number}-${layout.segmentBytes}-${layout.totalBytes}.tarnpart`;
 }
@@ -38,7 +38,7 @@ export function listSegmentPaths(path: string, layout: SegmentLayout): string[] 
   );
 }
 
-export function parseSegmentName(name: string) {
+function parseSegmentName(name: string) {
   const [, chunkName, number, segmentBytes, totalBytes] = SEGMENT_NAME_PATTERN.exec(name) ?? [];
   if (chunkName === undefined) return null;
   const layout = { segmentBytes: Number(segmentBytes), totalBytes: Number(totalBytes) };

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import type { CryptoPrimitives } from '../../../src/ports/crypto';
 import type { ProviderDescriptor } from '../../../src/ports/providers';
-import type { Fetch } from '../common/http';
+import type { AdapterDependencies } from '../common/dependencies';
 import { S3Client } from './client';
 import { createS3Links } from './links';
 import { createS3Storage } from './storage';
@@ -14,13 +13,7 @@ const credentialsSchema = z.object({
   secretAccessKey: z.string(),
 });
 
-export function createS3Descriptor({
-  fetch,
-  crypto,
-}: {
-  fetch: Fetch;
-  crypto: CryptoPrimitives;
-}): ProviderDescriptor {
+export function createS3Descriptor({ fetch, crypto }: AdapterDependencies): ProviderDescriptor {
   return {
     type: 's3',
     signIn: { kind: 'form' },

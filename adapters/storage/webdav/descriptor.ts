@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import type { CryptoPrimitives } from '../../../src/ports/crypto';
 import type { ProviderDescriptor } from '../../../src/ports/providers';
 import { MIB } from '../../../src/utils/bytes';
-import type { Fetch } from '../common/http';
+import type { AdapterDependencies } from '../common/dependencies';
 import { createSegmentedStorage } from '../common/segmented-storage';
 import { WebDavClient } from './client';
 import { createWebDavStore } from './store';
@@ -17,13 +16,7 @@ const credentialsSchema = z.object({
   segmentBytes: z.coerce.number().default(WEBDAV_SEGMENT_BYTES),
 });
 
-export function createWebDavDescriptor({
-  fetch,
-  crypto,
-}: {
-  fetch: Fetch;
-  crypto: CryptoPrimitives;
-}): ProviderDescriptor {
+export function createWebDavDescriptor({ fetch, crypto }: AdapterDependencies): ProviderDescriptor {
   return {
     type: 'webdav',
     signIn: { kind: 'form' },
