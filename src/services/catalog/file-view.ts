@@ -10,7 +10,7 @@ import {
 import { FieldReader, type Field } from './record';
 import type { MediaValue, ReplicaValue, VersionValue } from './record-schema';
 
-export interface VersionEntry extends VersionAttributes {
+interface VersionEntry extends VersionAttributes {
   version: Version;
 }
 

@@ -8,18 +8,20 @@ const PAGE_KEY_PREFIX = 'catalog.page.';
 const MAX_PART_LENGTH = 250_000;
 const PAGES_PER_REQUEST = 8;
 
-const locationSchema = z.tuple([z.int(), z.int().max(10_000), z.int()]);
+const sectionSchema = z.tuple([z.int().max(10_000), z.int()]);
+const locationSchema = z.tuple([z.int(), z.array(sectionSchema)]);
 const rootSchema = z.object({
   generation: z.int(),
   locations: z.array(locationSchema),
   metadata: z.unknown(),
 });
 
-type PageLocation = [generation: number, partCount: number, textLength: number];
+type PageLocation = [generation: number, sections: [partCount: number, textLength: number][]];
 
-function listPartKeys(pageIndex: number, [generation, partCount]: PageLocation): string[] {
+function listPartKeys(pageIndex: number, [generation, sections]: PageLocation): string[] {
+  const keyCount = sections.reduce((sum, [partCount]) => sum + partCount, 0);
   return Array.from(
-    { length: partCount },
+    { length: keyCount },
     (_, partIndex) => `${PAGE_KEY_PREFIX}${pageIndex}.${generation}.${partIndex}`,
   );
 }
@@ -37,7 +39,7 @@ function splitText(text: string): string[] {
 }
 
 /**
- * Stores numbered pages of JSON atomically: changed pages are written under new keys, and then one
+ * Stores numbered pages of text atomically: changed pages are written under new keys, and then one
  * root key is switched to them. A crash at any point leaves either the old state or the new.
  */
 export class PageCache {
@@ -46,8 +48,8 @@ export class PageCache {
 
   constructor(private readonly keyValue: KeyValueStore) {}
 
-  /** Passes each page in order, as undefined if it is damaged, and returns the saved metadata. */
-  async loadPages(onPage: (content: unknown) => void): Promise<unknown> {
+  /** Passes each page's sections in order, or none if it is damaged, and returns the saved metadata. */
+  async loadPages(onPage: (sections: string[]) => void): Promise<unknown> {
     const [rootJson] = await this.keyValue.getMany([ROOT_KEY]);
     const root = rootSchema.safeParse(parseJson(rootJson ?? '')).data;
     this.generation = root?.generation ?? 0;
@@ -57,27 +59,37 @@ export class PageCache {
     for (let start = 0; start < keysByPage.length; start += PAGES_PER_REQUEST) {
       const end = start + PAGES_PER_REQUEST;
       const parts = await this.keyValue.getMany(keysByPage.slice(start, end).flat());
-      for (const [, partCount, textLength] of this.locations.slice(start, end)) {
-        const text = parts.splice(0, partCount).join('');
-        onPage(text.length === textLength ? parseJson(text) : undefined);
+      for (const [, sections] of this.locations.slice(start, end)) {
+        // Unlike `join`, concatenation does not copy a section that has a single part.
+        const texts = sections.map(([partCount]) =>
+          parts.splice(0, partCount).reduce<string>((text, part) => text + (part ?? ''), ''),
+        );
+        const isIntact = sections.every(([, length], index) => texts[index]?.length === length);
+        onPage(isIntact ? texts : []);
       }
     }
     await this.removeOrphanKeys(new Set(keysByPage.flat()));
     return root?.metadata;
   }
 
-  /** Serialises a few pages at a time, so `pages` must not change meanwhile. Calls must not overlap. */
-  async savePages(pages: [index: number, content: unknown][], metadata: unknown): Promise<void> {
+  /** Serialises a few pages at a time. Calls must not overlap. */
+  async savePages(
+    pages: [index: number, serialize: () => string[]][],
+    metadata: unknown,
+  ): Promise<void> {
     // Never reused, even after a failed save, whose root may have been written all the same.
     const generation = ++this.generation;
     const locations = [...this.locations];
     const replacedKeys: string[] = [];
     for (let start = 0; start < pages.length; start += PAGES_PER_REQUEST) {
       const entries: [string, string][] = [];
-      for (const [index, content] of pages.slice(start, start + PAGES_PER_REQUEST)) {
-        const text = JSON.stringify(content);
-        const parts = splitText(text);
-        const location: PageLocation = [generation, parts.length, text.length];
+      for (const [index, serialize] of pages.slice(start, start + PAGES_PER_REQUEST)) {
+        const location: PageLocation = [generation, []];
+        const parts = serialize().flatMap((text) => {
+          const sectionParts = splitText(text);
+          location[1].push([sectionParts.length, text.length]);
+          return sectionParts;
+        });
         if (locations[index]) replacedKeys.push(...listPartKeys(index, locations[index]));
         locations[index] = location;
         listPartKeys(index, location).forEach((key, part) =>

@@ -51,7 +51,7 @@ type FileRow = [
 /** Arrays, because Hermes parses them much faster than objects with named keys. */
 export type EntryRow = [
   id: string,
-  json: string,
+  jsonLength: number,
   sequence: number,
   file: FileRow | null,
   tags: RecordTag[] | null,
@@ -75,7 +75,7 @@ export function encodeEntryRow(entry: RecordEntry, tags: RecordTag[]): EntryRow 
     file.captureOffsetMinutes,
     file.durationMs,
   ];
-  return [entry.id, entry.json, entry.sequence, fileRow, tags.length > 0 ? tags : null];
+  return [entry.id, entry.json.length, entry.sequence, fileRow, tags.length > 0 ? tags : null];
 }
 
 /** Shares the strings that equal those of `previous`, the preceding file, to save memory. */

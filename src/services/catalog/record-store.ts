@@ -2,13 +2,14 @@ import { z } from 'zod';
 import type { Ports } from '../../ports';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { Emitter } from '../../utils/emitter';
+import { parseJson } from '../../utils/json';
 import { getOrCreate } from '../../utils/maps';
 import { createId } from '../common/ids';
 import { decodeFile, type FileView } from './file-view';
 import { LogicalClock } from './logical-clock';
 import type { FileItem } from './model';
 import { PageCache } from './page-cache';
-import { FILE_KIND, mergeFields, type Field, type IndexRecord } from './record';
+import { FILE_KIND, mergeFields, serializeRecord, type Field, type IndexRecord } from './record';
 import {
   decodeFileRow,
   encodeEntryRow,
@@ -40,7 +41,7 @@ export class RecordStore {
   cacheId = '';
   /** Counts the changes to records on this device, whether made here or merged. */
   sequence = 0;
-  /** The total length of the serialised records. */
+  /** The total length of the serialised records, which is also their size in bytes. */
   totalLength = 0;
   storedBytesByAccount = new Map<string, number>();
 
@@ -71,7 +72,7 @@ export class RecordStore {
       map.clear();
     this.pageCount = this.totalLength = 0;
 
-    const saved = await this.cache.loadPages((content) => this.loadPage(content));
+    const saved = await this.cache.loadPages((sections) => this.loadPage(sections));
     const metadata = metadataSchema.safeParse(saved).data;
     this.clock.observeStamp(metadata?.lastStamp ?? 0);
     if (metadata && this.dirtyPages.size === 0) {
@@ -129,7 +130,7 @@ export class RecordStore {
     for (const field of incomingFields) this.clock.observeStamp(field[1]);
     const previousFields = this.readFields(kind, id);
     const fields = mergeFields(previousFields, incomingFields);
-    const json = JSON.stringify([kind, id, fields]);
+    const json = serializeRecord([kind, id, fields]);
     const entry = getOrCreate(this.getEntries(kind), id, () => this.createEntry(kind, id));
     if (entry.json === json) return entry;
 
@@ -192,8 +193,9 @@ export class RecordStore {
     return page;
   }
 
-  private loadPage(content: unknown): void {
-    const parsed = pageSchema.safeParse(content);
+  /** The records follow one another in `recordsText`, since slicing is much faster than parsing. */
+  private loadPage([rowsJson = '', recordsText = '']: string[]): void {
+    const parsed = pageSchema.safeParse(parseJson(rowsJson));
     if (!parsed.success) {
       this.dirtyPages.add(this.createPage(FILE_KIND));
       return;
@@ -202,23 +204,29 @@ export class RecordStore {
     const page = this.createPage(kind);
     const entries = this.getEntries(kind);
     let file: FileItem | null = null;
+    let offset = 0;
     rows.forEach((row) => {
       file = row[3] && decodeFileRow(row[0], row[3], file);
-      const entry = { id: row[0], json: row[1], sequence: row[2], file, page };
+      const json = recordsText.slice(offset, offset + row[1]);
+      offset += json.length;
+      const entry = { id: row[0], json, sequence: row[2], file, page };
       entries.set(entry.id, entry);
       page.entries.push(entry);
-      this.totalLength += entry.json.length;
       if (row[4]) this.setTags(entry, row[4]);
     });
+    this.totalLength += offset;
   }
 
   private async saveDirtyPages(): Promise<void> {
     const pages = this.dirtyPages;
     if (pages.size === 0) return;
     this.dirtyPages = new Set();
-    const contents = Array.from(pages, ({ index, kind, entries }): [number, unknown] => {
+    const contents = Array.from(pages, ({ index, kind, entries }): [number, () => string[]] => {
       const rows = entries.map((entry) => encodeEntryRow(entry, this.getTags(entry)));
-      return [index, [kind, rows]];
+      const records = entries.map((entry) => entry.json);
+      // On Hermes, `join` would give a UTF-16 string of twice the size.
+      const concatRecords = () => records.reduce((text, json) => text + json, '');
+      return [index, () => [JSON.stringify([kind, rows]), concatRecords()]];
     });
     try {
       await this.cache.savePages(contents, {

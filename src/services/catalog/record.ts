@@ -15,6 +15,14 @@ export const INITIAL_STAMP = 0;
 /** Stamps a tombstone, which no later write can replace. */
 export const FINAL_STAMP = Number.MAX_SAFE_INTEGER;
 
+/** ASCII only, because Hermes doubles the memory of a string that has any other character. */
+export function serializeRecord(record: IndexRecord): string {
+  return JSON.stringify(record).replace(
+    /[\u0080-\uffff]/g,
+    (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
+
 function selectNewerField(left: Field, right: Field): Field {
   const [, leftStamp, leftValue] = left;
   const [, rightStamp, rightValue] = right;

@@ -42,9 +42,21 @@ export function foldText(text: string): string {
     .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g, toAsciiDigit);
 }
 
-/** A number's length precedes its digits, so that it sorts by value. */
-function encodeNumber(_match: string, digits: string): string {
-  return '0' + String.fromCharCode(digits.length) + digits;
+const isDigit = (code: number) => code >= 0x30 && code <= 0x39;
+
+/** Puts each number's length before its digits. A regular expression is slower on Hermes. */
+function encodeNumbers(text: string): string {
+  let encoded = '';
+  let start = 0;
+  for (let index = 0; index < text.length; index++) {
+    if (!isDigit(text.charCodeAt(index))) continue;
+    encoded += text.slice(start, index);
+    while (text[index] === '0') index++;
+    start = index;
+    while (isDigit(text.charCodeAt(index))) index++;
+    encoded += '0' + String.fromCharCode(1 + index - start);
+  }
+  return encoded + text.slice(start);
 }
 
 const keysByName = new Map<string, string>();
@@ -52,7 +64,7 @@ const keysByName = new Map<string, string>();
 function getNameKey(name: string): string {
   let key = keysByName.get(name);
   if (key === undefined) {
-    const encoded = foldText(name).replace(/0*(\d+)/g, encodeNumber);
+    const encoded = encodeNumbers(foldText(name));
     // The extension's dot sorts lowest, so that `a.txt` precedes `a (2).txt`.
     const dotIndex = encoded.lastIndexOf('.');
     const hasExtension = dotIndex > 0 && encoded[dotIndex + 1] !== '0';
@@ -63,31 +75,63 @@ function getNameKey(name: string): string {
   return key;
 }
 
-function sortItems<T extends FileItem | Folder>(
+/** The id gives namesakes a fixed order. */
+function getItemKey({ name, id }: FileItem | Folder): string {
+  return getNameKey(name) + '\0\0' + id;
+}
+
+const INDEX_RADIX = 36;
+
+/** Sorts plain strings that end in each item's index, which Hermes does without calling back. */
+function sortByKey<T>(items: readonly T[], getKey: (item: T) => string): T[] {
+  return items
+    .map((item, index) => getKey(item) + '\0' + index.toString(INDEX_RADIX))
+    .sort()
+    .map((key) => items[parseInt(key.slice(key.lastIndexOf('\0') + 1), INDEX_RADIX)] as T);
+}
+
+function sortByName<T extends FileItem | Folder>(items: readonly T[]): T[] {
+  return sortByKey(items, getItemKey);
+}
+
+function sortByNumber<T extends FileItem | Folder>(
   items: readonly T[],
-  getValue: (item: T) => number | string,
-  isDescending: boolean,
+  getValue: (item: T) => number,
 ): T[] {
-  const rows = items.map((item) => ({ item, value: getValue(item), key: getNameKey(item.name) }));
-  rows.sort((left, right) => {
-    if (left.value !== right.value) return left.value < right.value ? -1 : 1;
-    if (left.key !== right.key) return left.key < right.key ? -1 : 1;
-    if (left.item.id === right.item.id) return 0;
-    return left.item.id < right.item.id ? -1 : 1;
+  return items.slice().sort((left, right) => {
+    const difference = getValue(left) - getValue(right);
+    if (difference !== 0) return difference;
+    const leftKey = getItemKey(left);
+    const rightKey = getItemKey(right);
+    return Number(leftKey > rightKey) - Number(leftKey < rightKey);
   });
-  if (isDescending) rows.reverse();
-  return rows.map((row) => row.item);
 }
 
 /** Returns a new array. Ties are ordered by name. */
 export function sortFiles(files: readonly FileItem[], order: SortOrder): FileItem[] {
-  const getValue = {
-    name: () => 0,
-    date: (file: FileItem) => file.modifiedAt,
-    size: (file: FileItem) => file.sizeBytes,
-    type: (file: FileItem) => getFileKind(file.mime) + file.mime,
-  }[order.sortField];
-  return sortItems(files, getValue, order.sortDescending);
+  const sorted = {
+    name: () => sortByName(files),
+    date: () => sortByNumber(files, (file) => file.modifiedAt),
+    size: () => sortByNumber(files, (file) => file.sizeBytes),
+    type: () =>
+      sortByKey(files, (file) => getFileKind(file.mime) + file.mime + '\0' + getItemKey(file)),
+  }[order.sortField]();
+  return order.sortDescending ? sorted.reverse() : sorted;
+}
+
+export function listSortedSubfolders(
+  catalog: Catalog,
+  folderId: string,
+  order: SortOrder,
+): Folder[] {
+  const folders = catalog.tree.listSubfolders(folderId);
+  const sorted = {
+    name: () => sortByName(folders),
+    date: () => sortByNumber(folders, (folder) => folder.createdAt),
+    size: () => sortByNumber(folders, (folder) => catalog.getFolderStats(folder.id).sizeBytes),
+    type: () => sortByName(folders),
+  }[order.sortField]();
+  return order.sortDescending ? sorted.reverse() : sorted;
 }
 
 /** The index in `sortedFiles` before which `file` belongs. */
@@ -121,20 +165,6 @@ export function createFileSorter(order: SortOrder): (files: readonly FileItem[])
     }
     return sortedFiles;
   };
-}
-
-export function listSortedSubfolders(
-  catalog: Catalog,
-  folderId: string,
-  order: SortOrder,
-): Folder[] {
-  const getValue = {
-    name: () => 0,
-    date: (folder: Folder) => folder.createdAt,
-    size: (folder: Folder) => catalog.getFolderStats(folder.id).sizeBytes,
-    type: () => 0,
-  }[order.sortField];
-  return sortItems(catalog.tree.listSubfolders(folderId), getValue, order.sortDescending);
 }
 
 /** A folder's untrashed subfolders and files, each sorted. */

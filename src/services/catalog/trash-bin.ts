@@ -19,8 +19,10 @@ export function listTrash(catalog: Catalog): TrashItem[] {
     const { sizeBytes } = catalog.getFolderStats(id);
     items.push({ type: 'folder', id, name, trashedAt, sizeBytes });
   });
-  catalog.listAllFiles().forEach(({ id, name, trashedAt, sizeBytes }) => {
-    if (trashedAt !== null) items.push({ type: 'file', id, name, trashedAt, sizeBytes });
+  catalog.records.getEntries(FILE_KIND).forEach(({ file }) => {
+    if (!file || file.trashedAt === null) return;
+    const { id, name, trashedAt, sizeBytes } = file;
+    items.push({ type: 'file', id, name, trashedAt, sizeBytes });
   });
   return items.sort((left, right) => right.trashedAt - left.trashedAt);
 }

@@ -57,8 +57,7 @@ function isFoldDue(index: AccountIndex, unabsorbedFiles: RemoteObject[]): boolea
     MAX_FOLD_FILE_COUNT,
   );
   const totalBytes = unabsorbedFiles.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
-  // `totalLength` counts characters, so a fresh snapshot of non-Latin names can be three times that.
-  return changeFileCount > maxFileCount || totalBytes > 3 * snapshotBytes + MIB;
+  return changeFileCount > maxFileCount || totalBytes > 2 * snapshotBytes + MIB;
 }
 
 /** `absorbedFiles` must already be merged into the catalog. */

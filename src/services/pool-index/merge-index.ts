@@ -3,7 +3,7 @@ import type { RemoteObject } from '../../ports/storage';
 import { throwIfAborted } from '../../utils/async';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { parseJson } from '../../utils/json';
-import type { IndexRecord } from '../catalog/record';
+import { serializeRecord, type IndexRecord } from '../catalog/record';
 import { EngineError } from '../common/errors';
 import { keyFileSchema, type KeyFile } from '../encryption/keyring-file';
 import {
@@ -23,7 +23,7 @@ export function parseKeyFile(body: Uint8Array): KeyFile | undefined {
 function mergeRecord(index: AccountIndex, record: IndexRecord): void {
   throwIfAborted(index.signal);
   const { records } = index.deps.catalog;
-  const json = JSON.stringify(record);
+  const json = serializeRecord(record);
   const existing = records.getEntries(record[0]).get(record[1]);
   const entry = existing?.json === json ? existing : records.mergeRecord(record);
   if (entry.json === json && entry.sequence > index.publishedSequence) {

@@ -38,7 +38,7 @@ export function joinLines(lines: string[]): string {
 }
 
 /** The last element is whatever follows the last line feed, and may be empty. */
-export function splitLines(bytes: Uint8Array): Uint8Array[] {
+function splitLines(bytes: Uint8Array): Uint8Array[] {
   const lines: Uint8Array[] = [];
   let start = 0;
   for (let end = bytes.indexOf(LINE_FEED); end !== -1; end = bytes.indexOf(LINE_FEED, start)) {

@@ -62,6 +62,10 @@ export class Trash {
     this.subscriptions.splice(0).forEach((unsubscribe) => unsubscribe());
   }
 
+  runBackgroundWork(): Promise<void> {
+    return this.purgeExpired();
+  }
+
   /** Whole days, rounded up, until a trashed item is purged. */
   getDaysLeft(ref: ItemRef): number {
     const { startedAt } = this.readRetention(ref);

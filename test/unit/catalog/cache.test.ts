@@ -2,15 +2,9 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { Catalog } from '../../../src/services/catalog/catalog';
 import { createFolder } from '../../../src/services/catalog/folders';
 import { ROOT_FOLDER_ID } from '../../../src/services/catalog/model';
+import { PageCache } from '../../../src/services/catalog/page-cache';
 import { purgeItems } from '../../../src/services/catalog/trash-bin';
-import {
-  addFile,
-  createVersion,
-  listPaths,
-  listRecordLines,
-  openCatalog,
-  toFileRef,
-} from './catalog-harness';
+import { addFile, listPaths, listRecordLines, openCatalog, toFileRef } from './catalog-harness';
 
 let catalog, keyValue;
 beforeEach(async () => {
@@ -55,7 +49,7 @@ test('stamps keep increasing after a restart with an earlier clock', async () =>
   );
 });
 
-test.each([0, 1, 2, 3])(
+test.each([0, 1, 2, 3, 4, 5])(
   'a crash after %i keys leaves the old state or the new',
   async (keyCount) => {
     addFile(catalog, 'old');
@@ -69,7 +63,7 @@ test.each([0, 1, 2, 3])(
       }
     });
     await expect(catalog.flush()).rejects.toThrow('Killed');
-    expect(listPaths(await reopenCatalog())).toEqual(keyCount < 3 ? ['old'] : ['A/new', 'old']);
+    expect(listPaths(await reopenCatalog())).toEqual(keyCount < 5 ? ['old'] : ['A/new', 'old']);
   },
 );
 
@@ -87,19 +81,19 @@ test('concurrent flushes write the last page once, and no other', async () => {
   const setMany = vi.spyOn(keyValue, 'setMany');
   await Promise.all(['a', 'b', 'c'].map((name) => addFile(catalog, name) && catalog.flush()));
   const keys = setMany.mock.calls.flatMap(([entries]) => entries.map(([key]) => key));
-  expect(keys).toEqual([expect.stringContaining('catalog.page.2.'), 'catalog.root']);
+  expect(keys).toEqual(['catalog.page.2.2.0', 'catalog.page.2.2.1', 'catalog.root']);
 });
 
-test('a huge record is split into values that are small and well-formed', async () => {
-  const version = createVersion();
-  version.chunks[0].replicas[0].remoteId = '😀x'.repeat(400_000);
-  const file = addFile(catalog, 'a', { version });
-  await catalog.flush();
+test('a huge page is split into values that are small and well-formed', async () => {
+  const sections = ['😀x'.repeat(400_000), '', 'end'];
+  await new PageCache(keyValue).savePages([[0, () => sections]], null);
   for (const value of keyValue.values.values()) {
     expect(Buffer.byteLength(value)).toBeLessThan(800_000);
     expect(value.isWellFormed()).toBe(true);
   }
-  expect((await reopenCatalog()).getVersions(file.id)).toEqual([version]);
+  const pages = [];
+  await new PageCache(keyValue).loadPages((page) => pages.push(page));
+  expect(pages).toEqual([sections]);
 });
 
 test('a damaged page loses only its own records, and invalidates the cache id', async () => {
