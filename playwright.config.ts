@@ -3,6 +3,16 @@ import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 
+const DISABLED_FEATURES = [
+  // These preload address bar pages for each new profile, which doubles the cost of a short test.
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,WebUIReloadButton,InitialWebUI',
+  'PreloadTopChromeWebUI,SpareRendererForSitePerProcess',
+  // Chromium reads only the last --disable-features, so these repeat part of Playwright's own.
+  'AimEnabled,DestroyProfileOnBrowserClose,HttpsUpgrades,LensOverlay,MediaRouter,PaintHolding',
+  'NetworkTimeServiceQuerying,OptimizationHints,Translate,AvoidCorsURLLoaderRestartOnRedirect',
+];
+
+const args = ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`];
 const executablePath =
   process.env.CHROMIUM_PATH ??
   CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
@@ -26,8 +36,6 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     // On macOS and Windows, Chrome is not on PATH and Playwright knows where it is installed.
-    launchOptions: executablePath
-      ? { executablePath, args: ['--disable-gpu', '--disable-quic'] }
-      : { channel: 'chrome' },
+    launchOptions: executablePath ? { executablePath, args } : { channel: 'chrome', args },
   },
 });

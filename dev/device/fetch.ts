@@ -14,7 +14,7 @@ export const deviceFetch: typeof fetch = async (input, init = {}) => {
   return fetch(input, {
     ...init,
     // Chromium uploads a Blob several times faster than a typed array.
-    body: init.body instanceof Uint8Array ? new Blob([init.body]) : init.body,
+    body: ArrayBuffer.isView(init.body) ? new Blob([init.body]) : init.body,
     // With 'manual', a browser hides the status and headers of every 3xx response.
     redirect: 'follow',
     // With credentials, a 401 response opens the browser's own password prompt.

@@ -1,0 +1,2 @@
+// Expo bundles imported style sheets on the web.
+declare module '*.css';
