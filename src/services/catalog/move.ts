@@ -3,7 +3,7 @@ import type { Catalog } from './catalog';
 import { assertDepthLimit, getParentId, listFolderTree, requireWritableFolder } from './folders';
 import { ROOT_FOLDER_ID, type ItemRef } from './model';
 import { FOLDER_KIND } from './record';
-import { moveVersions } from './versions';
+import { canMoveVersions, moveVersions } from './versions';
 
 /** `replace` makes a file the newest version of its namesake. Folders are then kept both. */
 export type ClashPolicy = 'keepBoth' | 'replace' | 'skip';
@@ -58,7 +58,7 @@ export async function moveItems(
     const action = clashes.has(ref) ? policy : 'keepBoth';
     if (!item || getParentId(item) === folderId || action === 'skip') return;
     const replaced = action === 'replace' && catalog.findFileByName(folderId, item.name);
-    if (replaced && 'folderId' in item) {
+    if (replaced && 'folderId' in item && canMoveVersions(catalog, item, replaced)) {
       moveVersions(catalog, item, replaced);
     } else {
       const name = catalog.getUniqueName(folderId, item.name, ref.type);

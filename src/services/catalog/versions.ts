@@ -130,6 +130,17 @@ export function removeOldVersions(catalog: Catalog, fileId: string, versionIds?:
   dropVersions(catalog, fileId, selected);
 }
 
+/** False after concurrent edits whose void drop or shared version would make the move lose content. */
+export function canMoveVersions(catalog: Catalog, source: FileItem, target: FileItem): boolean {
+  const sourceView = catalog.records.readFile(source.id);
+  const targetFields = catalog.records.readFile(target.id).reader;
+  return (
+    !sourceView.reader.hasField(`dropped/${source.currentVersionId}`) &&
+    !targetFields.hasField(`dropped/${target.currentVersionId}`) &&
+    sourceView.versions.every(({ version }) => !targetFields.hasField(`version/${version.id}`))
+  );
+}
+
 /** Moves every version of `source` to `target`, whose current version becomes the previous one. */
 export function moveVersions(catalog: Catalog, source: FileItem, target: FileItem): void {
   const owners = catalog.getVersions(source.id).map(({ id }) => [`owner/${id}`, target.id]);

@@ -82,15 +82,27 @@ test('a removal is void if the other replica turns out to be damaged', () => {
   expect(left.getChunk(ref).replicas).toContainEqual(replicas[0]);
 });
 
-test('two devices that each remove a different version remove neither', () => {
-  addVersion(left, file);
-  syncCatalogs(left, right);
-  removeOldVersions(left, file.id);
-  restoreVersion(right, file.id, file.currentVersionId);
-  removeOldVersions(right, file.id);
-  syncCatalogs(left, right);
-  expect(left.getVersions(file.id)).toHaveLength(2);
-  expect(listGarbageIds(left, file)).toEqual([]);
+describe('after two devices each remove a different version', () => {
+  beforeEach(() => {
+    addVersion(left, file);
+    syncCatalogs(left, right);
+    removeOldVersions(left, file.id);
+    restoreVersion(right, file.id, file.currentVersionId);
+    removeOldVersions(right, file.id);
+    syncCatalogs(left, right);
+  });
+
+  test('neither is removed', () => {
+    expect(left.getVersions(file.id)).toHaveLength(2);
+    expect(listGarbageIds(left, file)).toEqual([]);
+  });
+
+  test('replacing a namesake with the file keeps its content', async () => {
+    const { sha256 } = left.getFile(file.id);
+    addFile(left, 'a.txt');
+    await moveItems(left, [toFileRef(file)], ROOT_FOLDER_ID, 'replace');
+    expect(left.findFilesByHash(sha256)).toMatchObject([{ folderId: ROOT_FOLDER_ID }]);
+  });
 });
 
 test('a migration follows a version that was concurrently moved to another file', async () => {
