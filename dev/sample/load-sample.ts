@@ -5,6 +5,7 @@ import { addAudioAndVideo } from './steps/audio-video';
 import { addDeviceFiles } from './steps/device-files';
 import { addDocuments } from './steps/documents';
 import { addHistory } from './steps/history';
+import { addOfflineFile } from './steps/offline';
 import { addPhotos } from './steps/photos';
 
 /** Steps run in this order. Each adds only what is missing and depends on no other step. */
@@ -12,6 +13,7 @@ const STEPS = {
   history: addHistory,
   archive: addArchive,
   documents: addDocuments,
+  offline: addOfflineFile,
   audioVideo: addAudioAndVideo,
   photos: addPhotos,
   deviceFiles: addDeviceFiles,

@@ -6,7 +6,7 @@ import { useHandle } from '../useHandle';
 const BIG_SAMPLE = { name: 'Big sample.bin', sizeBytes: 200 * MIB };
 
 export function SampleSection() {
-  const { loadSample, startUpload } = useHandle();
+  const { loadSample, startUpload, fillCatalog } = useHandle();
   return (
     <Section
       title="Sample"
@@ -15,6 +15,10 @@ export function SampleSection() {
       <div className="buttons">
         <Button label="Load the sample" tone="primary" onClick={() => loadSample()} />
         <Button label="Upload a big sample" onClick={() => startUpload(BIG_SAMPLE)} />
+        <Button
+          label="Add 100,000 empty files"
+          onClick={() => fillCatalog({ fileCount: 100_000 })}
+        />
       </div>
     </Section>
   );

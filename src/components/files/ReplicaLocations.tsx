@@ -2,7 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAccounts } from './pending-imports';
+import { useAccounts } from '../../hooks/useAccounts';
 import { isolateText } from '../../i18n/bidi';
 import { formatBytes, formatNumber, joinDetails } from '../../i18n/format';
 import type { Account } from '../../services/accounts/account';
@@ -15,8 +15,8 @@ import { SettingsRow } from '../../ui/SettingsRow';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
-import { AccountStatusBadge } from './pending-imports';
-import { ProviderIcon } from './pending-imports';
+import { AccountStatusBadge } from '../accounts/AccountStatusBadge';
+import { AccountIcon } from '../accounts/ProviderIcon';
 import { CopiesBadge } from './CopiesBadge';
 
 const CHUNK_PAGE_SIZE = 24;
@@ -83,7 +83,7 @@ function AccountChunks({ account, chunks, visibleChunkCount }: AccountChunksProp
       : t('files.copies.heldParts', { heldCount: heldChunks.length, count: chunks.length });
   return (
     <View role="group" aria-label={account.label} style={styles.account}>
-      <ProviderIcon type={account.type} size={38} />
+      <AccountIcon account={account} size={38} />
       <View style={styles.accountText}>
         <Text variant="label">{isolateText(account.label)}</Text>
         {heldChunks.length > 0 && <Hint text={joinDetails(coverage, formatBytes(heldBytes))} />}

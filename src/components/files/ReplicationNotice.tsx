@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAccounts } from './pending-imports';
+import { useAccounts } from '../../hooks/useAccounts';
 import { useReplicaStatus } from '../../hooks/useReplicaStatus';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Notice } from '../../ui/Notice';

@@ -1,9 +1,65 @@
-// SCAFFOLD
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../ui/Header';
-import { Screen } from '../../ui/Screen';
+import { useCatalogQuery } from '../../hooks/useCatalogQuery';
+import { useEngine } from '../../hooks/useEngine';
+import type { ScreenProps } from '../../navigation/routes';
+import { sortFiles } from '../../services/catalog/sorting';
+import type { OfflineFiles } from '../../services/local-copies/offline-files';
+import { EmptyState } from '../../ui/EmptyState';
+import { Notice } from '../../ui/Notice';
+import { spacing } from '../../ui/tokens';
+import { createThrottle } from '../../utils/throttle';
+import { CollectionScreen } from './CollectionScreen';
+import { useSortOrder } from './useSortOrder';
 
-export function OfflineFilesScreen() {
+const REFRESH_DELAY_MS = 200;
+
+function useOfflineRevision(offlineFiles: OfflineFiles): number {
+  const [revision, incrementRevision] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const refresh = createThrottle(incrementRevision, REFRESH_DELAY_MS);
+    const unsubscribe = offlineFiles.changes.subscribe(refresh.schedule);
+    return () => {
+      unsubscribe();
+      refresh.cancel();
+    };
+  }, [offlineFiles]);
+  return revision;
+}
+
+export function OfflineFilesScreen({ navigation }: ScreenProps<'OfflineFiles'>) {
   const { t } = useTranslation();
-  return <Screen header={<Header title={t('routes.offlineFiles')} />} />;
+  const { offlineFiles } = useEngine().localCopies;
+  const order = useSortOrder();
+  const revision = useOfflineRevision(offlineFiles);
+  const files = useCatalogQuery(
+    () => sortFiles(offlineFiles.listLiveFiles(), order),
+    [order, revision],
+  );
+  const pendingCount = files.filter(({ id }) => offlineFiles.getStatus(id) === 'pending').length;
+  const banner = pendingCount > 0 && (
+    <Notice
+      tone="warning"
+      message={t('files.offline.pendingNotice', { count: pendingCount })}
+      action={{ label: t('routes.transfers'), onPress: () => navigation.navigate('Transfers') }}
+      style={{ marginVertical: spacing.sm, marginHorizontal: spacing.list }}
+    />
+  );
+  return (
+    <CollectionScreen
+      isSortable
+      title={t('routes.offlineFiles')}
+      files={files}
+      banner={banner}
+      emptyState={
+        <EmptyState
+          icon={CircleArrowDown}
+          tone="success"
+          title={t('files.offline.emptyTitle')}
+          message={t('files.offline.emptyMessage')}
+        />
+      }
+    />
+  );
 }

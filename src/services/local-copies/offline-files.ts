@@ -61,9 +61,11 @@ export class OfflineFiles implements Service {
     return this.queue.onIdle();
   }
 
-  /** Includes trashed files, whose copies are kept until they are purged. */
-  listFileIds(): string[] {
-    return this.records.listFileIds();
+  /** Omits trashed files, although their copies are kept until they are purged. */
+  listLiveFiles(): FileItem[] {
+    const { catalog } = this.core;
+    const files = this.records.listFileIds().flatMap((id) => catalog.getFile(id) ?? []);
+    return files.filter((file) => catalog.isFileLive(file));
   }
 
   getStatus(fileId: string): OfflineStatus | null {
@@ -137,7 +139,7 @@ export class OfflineFiles implements Service {
     this.queue.add(task).catch(ignoreExpectedError(this.core.ports));
   }
 
-  private scheduleReconcile(fileIds = this.listFileIds()): void {
+  private scheduleReconcile(fileIds = this.records.listFileIds()): void {
     if (fileIds.length > 0)
       this.scheduleTask(() => this.reconcileFiles(fileIds, { wifiOnly: true }));
   }

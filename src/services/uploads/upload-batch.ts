@@ -3,6 +3,7 @@ import { forEachBatch } from '../../utils/batches';
 import { ensureFolderPath } from '../catalog/folders';
 import type { ClashPolicy } from '../catalog/move';
 import { sanitizeName } from '../catalog/names';
+import { EngineError } from '../common/errors';
 import { createTimeSlicer } from '../common/time-slicer';
 import type { Core } from '../core';
 import { isFinished, type Upload, type UploadRequest } from '../transfers/transfer';
@@ -35,7 +36,9 @@ export async function importDirectoryTree(
   const directories = [{ ...directory, parentId }];
   for (const current of directories) {
     await yieldIfDue();
-    const entries = await ports.files.listDirectory(current.uri);
+    const entries = await ports.files.listDirectory(current.uri).catch(() => {
+      throw new EngineError('directoryUnreadable', { name: current.name });
+    });
     const folderId = ensureFolderPath(catalog, current.parentId, [current.name]).id;
     for (const { uri, name, sizeBytes, isDirectory } of entries) {
       if (isDirectory) directories.push({ uri, name, parentId: folderId });

@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FileIndicators } from '../../components/files/FileIndicators';
+import { FileName } from '../../components/files/FileName';
+import { getItemPressProps } from '../../components/files/item-press';
+import { ItemMenuButton } from '../../components/files/ItemMenuButton';
+import { FileThumbnail } from '../../components/files/pending-imports';
+import { SelectionOutline } from '../../components/files/SelectionOutline';
+import { useItemInteraction, type ItemProps } from '../../components/files/useItemInteraction';
+import { formatBytes, formatShortDate, joinDetails } from '../../i18n/format';
+import type { FileItem } from '../../services/catalog/model';
+import { layoutStyles } from '../../ui/layout-styles';
+import { Text } from '../../ui/Text';
+import { radii, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { createThemedStyles } from '../../ui/useTheme';
+
+export const FileTile = memo(function FileTile({
+  file,
+  ...itemProps
+}: ItemProps<FileItem> & { file: FileItem }) {
+  // Re-renders the formatted details when the language changes.
+  useTranslation();
+  const styles = useStyles();
+  const interaction = useItemInteraction(file, itemProps);
+  return (
+    <View style={layoutStyles.fill}>
+      <Touchable {...getItemPressProps(file.id, interaction)} style={styles.tile}>
+        <View style={styles.picture}>
+          <FileThumbnail file={file} />
+        </View>
+        <View style={styles.text}>
+          <FileName name={file.name} variant="small" />
+          <Text variant="detail" color="secondary" numberOfLines={1}>
+            {joinDetails(formatBytes(file.sizeBytes), formatShortDate(file.modifiedAt))}
+          </Text>
+          <View style={styles.indicators}>
+            <FileIndicators file={file} />
+          </View>
+        </View>
+        {itemProps.selection?.selectedIds.has(file.id) && <SelectionOutline radius={radii.sheet} />}
+      </Touchable>
+      <ItemMenuButton item={file} {...interaction} style={styles.menu} />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  tile: { borderRadius: radii.sheet, backgroundColor: colors.card, boxShadow: shadows.card },
+  picture: {
+    aspectRatio: 10 / 7,
+    overflow: 'hidden',
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+  },
+  text: { padding: spacing.md, paddingTop: 10 },
+  indicators: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 20,
+    marginTop: 6,
+    marginEnd: spacing.list,
+    overflow: 'hidden',
+  },
+  menu: { bottom: 0, end: 2 },
+}));

@@ -1,0 +1,129 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FileList } from '../../components/files/FileList';
+import { FileRow } from '../../components/files/FileRow';
+import { FolderTile } from '../../components/files/FolderTile';
+import { usePreferences } from '../../hooks/usePreferences';
+import type { Selection } from '../../hooks/useSelection';
+import { layoutStyles } from '../../ui/layout-styles';
+import { SectionTitle } from '../../ui/SectionTitle';
+import { spacing } from '../../ui/tokens';
+import { FileTile } from './FileTile';
+import { createListRows, type ListContents, type ListRow } from './list-rows';
+import { ListToolbar } from './ListToolbar';
+import { UploadRow } from './UploadRow';
+
+const MIN_THREE_COLUMN_WIDTH = 600;
+
+const getRowKey = (row: ListRow) => row.key;
+const getRowType = (row: ListRow) => row.type;
+
+interface ItemListProps extends ListContents {
+  selection: Selection;
+  emptyState: ReactElement;
+  /** Shows the toolbar and follows its view mode. */
+  isSortable?: boolean;
+  /** Shown above the rows. */
+  banner?: ReactNode;
+  initialScrollOffset?: number;
+  onScrollOffsetChange?: (offset: number) => void;
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+}
+
+/** Uploads, then folder tiles, then files as rows or tiles. */
+export function ItemList({ files, folders, uploadIds, selection, ...props }: ItemListProps) {
+  const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<ListRow>>(null);
+  const isGrid = usePreferences(({ viewMode }) => viewMode === 'grid') && props.isSortable === true;
+  const columnCount = useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
+  const rows = useMemo(
+    () => createListRows({ files, folders, uploadIds }, { isGrid, columnCount }),
+    [files, folders, uploadIds, isGrid, columnCount],
+  );
+
+  function renderRow({ item: row }: { item: ListRow }) {
+    switch (row.type) {
+      case 'heading':
+        return (
+          <View style={styles.heading}>
+            <SectionTitle title={t(row.key)} />
+          </View>
+        );
+      case 'upload':
+        return <UploadRow transferId={row.transferId} />;
+      case 'folderTiles':
+        return (
+          <TileRow columnCount={columnCount} gap={spacing.lg}>
+            {row.folders.map((folder, column) => (
+              <FolderTile key={column} folder={folder} selection={selection} />
+            ))}
+          </TileRow>
+        );
+      case 'fileTiles':
+        return (
+          <TileRow columnCount={columnCount} gap={spacing.md}>
+            {row.files.map((file, column) => (
+              <FileTile key={column} file={file} selection={selection} />
+            ))}
+          </TileRow>
+        );
+      case 'file':
+        return <FileRow file={row.file} selection={selection} />;
+    }
+  }
+
+  function restoreScrollOffset() {
+    const offset = props.initialScrollOffset;
+    if (offset) listRef.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  return (
+    <FileList
+      key={String(isGrid)}
+      ref={listRef}
+      testID="file-list"
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <>
+          {props.banner}
+          {props.isSortable && rows.length > 0 && <ListToolbar />}
+        </>
+      }
+      ListEmptyComponent={props.emptyState}
+      contentContainerStyle={rows.length === 0 && styles.emptyContent}
+      onLoad={restoreScrollOffset}
+      onScroll={({ nativeEvent }) => props.onScrollOffsetChange?.(nativeEvent.contentOffset.y)}
+      onRefresh={props.onRefresh}
+      refreshing={props.isRefreshing}
+    />
+  );
+}
+
+interface TileRowProps {
+  columnCount: number;
+  gap: number;
+  children: ReactElement[];
+}
+
+function TileRow({ columnCount, gap, children }: TileRowProps) {
+  return (
+    <View style={[styles.tiles, { gap, paddingVertical: gap / 2 }]}>
+      {children}
+      {Array.from({ length: columnCount - children.length }, (_, index) => (
+        <View key={index} style={layoutStyles.fill} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.lg, paddingBottom: spacing.xs, paddingHorizontal: spacing.list },
+  tiles: { flexDirection: 'row', paddingHorizontal: spacing.list },
+  emptyContent: { flexGrow: 1 },
+});

@@ -1,0 +1,48 @@
+import type { FileItem, Folder } from '../../services/catalog/model';
+
+export interface ListContents {
+  files: FileItem[];
+  folders?: Folder[];
+  uploadIds?: string[];
+}
+
+type HeadingKey = 'files.sections.uploads' | 'files.sections.folders' | 'routes.files';
+
+export type ListRow =
+  | { type: 'heading'; key: HeadingKey }
+  | { type: 'upload'; key: string; transferId: string }
+  | { type: 'folderTiles'; key: string; folders: Folder[] }
+  | { type: 'fileTiles'; key: string; files: FileItem[] }
+  | { type: 'file'; key: string; file: FileItem };
+
+function splitIntoRows<T>(items: T[], columnCount: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
+/** Tiles are grouped into rows here, because FlashList's own columns ignore the app's direction. */
+export function createListRows(
+  { files, folders = [], uploadIds = [] }: ListContents,
+  { isGrid, columnCount }: { isGrid: boolean; columnCount: number },
+): ListRow[] {
+  const rows: ListRow[] = [];
+  if (uploadIds.length > 0) rows.push({ type: 'heading', key: 'files.sections.uploads' });
+  uploadIds.forEach((transferId) => rows.push({ type: 'upload', key: transferId, transferId }));
+
+  if (folders.length > 0 && rows.length > 0)
+    rows.push({ type: 'heading', key: 'files.sections.folders' });
+  splitIntoRows(folders, columnCount).forEach((rowFolders, index) =>
+    rows.push({ type: 'folderTiles', key: `folders-${index}`, folders: rowFolders }),
+  );
+
+  if (files.length > 0 && rows.length > 0) rows.push({ type: 'heading', key: 'routes.files' });
+  if (isGrid) {
+    splitIntoRows(files, columnCount).forEach((rowFiles, index) =>
+      rows.push({ type: 'fileTiles', key: `files-${index}`, files: rowFiles }),
+    );
+  } else {
+    files.forEach((file) => rows.push({ type: 'file', key: file.id, file }));
+  }
+  return rows;
+}
