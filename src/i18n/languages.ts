@@ -32,7 +32,7 @@ export interface Locale {
   formatTag: string;
 }
 
-export function findLanguage(languageTag: string | null): LanguageCode | undefined {
+function findLanguage(languageTag: string | null): LanguageCode | undefined {
   return LANGUAGE_CODES.find((code) => code === languageTag?.split('-')[0]);
 }
 

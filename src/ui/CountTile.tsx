@@ -6,6 +6,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import type { Tint, Tone } from './theme';
 import { spacing } from './tokens';
+import { useGridTileStyle } from './useGridTileStyle';
 
 interface CountTileProps {
   icon: LucideIcon;
@@ -17,8 +18,9 @@ interface CountTileProps {
 }
 
 export function CountTile({ icon, tone, value, label, ...cardProps }: CountTileProps) {
+  const gridTileStyle = useGridTileStyle();
   return (
-    <Card accessible {...cardProps} style={styles.tile}>
+    <Card accessible {...cardProps} style={[gridTileStyle, styles.tile]}>
       <IconTile icon={icon} tone={tone} size={38} />
       <View>
         <Text variant="heading">{value}</Text>
@@ -37,5 +39,5 @@ export function CountTileGrid({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.md, padding: spacing.lg },
+  tile: { gap: spacing.md, padding: spacing.lg },
 });

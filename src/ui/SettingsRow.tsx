@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Hint } from './Hint';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { layoutStyles } from './layout-styles';
 import { Stepper, type StepperProps } from './Stepper';
 import { SwitchIndicator, type SwitchProps } from './Switch';
 import { Text } from './Text';
@@ -20,14 +21,25 @@ interface RowLabelProps {
   hint?: string;
 }
 
-function RowLabel({ icon, tone, label, hint }: RowLabelProps) {
+function RowLabel({ icon, tone, label, hint, value }: RowLabelProps & { value?: string }) {
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} size={38} radius={10} />}
       <View style={styles.label}>
-        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
-          {label}
-        </Text>
+        <View style={styles.labelLine}>
+          <Text
+            variant="label"
+            color={tone === 'danger' ? 'danger' : 'text'}
+            style={layoutStyles.shrink}
+          >
+            {label}
+          </Text>
+          {value ? (
+            <Text variant="small" color="secondary" style={layoutStyles.shrink}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         <Hint text={hint} />
       </View>
     </>
@@ -45,7 +57,6 @@ interface SettingsRowProps extends RowLabelProps {
 }
 
 export function SettingsRow({
-  value,
   trailing,
   onPress,
   isPending,
@@ -56,11 +67,6 @@ export function SettingsRow({
   const content = (
     <>
       <RowLabel {...labelProps} />
-      {value ? (
-        <Text variant="small" color="secondary" numberOfLines={3} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {trailing}
     </>
   );
@@ -122,5 +128,12 @@ const styles = StyleSheet.create({
   },
   wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
-  value: { maxWidth: '42%' },
+  // A value that does not fit beside the label wraps below it.
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

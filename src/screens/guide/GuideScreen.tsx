@@ -7,11 +7,13 @@ import { Hint } from '../../ui/Hint';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useGridTileStyle } from '../../ui/useGridTileStyle';
 import { GuideIllustration } from './GuideIllustration';
 import { GUIDE_TOPIC_NAMES, GUIDE_TOPICS } from './topics';
 
 export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
   const { t } = useTranslation();
+  const gridTileStyle = useGridTileStyle();
   return (
     <Screen header={<Header title={t('routes.guide')} subtitle={t('guide.subtitle')} />}>
       <View style={styles.grid}>
@@ -19,7 +21,7 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
           <Card
             key={topic}
             onPress={() => navigation.navigate('GuideTopic', { topic })}
-            style={styles.card}
+            style={[gridTileStyle, styles.card]}
           >
             <GuideIllustration topic={topic} height={112} radius={14} />
             <View style={styles.text}>
@@ -35,6 +37,6 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  card: { flexGrow: 1, flexBasis: '40%', padding: 6 },
+  card: { padding: 6 },
   text: { gap: 2, padding: 10 },
 });

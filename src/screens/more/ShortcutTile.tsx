@@ -8,6 +8,7 @@ import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { selectTint } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
+import { useGridTileStyle } from '../../ui/useGridTileStyle';
 import { useTheme } from '../../ui/useTheme';
 
 interface ShortcutTileProps {
@@ -22,8 +23,14 @@ interface ShortcutTileProps {
 export function ShortcutTile({ icon, tintIndex, label, hint, onPress }: ShortcutTileProps) {
   const { colors, folderTints } = useTheme();
   const { color } = selectTint(folderTints, tintIndex);
+  const gridTileStyle = useGridTileStyle();
   return (
-    <Card aria-label={label} accessibilityHint={hint} onPress={onPress} style={styles.tile}>
+    <Card
+      aria-label={label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={[gridTileStyle, styles.tile]}
+    >
       <Gradient colors={[blendColors(color, colors.card, 0.08), colors.card]} radius={radii.card} />
       <IconTile icon={icon} tone={{ color: colors.onGradient, wash: color }} />
       <View style={styles.text}>
@@ -35,6 +42,6 @@ export function ShortcutTile({ icon, tintIndex, label, hint, onPress }: Shortcut
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: spacing.md, padding: spacing.lg },
+  tile: { gap: spacing.md, padding: spacing.lg },
   text: { gap: 2 },
 });

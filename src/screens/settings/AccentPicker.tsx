@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { usePreferences, useUpdatePreferences } from '../../hooks/usePreferences';
 import { Gradient } from '../../ui/Gradient';
 import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
 import { getAccentGradient } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
+import { RadioTile } from './RadioTile';
 
 const ACCENT_OPTIONS = [
   { accent: 'blue', labelKey: 'appearance.blue' },
@@ -30,10 +29,10 @@ export function AccentPicker() {
       {ACCENT_OPTIONS.map(({ accent, labelKey }) => {
         const isSelected = accent === selectedAccent;
         return (
-          <Touchable
+          <RadioTile
             key={accent}
-            role="radio"
-            aria-checked={isSelected}
+            label={t(labelKey)}
+            isSelected={isSelected}
             onPress={() => updatePreferences({ accent })}
             style={styles.option}
           >
@@ -43,15 +42,7 @@ export function AccentPicker() {
                 {isSelected && <Icon icon={Check} strokeWidth={3} color={colors.onGradient} />}
               </View>
             </View>
-            <Text
-              variant="detail"
-              weight={isSelected ? 700 : 500}
-              color={isSelected ? 'accent' : 'secondary'}
-              isCentered
-            >
-              {t(labelKey)}
-            </Text>
-          </Touchable>
+          </RadioTile>
         );
       })}
     </View>

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePreferences, useUpdatePreferences } from '../../hooks/usePreferences';
 import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
-import { Touchable } from '../../ui/Touchable';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
+import { RadioTile } from './RadioTile';
 
 export const THEME_MODES = {
   system: { themeMode: 'system', icon: Smartphone, labelKey: 'appearance.system' },
@@ -27,23 +26,15 @@ export function ThemeModePicker() {
       {Object.values(THEME_MODES).map(({ themeMode, icon, labelKey }) => {
         const isSelected = themeMode === selectedMode;
         return (
-          <Touchable
+          <RadioTile
             key={themeMode}
-            role="radio"
-            aria-checked={isSelected}
+            label={t(labelKey)}
+            isSelected={isSelected}
             onPress={() => updatePreferences({ themeMode })}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
             <Icon icon={icon} size={22} color={isSelected ? colors.accent : colors.secondary} />
-            <Text
-              variant="detail"
-              weight={isSelected ? 700 : 500}
-              color={isSelected ? 'accent' : 'secondary'}
-              isCentered
-            >
-              {t(labelKey)}
-            </Text>
-          </Touchable>
+          </RadioTile>
         );
       })}
     </View>
