@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { sleep } from '../../utils/async';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { getOrCreate } from '../../utils/maps';
 import { FILE_KIND } from '../catalog/record';
@@ -12,6 +13,7 @@ import { SyncSchedule } from './sync-schedule';
 
 /** Bounds the loops that repeat until nothing changes, which continuous edits would keep alive. */
 const MAX_PASS_COUNT = 5;
+const PROVIDER_CLOCK_RESOLUTION_MS = 1000;
 
 export interface PoolIndexState {
   poolId: string | null;
@@ -170,6 +172,8 @@ export class PoolIndex {
     await this.sync();
     if (this.getStatus() !== 'ready') throw new EngineError('poolNotReady');
     await this.selection.joinPool(poolId, password);
+    // A new device adopts the pool that was written last, which must not tie with the former one.
+    await sleep(PROVIDER_CLOCK_RESOLUTION_MS);
     await this.sync();
   }
 

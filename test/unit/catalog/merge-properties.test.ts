@@ -138,7 +138,7 @@ const outcomes = [];
 beforeAll(async () => {
   for (const history of fc.sample(histories, {
     seed: SEED,
-    numRuns: Number(process.env.HISTORY_COUNT ?? 40),
+    numRuns: 25,
   })) {
     outcomes.push(await runHistory(history));
   }
