@@ -79,6 +79,7 @@ const baseConfig: ExpoConfig = {
         preventAutomaticLimitedAccessAlert: true,
       },
     ],
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     'expo-secure-store',
     [
