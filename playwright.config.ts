@@ -9,7 +9,8 @@ const DISABLED_FEATURES = [
   'PreloadTopChromeWebUI,SpareRendererForSitePerProcess',
   // Chromium reads only the last --disable-features, so these repeat part of Playwright's own.
   'AimEnabled,DestroyProfileOnBrowserClose,HttpsUpgrades,LensOverlay,MediaRouter,PaintHolding',
-  'NetworkTimeServiceQuerying,OptimizationHints,Translate,AvoidCorsURLLoaderRestartOnRedirect',
+  'NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch,Translate',
+  'AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync',
 ];
 
 const args = ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join()}`];

@@ -53,7 +53,7 @@ export function createDevHandle(engine: Engine) {
       await skipOnboarding(engine);
       // Imported on demand, because its PDF and video libraries would slow every page load.
       const { loadSample } = await import('../sample/load-sample');
-      await loadSample(engine, stepNames);
+      await navigator.locks.request('tarn-sample', () => loadSample(engine, stepNames));
     },
   };
 }

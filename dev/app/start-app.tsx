@@ -13,8 +13,10 @@ import { createDevHandle, HANDLE_READY_EVENT } from './handle';
 import { createBrowserPorts } from './ports';
 import { createLocalDescriptors } from './providers';
 import { runScheduledReset } from './reset';
+import { acquireTabLock } from './tab-lock';
 
 export async function startApp(): Promise<void> {
+  acquireTabLock();
   await runScheduledReset();
   const [providers] = await Promise.all([
     createLocalDescriptors(),

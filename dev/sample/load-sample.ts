@@ -23,6 +23,8 @@ export type SampleStepName = keyof typeof STEPS;
 
 export async function loadSample(engine: Engine, stepNames: string[] = Object.keys(STEPS)) {
   await connectAccounts(engine);
+  // The uploads of a load that a reload interrupted are not in the catalog until they finish.
+  await engine.transfers.waitUntilIdle();
   for (const [name, runStep] of Object.entries(STEPS)) {
     if (stepNames.includes(name)) await runStep(engine);
   }

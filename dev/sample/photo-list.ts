@@ -113,8 +113,14 @@ export const SAMPLE_PHOTOS: SamplePhoto[] = ALBUMS.flatMap(
     })),
 );
 
+/** The pool and the device's library share photos, which are drawn only once. */
+const photoFiles = new WeakMap<object, File>();
+
 export function createPhotoFile(photo: Omit<SamplePhoto, 'folderPath'>): File {
-  return createJpegFile(photo.name, drawLandscape(photo), photo.captureTime);
+  const file =
+    photoFiles.get(photo) ?? createJpegFile(photo.name, drawLandscape(photo), photo.captureTime);
+  photoFiles.set(photo, file);
+  return file;
 }
 
 export function parseCaptureTime(captureTime: string) {

@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import PQueue from 'p-queue';
 import { setStarred } from '../../src/services/catalog/edits';
 import type { MediaMetadata } from '../../src/services/catalog/model';
 import { trashItems } from '../../src/services/catalog/trash-bin';
@@ -42,10 +43,14 @@ async function storeFile(engine: Engine, sample: SampleFile, content: BlobPart):
 
 /** Uploads the files that the pool lacks. */
 export async function addSampleFiles(engine: Engine, samples: SampleFile[]): Promise<void> {
-  const contents = new Map<SampleFile, BlobPart>();
-  for (const sample of samples.filter((candidate) => !hasFile(engine, candidate))) {
-    contents.set(sample, await sample.createContent());
-    await yieldToEventLoop();
-  }
-  await Promise.all([...contents].map(([sample, content]) => storeFile(engine, sample, content)));
+  // Generating one file at a time lets the screen and earlier uploads proceed in between.
+  const generationQueue = new PQueue({ concurrency: 1 });
+  await Promise.all(
+    samples.map(async (sample) => {
+      if (hasFile(engine, sample)) return;
+      const generateContent = () => yieldToEventLoop().then(() => sample.createContent());
+      const content = await generationQueue.add(generateContent, { throwOnTimeout: true });
+      await storeFile(engine, sample, content);
+    }),
+  );
 }

@@ -38,6 +38,14 @@ test('loading the sample twice adds nothing', async ({ app, page }) => {
   expect(await getContents()).toEqual(contents);
 });
 
+test('a second tab takes the fake device over', async ({ app, page, context }) => {
+  await app.open();
+
+  await (await context.newPage()).goto('/');
+
+  await expect(page.getByText('Tarn is open in another tab.')).toBeVisible();
+});
+
 test('the control API refuses a page that is not on loopback', async ({ request }) => {
   const headers = { Origin: 'https://example.com' };
 

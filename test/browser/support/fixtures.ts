@@ -1,4 +1,4 @@
-import { test as base, expect, type BrowserContext } from '@playwright/test';
+import { test as base, expect } from '@playwright/test';
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -23,6 +23,7 @@ interface TestFixtures {
 
 export const test = base.extend<TestFixtures, { appOrigin: string }>({
   appOrigin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       const dataDirectory = await mkdtemp(path.join(tmpdir(), 'tarn-browser-test-'));
       const child = fork(path.join(__dirname, 'server-process.ts'), [dataDirectory], {
@@ -60,7 +61,7 @@ export const test = base.extend<TestFixtures, { appOrigin: string }>({
   app: ({ page }, provide) => provide(new AppDriver(page)),
 
   secondApp: async ({ browser, guard }, provide) => {
-    const context: BrowserContext = await browser.newContext();
+    const context = await browser.newContext();
     guard.watchContext(context);
     await provide(new AppDriver(await context.newPage()));
     await context.close();
