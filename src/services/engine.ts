@@ -1,8 +1,11 @@
 import type { Ports } from '../ports';
+import { createQuotaRefresh } from './accounts/quota-refresh';
 import { createCore } from './core';
 import { Lifecycle } from './lifecycle';
 import { LocalCopies } from './local-copies/local-copies';
+import { createKeepAwake } from './transfers/keep-awake';
 import { createSourceCopySweep } from './transfers/source-copy-sweep';
+import { TransferRates } from './transfers/transfer-rates';
 import { Trash } from './trash/trash';
 
 export type Engine = ReturnType<typeof createEngine>;
@@ -13,6 +16,9 @@ export function createEngine(ports: Ports) {
   const localCopies = new LocalCopies(core);
   const features = {
     sourceCopySweep: createSourceCopySweep(core),
+    transferRates: new TransferRates(core),
+    keepAwake: createKeepAwake(core),
+    quotaRefresh: createQuotaRefresh(core),
     trash: new Trash(core),
     localCopies,
   };

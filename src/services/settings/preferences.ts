@@ -12,6 +12,7 @@ const preferencesSchema = z.object({
   sortDescending: z.boolean().catch(false),
   viewMode: z.enum(['list', 'grid']).catch('list'),
   onboardingCompleted: z.boolean().catch(false),
+  notificationPromptShown: z.boolean().catch(false),
   lockEnabled: z.boolean().catch(false),
   adFree: z.boolean().catch(false),
   fileManagerEnabled: z.boolean().catch(false),

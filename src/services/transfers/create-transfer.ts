@@ -6,7 +6,7 @@ import type { Download, DownloadRequest, Upload, UploadRequest } from './transfe
 import type { TransferContext } from './transfer-context';
 
 /** A batch of this size waits for Wi-Fi until the user allows mobile data. */
-const LARGE_BATCH_BYTES = 100 * MIB;
+export const LARGE_BATCH_BYTES = 100 * MIB;
 
 interface QueuePosition {
   sequenceNumber: number;

@@ -3,6 +3,7 @@ import type { Ports } from '../../ports';
 import { Emitter } from '../../utils/emitter';
 import { createThrottle } from '../../utils/throttle';
 import { readJsonByPrefix, type BatchedWriter } from '../common/batched-writer';
+import { StateIndex } from './state-index';
 import {
   isFinished,
   isListed,
@@ -24,6 +25,8 @@ export interface TransferSummary {
   counts: Record<TransferState, number>;
   bytesDone: number;
   bytesTotal: number;
+  /** What the running and queued transfers have left to do. */
+  pendingBytes: number;
   /** Changes when a transfer is added, removed or changes state, but not on progress. */
   revision: number;
 }
@@ -32,6 +35,7 @@ const createEmptySummary = (revision: number): TransferSummary => ({
   counts: { queued: 0, running: 0, paused: 0, failed: 0, done: 0, cancelled: 0 },
   bytesDone: 0,
   bytesTotal: 0,
+  pendingBytes: 0,
   revision,
 });
 
@@ -43,6 +47,7 @@ export class TransferList {
   private readonly transfers = new Map<string, Transfer>();
   private readonly unfinishedBySequenceNumber = new Map<number, Transfer>();
   private readonly finishedIds = new Set<string>();
+  private readonly stateIndex = new StateIndex();
   private summary = createEmptySummary(0);
   private lastSequenceNumber = -1;
   private readonly summaryUpdate = createThrottle(
@@ -81,6 +86,11 @@ export class TransferList {
     return [...this.transfers.values()];
   }
 
+  /** The ids of up to `limit` listed transfers in `state`, at a cost proportional to the result. */
+  listIds(state: TransferState, limit = Infinity): string[] {
+    return this.stateIndex.listIds(state, limit);
+  }
+
   allocateSequenceNumber(): number {
     return ++this.lastSequenceNumber;
   }
@@ -105,8 +115,7 @@ export class TransferList {
   }
 
   clearFinished(): void {
-    this.finishedIds.forEach((id) => this.transfers.delete(id));
-    this.finishedIds.clear();
+    this.finishedIds.forEach((id) => this.removeFinished(id));
     this.resetSummary();
     this.summaryUpdate.flush();
   }
@@ -121,6 +130,10 @@ export class TransferList {
   private setInMemory(transfer: Transfer): void {
     const previous = this.transfers.get(transfer.id);
     if (isListed(transfer)) this.updateSummary(previous, transfer);
+    if (previous?.state !== transfer.state) {
+      if (previous) this.stateIndex.removeTransfer(previous);
+      this.stateIndex.addTransfer(transfer);
+    }
     this.transfers.set(transfer.id, transfer);
     if (!isFinished(transfer)) {
       this.unfinishedBySequenceNumber.set(transfer.sequenceNumber, transfer);
@@ -129,10 +142,14 @@ export class TransferList {
     this.unfinishedBySequenceNumber.delete(transfer.sequenceNumber);
     this.finishedIds.add(transfer.id);
     const [oldestId] = this.finishedIds;
-    if (oldestId && this.finishedIds.size > MAX_FINISHED_COUNT) {
-      this.finishedIds.delete(oldestId);
-      this.transfers.delete(oldestId);
-    }
+    if (oldestId && this.finishedIds.size > MAX_FINISHED_COUNT) this.removeFinished(oldestId);
+  }
+
+  private removeFinished(id: string): void {
+    const transfer = this.transfers.get(id);
+    if (transfer) this.stateIndex.removeTransfer(transfer);
+    this.finishedIds.delete(id);
+    this.transfers.delete(id);
   }
 
   private updateSummary(previous: Transfer | undefined, next: Transfer): void {
@@ -158,5 +175,7 @@ export class TransferList {
     if (transfer.state === 'cancelled') return;
     this.summary.bytesDone += sign * transfer.bytesDone;
     this.summary.bytesTotal += sign * transfer.bytesTotal;
+    if (transfer.state === 'running' || transfer.state === 'queued')
+      this.summary.pendingBytes += sign * (transfer.bytesTotal - transfer.bytesDone);
   }
 }

@@ -113,3 +113,8 @@ export function isFinished(transfer: Transfer): boolean {
 export function isListed(transfer: Transfer): boolean {
   return transfer.origin !== 'preview' && transfer.origin !== 'system';
 }
+
+/** From 0 to 1, for one transfer or a summary of several. */
+export function getProgress({ bytesDone, bytesTotal }: Pick<Transfer, 'bytesDone' | 'bytesTotal'>) {
+  return bytesTotal > 0 ? bytesDone / bytesTotal : 0;
+}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AbortError, onAbort } from '../../utils/async';
 import { forEachBatch } from '../../utils/batches';
+import { Emitter } from '../../utils/emitter';
 import type { BatchedWriter } from '../common/batched-writer';
 import { EngineError } from '../common/errors';
 import { MAX_FILE_COUNT } from '../common/limits';
@@ -31,6 +32,8 @@ const controlsSchema = z.object({ isPausedAll: z.boolean().catch(false) });
 export class Transfers {
   readonly list: TransferList;
   readonly controls;
+  /** Fires with the ids of the transfers that were queued together. */
+  readonly enqueuedBatches = new Emitter<readonly string[]>();
 
   private readonly runner: JobRunner;
   private readonly dispatcher: Dispatcher;
@@ -203,6 +206,7 @@ export class Transfers {
       }
     });
     await this.list.flush();
+    this.enqueuedBatches.emit(ids);
     return ids;
   }
 
