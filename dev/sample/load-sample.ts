@@ -2,6 +2,7 @@ import type { Engine } from '../../src/services/engine';
 import { connectAccounts } from './steps/accounts';
 import { addArchive } from './steps/archive';
 import { addAudioAndVideo } from './steps/audio-video';
+import { addBackupRules } from './steps/backup-rules';
 import { addDeviceFiles } from './steps/device-files';
 import { addDocuments } from './steps/documents';
 import { addHistory } from './steps/history';
@@ -17,6 +18,7 @@ const STEPS = {
   audioVideo: addAudioAndVideo,
   photos: addPhotos,
   deviceFiles: addDeviceFiles,
+  backupRules: addBackupRules,
 } satisfies Record<string, (engine: Engine) => Promise<void>>;
 
 export type SampleStepName = keyof typeof STEPS;

@@ -1,6 +1,10 @@
 import type { Ports } from '../ports';
 import { createQuotaRefresh } from './accounts/quota-refresh';
+import { Backup } from './backup/backup';
+import { Cleanup } from './cleanup/cleanup';
 import { createCore } from './core';
+import { Ledger } from './device-files/ledger';
+import { locateSource } from './device-files/locate-source';
 import { Lifecycle } from './lifecycle';
 import { LocalCopies } from './local-copies/local-copies';
 import { createKeepAwake } from './transfers/keep-awake';
@@ -14,6 +18,9 @@ export type Engine = ReturnType<typeof createEngine>;
 export function createEngine(ports: Ports) {
   const core = createCore(ports);
   const localCopies = new LocalCopies(core);
+  const ledger = new Ledger(ports);
+  const backup = new Backup({ ...core, ledger });
+  localCopies.addSourceLocator((sha256) => locateSource(ports, ledger, sha256));
   const features = {
     sourceCopySweep: createSourceCopySweep(core),
     transferRates: new TransferRates(core),
@@ -21,6 +28,9 @@ export function createEngine(ports: Ports) {
     quotaRefresh: createQuotaRefresh(core),
     trash: new Trash(core),
     localCopies,
+    ledger,
+    backup,
+    cleanup: new Cleanup({ ...core, ledger }, backup),
   };
 
   const lifecycle = new Lifecycle(core, Object.values(features));

@@ -5,7 +5,7 @@ import type { TransferContext } from './transfer-context';
 /** The condition of the device or the pool that keeps `transfer` from running, if any. */
 export function findUnmetCondition(
   context: TransferContext,
-  transfer: Transfer,
+  transfer: Pick<Transfer, 'direction' | 'wifiOnly' | 'chargingOnly'>,
 ): WaitReason | null {
   const { network, isCharging } = context.ports.device.getState();
   if (network === 'offline') return 'offline';

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatNumber } from '../../i18n/format';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { getFoundCount, type FileCounts, type FileStatus } from '../../services/backup/report';
+import type { BackupRule } from '../../services/backup/rule';
+import { layoutStyles } from '../../ui/layout-styles';
+import { LegendItem, StackedBar } from '../../ui/StackedBar';
+import { Text } from '../../ui/Text';
+import { radii, sizes, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { createThemedStyles, useTheme } from '../../ui/useTheme';
+
+export const FILE_STATUS_STYLES = [
+  { status: 'backedUp', color: 'success', labelKey: 'backup.status.backedUp' },
+  { status: 'waiting', color: 'accent', labelKey: 'backup.status.waiting' },
+  { status: 'skipped', color: 'outline', labelKey: 'backup.status.skipped' },
+  { status: 'failed', color: 'danger', labelKey: 'backup.status.failed' },
+] as const;
+
+/** Accounts for every file that a rule found. Each count opens its files. */
+export function RuleCounts({ rule, counts }: { rule: BackupRule; counts: FileCounts }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+
+  function openFiles(status: FileStatus) {
+    const params = { folderId: rule.targetFolderId ?? undefined };
+    if (status === 'backedUp')
+      navigation.navigate('Tabs', { screen: 'Files', params }, { pop: true });
+    else navigation.navigate('BackupFiles', { ruleId: rule.id, status });
+  }
+
+  return (
+    <>
+      <StackedBar
+        height={8}
+        label={t('backup.found', { count: getFoundCount(counts) })}
+        segments={FILE_STATUS_STYLES.map(({ status, color }) => ({
+          value: counts[status],
+          color: colors[color],
+        }))}
+      />
+      <View style={styles.grid}>
+        {FILE_STATUS_STYLES.map(({ status, color, labelKey }) => (
+          <Touchable key={status} onPress={() => openFiles(status)} style={styles.cell}>
+            <View style={layoutStyles.shrink}>
+              <LegendItem color={colors[color]} label={t(labelKey)} />
+            </View>
+            <Text variant="small" weight={700} color={counts[status] > 0 ? 'text' : 'secondary'}>
+              {formatNumber(counts[status])}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    minWidth: '48%',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,0 +1,104 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FileIndicators } from '../../components/files/FileIndicators';
+import { formatFolderPath } from '../../components/files/folder-text';
+import { useEngine } from '../../hooks/useEngine';
+import type { DuplicateChoice, DuplicateSet } from '../../services/cleanup/duplicates';
+import { sumStoredBytes } from '../../services/cleanup/stored-bytes';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { CheckIndicator } from '../../ui/Checkbox';
+import { Hint } from '../../ui/Hint';
+import { layoutStyles } from '../../ui/layout-styles';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { createThemedStyles } from '../../ui/useTheme';
+import { ReviewRow } from './ReviewRow';
+import type { CheckProps } from './ReviewScreen';
+
+const ROWS_PER_PAGE = 10;
+
+interface DuplicateSetCardProps extends CheckProps {
+  set: DuplicateSet;
+  choice: DuplicateChoice;
+  onKeep(fileId: string): void;
+}
+
+export function DuplicateSetCard({
+  set,
+  choice,
+  isChecked,
+  onPress,
+  onKeep,
+}: DuplicateSetCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { catalog } = useEngine();
+  const [rowCount, setRowCount] = useRecyclingState(ROWS_PER_PAGE, [set.sha256]);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress} style={styles.header}>
+        <View style={layoutStyles.fill}>
+          <Text variant="row">
+            {t('cleanup.duplicates.identical', { count: set.duplicates.length })}
+          </Text>
+          <Hint
+            text={t('cleanup.duplicates.gain', { gainBytes: sumStoredBytes(choice.removed) })}
+          />
+        </View>
+        <CheckIndicator isChecked={isChecked} />
+      </Touchable>
+      <View role="radiogroup" aria-label={t('cleanup.duplicates.fileToKeep')}>
+        {set.duplicates.slice(0, rowCount).map(({ file, canKeep }, index) => (
+          <ReviewRow
+            key={index}
+            role="radio"
+            item={file}
+            name={file.name}
+            details={formatFolderPath(catalog, file.folderId)}
+            badges={
+              <>
+                <FileIndicators file={file} />
+                {file === choice.kept && (
+                  <Badge tone="accent" label={t('cleanup.duplicates.keep')} />
+                )}
+              </>
+            }
+            isChecked={file === choice.kept}
+            disabled={!canKeep}
+            onPress={() => onKeep(file.id)}
+          />
+        ))}
+      </View>
+      {set.duplicates.length > rowCount && (
+        <Button
+          variant="ghost"
+          label={t('cleanup.duplicates.showMore')}
+          onPress={() => setRowCount(rowCount + ROWS_PER_PAGE)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    marginBottom: spacing.lg,
+    marginHorizontal: spacing.list,
+    padding: 0,
+    paddingBottom: spacing.xs,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 14,
+    paddingHorizontal: spacing.list,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+}));

@@ -1,0 +1,64 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { forEachBatch } from '../../utils/batches';
+import { deleteLocalCopies } from '../cleanup/delete-local-copies';
+import { isOnlyOnTelegram, matchLocalCopy, type LocalCopy } from '../cleanup/local-copy';
+import type { DeviceFilesContext } from '../device-files/context';
+import { isFavorite, type DeviceFile } from '../device-files/device-file';
+import { getDeviceFileKind } from '../device-files/open-file';
+
+/** Another app may still be writing to a file that changed more recently than this. */
+const MIN_IDLE_MS = millisecondsInMinute;
+
+interface DeletionOutcome {
+  /** The copies that are left for the user to confirm. */
+  remainingCopies: LocalCopy[];
+  shouldRetrySoon: boolean;
+}
+
+async function matchRemovableCopies(
+  context: DeviceFilesContext,
+  files: readonly DeviceFile[],
+): Promise<LocalCopy[]> {
+  const copies: LocalCopy[] = [];
+  await forEachBatch(files, (batch) => {
+    copies.push(
+      ...batch
+        .filter((file) => !isFavorite(file))
+        .flatMap((file) => matchLocalCopy(context, file) ?? []),
+    );
+  });
+  return copies;
+}
+
+function canDeleteUnattended(context: DeviceFilesContext, copy: LocalCopy): boolean {
+  const { deletionNeedsPrompt, deletionReachesCloud } = context.ports.mediaLibrary;
+  if (copy.file.type === 'asset' && (deletionNeedsPrompt || deletionReachesCloud)) return false;
+  // A file that only matches the pool may be one that the user has just saved from it.
+  const wasUploaded =
+    context.ledger.getEntry(copy.file.key)?.upload?.sha256 === copy.poolFiles[0]?.sha256;
+  return wasUploaded && !isOnlyOnTelegram(context, copy);
+}
+
+function mayBeInUse({ file }: LocalCopy, now: number): boolean {
+  return getDeviceFileKind(file) !== 'image' && Math.abs(now - file.modifiedAt) < MIN_IDLE_MS;
+}
+
+/** Deletes those of `backedUpFiles` that need no answer from the user. */
+export async function deleteAfterUpload(
+  context: DeviceFilesContext,
+  backedUpFiles: readonly DeviceFile[],
+  signal: AbortSignal,
+): Promise<DeletionOutcome> {
+  const copies = await matchRemovableCopies(context, backedUpFiles);
+  const unattendedCopies = signal.aborted
+    ? []
+    : copies.filter((copy) => canDeleteUnattended(context, copy));
+  const now = context.ports.clock.getTime();
+  const dueCopies = unattendedCopies.filter((copy) => !mayBeInUse(copy, now));
+  const shouldRetrySoon = dueCopies.length < unattendedCopies.length;
+  if (dueCopies.length === 0) return { remainingCopies: copies, shouldRetrySoon };
+
+  await deleteLocalCopies(context, dueCopies, { signal });
+  // A deleted file has left the ledger, and one that failed verification no longer matches.
+  return { remainingCopies: await matchRemovableCopies(context, backedUpFiles), shouldRetrySoon };
+}

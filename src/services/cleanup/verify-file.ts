@@ -1,0 +1,62 @@
+import { throwIfAborted } from '../../utils/async';
+import { isAccountUsable } from '../accounts/account';
+import type { FileItem } from '../catalog/model';
+import { ignoreExpectedError } from '../common/errors';
+import type { Core } from '../core';
+import { getReplicaStatus, type ReplicaStatus } from '../placement/replica-status';
+import { verifyReplica } from '../transfers/replication/verify-replica';
+
+export const VERIFICATION_CONCURRENCY = 8;
+
+export interface TaskOptions {
+  signal?: AbortSignal;
+  /** `progress` is from 0 to 1. */
+  onProgress?: (progress: number) => void;
+}
+
+/** The catalog's view of the file's current version. */
+export function getFileReplicaStatus({ catalog, accounts }: Core, file: FileItem): ReplicaStatus {
+  const version = catalog.getVersion(file.id, file.currentVersionId);
+  return version
+    ? getReplicaStatus(version, accounts.store.getState().accounts)
+    : { heldCopies: 0, requiredCopies: 1 };
+}
+
+export interface FileVerification {
+  /** For each chunk, the accounts that have just proved by hash that they hold it. */
+  accountIdsByChunk: string[][];
+  /** The number of such accounts for the least replicated chunk. 0 for an empty file. */
+  verifiedCopies: number;
+}
+
+/** Asks the providers about the current version. A replica without a definite answer does not count. */
+export async function verifyFile(
+  core: Core,
+  file: FileItem,
+  signal?: AbortSignal,
+): Promise<FileVerification> {
+  const { catalog, accounts, ports } = core;
+  const accountIdsByChunk: string[][] = [];
+  for (const chunk of catalog.getVersion(file.id, file.currentVersionId)?.chunks ?? []) {
+    const ref = { fileId: file.id, versionId: file.currentVersionId, chunkIndex: chunk.index };
+    const accountIds = new Set<string>();
+    for (const replica of chunk.replicas) {
+      if (replica.state !== 'stored' || !isAccountUsable(accounts.getAccount(replica.accountId)))
+        continue;
+      const state = await verifyReplica(core, ref, replica, { depth: 'hash', signal }).catch(
+        ignoreExpectedError(ports),
+      );
+      throwIfAborted(signal);
+      if (state === 'stored') accountIds.add(replica.accountId);
+    }
+    accountIdsByChunk.push([...accountIds]);
+  }
+  const counts = accountIdsByChunk.map((accountIds) => accountIds.length);
+  return { accountIdsByChunk, verifiedCopies: counts.length > 0 ? Math.min(...counts) : 0 };
+}
+
+/** True if `file` is still live and its current version is the one that it had. */
+export function isFileUnchanged({ catalog }: Core, file: FileItem): boolean {
+  const latest = catalog.getFile(file.id);
+  return latest?.currentVersionId === file.currentVersionId && catalog.isFileLive(latest);
+}

@@ -1,0 +1,108 @@
+import type { Ports } from '../../ports';
+import type { DirectoryEntry } from '../../ports/file-system';
+import type { MediaCollection } from '../../ports/media-library';
+import { throwIfAborted } from '../../utils/async';
+import { EngineError } from '../common/errors';
+import { MAX_FOLDER_DEPTH } from '../common/limits';
+import { createTimeSlicer } from '../common/time-slicer';
+import { getKeyPrefix, type DeviceFile, type DeviceSource } from './device-file';
+
+const ASSET_PAGE_SIZE = 1000;
+const FILES_PER_YIELD_CHECK = 100;
+
+interface ScanOptions {
+  signal: AbortSignal;
+  onFile(file: DeviceFile): void;
+  /** `path` is relative to the source. */
+  onUnreadableDirectory?(path: string): void;
+}
+
+type PageHandler = (files: DeviceFile[]) => Promise<void>;
+
+async function scanCollection(
+  { mediaLibrary, permissions }: Ports,
+  collection: MediaCollection,
+  handlePage: PageHandler,
+): Promise<void> {
+  const status = await permissions.getStatus('media');
+  if (status !== 'granted' && status !== 'limited') throw new EngineError('sourceNotPermitted');
+
+  const keyPrefix = getKeyPrefix({ type: 'media', collection });
+  for (let offset: number | null = 0; offset !== null;) {
+    const page = await mediaLibrary.listAssets(collection, { offset, limit: ASSET_PAGE_SIZE });
+    await handlePage(
+      page.assets.map((asset) => {
+        const { id, name, modifiedAt } = asset;
+        return { type: 'asset', key: keyPrefix + id, name, modifiedAt, asset };
+      }),
+    );
+    offset = page.nextOffset;
+  }
+}
+
+function toDeviceFiles(
+  keyPrefix: string,
+  directoryNames: string[],
+  entries: DirectoryEntry[],
+): DeviceFile[] {
+  const names = new Set(entries.map(({ name }) => name));
+  const directoryKey = keyPrefix + directoryNames.map((name) => `${name}/`).join('');
+  return entries
+    .filter(({ isDirectory }) => !isDirectory)
+    .map(({ uri, name, sizeBytes, modifiedAt }) => {
+      // Both encodings of an accent name one file, unless the directory really has both.
+      const composedName = name.normalize('NFC');
+      const key = directoryKey + (names.has(composedName) ? name : composedName);
+      return { type: 'file', key, uri, name, sizeBytes, modifiedAt, directoryNames };
+    });
+}
+
+async function scanDirectory(
+  { files }: Ports,
+  rootUri: string,
+  handlePage: PageHandler,
+  { onUnreadableDirectory }: ScanOptions,
+): Promise<void> {
+  const keyPrefix = getKeyPrefix({ type: 'directory', uri: rootUri });
+  const directories = [{ uri: rootUri, names: [] as string[] }];
+  for (const { uri, names } of directories) {
+    // The depth limit also ends a cycle of symbolic links.
+    const entries =
+      names.length > MAX_FOLDER_DEPTH ? null : await files.listDirectory(uri).catch(() => null);
+    if (!entries) {
+      if (names.length === 0) throw new EngineError('sourceNotPermitted');
+      onUnreadableDirectory?.(names.join('/'));
+      continue;
+    }
+    for (const entry of entries) {
+      if (entry.isDirectory) directories.push({ uri: entry.uri, names: [...names, entry.name] });
+    }
+    await handlePage(toDeviceFiles(keyPrefix, names, entries));
+  }
+}
+
+/**
+ * Reports each file of `source` once, reading only metadata, and resolves to their keys. Rejects
+ * with `sourceNotPermitted` if the source itself cannot be listed.
+ */
+export async function scanSource(
+  ports: Ports,
+  source: DeviceSource,
+  options: ScanOptions,
+): Promise<Set<string>> {
+  const keys = new Set<string>();
+  const yieldIfDue = createTimeSlicer(ports.clock);
+  const handlePage: PageHandler = async (files) => {
+    throwIfAborted(options.signal);
+    for (const file of files) {
+      // A photo taken during the scan shifts the pages, which repeats an asset.
+      if (keys.has(file.key)) continue;
+      keys.add(file.key);
+      options.onFile(file);
+      if (keys.size % FILES_PER_YIELD_CHECK === 0) await yieldIfDue();
+    }
+  };
+  if (source.type === 'media') await scanCollection(ports, source.collection, handlePage);
+  else await scanDirectory(ports, source.uri, handlePage, options);
+  return keys;
+}

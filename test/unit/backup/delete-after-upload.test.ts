@@ -1,0 +1,119 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { expect, test } from 'vitest';
+import { sleep } from '../../../src/utils/async';
+import { KIB } from '../../../src/utils/bytes';
+import { createBackupPool, DOCUMENTS_RULE } from '../../support/backup-harness';
+import { createBytes } from '../../support/bytes';
+
+const DELETING_RULE = { deleteLocalAfter: true };
+
+test('a file is deleted once every required replica is stored', async () => {
+  const { harness } = await createBackupPool([{}, {}], { copies: 2 });
+  harness.takePhoto('a.jpg');
+
+  await harness.runNewRule(DELETING_RULE);
+
+  expect(harness.listPoolNames()).toEqual(['a.jpg']);
+  expect(harness.listDeviceNames()).toEqual([]);
+});
+
+test('an under-replicated file is kept', async () => {
+  const { harness } = await createBackupPool([{}], { copies: 2 });
+  harness.takePhoto('a.jpg');
+
+  await harness.runNewRule(DELETING_RULE);
+
+  expect(harness.listDeviceNames()).toEqual(['a.jpg']);
+});
+
+test('files that the provider stored empty stay on the device and are retried', async () => {
+  const { harness, providers } = await createBackupPool();
+  harness.takePhotos(3);
+  providers[0].afterWrite = ({ operation, path }) => {
+    if (operation === 'putChunk' && /IMG_[01]/.test(path))
+      providers[0].objects.get(path).bytes = new Uint8Array();
+  };
+
+  await harness.runNewRule(DELETING_RULE);
+  expect(harness.listDeviceNames()).toEqual(['IMG_0.jpg', 'IMG_1.jpg']);
+
+  providers[0].afterWrite = undefined;
+  await harness.fireSchedule();
+  expect(harness.listPoolFiles()).toHaveLength(3);
+});
+
+test.each(['DSC_0001.JPG', 'scan.pdf'])(
+  '11 files named %s, each freed in turn, stay 11 files',
+  async (name) => {
+    const { harness } = await createBackupPool();
+    await harness.runNewRule({ ...DOCUMENTS_RULE, ...DELETING_RULE });
+
+    for (let index = 0; index < 11; index++) {
+      harness.writeFile(name, createBytes(KIB, index));
+      await harness.engine.backup.backUpNow();
+    }
+
+    expect(harness.listPoolFiles()).toHaveLength(11);
+  },
+);
+
+test.each([
+  { kind: 'a favourite', overrides: { isFavorite: true } },
+  {
+    kind: 'a photo read without its location',
+    overrides: { incompleteReason: 'locationRedacted' },
+  },
+  { kind: 'an edit stored without its original', overrides: { incompleteReason: 'edited' } },
+])('$kind is backed up but neither deleted nor offered', async ({ overrides }) => {
+  const { harness } = await createBackupPool();
+  harness.takePhoto('a.jpg', overrides);
+
+  await harness.runNewRule(DELETING_RULE);
+
+  expect(harness.listDeviceNames()).toEqual(['a.jpg']);
+  expect(harness.getStatus()).toMatchObject({ counts: { backedUp: 1 }, freeUp: { count: 0 } });
+});
+
+test('where deletion needs a prompt, files wait for the user, who is told once', async () => {
+  const { harness } = await createBackupPool();
+  const alerts = harness.recordAlerts();
+  harness.ports.mediaLibrary.deletionNeedsPrompt = true;
+  harness.takePhotos(2);
+
+  await harness.runNewRule(DELETING_RULE);
+  await harness.fireSchedule();
+
+  expect(harness.listDeviceNames()).toHaveLength(2);
+  expect(alerts).toEqual([{ kind: 'freeUpReady', count: 2 }]);
+});
+
+test('a file that only Telegram holds waits for the user', async () => {
+  const { harness } = await createBackupPool([{ type: 'telegram' }]);
+  harness.takePhoto('a.jpg');
+
+  await harness.runNewRule(DELETING_RULE);
+
+  expect(harness.listDeviceNames()).toEqual(['a.jpg']);
+  expect(harness.engine.backup.listFreeUpCopies()).toHaveLength(1);
+});
+
+test('a file saved from the pool to the device is not deleted unasked', async () => {
+  const { harness, device } = await createBackupPool();
+  await device.uploadFile('a.jpg', createBytes(KIB));
+  harness.takePhoto('a.jpg', {}, createBytes(KIB));
+
+  await harness.runNewRule(DELETING_RULE);
+
+  expect(harness.listDeviceNames()).toEqual(['a.jpg']);
+});
+
+test('a file that was written moments ago is deleted only after it has been idle', async () => {
+  const { harness } = await createBackupPool();
+  harness.writeFile('recording.m4a', 'audio', Date.now());
+
+  await harness.runNewRule({ ...DOCUMENTS_RULE, ...DELETING_RULE });
+  expect(harness.listDeviceNames()).toEqual(['recording.m4a']);
+
+  await sleep(6 * millisecondsInMinute);
+  expect(harness.listDeviceNames()).toEqual([]);
+});
