@@ -8,6 +8,7 @@ import { locateSource } from './device-files/locate-source';
 import { Lifecycle } from './lifecycle';
 import { LocalCopies } from './local-copies/local-copies';
 import { createKeepAwake } from './transfers/keep-awake';
+import { createThumbnailPacks, Thumbnails } from './thumbnails/thumbnails';
 import { createSourceCopySweep } from './transfers/source-copy-sweep';
 import { TransferRates } from './transfers/transfer-rates';
 import { Trash } from './trash/trash';
@@ -21,6 +22,7 @@ export function createEngine(ports: Ports) {
   const ledger = new Ledger(ports);
   const backup = new Backup({ ...core, ledger });
   localCopies.addSourceLocator((sha256) => locateSource(ports, ledger, sha256));
+  const thumbnailPacks = createThumbnailPacks(core);
   const features = {
     sourceCopySweep: createSourceCopySweep(core),
     transferRates: new TransferRates(core),
@@ -31,6 +33,8 @@ export function createEngine(ports: Ports) {
     ledger,
     backup,
     cleanup: new Cleanup({ ...core, ledger }, backup),
+    thumbnailPacks,
+    thumbnails: new Thumbnails(core, thumbnailPacks, localCopies),
   };
 
   const lifecycle = new Lifecycle(core, Object.values(features));

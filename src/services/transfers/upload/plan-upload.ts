@@ -1,5 +1,6 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { FileStat } from '../../../ports/file-system';
+import { SYSTEM_FOLDER_ID } from '../../catalog/model';
 import { EngineError } from '../../common/errors';
 import { createId } from '../../common/ids';
 import { MAX_FILE_BYTES } from '../../common/limits';
@@ -9,10 +10,19 @@ import type { TransferContext } from '../transfer-context';
 import { getWritablePoolId } from './pending-replica';
 import { UploadProgress, type UploadPlan } from './upload-progress';
 
+/** A system file can describe encrypted files, so it stays encrypted when encryption is off. */
+function getUploadKey({ keyring }: TransferContext, upload: Upload) {
+  return upload.folderId === SYSTEM_FOLDER_ID ? keyring.getIndexKey() : keyring.getWriteKey();
+}
+
 /** True if the pool was replaced, or encryption enabled or rekeyed, after `plan` was made. */
-export function isPlanObsolete(context: TransferContext, plan: UploadPlan): boolean {
+export function isPlanObsolete(
+  context: TransferContext,
+  upload: Upload,
+  plan: UploadPlan,
+): boolean {
   if (getWritablePoolId(context) !== plan.poolId) return true;
-  const writeKey = context.keyring.getWriteKey();
+  const writeKey = getUploadKey(context, upload);
   return writeKey !== null && writeKey.id !== plan.keyId;
 }
 
@@ -28,7 +38,7 @@ export function planUpload(
     throw new EngineError('fileTooLarge', { maxBytes: MAX_FILE_BYTES });
 
   const poolId = getWritablePoolId(context);
-  const keyId = context.keyring.getWriteKey()?.id ?? null;
+  const keyId = getUploadKey(context, upload)?.id ?? null;
   const isEncrypted = keyId !== null;
   const copies = upload.copies ?? context.settings.store.getState().copies;
   const chunkCount = context.placement.planChunkCount({ sizeBytes, isEncrypted, copies });

@@ -99,13 +99,14 @@ export async function storeFile(
       const stat = await statSource(context.ports, upload.sourceUri);
       if (
         progress &&
-        (!isSameStat(stat, progress.plan.stat) || isPlanObsolete(context, progress.plan))
+        (!isSameStat(stat, progress.plan.stat) || isPlanObsolete(context, upload, progress.plan))
       ) {
         await discardProgress();
       }
       progress ??= planUpload(context, upload, stat);
       await storeChunks(context, { upload, progress, reservation }, control);
-      if (!isPlanObsolete(context, progress.plan)) await progress.savePlan({ isComplete: true });
+      if (!isPlanObsolete(context, upload, progress.plan))
+        await progress.savePlan({ isComplete: true });
     } catch (error) {
       const hasSourceChanged = isEngineError(error, 'sourceChanged');
       if (hasSourceChanged || isEngineError(error, 'sourceMissing')) await discardProgress();

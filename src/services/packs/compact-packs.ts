@@ -1,0 +1,69 @@
+import { createTimeSlicer } from '../common/time-slicer';
+import type { Core } from '../core';
+import { planCompaction, type PackUsage } from './compaction-plan';
+import { MAX_PACK_VALUE_COUNT, type PackValues } from './pack-format';
+import { getValueKey, type PackIndex } from './pack-index';
+import { getPackCopyCount, type PackTransfers } from './pack-transfers';
+
+const FILES_PER_YIELD_CHECK = 1000;
+
+/** The keys of the current versions of all files, including the trashed ones. */
+async function collectLiveKeys({ catalog, ports }: Core): Promise<Set<string>> {
+  const yieldIfDue = createTimeSlicer(ports.clock);
+  const keys = new Set<string>();
+  for (const [index, file] of catalog.listAllFiles().entries()) {
+    if (index % FILES_PER_YIELD_CHECK === 0) await yieldIfDue();
+    keys.add(getValueKey(file.sha256));
+  }
+  return keys;
+}
+
+async function measureUsage(core: Core, index: PackIndex): Promise<PackUsage[]> {
+  // Listed before the files, so that no pack is newer than the keys that it is compared with.
+  const packs = index.listPacks();
+  const liveKeys = await collectLiveKeys(core);
+  const hasPassword = core.keyring.store.getState().status === 'unlocked';
+  return packs.map(({ file: { id, sizeBytes, encrypted }, keys }) => {
+    const liveCount = keys.filter(
+      (key) => liveKeys.has(key) && index.findPackId(key) === id,
+    ).length;
+    const isStale = liveCount < keys.length || (hasPassword && !encrypted);
+    return { id, sizeBytes, liveCount, isStale };
+  });
+}
+
+/**
+ * Deletes unused packs, and rewrites the stale and the small ones. A pack goes only after a later
+ * one holds its live values, so two devices that compact at once lose nothing.
+ */
+export async function compactPacks(core: Core, index: PackIndex, packTransfers: PackTransfers) {
+  const { catalog, poolIndex, ports } = core;
+  if (!index.hasPacks() || ports.device.getState().network !== 'wifi') return;
+
+  const copyCount = getPackCopyCount(core);
+  await catalog.mutateEach(index.listPackIds(), (id) => catalog.setRequiredCopies(id, copyCount));
+
+  const localUsage = await measureUsage(core, index);
+  if (!localUsage.some(({ isStale }) => isStale) && planCompaction(localUsage).length === 0) return;
+  // A value looks unused if its pack was merged and its file was not.
+  await poolIndex.sync();
+  if (!poolIndex.isUpToDate()) return;
+
+  const usage = await measureUsage(core, index);
+  for (const { id } of usage.filter(({ liveCount }) => liveCount === 0)) await index.removePack(id);
+  for (const group of planCompaction(usage)) {
+    const liveValues: PackValues = new Map();
+    for (const { id } of group) {
+      for (const [sha256, value] of await packTransfers.fetchPack(id, { origin: 'system' })) {
+        const isLive =
+          index.findPackId(getValueKey(sha256)) === id &&
+          catalog.findFilesByHash(sha256).length > 0;
+        if (isLive) liveValues.set(sha256, value);
+      }
+    }
+    // A file that was added meanwhile can revive more values than one pack holds.
+    if (liveValues.size > MAX_PACK_VALUE_COUNT) continue;
+    if (liveValues.size > 0) await packTransfers.uploadPack(liveValues);
+    for (const { id } of group) await index.removePack(id);
+  }
+}
