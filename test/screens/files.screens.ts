@@ -102,4 +102,8 @@ test('empty states', async ({ app, captureScreen }) => {
   await captureScreen('offline-empty');
   await app.navigateTo('LargestFiles');
   await captureScreen('largest-empty');
+  await app.device.updateSettings({ network: 'offline' });
+  await app.restart();
+  await app.navigateTo('Files');
+  await captureScreen('pool-unread');
 });

@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Info from 'lucide-react-native/icons/info';
+import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -22,6 +23,7 @@ import { Sheet } from '../../ui/Sheet';
 import { SheetAction } from '../../ui/SheetRows';
 import { showSheet } from '../../ui/sheets';
 import { SheetShortcut, SheetShortcuts } from '../../ui/SheetShortcuts';
+import { ShareLinkSheet } from '../sharing/ShareLinkSheet';
 import { formatFolderStats } from './folder-text';
 import { ItemIcon } from './ItemIcon';
 import { useFileActions } from './useFileActions';
@@ -95,6 +97,13 @@ function FileActions({ file }: { file: FileItem }) {
           icon={Share2}
           label={t('files.actions.shareFile')}
           onPress={() => actions.shareFile(file)}
+        />
+        <SheetShortcut
+          icon={Link}
+          label={t('files.actions.shareLink')}
+          onPress={() =>
+            showSheet((onClose) => <ShareLinkSheet fileId={file.id} onClose={onClose} />)
+          }
         />
         <SheetShortcut
           icon={file.starred ? StarOff : Star}

@@ -1,5 +1,5 @@
 import { isFile, type Item } from '../../services/catalog/items';
-import { FileThumbnail } from './pending-imports';
+import { FileThumbnail } from '../media/FileThumbnail';
 import { FolderIcon } from './FolderIcon';
 
 export function ItemIcon({ item }: { item: Item }) {

@@ -1,14 +1,14 @@
 import { t } from 'i18next';
 import Download from 'lucide-react-native/icons/download';
-import { getFileKind } from '../../services/catalog/file-kind';
 import { isFile, type Item } from '../../services/catalog/items';
 import type { Engine } from '../../services/engine';
+import { getMediaKind } from '../../services/photos/media-kind';
 import type { DownloadDestination } from '../../services/transfers/transfer';
 import { showChoiceDialog } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
 
 function isMediaFile(item: Item): boolean {
-  return isFile(item) && ['image', 'video'].includes(getFileKind(item.mime));
+  return isFile(item) && getMediaKind(item) !== null;
 }
 
 async function chooseDestination({ ports }: Engine, items: Item[]) {

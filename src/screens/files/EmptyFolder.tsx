@@ -65,7 +65,7 @@ function UnreadPool({ errorCode }: { errorCode: ErrorCode }) {
       .finally(() => setIsSyncing(false));
   }, [isSyncing, accountMonitor, poolIndex, showError]);
 
-  if (isSyncing) return <SkeletonList rowCount={8} style={{ paddingHorizontal: spacing.list }} />;
+  if (isSyncing) return <SkeletonList style={{ paddingHorizontal: spacing.list }} />;
   return (
     <ErrorState
       message={translateErrorInfo({ code: errorCode, params: {} })}

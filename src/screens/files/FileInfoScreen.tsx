@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { FileDetails } from '../../components/files/FileDetails';
 import { FileIndicators } from '../../components/files/FileIndicators';
 import { showItemActions } from '../../components/files/ItemActionsSheet';
-import { FileThumbnail } from '../../components/files/pending-imports';
+import { FileThumbnail } from '../../components/media/FileThumbnail';
 import { useFileActions } from '../../components/files/useFileActions';
 import { useCatalogQuery } from '../../hooks/useCatalogQuery';
 import { useFile } from '../../hooks/useFile';

@@ -5,7 +5,7 @@ import { FileIndicators } from '../../components/files/FileIndicators';
 import { FileName } from '../../components/files/FileName';
 import { getItemPressProps } from '../../components/files/item-press';
 import { ItemMenuButton } from '../../components/files/ItemMenuButton';
-import { FileThumbnail } from '../../components/files/pending-imports';
+import { FileThumbnail } from '../../components/media/FileThumbnail';
 import { SelectionOutline } from '../../components/files/SelectionOutline';
 import { useItemInteraction, type ItemProps } from '../../components/files/useItemInteraction';
 import { formatBytes, formatShortDate, joinDetails } from '../../i18n/format';
@@ -27,9 +27,7 @@ export const FileTile = memo(function FileTile({
   return (
     <View style={layoutStyles.fill}>
       <Touchable {...getItemPressProps(file.id, interaction)} style={styles.tile}>
-        <View style={styles.picture}>
-          <FileThumbnail file={file} />
-        </View>
+        <FileThumbnail file={file} radius={0} iconSize={40} style={styles.picture} />
         <View style={styles.text}>
           <FileName name={file.name} variant="small" />
           <Text variant="detail" color="secondary" numberOfLines={1}>
@@ -50,7 +48,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   tile: { borderRadius: radii.sheet, backgroundColor: colors.card, boxShadow: shadows.card },
   picture: {
     aspectRatio: 10 / 7,
-    overflow: 'hidden',
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,
   },

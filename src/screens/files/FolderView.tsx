@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Breadcrumbs } from '../../components/files/Breadcrumbs';
 import { formatFolderStats, getFolderName } from '../../components/files/folder-text';
 import { SelectionHeader } from '../../components/files/SelectionHeader';
+import { AdSlot } from '../../components/sharing/AdSlot';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useEngine } from '../../hooks/useEngine';
 import { useSelection } from '../../hooks/useSelection';
@@ -12,6 +13,8 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { SkeletonList } from '../../ui/Skeleton';
+import { spacing } from '../../ui/tokens';
 import { useBackHandler } from '../../ui/useBackHandler';
 import { EmptyFolder } from './EmptyFolder';
 import { ItemList } from './ItemList';
@@ -33,13 +36,14 @@ export function FolderView({ folderId, scrollOffsets, onOpenFolder }: FolderView
   const isFocused = useIsFocused();
   const selection = useSelection();
   const [typeFilter, setTypeFilter] = useState<TypeFilter>('all');
-  const { folders, files, uploadIds } = useFolderContents(folderId, typeFilter);
+  const { folders, files, uploadIds, isLoading } = useFolderContents(folderId, typeFilter);
   const items = useMemo(() => [...folders, ...files], [folders, files]);
   const [refreshPool, isRefreshing] = useAsyncAction(() =>
     Promise.all([accountMonitor.refreshAccounts(), poolIndex.sync()]),
   );
 
   const folder = catalog.getFolder(folderId);
+  const stats = catalog.getFolderStats(folderId);
   const parentId = folder?.parentId;
   const openParent = parentId ? () => onOpenFolder(parentId) : undefined;
   useBackHandler(() => openParent?.(), Boolean(parentId) && isFocused && !selection.isActive);
@@ -63,11 +67,19 @@ export function FolderView({ folderId, scrollOffsets, onOpenFolder }: FolderView
   ) : (
     <Header
       title={folder ? getFolderName(folder) : t('routes.files')}
-      subtitle={formatFolderStats(catalog.getFolderStats(folderId))}
+      subtitle={stats.fileCount + stats.folderCount > 0 ? formatFolderStats(stats) : undefined}
       onBack={openParent}
       actions={actions}
     />
   );
+
+  if (isLoading) {
+    return (
+      <Screen header={header}>
+        <SkeletonList />
+      </Screen>
+    );
+  }
 
   return (
     <Screen isScrollable={false} header={header}>
@@ -84,6 +96,7 @@ export function FolderView({ folderId, scrollOffsets, onOpenFolder }: FolderView
         files={files}
         uploadIds={uploadIds}
         selection={selection}
+        banner={<AdSlot style={{ marginVertical: spacing.sm }} />}
         initialScrollOffset={scrollOffsets.get(scrollKey)}
         onScrollOffsetChange={(offset) => scrollOffsets.set(scrollKey, offset)}
         onRefresh={refreshPool}

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FileList } from '../../components/files/FileList';
@@ -7,6 +7,8 @@ import { FileRow } from '../../components/files/FileRow';
 import { FolderTile } from '../../components/files/FolderTile';
 import { usePreferences } from '../../hooks/usePreferences';
 import type { Selection } from '../../hooks/useSelection';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { FileItem } from '../../services/catalog/model';
 import { layoutStyles } from '../../ui/layout-styles';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { spacing } from '../../ui/tokens';
@@ -36,12 +38,18 @@ interface ItemListProps extends ListContents {
 /** Uploads, then folder tiles, then files as rows or tiles. */
 export function ItemList({ files, folders, uploadIds, selection, ...props }: ItemListProps) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const isGrid = usePreferences(({ viewMode }) => viewMode === 'grid') && props.isSortable === true;
   const columnCount = useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
   const rows = useMemo(
     () => createListRows({ files, folders, uploadIds }, { isGrid, columnCount }),
     [files, folders, uploadIds, isGrid, columnCount],
+  );
+  const openPreview = useCallback(
+    (file: FileItem) =>
+      navigation.navigate('Preview', { fileId: file.id, siblings: files.map(({ id }) => id) }),
+    [navigation, files],
   );
 
   function renderRow({ item: row }: { item: ListRow }) {
@@ -66,12 +74,12 @@ export function ItemList({ files, folders, uploadIds, selection, ...props }: Ite
         return (
           <TileRow columnCount={columnCount} gap={spacing.md}>
             {row.files.map((file, column) => (
-              <FileTile key={column} file={file} selection={selection} />
+              <FileTile key={column} file={file} selection={selection} onPress={openPreview} />
             ))}
           </TileRow>
         );
       case 'file':
-        return <FileRow file={row.file} selection={selection} />;
+        return <FileRow file={row.file} selection={selection} onPress={openPreview} />;
     }
   }
 
@@ -91,8 +99,8 @@ export function ItemList({ files, folders, uploadIds, selection, ...props }: Ite
       renderItem={renderRow}
       ListHeaderComponent={
         <>
-          {props.banner}
           {props.isSortable && rows.length > 0 && <ListToolbar />}
+          <View style={styles.banner}>{props.banner}</View>
         </>
       }
       ListEmptyComponent={props.emptyState}
@@ -123,6 +131,7 @@ function TileRow({ columnCount, gap, children }: TileRowProps) {
 }
 
 const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.list },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.xs, paddingHorizontal: spacing.list },
   tiles: { flexDirection: 'row', paddingHorizontal: spacing.list },
   emptyContent: { flexGrow: 1 },

@@ -43,7 +43,7 @@ export function OfflineFilesScreen({ navigation }: ScreenProps<'OfflineFiles'>) 
       tone="warning"
       message={t('files.offline.pendingNotice', { count: pendingCount })}
       action={{ label: t('routes.transfers'), onPress: () => navigation.navigate('Transfers') }}
-      style={{ marginVertical: spacing.sm, marginHorizontal: spacing.list }}
+      style={{ marginVertical: spacing.sm }}
     />
   );
   return (

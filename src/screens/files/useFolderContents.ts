@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useCatalogQuery } from '../../hooks/useCatalogQuery';
 import { useEngine } from '../../hooks/useEngine';
@@ -11,6 +11,8 @@ import { useSortOrder } from './useSortOrder';
 
 /** Shorter than the default, since one folder is listed and only its changed files are sorted. */
 const REFRESH_INTERVAL_MS = 250;
+/** Sorting more files than this takes long enough on a phone to need a skeleton first. */
+const MAX_IMMEDIATE_FILE_COUNT = 5000;
 
 function listUploadIds(list: TransferList, folderId: string): string[] {
   return list
@@ -33,17 +35,20 @@ function useUploadIds(folderId: string): string[] {
 
 /** The sorted subfolders and files of a folder, and its unfinished uploads. */
 export function useFolderContents(folderId: string, typeFilter: TypeFilter) {
+  const { catalog } = useEngine();
   const order = useSortOrder();
   const uploadIds = useUploadIds(folderId);
   const sortFiles = useMemo(() => createFileSorter(order), [order]);
+  const [isLarge] = useState(() => catalog.listFiles(folderId).length > MAX_IMMEDIATE_FILE_COUNT);
+  const isLoading = useDeferredValue(false, isLarge);
   const items = useCatalogQuery(
-    (catalog) => ({
+    () => ({
       folders: typeFilter === 'all' ? listSortedSubfolders(catalog, folderId, order) : [],
-      files: filterByType(sortFiles(catalog.listFiles(folderId)), typeFilter),
+      files: isLoading ? [] : filterByType(sortFiles(catalog.listFiles(folderId)), typeFilter),
     }),
     // With the upload count, a finished upload's file appears in the render that removes its row.
-    [folderId, typeFilter, order, sortFiles, uploadIds.length],
+    [folderId, typeFilter, order, sortFiles, isLoading, uploadIds.length],
     REFRESH_INTERVAL_MS,
   );
-  return { ...items, uploadIds };
+  return { ...items, uploadIds, isLoading };
 }
