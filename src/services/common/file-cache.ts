@@ -1,10 +1,9 @@
 import type { AppDirectory, FileSystem } from '../../ports/file-system';
+import { LruIndex } from '../../utils/lru-index';
 
 /** A directory of files with a bounded total size. Evicts the least recently used first. */
 export class FileCache {
-  /** Ordered from the least to the most recently used. */
-  private readonly sizesByName = new Map<string, number>();
-  private totalBytes = 0;
+  private readonly index = new LruIndex();
 
   constructor(
     private readonly files: FileSystem,
@@ -15,7 +14,7 @@ export class FileCache {
   async load(): Promise<void> {
     const entries = await this.files.listDirectory(this.getUri());
     entries.sort((left, right) => left.modifiedAt - right.modifiedAt);
-    for (const { name, sizeBytes } of entries) this.markUsed(name, sizeBytes);
+    for (const { name, sizeBytes } of entries) this.index.markUsed(name, sizeBytes);
   }
 
   getUri(...segments: string[]): string {
@@ -24,52 +23,40 @@ export class FileCache {
 
   /** Marks the file as used, and returns false if it is unknown. Does no I/O. */
   touchFile(name: string): boolean {
-    const sizeBytes = this.sizesByName.get(name);
-    if (sizeBytes !== undefined) this.markUsed(name, sizeBytes);
+    const sizeBytes = this.index.getSize(name);
+    if (sizeBytes !== undefined) this.index.markUsed(name, sizeBytes);
     return sizeBytes !== undefined;
   }
 
   async findUri(name: string): Promise<string | null> {
     const stat = await this.files.statFile(this.getUri(name));
-    if (stat) this.markUsed(name, stat.sizeBytes);
-    else this.removeName(name);
+    if (stat) this.index.markUsed(name, stat.sizeBytes);
+    else this.index.removeKey(name);
     return stat && this.getUri(name);
   }
 
   /** Counts a file that was written to `getUri(name)`, and evicts others to make room for it. */
   async registerFile(name: string, sizeBytes: number): Promise<void> {
-    this.markUsed(name, sizeBytes);
-    for (const oldestName of this.sizesByName.keys()) {
-      if (this.totalBytes <= this.maxBytes || oldestName === name) return;
+    this.index.markUsed(name, sizeBytes);
+    for (const oldestName of this.index.iterateKeys()) {
+      if (this.index.totalBytes <= this.maxBytes || oldestName === name) return;
       await this.deleteFile(oldestName);
     }
   }
 
   async deleteFiles(shouldDelete: (name: string) => boolean): Promise<void> {
-    for (const name of [...this.sizesByName.keys()].filter(shouldDelete))
+    for (const name of [...this.index.iterateKeys()].filter(shouldDelete))
       await this.deleteFile(name);
   }
 
   /** Also deletes the files of an earlier run, so it can take the place of `load`. */
   async clear(): Promise<void> {
-    this.sizesByName.clear();
-    this.totalBytes = 0;
+    this.index.clear();
     await this.files.deleteEntry(this.getUri());
   }
 
   private deleteFile(name: string): Promise<void> {
-    this.removeName(name);
+    this.index.removeKey(name);
     return this.files.deleteEntry(this.getUri(name));
-  }
-
-  private markUsed(name: string, sizeBytes: number): void {
-    this.removeName(name);
-    this.sizesByName.set(name, sizeBytes);
-    this.totalBytes += sizeBytes;
-  }
-
-  private removeName(name: string): void {
-    this.totalBytes -= this.sizesByName.get(name) ?? 0;
-    this.sizesByName.delete(name);
   }
 }

@@ -1,5 +1,6 @@
 import type { FileSystem } from '../../ports/file-system';
 import { MIB } from '../../utils/bytes';
+import { LruIndex } from '../../utils/lru-index';
 import { toSafeLocalName } from '../transfers/download/local-names';
 import { getContentKey, type FileContent } from './file-content';
 
@@ -12,9 +13,7 @@ const MIN_ENTRY_COUNT = 3;
 
 /** Downloaded files in the private cache directory. Evicts the least recently used first. */
 export class DownloadCache {
-  /** Ordered from the least to the most recently used. */
-  private readonly sizesByKey = new Map<string, number>();
-  private totalBytes = 0;
+  private readonly index = new LruIndex();
 
   constructor(
     private readonly files: FileSystem,
@@ -28,12 +27,12 @@ export class DownloadCache {
       if (file) entries.push({ ...file, key: directory.name });
     }
     entries.sort((left, right) => left.modifiedAt - right.modifiedAt);
-    for (const { key, sizeBytes } of entries) this.markUsed(key, sizeBytes);
+    for (const { key, sizeBytes } of entries) this.index.markUsed(key, sizeBytes);
     await this.evictEntries(0);
   }
 
   getTotalBytes(): number {
-    return this.totalBytes;
+    return this.index.totalBytes;
   }
 
   private getUri(content: FileContent): string {
@@ -42,18 +41,18 @@ export class DownloadCache {
 
   async findUri(content: FileContent): Promise<string | null> {
     const key = getContentKey(content);
-    if (!this.sizesByKey.has(key)) return null;
+    if (this.index.getSize(key) === undefined) return null;
     const uri = this.getUri(content);
     if (!(await this.files.statFile(uri))) {
       // Either the pool file was renamed or the system cleared the cache.
       const [cachedFile] = await this.files.listDirectory(this.getDirectoryUri(key));
       if (!cachedFile) {
-        this.removeKey(key);
+        this.index.removeKey(key);
         return null;
       }
       await this.files.moveFile(cachedFile.uri, uri);
     }
-    this.markUsed(key, content.sizeBytes);
+    this.index.markUsed(key, content.sizeBytes);
     return uri;
   }
 
@@ -61,14 +60,13 @@ export class DownloadCache {
   async addFile(content: FileContent, sourceUri: string): Promise<string> {
     const uri = this.getUri(content);
     await this.files.moveFile(sourceUri, uri);
-    this.markUsed(getContentKey(content), content.sizeBytes);
+    this.index.markUsed(getContentKey(content), content.sizeBytes);
     await this.evictEntries(MIN_ENTRY_COUNT);
     return uri;
   }
 
   async clear(): Promise<void> {
-    this.sizesByKey.clear();
-    this.totalBytes = 0;
+    this.index.clear();
     await this.files.deleteEntry(this.getDirectoryUri());
   }
 
@@ -76,23 +74,13 @@ export class DownloadCache {
     return this.files.getAppUri('cache', DIRECTORY_NAME, ...segments);
   }
 
-  private markUsed(key: string, sizeBytes: number): void {
-    this.removeKey(key);
-    this.sizesByKey.set(key, sizeBytes);
-    this.totalBytes += sizeBytes;
-  }
-
-  private removeKey(key: string): void {
-    this.totalBytes -= this.sizesByKey.get(key) ?? 0;
-    this.sizesByKey.delete(key);
-  }
-
   private async evictEntries(minEntryCount: number): Promise<void> {
-    for (const key of this.sizesByKey.keys()) {
-      const entryCount = this.sizesByKey.size;
-      const isWithinLimits = this.totalBytes <= this.maxBytes && entryCount <= MAX_ENTRY_COUNT;
+    for (const key of this.index.iterateKeys()) {
+      const { entryCount } = this.index;
+      const isWithinLimits =
+        this.index.totalBytes <= this.maxBytes && entryCount <= MAX_ENTRY_COUNT;
       if (isWithinLimits || entryCount <= minEntryCount) return;
-      this.removeKey(key);
+      this.index.removeKey(key);
       await this.files.deleteEntry(this.getDirectoryUri(key));
     }
   }
