@@ -49,7 +49,7 @@ export async function startLocalProviders(options: LocalProvidersOptions): Promi
     startBehindProxy('s3', startS3Server, options),
     startBehindProxy('webdav', startWebDavServer, options),
   ]);
-  const [, , , telegram] = providers;
+  const [, oneDrive, , telegram] = providers;
   let overrides = createOverrides();
 
   function selectProxies(type?: ProviderType): LinkProxy[] {
@@ -110,6 +110,7 @@ export async function startLocalProviders(options: LocalProvidersOptions): Promi
       await server.setExternalUsage(accountId, usedBytes);
     },
 
+    requireOneDriveScope: (accountId, scope) => oneDrive.server.requireScope(accountId, scope),
     setQuota: (accountId, quotaBytes) => findServer(accountId).setQuota(accountId, quotaBytes),
     listObjects: (accountId) => findServer(accountId).listObjects(accountId),
     readObject: (accountId, objectPath) => findServer(accountId).readObject(accountId, objectPath),

@@ -42,4 +42,6 @@ export interface ServerControl extends Omit<
   getTraffic(provider?: ProviderType): Promise<Traffic>;
   clearTraffic(): Promise<void>;
   setTelegramFileLimit(sizeBytes: number): Promise<void>;
+  /** Makes the account refuse every token that lacks `scope`. */
+  requireOneDriveScope(accountId: string, scope: string): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import type { tl } from '@mtcute/core';
 import type { CodeSignInSession, CodeSignInStep } from '../../../src/ports/providers';
 import { StorageError } from '../../../src/ports/storage';
+import { extractDigits } from '../../../src/utils/digits';
 import type { TelegramApi } from './api';
 import { createUnexpectedReplyError, isTelegramError, TelegramError } from './errors';
 import type { ApiRegistration } from './rpc-client';
@@ -18,9 +19,6 @@ const REJECTION_REASONS: Record<string, RejectionReason> = {
   PHONE_CODE_EXPIRED: 'expiredCode',
   PASSWORD_HASH_INVALID: 'invalidPassword',
 };
-
-/** Zero to nine on Latin, Arabic, Persian and Devanagari keypads. */
-const DIGITS = '0123456789٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९';
 
 export class TelegramSignIn implements CodeSignInSession {
   private readonly controller = new AbortController();
@@ -101,13 +99,6 @@ export class TelegramSignIn implements CodeSignInSession {
     const credentials = this.api.credentials.values;
     return { kind: 'done', result: { credentials, identity: String(user.id), displayName } };
   }
-}
-
-function extractDigits(text: string): string {
-  return [...text.normalize('NFKC')]
-    .filter((character) => DIGITS.includes(character))
-    .map((digit) => DIGITS.indexOf(digit) % 10)
-    .join('');
 }
 
 function toCodeStep(type: tl.auth.TypeSentCodeType): CodeStep {

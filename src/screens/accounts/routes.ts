@@ -1,10 +1,12 @@
 import type { ScreenMap } from '../../navigation/routes';
+import type { ProviderType } from '../../ports/providers';
 import { AccountDetailScreen } from './AccountDetailScreen';
 import { AccountsScreen } from './AccountsScreen';
 import { AddAccountScreen } from './AddAccountScreen';
 
 export type AccountsParams = {
-  AddAccount: { reconnectAccountId?: string } | undefined;
+  /** Without parameters, it lists the providers. */
+  AddAccount: { providerType?: ProviderType; reconnectAccountId?: string } | undefined;
   Accounts: undefined;
   AccountDetail: { accountId: string };
 };

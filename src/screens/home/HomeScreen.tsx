@@ -1,9 +1,88 @@
-// SCAFFOLD
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import UploadIcon from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { NoAccountsState } from '../../components/accounts/NoAccountsState';
+import { BackupStatusCard } from '../../components/backup/BackupStatusCard';
+import { AdSlot } from '../../components/sharing/AdSlot';
+import { useHasAccounts } from '../../hooks/useAccounts';
+import { usePoolRefresh } from '../../hooks/usePoolRefresh';
+import { useUpload } from '../../hooks/useUpload';
+import type { ScreenProps } from '../../navigation/routes';
+import { ROOT_FOLDER_ID } from '../../services/catalog/model';
+import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { Logo } from '../../ui/Logo';
 import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/tokens';
+import { AccountBars } from './AccountBars';
+import { PoolCard } from './PoolCard';
+import { PoolContents } from './PoolContents';
+import { PoolNotices } from './PoolNotices';
+import { TransfersButton } from './TransfersButton';
 
-export function HomeScreen() {
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
-  return <Screen header={<Header title={t('routes.home')} />} />;
+  const hasAccounts = useHasAccounts();
+  const { pickAndUploadFiles } = useUpload();
+  const [refreshPool, isRefreshing] = usePoolRefresh();
+
+  const header = (
+    <Header
+      leading={<Logo />}
+      title={t('common.appName')}
+      subtitle={t('common.tagline')}
+      actions={
+        <>
+          <IconButton
+            variant="card"
+            icon={Search}
+            label={t('common.search')}
+            onPress={() => navigation.navigate('Search')}
+          />
+          <TransfersButton />
+        </>
+      }
+    />
+  );
+  if (!hasAccounts) {
+    return (
+      <Screen header={header}>
+        <PoolCard />
+        <NoAccountsState />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} onRefresh={refreshPool} isRefreshing={isRefreshing}>
+      <PoolCard />
+      <View style={styles.buttons}>
+        <Button
+          icon={UploadIcon}
+          label={t('common.upload')}
+          onPress={() => pickAndUploadFiles(ROOT_FOLDER_ID)}
+          style={styles.button}
+        />
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('common.addAccount')}
+          onPress={() => navigation.navigate('AddAccount')}
+          style={styles.button}
+        />
+      </View>
+      <PoolNotices />
+      <AccountBars />
+      <BackupStatusCard />
+      <AdSlot />
+      <PoolContents />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.xs },
+  button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatAccountUsage } from '../../components/accounts/account-usage';
+import { AccountStatusBadge } from '../../components/accounts/AccountStatusBadge';
+import { AccountUsageBar } from '../../components/accounts/AccountUsageBar';
+import { AccountIcon } from '../../components/accounts/ProviderIcon';
+import { useAccounts } from '../../hooks/useAccounts';
+import { isolateText } from '../../i18n/bidi';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { HomeSection } from './HomeSection';
+
+export function AccountBars() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const accounts = useAccounts();
+  return (
+    <HomeSection title={t('routes.accounts')} onSeeAll={() => navigation.navigate('Accounts')}>
+      <Card style={styles.card}>
+        {accounts.map((account) => (
+          <Touchable
+            key={account.id}
+            onPress={() => navigation.navigate('AccountDetail', { accountId: account.id })}
+            style={styles.row}
+          >
+            <AccountIcon account={account} size={36} />
+            <View style={styles.body}>
+              <View style={styles.labels}>
+                <Text variant="small" weight={600} numberOfLines={1} style={styles.name}>
+                  {isolateText(account.label)}
+                </Text>
+                {account.status === 'ok' ? (
+                  <Text variant="badge" weight={500} color="secondary">
+                    {formatAccountUsage(account)}
+                  </Text>
+                ) : (
+                  <AccountStatusBadge account={account} />
+                )}
+              </View>
+              <AccountUsageBar account={account} />
+            </View>
+          </Touchable>
+        ))}
+      </Card>
+    </HomeSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
+  body: { flex: 1, gap: 6 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+});

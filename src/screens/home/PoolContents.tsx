@@ -1,0 +1,86 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { FileRow } from '../../components/files/FileRow';
+import { FolderTile } from '../../components/files/FolderTile';
+import { useCatalogQuery } from '../../hooks/useCatalogQuery';
+import { useEngine } from '../../hooks/useEngine';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Catalog } from '../../services/catalog/catalog';
+import { ROOT_FOLDER_ID, type Folder } from '../../services/catalog/model';
+import { listRecentFiles } from '../../services/catalog/queries';
+import { EmptyState } from '../../ui/EmptyState';
+import { layoutStyles } from '../../ui/layout-styles';
+import { SkeletonList } from '../../ui/Skeleton';
+import { spacing } from '../../ui/tokens';
+import { HomeSection } from './HomeSection';
+
+const FOLDER_COUNT = 4;
+const RECENT_FILE_COUNT = 5;
+
+/** The top-level folders that hold the most files. */
+function listMainFolders(catalog: Catalog) {
+  const getFileCount = (folder: Folder) => catalog.getFolderStats(folder.id).fileCount;
+  return [...catalog.tree.listSubfolders(ROOT_FOLDER_ID)]
+    .sort((a, b) => getFileCount(b) - getFileCount(a))
+    .slice(0, FOLDER_COUNT);
+}
+
+export function PoolContents() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const folders = useCatalogQuery(listMainFolders, []);
+  const recentFiles = useCatalogQuery((catalog) => listRecentFiles(catalog, RECENT_FILE_COUNT), []);
+  if (folders.length + recentFiles.length === 0) return <NoFilesState />;
+
+  const openRootFolder = () =>
+    navigation.navigate('Tabs', { screen: 'Files', params: { folderId: ROOT_FOLDER_ID } });
+  const folderRows = [folders.slice(0, 2), folders.slice(2)].filter((row) => row.length > 0);
+  return (
+    <>
+      {folders.length > 0 && (
+        <HomeSection title={t('home.folders')} onSeeAll={openRootFolder}>
+          <View style={styles.folders}>
+            {folderRows.map((row, rowIndex) => (
+              <View key={rowIndex} style={styles.folderRow}>
+                {row.map((folder) => (
+                  <FolderTile key={folder.id} folder={folder} />
+                ))}
+                {row.length === 1 && <View style={layoutStyles.fill} />}
+              </View>
+            ))}
+          </View>
+        </HomeSection>
+      )}
+      {recentFiles.length > 0 && (
+        <HomeSection title={t('home.recentFiles')}>
+          <View style={styles.files}>
+            {recentFiles.map((file) => (
+              <FileRow key={file.id} file={file} />
+            ))}
+          </View>
+        </HomeSection>
+      )}
+    </>
+  );
+}
+
+/** The pool is not known to be empty until an account's index has been read. */
+function NoFilesState() {
+  const { t } = useTranslation();
+  const isLoading = useStore(
+    useEngine().poolIndex.store,
+    ({ status, poolId }) => status === 'connecting' && poolId === null,
+  );
+  if (isLoading) return <SkeletonList rowCount={3} />;
+  return (
+    <EmptyState icon={FileUp} title={t('home.noFilesTitle')} message={t('home.noFilesMessage')} />
+  );
+}
+
+const styles = StyleSheet.create({
+  folders: { gap: spacing.lg },
+  folderRow: { flexDirection: 'row', gap: spacing.lg },
+  files: { marginHorizontal: -spacing.list },
+});

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { AccountNotice } from '../../components/accounts/AccountNotice';
+import { useAccounts } from '../../hooks/useAccounts';
+import { formatList } from '../../i18n/format';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Notice } from '../../ui/Notice';
+
+export function PoolNotices() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const failingAccounts = useAccounts().filter((account) => account.status !== 'ok');
+  const [firstAccount] = failingAccounts;
+  return (
+    <>
+      {failingAccounts.length > 1 ? (
+        <Notice
+          tone="warning"
+          title={t('home.attentionTitle', { count: failingAccounts.length })}
+          message={formatList(failingAccounts.map((account) => account.label))}
+          action={{ label: t('home.review'), onPress: () => navigation.navigate('Accounts') }}
+        />
+      ) : (
+        firstAccount && <AccountNotice account={firstAccount} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useStore } from 'zustand';
+import {
+  confirmCancellation,
+  confirmMobileData,
+} from '../../components/transfers/transfer-dialogs';
+import { useEngine } from '../../hooks/useEngine';
+import { useShowError } from '../../hooks/useShowError';
+import { useQueueValue } from '../../hooks/useTransfer';
+import { needsMobileDataConsent } from '../../services/transfers/batch-prompts';
+
+export type QueueState = ReturnType<typeof useQueueState>;
+
+/** The state of the whole queue, and the actions that apply to all of it. */
+export function useQueueState() {
+  const engine = useEngine();
+  const { transfers, transferRates } = engine;
+  const { list } = transfers;
+  const showError = useShowError();
+  const summary = useStore(list.summaryStore);
+  const isPausedAll = useStore(transfers.controls, (controls) => controls.isPausedAll);
+  const { running, queued, paused, failed } = summary.counts;
+
+  const getNextTransfer = () => list.getTransfer(list.listIds('queued', 1)[0] ?? '');
+  const waitReason = useQueueValue(() => {
+    const transfer = getNextTransfer();
+    return transfer ? transfers.getWaitReason(transfer) : null;
+  });
+  const canUseMobileData = useQueueValue(() =>
+    needsMobileDataConsent(transfers, getNextTransfer()),
+  );
+  const timeLeftMs = useQueueValue(() => transferRates.getTimeLeftMs());
+  const isPaused = isPausedAll || (running + queued === 0 && paused > 0);
+
+  async function togglePause() {
+    await transfers.setPausedAll(!isPaused);
+    if (isPaused) await transfers.resumeTransfers(list.listIds('paused'));
+  }
+
+  function cancelUnfinished() {
+    // Queued transfers are stopped first, so that none starts in the slot of a running one.
+    const states = ['queued', 'running', 'paused', 'failed'] as const;
+    return confirmCancellation(
+      transfers,
+      states.flatMap((state) => list.listIds(state)),
+    );
+  }
+
+  return {
+    summary,
+    pendingCount: running + queued + paused,
+    unfinishedCount: running + queued + paused + failed,
+    isPaused,
+    isPausedAll,
+    /** Why the next queued transfer cannot start. */
+    waitReason,
+    canUseMobileData,
+    timeLeftMs,
+    togglePause: () => togglePause().catch(showError),
+    retryFailed: () => transfers.resumeTransfers(list.listIds('failed')).catch(showError),
+    cancelUnfinished: () => cancelUnfinished().catch(showError),
+    requestMobileData: () => confirmMobileData(engine).catch(showError),
+  };
+}
