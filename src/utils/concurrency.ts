@@ -11,6 +11,12 @@ export async function forEachConcurrently<T>(
   const runItem = async (item: T) => {
     if (errors.length === 0) await processItem(item).catch((error) => errors.push(error));
   };
-  await queue.addAll(items.map((item) => () => runItem(item)));
+  for (const item of items) {
+    // Backpressure, so that a list of 100,000 items does not become as many pending tasks.
+    if (queue.size >= concurrency) await queue.onSizeLessThan(concurrency);
+    if (errors.length > 0) break;
+    void queue.add(() => runItem(item));
+  }
+  await queue.onIdle();
   if (errors.length > 0) throw errors[0];
 }

@@ -1,8 +1,8 @@
-import type { FileView } from './file-view';
-import type { FileItem } from './model';
+import { isStored, type FileView } from './file-view';
+import type { FileItem, Version } from './model';
 
 /** Marks the few file records that a query must parse, so that the rest stay unparsed. */
-export const RECORD_TAGS = ['garbage', 'purged', 'moved'] as const;
+export const RECORD_TAGS = ['garbage', 'purged', 'moved', 'degraded'] as const;
 export type RecordTag = (typeof RECORD_TAGS)[number];
 
 /** A record in memory: its serialised form, and what listings need without parsing it. */
@@ -23,11 +23,21 @@ export interface RecordPage {
   readonly entries: RecordEntry[];
 }
 
+/** True if a chunk has a missing or damaged replica, or is on fewer accounts than required. */
+function isDegraded({ chunks, requiredCopies }: Version): boolean {
+  return chunks.some(
+    ({ replicas }) =>
+      !replicas.every(isStored) ||
+      new Set(replicas.map(({ accountId }) => accountId)).size < requiredCopies,
+  );
+}
+
 export function listTags(view: FileView): RecordTag[] {
   const tags: RecordTag[] = [];
   if (view.garbage.length > 0) tags.push('garbage');
   if (view.purgedHashes.length > 0) tags.push('purged');
   if (view.ownerIds.size > 0) tags.push('moved');
+  if (view.versions.some(({ version }) => isDegraded(version))) tags.push('degraded');
   return tags;
 }
 

@@ -6,7 +6,7 @@ import { DestinationDirectory } from './destination-directory';
 import { toSafeLocalName } from './local-names';
 import { VersionFetch } from './version-fetch';
 
-function throwDestinationError(): never {
+export function throwDestinationError(): never {
   throw new EngineError('destinationUnavailable');
 }
 

@@ -1,0 +1,96 @@
+import { CoalescedTask } from '../../utils/coalesced-task';
+import { Emitter } from '../../utils/emitter';
+import { getOrCreate } from '../../utils/maps';
+import { forEachInSlices } from '../common/time-slicer';
+import type { Catalog } from './catalog';
+import type { FileItem, Version } from './model';
+import { FILE_KIND } from './record';
+import type { RecordEntry } from './record-entry';
+
+interface ScanRules<T> {
+  /** The accounts that the values depend on. Every file is scanned again when they change. */
+  listAccountIds(): string[];
+  /** False if the file certainly has no value, so that its record need not be parsed. */
+  isCandidate(entry: RecordEntry, accountIds: string[]): boolean;
+  /** `versions` has the current version first. */
+  deriveValue(fileId: string, versions: [Version, ...Version[]], accountIds: string[]): T | null;
+}
+
+export interface FileGroup {
+  files: FileItem[];
+  sizeBytes: number;
+}
+
+export const EMPTY_FILE_GROUP: FileGroup = { files: [], sizeBytes: 0 };
+
+export function mentionsAnyAccount(entry: RecordEntry, accountIds: string[]): boolean {
+  return accountIds.some((accountId) => entry.json.includes(accountId));
+}
+
+/** A value derived from each file's replicas. A refresh parses only the records that have changed. */
+export class FileScan<T> {
+  /** By file id, as of the latest refresh. Includes trashed and system files. */
+  readonly values = new Map<string, T>();
+  /** Fires with the file's id whenever a value is derived. */
+  readonly changes = new Emitter<string>();
+
+  private readonly task = new CoalescedTask(() => this.scanChangedFiles());
+  private scannedSequence = 0;
+  private scannedAccountsKey: string | null = null;
+
+  constructor(
+    private readonly catalog: Catalog,
+    private readonly rules: ScanRules<T>,
+  ) {}
+
+  refreshValues(): Promise<void> {
+    return this.task.requestRun();
+  }
+
+  /** Refreshes, then puts each live file into the group of each key of its value. */
+  async groupLiveFiles<K>(listKeys: (value: T) => readonly K[]): Promise<Map<K, FileGroup>> {
+    const { catalog } = this;
+    await this.refreshValues();
+    const groups = new Map<K, FileGroup>();
+    await forEachInSlices(catalog.ports.clock, Array.from(this.values.keys()), (fileId) => {
+      const file = catalog.getFile(fileId);
+      const value = this.values.get(fileId);
+      if (!file || value === undefined || !catalog.isFileLive(file)) return;
+      for (const key of listKeys(value)) {
+        const group = getOrCreate(groups, key, () => ({ files: [], sizeBytes: 0 }));
+        group.files.push(file);
+        group.sizeBytes += file.sizeBytes;
+      }
+    });
+    return groups;
+  }
+
+  private async scanChangedFiles(): Promise<void> {
+    const { records, ports } = this.catalog;
+    const { sequence } = records;
+    const accountIds = this.rules.listAccountIds().sort();
+    const entries =
+      accountIds.join() === this.scannedAccountsKey
+        ? records.listEntriesSince(this.scannedSequence)
+        : Array.from(records.getEntries(FILE_KIND).values());
+    await forEachInSlices(ports.clock, entries, (entry) => {
+      if (entry.page.kind === FILE_KIND) this.scanFile(entry, accountIds);
+    });
+    this.scannedSequence = sequence;
+    this.scannedAccountsKey = accountIds.join();
+  }
+
+  private scanFile(entry: RecordEntry, accountIds: string[]): void {
+    const isCandidate = entry.file !== null && this.rules.isCandidate(entry, accountIds);
+    const [current, ...older] = isCandidate ? this.catalog.getVersions(entry.id) : [];
+    const value = current
+      ? this.rules.deriveValue(entry.id, [current, ...older], accountIds)
+      : null;
+    if (value === null) {
+      this.values.delete(entry.id);
+    } else {
+      this.values.set(entry.id, value);
+      this.changes.emit(entry.id);
+    }
+  }
+}

@@ -1,0 +1,22 @@
+import type { Core } from '../core';
+import { AccountMigration } from './account-migration';
+import { ChunkRunner } from './chunk-runner';
+import { HealthCheck } from './health-check';
+import { RedundancyMonitor } from './redundancy-monitor';
+import { ReplicaRepair } from './replica-repair';
+import { WeeklyCheck } from './weekly-check';
+
+/** Each service comes after the ones that it uses. */
+export function createHealthServices(core: Core) {
+  const chunkRunner = new ChunkRunner(core.ports);
+  const redundancy = new RedundancyMonitor(core);
+  const replicaRepair = new ReplicaRepair(core, redundancy, chunkRunner);
+  const healthCheck = new HealthCheck(core, redundancy, replicaRepair);
+  return {
+    redundancy,
+    replicaRepair,
+    healthCheck,
+    weeklyCheck: new WeeklyCheck(core, healthCheck),
+    migration: new AccountMigration(core, chunkRunner),
+  };
+}

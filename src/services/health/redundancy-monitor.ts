@@ -1,0 +1,139 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { Unsubscribe } from '../../ports/device';
+import { CoalescedTask } from '../../utils/coalesced-task';
+import { createThrottle } from '../../utils/throttle';
+import { FileScan, mentionsAnyAccount, type FileGroup } from '../catalog/file-scan';
+import { createPersistedStore } from '../common/persisted-store';
+import type { Core, Service } from '../core';
+import { listHolderIds, listRemovedAccountIds } from './chunks';
+import { assessFile, type FileAssessment, type FileCondition } from './file-condition';
+
+const MIN_REFRESH_DELAY_MS = 250;
+/** Grouping visits every degraded file, so the delay grows with them: 10 s at 100,000. */
+const REFRESH_DELAY_MS_PER_FILE = 0.1;
+/** Files that are found unrepairable within this time share one alert. */
+const ALERT_DELAY_MS = 60_000;
+
+const savedSchema = z.object({ alertedCount: z.int().catch(0) });
+
+/** Covers live files only. */
+interface RedundancyState {
+  /** Null until the first scan has ended. */
+  summary: {
+    underReplicatedCount: number;
+    unavailableCount: number;
+    unrepairableCount: number;
+  } | null;
+  filesByCondition: Map<FileCondition, FileGroup>;
+}
+
+/** Knows, from the catalog alone, which files lack replicas and which depend on one account. */
+export class RedundancyMonitor implements Service {
+  readonly store = createStore<RedundancyState>(() => ({
+    summary: null,
+    filesByCondition: new Map(),
+  }));
+  readonly assessments: FileScan<FileAssessment>;
+
+  private readonly soleHolderIds: FileScan<string[]>;
+  private readonly saved;
+  private readonly refreshTask = new CoalescedTask(() => this.updateStore());
+  private readonly alertThrottle = createThrottle(() => this.alertIfWorse(), ALERT_DELAY_MS);
+  private refreshTimer: ReturnType<typeof setTimeout> | undefined;
+  private subscriptions: Unsubscribe[] = [];
+
+  constructor(private readonly core: Core) {
+    const { catalog, accounts, ports } = core;
+    const listAccountIds = () => listRemovedAccountIds(accounts);
+    this.saved = createPersistedStore(ports.keyValue, 'redundancy', savedSchema);
+    this.assessments = new FileScan(catalog, {
+      listAccountIds,
+      isCandidate: (entry, removedIds) =>
+        catalog.records.getTaggedEntries('degraded').has(entry) ||
+        mentionsAnyAccount(entry, removedIds),
+      deriveValue: assessFile,
+    });
+    this.soleHolderIds = new FileScan(catalog, {
+      listAccountIds,
+      isCandidate: () => true,
+      deriveValue: (_fileId, [{ chunks }], removedIds) => {
+        const accountIds = chunks
+          .map((chunk) => listHolderIds(chunk, removedIds))
+          .flatMap((holderIds) => (holderIds.length === 1 ? holderIds : []));
+        return accountIds.length > 0 ? [...new Set(accountIds)] : null;
+      },
+    });
+  }
+
+  load(): Promise<void> {
+    return this.saved.load();
+  }
+
+  start(): void {
+    const { catalog, accounts } = this.core;
+    this.subscriptions = [
+      catalog.changes.subscribe(() => this.scheduleRefresh()),
+      accounts.availabilityChanges.subscribe(() => this.scheduleRefresh()),
+    ];
+    this.scheduleRefresh();
+  }
+
+  async stop(): Promise<void> {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    clearTimeout(this.refreshTimer);
+    await this.refreshTask.waitUntilIdle();
+    this.alertThrottle.cancel();
+  }
+
+  refreshSummary(): Promise<void> {
+    return this.refreshTask.requestRun();
+  }
+
+  /** Emits a pending alert now, for work after which the process may be suspended. */
+  async flushAlert(): Promise<void> {
+    await this.refreshSummary();
+    this.alertThrottle.flush();
+  }
+
+  /** By account id: the live files that could not be read without that account. */
+  computeExposure(): Promise<Map<string, FileGroup>> {
+    return this.soleHolderIds.groupLiveFiles((accountIds) => accountIds);
+  }
+
+  private scheduleRefresh(): void {
+    const delayMs = this.assessments.values.size * REFRESH_DELAY_MS_PER_FILE;
+    this.refreshTimer ??= setTimeout(
+      () => {
+        this.refreshTimer = undefined;
+        this.refreshSummary().catch(this.core.ports.reportCrash);
+      },
+      Math.max(MIN_REFRESH_DELAY_MS, delayMs),
+    );
+  }
+
+  private async updateStore(): Promise<void> {
+    const filesByCondition = await this.assessments.groupLiveFiles(({ condition }) => [condition]);
+    const countFiles = (key: FileCondition) => filesByCondition.get(key)?.files.length ?? 0;
+    const summary = {
+      underReplicatedCount: countFiles('underReplicated'),
+      unavailableCount: countFiles('unavailable'),
+      unrepairableCount: countFiles('unrepairable'),
+    };
+    this.store.setState({ summary, filesByCondition });
+    const { alertedCount } = this.saved.getState();
+    if (summary.unrepairableCount > alertedCount) this.alertThrottle.schedule();
+    if (summary.unrepairableCount < alertedCount) this.saveAlertedCount(summary.unrepairableCount);
+  }
+
+  private alertIfWorse(): void {
+    const count = this.store.getState().summary?.unrepairableCount ?? 0;
+    if (count <= this.saved.getState().alertedCount) return;
+    this.core.alerts.emit({ kind: 'filesUnrepairable', count });
+    this.saveAlertedCount(count);
+  }
+
+  private saveAlertedCount(alertedCount: number): void {
+    this.saved.update({ alertedCount }).catch(this.core.ports.reportCrash);
+  }
+}

@@ -1,0 +1,54 @@
+import type { PickedDirectory } from '../../ports/sharing';
+import type { Catalog } from '../catalog/catalog';
+import { getFileKind } from '../catalog/file-kind';
+import { isFile, type Item } from '../catalog/items';
+import type { FileItem } from '../catalog/model';
+import { listLiveFiles } from '../catalog/queries';
+import { EngineError } from '../common/errors';
+import { forEachInSlices } from '../common/time-slicer';
+import type { Core } from '../core';
+import { assertFreeSpace, prepareDirectoryTree, type PlannedDownload } from './directory-tree';
+import { LibraryContents } from './library-contents';
+import type { RestoreEntry } from './restore-log';
+
+export type RestoreDestination =
+  ({ kind: 'directory' } & PickedDirectory) | { kind: 'mediaLibrary' };
+
+/** The photos and videos among and below `items`. */
+export function listLibraryFiles(catalog: Catalog, items: Item[]): FileItem[] {
+  return items
+    .flatMap((item) => (isFile(item) ? item : listLiveFiles(catalog, item.id)))
+    .filter(({ mime }) => ['image', 'video'].includes(getFileKind(mime)));
+}
+
+function createFileEntry({ file, destination }: PlannedDownload): RestoreEntry {
+  const { id, name, sizeBytes } = file;
+  return { type: 'file', id, name, sizeBytes, state: 'pending', destination };
+}
+
+async function planLibraryRestore(core: Core, items: Item[]): Promise<RestoreEntry[]> {
+  const files = listLibraryFiles(core.catalog, items);
+  if (files.length === 0) throw new EngineError('noMediaSelected');
+  const library = await LibraryContents.load(core.ports);
+  let requiredBytes = 0;
+  await forEachInSlices(core.ports.clock, files, (file) => {
+    if (!library.hasAssetNamed(file)) requiredBytes += file.sizeBytes;
+  });
+  await assertFreeSpace(core, requiredBytes);
+  return files.map((file) => createFileEntry({ file, destination: { kind: 'mediaLibrary' } }));
+}
+
+/** Checks the free space, prepares the destination, and returns the entries of a new restore. */
+export async function planRestore(
+  core: Core,
+  items: Item[],
+  destination: RestoreDestination,
+): Promise<RestoreEntry[]> {
+  if (destination.kind === 'mediaLibrary') return planLibraryRestore(core, items);
+  const { downloads, renamedFolders } = await prepareDirectoryTree(core, items, destination.uri);
+  const folderEntries = renamedFolders.map(({ folder, directoryName }): RestoreEntry => {
+    const { id, name } = folder;
+    return { type: 'folder', id, name, sizeBytes: 0, state: 'saved', savedName: directoryName };
+  });
+  return folderEntries.concat(downloads.map(createFileEntry));
+}

@@ -1,0 +1,164 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { Ports } from '../../ports';
+import { createThrottle } from '../../utils/throttle';
+import type { ItemRef } from '../catalog/model';
+import { BatchedWriter, readJsonByPrefix } from '../common/batched-writer';
+import type { ErrorInfo } from '../common/errors';
+import { createPersistedStore } from '../common/persisted-store';
+import type { DownloadDestination } from '../transfers/transfer';
+
+const KEY_PREFIX = 'restore-page/';
+const PAGE_LENGTH = 200;
+const SUMMARY_INTERVAL_MS = 150;
+
+const jobSchema = z.object({
+  id: z.string(),
+  /** Null for the photo library. */
+  directoryName: z.string().nullable(),
+});
+const savedSchema = z.object({ job: jobSchema.nullable().catch(null) });
+
+export type RestoreJob = z.infer<typeof jobSchema>;
+
+/**
+ * `waiting`: the file needs an account that this device is not signed in to. `skipped`: an identical
+ * file was already there.
+ */
+export type RestoreState = 'pending' | 'waiting' | 'saved' | 'skipped' | 'failed' | 'cancelled';
+
+/** A file of the restore, or a folder whose directory got another name. */
+export interface RestoreEntry extends ItemRef {
+  name: string;
+  sizeBytes: number;
+  state: RestoreState;
+  /** Files only. */
+  destination?: DownloadDestination;
+  /** Set if it differs from `name`. */
+  savedName?: string;
+  error?: ErrorInfo;
+}
+
+interface RestoreTotals {
+  /** Of files. */
+  counts: Record<RestoreState, number>;
+  bytes: Record<RestoreState, number>;
+  /** Of files and folders. */
+  renamedCount: number;
+}
+
+export type RestoreSummary = RestoreJob & RestoreTotals;
+
+function createEmptyTotals(): RestoreTotals {
+  const zeros = { pending: 0, waiting: 0, saved: 0, skipped: 0, failed: 0, cancelled: 0 };
+  return { counts: { ...zeros }, bytes: { ...zeros }, renamedCount: 0 };
+}
+
+/** The durable list of a restore's files and of what became of each. */
+export class RestoreLog {
+  /** `summary` is null when there is no restore. */
+  readonly store = createStore<{ summary: RestoreSummary | null }>(() => ({ summary: null }));
+
+  private readonly saved;
+  private readonly writer: BatchedWriter;
+  private readonly storeUpdate = createThrottle(() => this.updateStore(), SUMMARY_INTERVAL_MS);
+  private entries: RestoreEntry[] = [];
+  private readonly indexesByFileId = new Map<string, number>();
+  private totals = createEmptyTotals();
+
+  constructor(private readonly ports: Ports) {
+    this.saved = createPersistedStore(ports.keyValue, 'restore', savedSchema);
+    this.writer = new BatchedWriter(ports.keyValue);
+  }
+
+  get job(): RestoreJob | null {
+    return this.saved.getState().job;
+  }
+
+  async load(): Promise<void> {
+    await this.saved.load();
+    this.clearEntries();
+    if (!this.job) return;
+    const pages = await readJsonByPrefix<RestoreEntry[]>(this.ports.keyValue, KEY_PREFIX);
+    for (let pageIndex = 0; pageIndex < pages.size; pageIndex++) {
+      pages.get(String(pageIndex))?.forEach((entry) => this.appendEntry(entry));
+    }
+    this.storeUpdate.flush();
+  }
+
+  /** Replaces any earlier restore. The job is saved last, so a crash leaves all of it or none. */
+  async beginJob(job: RestoreJob, entries: RestoreEntry[]): Promise<void> {
+    await this.clearJob();
+    for (let start = 0; start < entries.length; start += PAGE_LENGTH) {
+      entries.slice(start, start + PAGE_LENGTH).forEach((entry) => this.appendEntry(entry));
+      await this.savePage(start);
+    }
+    await this.saved.update({ job });
+    this.storeUpdate.flush();
+  }
+
+  async clearJob(): Promise<void> {
+    const { keyValue } = this.ports;
+    await this.saved.update({ job: null });
+    this.clearEntries();
+    this.storeUpdate.flush();
+    await this.writer.flush();
+    const pageKeys = (await keyValue.listKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    if (pageKeys.length > 0) await keyValue.removeMany(pageKeys);
+  }
+
+  listEntries(isMatch: (entry: RestoreEntry) => boolean): RestoreEntry[] {
+    return this.entries.filter(isMatch);
+  }
+
+  setOutcome(fileId: string, outcome: Pick<RestoreEntry, 'state' | 'savedName' | 'error'>): void {
+    const index = this.indexesByFileId.get(fileId) ?? -1;
+    const previous = this.entries[index];
+    if (!previous || previous.state === outcome.state) return;
+    const entry = { ...previous, error: undefined, ...outcome };
+    this.entries[index] = entry;
+    this.addToTotals(previous, -1);
+    this.addToTotals(entry, 1);
+    this.storeUpdate.schedule();
+    this.savePage(index).catch(this.ports.reportCrash);
+  }
+
+  /** Resolves when every outcome is durable and in `store`. */
+  flush(): Promise<void> {
+    this.storeUpdate.flush();
+    return this.writer.flush();
+  }
+
+  private clearEntries(): void {
+    this.entries = [];
+    this.indexesByFileId.clear();
+    this.totals = createEmptyTotals();
+  }
+
+  private appendEntry(entry: RestoreEntry): void {
+    if (entry.type === 'file') this.indexesByFileId.set(entry.id, this.entries.length);
+    this.entries.push(entry);
+    this.addToTotals(entry, 1);
+  }
+
+  private addToTotals({ type, state, sizeBytes, savedName }: RestoreEntry, sign: 1 | -1): void {
+    if (savedName !== undefined) this.totals.renamedCount += sign;
+    if (type === 'folder') return;
+    this.totals.counts[state] += sign;
+    this.totals.bytes[state] += sign * sizeBytes;
+  }
+
+  private savePage(entryIndex: number): Promise<void> {
+    const pageIndex = Math.floor(entryIndex / PAGE_LENGTH);
+    const start = pageIndex * PAGE_LENGTH;
+    return this.writer.writeJson(KEY_PREFIX + pageIndex, () =>
+      this.entries.slice(start, start + PAGE_LENGTH),
+    );
+  }
+
+  private updateStore(): void {
+    const { counts, bytes, renamedCount } = this.totals;
+    const totals = { counts: { ...counts }, bytes: { ...bytes }, renamedCount };
+    this.store.setState({ summary: this.job && { ...this.job, ...totals } });
+  }
+}
