@@ -109,6 +109,6 @@ export interface PublicLink {
 
 export interface LinkProvider {
   createLink(remoteId: string, fileName: string): Promise<PublicLink>;
-  /** Succeeds when the link is already revoked. */
+  /** Ends every link to the same object. Succeeds when they are already revoked. */
   revokeLink(revocationId: string): Promise<void>;
 }

@@ -5,8 +5,13 @@ import { Cleanup } from './cleanup/cleanup';
 import { createCore } from './core';
 import { Ledger } from './device-files/ledger';
 import { locateSource } from './device-files/locate-source';
+import { FileManager } from './file-manager/file-manager';
+import { UploadInbox } from './file-manager/upload-inbox';
 import { Lifecycle } from './lifecycle';
 import { LocalCopies } from './local-copies/local-copies';
+import { Purchase } from './purchase/purchase';
+import { PendingShares } from './sharing/pending-shares';
+import { ShareLinks } from './sharing/share-links';
 import { createKeepAwake } from './transfers/keep-awake';
 import { createThumbnailPacks, Thumbnails } from './thumbnails/thumbnails';
 import { createSourceCopySweep } from './transfers/source-copy-sweep';
@@ -23,8 +28,10 @@ export function createEngine(ports: Ports) {
   const backup = new Backup({ ...core, ledger });
   localCopies.addSourceLocator((sha256) => locateSource(ports, ledger, sha256));
   const thumbnailPacks = createThumbnailPacks(core);
+  const pendingShares = new PendingShares(core);
   const features = {
-    sourceCopySweep: createSourceCopySweep(core),
+    pendingShares,
+    sourceCopySweep: createSourceCopySweep(core, pendingShares),
     transferRates: new TransferRates(core),
     keepAwake: createKeepAwake(core),
     quotaRefresh: createQuotaRefresh(core),
@@ -35,6 +42,10 @@ export function createEngine(ports: Ports) {
     cleanup: new Cleanup({ ...core, ledger }, backup),
     thumbnailPacks,
     thumbnails: new Thumbnails(core, thumbnailPacks, localCopies),
+    links: new ShareLinks(core, localCopies),
+    fileManager: new FileManager(core, localCopies),
+    uploadInbox: new UploadInbox({ ...core, ledger }),
+    purchase: new Purchase(core),
   };
 
   const lifecycle = new Lifecycle(core, Object.values(features));

@@ -313,6 +313,13 @@ export function describeStorageContract(
         expect((await fetchLink(url)).ok).toBe(false);
       });
 
+      it('ends every link to an object with one revocation', async () => {
+        const { object, url } = await createLink();
+        const secondLink = await connection.links.createLink(object.remoteId, 'second.jpg');
+        await connection.links.revokeLink(secondLink.revocationId);
+        expect((await fetchLink(url)).ok).toBe(false);
+      });
+
       it('keeps the object when its link is revoked, even twice', async () => {
         const { object, source, revocationId } = await createLink();
         await connection.links.revokeLink(revocationId);

@@ -44,6 +44,7 @@ export class MemoryProvider implements StorageProvider, LinkProvider {
   pieceBytes = MIB;
   hasHash = true;
   hasLinks = false;
+  linkLifetimeMs: number | null = null;
   maxChunkBytes: number | undefined;
   fault: StorageErrorKind | null = null;
   /** Runs before each request takes effect, and may throw. Each upload piece is one request. */
@@ -141,12 +142,16 @@ export class MemoryProvider implements StorageProvider, LinkProvider {
     if (!(await this.stat(remoteId))) throw new StorageError('missing', 'No such object');
     const url = `https://links.example/${this.requests.length}`;
     this.links.set(url, remoteId);
-    return { url, revocationId: url, expiresAt: null };
+    return {
+      url,
+      revocationId: remoteId,
+      expiresAt: this.linkLifetimeMs && Date.now() + this.linkLifetimeMs,
+    };
   }
 
   async revokeLink(revocationId: string) {
     await this.receiveRequest('delete', revocationId);
-    this.links.delete(revocationId);
+    for (const [url, path] of this.links) if (path === revocationId) this.links.delete(url);
   }
 
   /** The paths of the stored replicas, without markers and index files. */

@@ -1,7 +1,7 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import type { CryptoPrimitives } from '../../../src/ports/crypto';
-import type { LinkProvider } from '../../../src/ports/storage';
+import type { LinkProvider, RemoteObject } from '../../../src/ports/storage';
 import { encodeComponent, encodePath, joinPath } from '../common/paths';
 import { getObjectKey, type S3Client } from './client';
 import { deleteObject, listDirectory } from './objects';
@@ -12,21 +12,24 @@ const LINK_LIFETIME_SECONDS = 7 * 24 * 60 * 60;
 
 const copySchema = z.object({ CopyObjectResult: z.object({ ETag: z.string() }) });
 
-/** A presigned URL cannot be revoked, so each points at a server-side copy that revoking deletes. */
+/**
+ * A presigned URL cannot be revoked, so each points at a server-side copy that revoking deletes. A
+ * copy's name is its object's revocation id plus a random suffix, so a revoked URL never works again.
+ */
 export function createS3Links(client: S3Client, crypto: CryptoPrimitives): LinkProvider {
-  async function deleteExpiredObjects(): Promise<void> {
+  async function deleteLinkObjects(shouldDelete: (object: RemoteObject) => boolean): Promise<void> {
     const { objects } = await listDirectory(client, LINKS_DIRECTORY);
-    const cutoff = client.getServerTime() - LINK_LIFETIME_SECONDS * 1000;
-    for (const { remoteId, modifiedAt } of objects) {
-      if (modifiedAt !== null && modifiedAt < cutoff) await deleteObject(client, remoteId);
-    }
+    for (const { remoteId } of objects.filter(shouldDelete)) await deleteObject(client, remoteId);
   }
 
   return {
     async createLink(remoteId, fileName) {
-      await deleteExpiredObjects();
-      const revocationId = bytesToHex(crypto.getRandomBytes(16));
-      const key = getObjectKey(joinPath(LINKS_DIRECTORY, revocationId));
+      const cutoff = client.getServerTime() - LINK_LIFETIME_SECONDS * 1000;
+      await deleteLinkObjects(({ modifiedAt }) => modifiedAt !== null && modifiedAt < cutoff);
+      const remoteIdHash = crypto.createHasher('sha256').update(utf8ToBytes(remoteId)).digest();
+      const revocationId = bytesToHex(remoteIdHash.subarray(0, 16));
+      const name = `${revocationId}-${bytesToHex(crypto.getRandomBytes(8))}`;
+      const key = getObjectKey(joinPath(LINKS_DIRECTORY, name));
       const headers = {
         'x-amz-copy-source': encodePath(`/${client.bucket}/${getObjectKey(remoteId)}`),
         'x-amz-metadata-directive': 'REPLACE',
@@ -41,6 +44,7 @@ export function createS3Links(client: S3Client, crypto: CryptoPrimitives): LinkP
       };
     },
 
-    revokeLink: (revocationId) => deleteObject(client, joinPath(LINKS_DIRECTORY, revocationId)),
+    revokeLink: (revocationId) =>
+      deleteLinkObjects(({ name }) => name.startsWith(`${revocationId}-`)),
   };
 }

@@ -1,10 +1,15 @@
 import type { Core, Service } from '../core';
+import type { PendingShares } from '../sharing/pending-shares';
 
 /**
  * Pickers, shares and the photo library hand out copies in these directories. A copy that no queued
- * upload reads was orphaned by a crash. The sweep runs while loading, before any new copy is made.
+ * upload or pending share refers to was orphaned by a crash. The sweep runs while loading, after
+ * `pendingShares` has loaded and before any new copy is made.
  */
-export function createSourceCopySweep({ ports, transfers }: Core): Service {
+export function createSourceCopySweep(
+  { ports, transfers }: Core,
+  pendingShares: PendingShares,
+): Service {
   const { files } = ports;
   const sweepDirectory = async (directoryUri: string, usedSegments: Set<string>) => {
     for (const entry of await files.listDirectory(directoryUri)) {
@@ -14,13 +19,11 @@ export function createSourceCopySweep({ ports, transfers }: Core): Service {
   };
   return {
     async load() {
-      const usedSegments = new Set(
-        transfers.list
-          .listTransfers()
-          .flatMap((transfer) =>
-            transfer.direction === 'up' ? transfer.sourceUri.split('/') : [],
-          ),
-      );
+      const queuedUris = transfers.list
+        .listTransfers()
+        .flatMap((transfer) => (transfer.direction === 'up' ? transfer.sourceUri : []));
+      const sharedUris = pendingShares.store.getState().files.map(({ uri }) => uri);
+      const usedSegments = new Set([...queuedUris, ...sharedUris].flatMap((uri) => uri.split('/')));
       const directoryUris = [
         files.getAppUri('data', 'imports'),
         files.getAppUri('cache', 'temporary'),

@@ -155,10 +155,11 @@ describe('links', () => {
   });
 
   it("deletes an expired link's object when the next link is created", async () => {
-    const { revocationId, listStoredPaths } = await createLink();
-    expect(await listStoredPaths()).toContain(`links/${revocationId}`);
+    const { listStoredPaths } = await createLink();
+    const linkPath = (await listStoredPaths()).find((path) => path.startsWith('links/'));
+    expect(linkPath).toBeDefined();
     advanceClock(8);
     await createLink();
-    expect(await listStoredPaths()).not.toContain(`links/${revocationId}`);
+    expect(await listStoredPaths()).not.toContain(linkPath);
   });
 });
