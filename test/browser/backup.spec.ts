@@ -67,13 +67,13 @@ test('acceptance 8: delete after upload removes only the files that have all the
   await expect(getButton(page, 'Free up space')).toBeVisible();
   expect((await app.device.getState()).notifications).toMatchObject([{ title: 'Free up space' }]);
 
+  await app.syncIndex();
   await servers.setFault('s3-1', 'full');
   await app.device.takePhoto({ name: 'one-copy.jpg' });
   await getButton(page, 'Back up now').click();
   await expect(getButton(page, 'Backed up 2')).toBeVisible();
   await getButton(page, 'Free up space').click();
   await getButton(page, /^Free up \d/).click();
-  await servers.setFault('s3-1', null);
   await getButton(page, 'Remove from phone').click();
   await app.answerSystemDialog('Allow');
 

@@ -18,7 +18,7 @@ test('a local copy is found by content and removed after a warning about the sin
   await getButton(page, /^Check another folder/).click();
   await app.answerSystemDialog('Documents');
 
-  await getButton(page, /^Safely uploaded 1 file/).click();
+  await getButton(page, /^Safely uploaded.* 1 file/).click();
   await getButton(page, /^Free up 2\sKB/).click();
   await expect(page.getByRole('dialog')).toContainText('will be the only one left');
   await getButton(page, 'Remove from phone').click();
@@ -36,7 +36,7 @@ test('the duplicate that the user does not keep goes to Trash, and emptying it f
   await app.uploadFile({ name: 'first.txt', text });
   await app.uploadFile({ name: 'second.txt', text });
   await app.navigateTo('Cleanup');
-  await getButton(page, /^Duplicates 1 item/).click();
+  await getButton(page, /^Duplicates.* 1 item/).click();
   await expect(page.getByRole('radio', { name: /first/ })).toBeChecked();
 
   await page.getByRole('radio', { name: /second/ }).click();
@@ -44,7 +44,7 @@ test('the duplicate that the user does not keep goes to Trash, and emptying it f
   await getButton(page, 'Move to Trash').click();
   await getButton(page, 'Done').click();
   await getButton(page, 'Back').click();
-  await getButton(page, /^Trash 1 item/).click();
+  await getButton(page, /^Trash.* 1 item/).click();
   await expect(page.getByRole('checkbox', { name: /first/ })).toBeChecked();
   await getButton(page, /^Free up/).click();
   await getButton(page, 'Delete forever').click();

@@ -6,7 +6,7 @@ test('with the sample', async ({ app, page, captureScreen }) => {
   await app.open({ sample: ['history', 'backupRules'] });
   await app.restart();
   await app.navigateTo('Cleanup');
-  await expect(page.getByRole('button', { name: /^Safely uploaded 8/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Safely uploaded.* 8 files/ })).toBeVisible();
   await captureScreen('overview');
 
   const groups = { duplicates: /^Duplicates/, 'old-versions': /^Old versions/, trash: /^Trash/ };

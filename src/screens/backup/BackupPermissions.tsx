@@ -32,9 +32,7 @@ export function BackupPermissions({ rules }: { rules: BackupRule[] }) {
         />
       )}
       {needsMedia && <PermissionNotice kind="media" />}
-      {(canReadMedia || rules.some(({ kind }) => kind === 'custom')) && (
-        <PermissionNotice kind="mediaLocation" />
-      )}
+      {(canReadMedia || !needsMedia) && <PermissionNotice kind="mediaLocation" />}
       {needsAllFiles && <PermissionNotice kind="allFiles" />}
     </>
   );

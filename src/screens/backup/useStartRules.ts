@@ -15,13 +15,12 @@ export function useStartRules(): (drafts: readonly BackupRule[]) => Promise<numb
   const notifications = usePermission('notifications');
 
   async function requestPermissions(rules: BackupRule[]) {
-    if (rules.some(({ directoryUri }) => directoryUri === null)) {
-      const status = await media.requestPermission();
-      if (status === 'granted' || status === 'limited') await mediaLocation.requestPermission();
-    }
+    const needsMedia = rules.some(({ directoryUri }) => directoryUri === null);
+    const isMediaDenied = needsMedia && (await media.requestPermission()) === 'denied';
+    // Photos in a granted directory also lose their location without it.
+    if (!isMediaDenied) await mediaLocation.requestPermission();
     if (rules.some((rule) => needsAllFilesAccess(ports, rule))) await allFiles.requestPermission();
-    if (rules.length > 0 && notifications.status === 'undetermined')
-      await notifications.requestPermission();
+    if (notifications.status === 'undetermined') await notifications.requestPermission();
   }
 
   return async function startRules(drafts) {
@@ -30,7 +29,7 @@ export function useStartRules(): (drafts: readonly BackupRule[]) => Promise<numb
       const rule = await chooseSource(ports, draft);
       if (rule) rules.push(rule);
     }
-    await requestPermissions(rules);
+    if (rules.length > 0) await requestPermissions(rules);
     for (const rule of rules) await backup.saveRule(rule);
     return rules.length;
   };

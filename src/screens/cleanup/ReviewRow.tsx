@@ -36,7 +36,9 @@ export function ReviewRow({
 }: ReviewRowProps) {
   const navigation = useAppNavigation();
   const openPreview =
-    item && isFile(item) ? () => navigation.navigate('Preview', { fileId: item.id }) : undefined;
+    item && isFile(item)
+      ? () => navigation.navigate('Preview', { fileId: item.id, siblings: [item.id] })
+      : undefined;
   return (
     <Touchable
       {...pressProps}

@@ -4,12 +4,12 @@ import { waitForAbort } from '../../utils/async';
 import { getOrCreate } from '../../utils/maps';
 import { createThrottle } from '../../utils/throttle';
 import type { LocalCopy } from '../cleanup/local-copy';
+import { CrashGuard } from '../common/crash-guard';
 import type { Service } from '../core';
 import type { DeviceFilesContext } from '../device-files/context';
 import type { WaitReason } from '../transfers/transfer';
 import { BackupUploads } from './backup-uploads';
 import type { BackupContext } from './context';
-import { CrashGuard } from './crash-guard';
 import { Histories, isRuleDue, isRuleStale, STALE_AFTER_MS, type RuleHistory } from './history';
 import type { FileStatus, ReportItem } from './report';
 import type { BackupRule } from './rule';
@@ -17,6 +17,7 @@ import { findRuleWaitReason, RuleRunner, type RunPhase } from './rule-runner';
 import { Rules } from './rules';
 
 const STORE_INTERVAL_MS = 250;
+const CRASH_GUARD_OPTIONS = { storageKey: 'backup-open-attempts', maxCrashCount: 4 };
 
 export interface RuleStatus extends RuleHistory {
   rule: BackupRule;
@@ -50,7 +51,7 @@ export class Backup implements Service {
       rules: this.rules,
       histories: new Histories(context.ports),
       uploads: new BackupUploads(context),
-      crashGuard: new CrashGuard(context.ports.keyValue),
+      crashGuard: new CrashGuard(context.ports.keyValue, CRASH_GUARD_OPTIONS),
     };
   }
 
@@ -124,11 +125,10 @@ export class Backup implements Service {
   }
 
   /** Counts the files of each idle rule again, without reading or sending any. */
-  refreshCounts(): Promise<void> {
-    for (const runner of this.listRunners()) {
-      if (!runner.isRunning()) runner.startRun('count');
-    }
-    return this.waitUntilIdle();
+  async refreshCounts(): Promise<void> {
+    const idleRunners = this.listRunners().filter((runner) => !runner.isRunning());
+    idleRunners.forEach((runner) => runner.startRun('count'));
+    await Promise.all(idleRunners.map((runner) => runner.waitUntilIdle()));
   }
 
   /** Null until the rule's source has been scanned in this process. */
@@ -136,9 +136,11 @@ export class Backup implements Service {
     return this.runners.get(ruleId)?.report?.listItems(status) ?? null;
   }
 
-  /** The backed-up files of delete-after-upload rules that wait for the user's word. */
+  /** The backed-up files of delete-after-upload rules that await the user's confirmation. */
   listFreeUpCopies(): LocalCopy[] {
-    return this.listRunners().flatMap((runner) => runner.freeUpCopies);
+    return this.listRunners()
+      .flatMap((runner) => runner.freeUpCopies)
+      .filter(({ file }) => this.context.ledger.getCurrentEntry(file));
   }
 
   async waitUntilIdle(): Promise<void> {
@@ -192,7 +194,7 @@ export class Backup implements Service {
       if (findRuleWaitReason(this.context, rule)) this.getRunner(rule.id).stopUploading();
     }
     uploads.handleConditionsChange();
-    // In the background, only the scheduled task has the system's leave to run.
+    // In the background, the system grants execution time only to the scheduled task.
     if (ports.device.getState().isForeground) this.startDueRuns();
     this.scheduleNextCheck();
     this.storeUpdate.flush();
@@ -244,7 +246,7 @@ export class Backup implements Service {
   }
 
   private updateStore(): void {
-    const { ports, histories } = this.context;
+    const { ports, catalog, histories } = this.context;
     const statuses = this.rules.listRules().map((rule): RuleStatus => {
       const runner = this.getRunner(rule.id);
       const history = histories.getHistory(rule.id);
@@ -258,8 +260,11 @@ export class Backup implements Service {
       };
     });
     const hadRules = this.store.getState().statuses.length > 0;
-    if (hadRules !== statuses.length > 0)
-      ports.background.setScheduleEnabled(!hadRules).catch(ports.reportCrash);
+    const hasRules = statuses.length > 0;
+    if (hasRules !== hadRules) {
+      // The periodic health check needs the schedule for as long as the pool has files.
+      ports.background.setScheduleEnabled(hasRules || catalog.hasFiles()).catch(ports.reportCrash);
+    }
     this.store.setState({ statuses, offeredRules: this.rules.listOfferedRules() });
   }
 }

@@ -1,6 +1,6 @@
 import type { DeviceFilesContext } from '../device-files/context';
 import type { BackupUploads } from './backup-uploads';
-import type { CrashGuard } from './crash-guard';
+import type { CrashGuard } from '../common/crash-guard';
 import type { Histories } from './history';
 import type { Rules } from './rules';
 

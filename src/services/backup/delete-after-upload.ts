@@ -50,9 +50,12 @@ export async function deleteAfterUpload(
   signal: AbortSignal,
 ): Promise<DeletionOutcome> {
   const copies = await matchRemovableCopies(context, backedUpFiles);
-  const unattendedCopies = signal.aborted
-    ? []
-    : copies.filter((copy) => canDeleteUnattended(context, copy));
+  if (signal.aborted) return { remainingCopies: copies, shouldRetrySoon: false };
+
+  const unattendedCopies: LocalCopy[] = [];
+  await forEachBatch(copies, (batch) => {
+    unattendedCopies.push(...batch.filter((copy) => canDeleteUnattended(context, copy)));
+  });
   const now = context.ports.clock.getTime();
   const dueCopies = unattendedCopies.filter((copy) => !mayBeInUse(copy, now));
   const shouldRetrySoon = dueCopies.length < unattendedCopies.length;

@@ -18,7 +18,7 @@ const historySchema = z.object({
   counts: z
     .object({ backedUp: z.number(), waiting: z.number(), skipped: z.number(), failed: z.number() })
     .catch(NO_COUNTS),
-  /** The backed-up files that wait for the user's word to be deleted. */
+  /** The backed-up files whose deletion awaits the user's confirmation. */
   freeUp: z.object({ count: z.number(), sizeBytes: z.number() }).catch({ count: 0, sizeBytes: 0 }),
 });
 

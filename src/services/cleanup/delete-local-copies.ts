@@ -2,6 +2,7 @@ import { AbortError, throwIfAborted } from '../../utils/async';
 import { forEachConcurrently } from '../../utils/concurrency';
 import type { FileItem } from '../catalog/model';
 import { EngineError } from '../common/errors';
+import { createTimeSlicer } from '../common/time-slicer';
 import type { DeviceFilesContext } from '../device-files/context';
 import {
   hashResources,
@@ -91,7 +92,9 @@ class SafeDeletion {
     await this.pinPoolFiles(verifiedCopies);
 
     const assets = new Map<string, HashedCopy>();
+    const yieldIfDue = createTimeSlicer(this.context.ports.clock);
     for (const verifiedCopy of verifiedCopies) {
+      await yieldIfDue();
       const { file } = verifiedCopy.copy;
       const hashedCopy = await this.hashLocalBytes(verifiedCopy);
       if (!hashedCopy) this.outcomes.set(verifiedCopy.copy, 'changed');

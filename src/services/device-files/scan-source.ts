@@ -17,7 +17,7 @@ interface ScanOptions {
   onUnreadableDirectory?(path: string): void;
 }
 
-type PageHandler = (files: DeviceFile[]) => Promise<void>;
+type PageHandler = (files: Iterable<DeviceFile>) => Promise<void>;
 
 async function scanCollection(
   { mediaLibrary, permissions }: Ports,
@@ -40,21 +40,21 @@ async function scanCollection(
   }
 }
 
-function toDeviceFiles(
+/** Lazy, so that a very large directory is converted in time slices. */
+function* toDeviceFiles(
   keyPrefix: string,
   directoryNames: string[],
   entries: DirectoryEntry[],
-): DeviceFile[] {
+): Generator<DeviceFile> {
   const names = new Set(entries.map(({ name }) => name));
   const directoryKey = keyPrefix + directoryNames.map((name) => `${name}/`).join('');
-  return entries
-    .filter(({ isDirectory }) => !isDirectory)
-    .map(({ uri, name, sizeBytes, modifiedAt }) => {
-      // Both encodings of an accent name one file, unless the directory really has both.
-      const composedName = name.normalize('NFC');
-      const key = directoryKey + (names.has(composedName) ? name : composedName);
-      return { type: 'file', key, uri, name, sizeBytes, modifiedAt, directoryNames };
-    });
+  for (const { uri, name, sizeBytes, modifiedAt, isDirectory } of entries) {
+    if (isDirectory) continue;
+    // Both encodings of an accent name one file, unless the directory really has both.
+    const composedName = name.normalize('NFC');
+    const key = directoryKey + (names.has(composedName) ? name : composedName);
+    yield { type: 'file', key, uri, name, sizeBytes, modifiedAt, directoryNames };
+  }
 }
 
 async function scanDirectory(

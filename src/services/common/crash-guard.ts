@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import type { KeyValueStore } from '../../ports/key-value';
-import { EngineError } from '../common/errors';
-import { createPersistedStore } from '../common/persisted-store';
-
-const MAX_CRASH_COUNT = 4;
+import { EngineError } from './errors';
+import { createPersistedStore } from './persisted-store';
 
 const savedSchema = z.object({ attemptsByKey: z.record(z.string(), z.number()).catch({}) });
 
@@ -11,8 +9,11 @@ const savedSchema = z.object({ attemptsByKey: z.record(z.string(), z.number()).c
 export class CrashGuard {
   private readonly saved;
 
-  constructor(keyValue: KeyValueStore) {
-    this.saved = createPersistedStore(keyValue, 'backup-open-attempts', savedSchema);
+  constructor(
+    keyValue: KeyValueStore,
+    private readonly options: { storageKey: string; maxCrashCount: number },
+  ) {
+    this.saved = createPersistedStore(keyValue, options.storageKey, savedSchema);
   }
 
   load(): Promise<void> {
@@ -24,7 +25,7 @@ export class CrashGuard {
     const { attemptsByKey } = this.saved.getState();
     const crashCount = attemptsByKey[key] ?? 0;
     try {
-      if (crashCount >= MAX_CRASH_COUNT) throw new EngineError('transferCrashed');
+      if (crashCount >= this.options.maxCrashCount) throw new EngineError('transferCrashed');
       await this.saved.update({ attemptsByKey: { ...attemptsByKey, [key]: crashCount + 1 } });
       return await action();
     } finally {
