@@ -233,6 +233,7 @@ test('a folder of 100,000 files shows rows after every jump', async ({ app, page
   test.slow();
   await app.open({});
   const folderId = await app.fillCatalog({ fileCount: 100_000 });
+  await app.fillCatalog({ fileCount: 0, folderName: 'Many files/Subfolder' });
   await app.navigateTo('Files', { folderId });
   const files = new FilesPage(page);
   const jumpTo = (fraction) =>
@@ -271,8 +272,8 @@ test('a progress tick re-renders only its own row', async ({ app, servers }) => 
   const percent = await progressBar.getAttribute('aria-valuenow');
   await expect(progressBar).not.toHaveAttribute('aria-valuenow', percent);
 
-  const renderedRowNames = await listRenderedElements.evaluate((listElements) =>
-    listElements().map((element) => element.closest('[role=group]')?.ariaLabel),
+  const containerTestIds = await listRenderedElements.evaluate((listElements) =>
+    listElements().map((element) => element.closest('[data-testid]').dataset.testid),
   );
-  expect(new Set(renderedRowNames)).toEqual(new Set(['large.bin']));
+  expect(new Set(containerTestIds)).toEqual(new Set(['upload-row']));
 });

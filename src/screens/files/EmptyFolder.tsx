@@ -1,15 +1,14 @@
-import Cloud from 'lucide-react-native/icons/cloud';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Upload from 'lucide-react-native/icons/upload';
-import { useEffect, useState } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { NoAccountsState } from '../../components/accounts/NoAccountsState';
 import { useHasAccounts } from '../../hooks/useAccounts';
 import { useEngine } from '../../hooks/useEngine';
-import { useShowError } from '../../hooks/useShowError';
+import { usePoolRefresh } from '../../hooks/usePoolRefresh';
 import { useUpload } from '../../hooks/useUpload';
 import { translateErrorInfo } from '../../i18n/errors';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ROOT_FOLDER_ID } from '../../services/catalog/model';
 import type { ErrorCode } from '../../services/common/errors';
 import { EmptyState } from '../../ui/EmptyState';
@@ -19,22 +18,12 @@ import { spacing } from '../../ui/tokens';
 
 export function EmptyFolder({ folderId }: { folderId: string }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const hasAccounts = useHasAccounts();
   const status = useStore(useEngine().poolIndex.store, (state) => state.status);
   const { pickAndUploadFiles } = useUpload();
   const isRoot = folderId === ROOT_FOLDER_ID;
 
-  if (!hasAccounts) {
-    return (
-      <EmptyState
-        icon={Cloud}
-        title={t('files.empty.noAccountTitle')}
-        message={t('files.empty.noAccountMessage')}
-        action={{ label: t('common.addAccount'), onPress: () => navigation.navigate('AddAccount') }}
-      />
-    );
-  }
+  if (isRoot && !hasAccounts) return <NoAccountsState />;
   if (isRoot && status !== 'ready')
     return <UnreadPool errorCode={status === 'connecting' ? 'poolNotReady' : status} />;
   return (
@@ -53,23 +42,15 @@ export function EmptyFolder({ folderId }: { folderId: string }) {
 
 /** A pool whose index has not been read may hold files, so it is never shown as empty. */
 function UnreadPool({ errorCode }: { errorCode: ErrorCode }) {
-  const { poolIndex, accountMonitor } = useEngine();
-  const showError = useShowError();
-  const [isSyncing, setIsSyncing] = useState(true);
-  useEffect(() => {
-    if (!isSyncing) return;
-    accountMonitor
-      .refreshAccounts()
-      .then(() => poolIndex.sync())
-      .catch(showError)
-      .finally(() => setIsSyncing(false));
-  }, [isSyncing, accountMonitor, poolIndex, showError]);
+  const [refreshPool, isRefreshing] = usePoolRefresh();
+  const refreshOnMount = useEffectEvent(refreshPool);
+  useLayoutEffect(() => void refreshOnMount(), []);
 
-  if (isSyncing) return <SkeletonList style={{ paddingHorizontal: spacing.list }} />;
+  if (isRefreshing) return <SkeletonList style={{ paddingHorizontal: spacing.list }} />;
   return (
     <ErrorState
       message={translateErrorInfo({ code: errorCode, params: {} })}
-      onRetry={() => setIsSyncing(true)}
+      onRetry={refreshPool}
     />
   );
 }

@@ -6,8 +6,8 @@ import { Breadcrumbs } from '../../components/files/Breadcrumbs';
 import { formatFolderStats, getFolderName } from '../../components/files/folder-text';
 import { SelectionHeader } from '../../components/files/SelectionHeader';
 import { AdSlot } from '../../components/sharing/AdSlot';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useEngine } from '../../hooks/useEngine';
+import { usePoolRefresh } from '../../hooks/usePoolRefresh';
 import { useSelection } from '../../hooks/useSelection';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Header } from '../../ui/Header';
@@ -31,16 +31,14 @@ interface FolderViewProps {
 
 export function FolderView({ folderId, scrollOffsets, onOpenFolder }: FolderViewProps) {
   const { t } = useTranslation();
-  const { catalog, accountMonitor, poolIndex } = useEngine();
+  const { catalog } = useEngine();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const selection = useSelection();
   const [typeFilter, setTypeFilter] = useState<TypeFilter>('all');
   const { folders, files, uploadIds, isLoading } = useFolderContents(folderId, typeFilter);
   const items = useMemo(() => [...folders, ...files], [folders, files]);
-  const [refreshPool, isRefreshing] = useAsyncAction(() =>
-    Promise.all([accountMonitor.refreshAccounts(), poolIndex.sync()]),
-  );
+  const [refreshPool, isRefreshing] = usePoolRefresh();
 
   const folder = catalog.getFolder(folderId);
   const stats = catalog.getFolderStats(folderId);

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FileList } from '../../components/files/FileList';
 import { FileRow } from '../../components/files/FileRow';
 import { FolderTile } from '../../components/files/FolderTile';
+import { TransferCard } from '../../components/transfers/TransferCard';
 import { usePreferences } from '../../hooks/usePreferences';
 import type { Selection } from '../../hooks/useSelection';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -15,7 +16,6 @@ import { spacing } from '../../ui/tokens';
 import { FileTile } from './FileTile';
 import { createListRows, type ListContents, type ListRow } from './list-rows';
 import { ListToolbar } from './ListToolbar';
-import { UploadRow } from './UploadRow';
 
 const MIN_THREE_COLUMN_WIDTH = 600;
 
@@ -61,7 +61,11 @@ export function ItemList({ files, folders, uploadIds, selection, ...props }: Ite
           </View>
         );
       case 'upload':
-        return <UploadRow transferId={row.transferId} />;
+        return (
+          <View testID="upload-row" style={styles.upload}>
+            <TransferCard transferId={row.transferId} />
+          </View>
+        );
       case 'folderTiles':
         return (
           <TileRow columnCount={columnCount} gap={spacing.lg}>
@@ -133,6 +137,7 @@ function TileRow({ columnCount, gap, children }: TileRowProps) {
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.list },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.xs, paddingHorizontal: spacing.list },
+  upload: { paddingVertical: spacing.xs, paddingHorizontal: spacing.list },
   tiles: { flexDirection: 'row', paddingHorizontal: spacing.list },
   emptyContent: { flexGrow: 1 },
 });
