@@ -13,6 +13,7 @@ import { Purchase } from './purchase/purchase';
 import { PendingShares } from './sharing/pending-shares';
 import { ShareLinks } from './sharing/share-links';
 import { createKeepAwake } from './transfers/keep-awake';
+import { PhotoTimeline } from './photos/photo-timeline';
 import { createThumbnailPacks, Thumbnails } from './thumbnails/thumbnails';
 import { createSourceCopySweep } from './transfers/source-copy-sweep';
 import { TransferRates } from './transfers/transfer-rates';
@@ -40,6 +41,7 @@ export function createEngine(ports: Ports) {
     ledger,
     backup,
     cleanup: new Cleanup({ ...core, ledger }, backup),
+    photoTimeline: new PhotoTimeline(core),
     thumbnailPacks,
     thumbnails: new Thumbnails(core, thumbnailPacks, localCopies),
     links: new ShareLinks(core, localCopies),

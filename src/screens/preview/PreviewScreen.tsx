@@ -1,9 +1,64 @@
-// SCAFFOLD
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEngine } from '../../hooks/useEngine';
+import { useFile } from '../../hooks/useFile';
+import type { ScreenProps } from '../../navigation/routes';
+import { ErrorState } from '../../ui/ErrorState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { Pager } from './Pager';
+import { PreviewFooter } from './PreviewFooter';
+import { PreviewHeader } from './PreviewHeader';
+import { PreviewPage } from './PreviewPage';
+import { usePreviewSequence } from './usePreviewSequence';
 
-export function PreviewScreen() {
+/** Navigating to another file while this screen is open only changes its parameters. */
+export function PreviewScreen(props: ScreenProps<'Preview'>) {
+  return <FileSequence key={props.route.params.fileId} {...props} />;
+}
+
+function FileSequence({ route, navigation }: ScreenProps<'Preview'>) {
   const { t } = useTranslation();
-  return <Screen header={<Header title={t('routes.files')} />} />;
+  const { ports } = useEngine();
+  const { fileIds, index, setIndex } = usePreviewSequence(route.params);
+  const file = useFile(fileIds[index] ?? route.params.fileId);
+  const [loadedFileId, setLoadedFileId] = useState<string>();
+  const fileCount = fileIds.length;
+
+  useEffect(() => {
+    if (fileCount === 0) navigation.goBack();
+  }, [fileCount, navigation]);
+
+  if (!file) {
+    return (
+      <Screen header={<Header title={t('routes.files')} />}>
+        <ErrorState title={t('files.info.removedTitle')} message={t('errors.fileRemoved')} />
+      </Screen>
+    );
+  }
+  const canPrefetch = loadedFileId === file.id && ports.device.getState().network === 'wifi';
+  return (
+    <Screen
+      isScrollable={false}
+      header={<PreviewHeader file={file} index={index} fileCount={fileCount} />}
+      footer={
+        <PreviewFooter file={file} index={index} fileCount={fileCount} onIndexChange={setIndex} />
+      }
+      contentStyle={{ maxWidth: '100%' }}
+    >
+      <Pager
+        pageKeys={fileIds}
+        index={index}
+        onIndexChange={setIndex}
+        renderPage={(fileId, page) => (
+          <PreviewPage
+            fileId={fileId}
+            page={page}
+            canPrefetch={canPrefetch}
+            onLoaded={setLoadedFileId}
+          />
+        )}
+      />
+    </Screen>
+  );
 }

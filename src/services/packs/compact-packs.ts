@@ -1,3 +1,4 @@
+import { ignoreExpectedError, isEngineError } from '../common/errors';
 import { createTimeSlicer } from '../common/time-slicer';
 import type { Core } from '../core';
 import { planCompaction, type PackUsage } from './compaction-plan';
@@ -32,6 +33,30 @@ async function measureUsage(core: Core, index: PackIndex): Promise<PackUsage[]> 
   });
 }
 
+async function mergePacks(
+  { catalog }: Core,
+  index: PackIndex,
+  packTransfers: PackTransfers,
+  packIds: string[],
+): Promise<void> {
+  const liveValues: PackValues = new Map();
+  for (const packId of packIds) {
+    const values = await packTransfers.fetchPack(packId, { origin: 'system' }).catch((error) => {
+      // Dropping a lost pack lets its values be derived again.
+      if (isEngineError(error, 'noGoodReplica')) return [];
+      throw error;
+    });
+    for (const [sha256, value] of values) {
+      const isCurrent = index.findPackId(getValueKey(sha256)) === packId;
+      if (isCurrent && catalog.findFilesByHash(sha256).length > 0) liveValues.set(sha256, value);
+    }
+  }
+  // A file that was added meanwhile can revive more values than one pack holds.
+  if (liveValues.size > MAX_PACK_VALUE_COUNT) return;
+  if (liveValues.size > 0) await packTransfers.uploadPack(liveValues);
+  for (const packId of packIds) await index.removePack(packId);
+}
+
 /**
  * Deletes unused packs, and rewrites the stale and the small ones. A pack goes only after a later
  * one holds its live values, so two devices that compact at once lose nothing.
@@ -52,18 +77,7 @@ export async function compactPacks(core: Core, index: PackIndex, packTransfers: 
   const usage = await measureUsage(core, index);
   for (const { id } of usage.filter(({ liveCount }) => liveCount === 0)) await index.removePack(id);
   for (const group of planCompaction(usage)) {
-    const liveValues: PackValues = new Map();
-    for (const { id } of group) {
-      for (const [sha256, value] of await packTransfers.fetchPack(id, { origin: 'system' })) {
-        const isLive =
-          index.findPackId(getValueKey(sha256)) === id &&
-          catalog.findFilesByHash(sha256).length > 0;
-        if (isLive) liveValues.set(sha256, value);
-      }
-    }
-    // A file that was added meanwhile can revive more values than one pack holds.
-    if (liveValues.size > MAX_PACK_VALUE_COUNT) continue;
-    if (liveValues.size > 0) await packTransfers.uploadPack(liveValues);
-    for (const { id } of group) await index.removePack(id);
+    const packIds = group.map(({ id }) => id);
+    await mergePacks(core, index, packTransfers, packIds).catch(ignoreExpectedError(ports));
   }
 }

@@ -1,6 +1,8 @@
+import { equalBytes } from '@noble/ciphers/utils.js';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { AppDirectory } from '../../ports/file-system';
 import type { ByteRange } from '../../ports/storage';
+import { throwIfAborted } from '../../utils/async';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { createThrottle } from '../../utils/throttle';
 import { ignoreExpectedError } from '../common/errors';
@@ -109,19 +111,14 @@ export class PackStore implements Service {
     return this.pendingValues.hasValue(sha256) || this.findPackId(sha256) !== undefined;
   }
 
-  /** Resolves once the value is durable on this device. */
+  /** Supersedes an earlier value. Resolves once the value is durable on this device. */
   async putValue(sha256: string, value: Uint8Array): Promise<void> {
-    await this.pendingValues.addValue(sha256, value);
+    await this.pendingValues.putValue(sha256, value);
     this.flushTimer.schedule();
   }
 
   async readValue(sha256: string, options: ReadOptions = {}): Promise<Uint8Array | null> {
-    const pendingValue = await this.pendingValues.readValue(sha256);
-    const packId = this.findPackId(sha256);
-    if (pendingValue || !packId) return pendingValue;
-    const uri = await this.packTransfers.fetchPackUri(packId, options);
-    const range = (await this.readHeader(packId, uri)).get(sha256);
-    return range ? this.core.ports.files.readBytes(uri, range) : null;
+    return (await this.pendingValues.readValue(sha256)) ?? this.readPackedValue(sha256, options);
   }
 
   listPackIds(): string[] {
@@ -130,6 +127,16 @@ export class PackStore implements Service {
 
   readPack(packId: string, options: ReadOptions = {}): Promise<PackValues> {
     return this.packTransfers.fetchPack(packId, options);
+  }
+
+  /** Downloads, on Wi-Fi, the packs that this device lacks. One that fails is left out. */
+  async prefetchPacks(signal?: AbortSignal): Promise<void> {
+    for (const packId of this.listPackIds()) {
+      throwIfAborted(signal);
+      await this.packTransfers
+        .fetchPackUri(packId, { origin: 'system', signal })
+        .catch(ignoreExpectedError(this.core.ports));
+    }
   }
 
   async readPendingValues(): Promise<PackValues> {
@@ -158,6 +165,21 @@ export class PackStore implements Service {
     return this.index.findPackId(getValueKey(sha256));
   }
 
+  private async readPackedValue(sha256: string, options: ReadOptions): Promise<Uint8Array | null> {
+    const packId = this.findPackId(sha256);
+    if (!packId) return null;
+    const uri = await this.packTransfers.fetchPackUri(packId, options);
+    const range = (await this.readHeader(packId, uri)).get(sha256);
+    return range ? this.core.ports.files.readBytes(uri, range) : null;
+  }
+
+  /** False if the file is gone, or if another device or an interrupted run has stored the value. */
+  private async needsUpload(sha256: string, value: Uint8Array): Promise<boolean> {
+    if (this.core.catalog.findFilesByHash(sha256).length === 0) return false;
+    const packedValue = await this.readPackedValue(sha256, { origin: 'system' }).catch(() => null);
+    return !packedValue || !equalBytes(packedValue, value);
+  }
+
   private async readHeader(packId: string, uri: string): Promise<Map<string, ByteRange>> {
     const header =
       this.headersByPackId.get(packId) ??
@@ -168,7 +190,7 @@ export class PackStore implements Service {
   }
 
   private async uploadPendingValues(): Promise<void> {
-    const { transfers, catalog } = this.core;
+    const { transfers } = this.core;
     await Promise.allSettled(
       this.resumedUploadIds.splice(0).map((id) => transfers.waitForTransfer(id)),
     );
@@ -177,15 +199,15 @@ export class PackStore implements Service {
     let batchBytes = 0;
     const uploadBatch = async () => {
       if (batch.size > 0) await this.packTransfers.uploadPack(batch);
-      for (const sha256 of batch.keys()) await this.pendingValues.removeValue(sha256);
+      for (const [sha256, value] of batch) await this.pendingValues.removeValue(sha256, value);
       batch.clear();
       batchBytes = 0;
     };
     for (const sha256 of this.pendingValues.listHashes()) {
-      const isNeeded = !this.findPackId(sha256) && catalog.findFilesByHash(sha256).length > 0;
-      const value = isNeeded ? await this.pendingValues.readValue(sha256) : null;
-      if (!value) {
-        await this.pendingValues.removeValue(sha256);
+      const value = await this.pendingValues.readValue(sha256);
+      if (!value) continue;
+      if (!(await this.needsUpload(sha256, value))) {
+        await this.pendingValues.removeValue(sha256, value);
         continue;
       }
       if (batch.size === MAX_PACK_VALUE_COUNT || batchBytes + value.length > MAX_PACK_BYTES) {

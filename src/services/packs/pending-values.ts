@@ -1,9 +1,13 @@
+import { equalBytes } from '@noble/ciphers/utils.js';
+import PQueue from 'p-queue';
 import type { Ports } from '../../ports';
 import { writeFileAtomically } from '../common/write-file';
 
 /** The values that are in no stored pack yet: one durable file for each. */
 export class PendingValues {
   private readonly sizesByHash = new Map<string, number>();
+  /** Serialises file access, so that a value is never read or removed while it is replaced. */
+  private readonly queue = new PQueue({ concurrency: 1 });
 
   constructor(
     private readonly ports: Ports,
@@ -29,25 +33,32 @@ export class PendingValues {
     return this.sizesByHash.has(sha256);
   }
 
-  async addValue(sha256: string, value: Uint8Array): Promise<void> {
-    await writeFileAtomically(this.ports, this.getUri(sha256), value);
-    this.sizesByHash.set(sha256, value.length);
+  putValue(sha256: string, value: Uint8Array): Promise<void> {
+    return this.queue.add(async () => {
+      await writeFileAtomically(this.ports, this.getUri(sha256), value);
+      this.sizesByHash.set(sha256, value.length);
+    });
   }
 
-  /** Null also when the value is removed while it is being read. */
   async readValue(sha256: string): Promise<Uint8Array | null> {
+    if (!this.hasValue(sha256)) return null;
+    return (await this.queue.add(() => this.readFile(sha256))) ?? null;
+  }
+
+  /** Keeps a value that has been replaced since `expectedValue` was read. */
+  removeValue(sha256: string, expectedValue: Uint8Array): Promise<void> {
+    return this.queue.add(async () => {
+      const value = await this.readFile(sha256);
+      if (!value || !equalBytes(value, expectedValue)) return;
+      this.sizesByHash.delete(sha256);
+      await this.ports.files.deleteEntry(this.getUri(sha256));
+    });
+  }
+
+  private async readFile(sha256: string): Promise<Uint8Array | null> {
     const length = this.sizesByHash.get(sha256);
     if (length === undefined) return null;
-    try {
-      return await this.ports.files.readBytes(this.getUri(sha256), { offset: 0, length });
-    } catch (error) {
-      if (this.hasValue(sha256)) throw error;
-      return null;
-    }
-  }
-
-  async removeValue(sha256: string): Promise<void> {
-    if (this.sizesByHash.delete(sha256)) await this.ports.files.deleteEntry(this.getUri(sha256));
+    return this.ports.files.readBytes(this.getUri(sha256), { offset: 0, length });
   }
 
   private getUri(...segments: string[]): string {

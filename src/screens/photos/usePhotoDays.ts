@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useCatalogQuery } from '../../hooks/useCatalogQuery';
+import { useEngine } from '../../hooks/useEngine';
+import type { PhotoDay } from '../../services/photos/photo-timeline';
+
+/** Null while the timeline is first built. */
+export function usePhotoDays(): PhotoDay[] | null {
+  const { photoTimeline, ports } = useEngine();
+  const revision = useCatalogQuery((catalog) => catalog.revision, []);
+  useEffect(() => {
+    photoTimeline.refresh().catch(ports.reportCrash);
+  }, [photoTimeline, ports, revision]);
+  return useStore(photoTimeline.store, ({ days }) => days);
+}

@@ -1,0 +1,114 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { createStore } from 'zustand/vanilla';
+import { CoalescedTask } from '../../utils/coalesced-task';
+import { getOrCreate } from '../../utils/maps';
+import type { FileItem } from '../catalog/model';
+import { listLiveFiles } from '../catalog/queries';
+import { createTimeSlicer } from '../common/time-slicer';
+import type { Core, Service } from '../core';
+import { getMediaKind } from './media-kind';
+
+const FILES_PER_YIELD_CHECK = 200;
+
+export interface PhotoDay {
+  /** Midnight UTC of the calendar day, so it is formatted in UTC. */
+  date: number;
+  /** The latest first. */
+  files: FileItem[];
+  videoCount: number;
+}
+
+function getTimelineTime(file: FileItem): number {
+  return file.capturedAt ?? file.modifiedAt;
+}
+
+/** The calendar day of `time` as a `PhotoDay.date`. The offset defaults to this device's. */
+export function getCalendarDate(time: number, offsetMinutes: number | null = null): number {
+  const offsetMs = (offsetMinutes ?? -new Date(time).getTimezoneOffset()) * millisecondsInMinute;
+  return Math.floor((time + offsetMs) / millisecondsInDay) * millisecondsInDay;
+}
+
+/** The day at the place of capture, whatever the time zone of the device that shows it. */
+export function getCaptureDate(file: FileItem): number {
+  return getCalendarDate(getTimelineTime(file), file.captureOffsetMinutes);
+}
+
+function createDay(date: number, files: FileItem[]): PhotoDay {
+  // The shots of a burst share their second, and their names are numbered.
+  files.sort(
+    (left, right) =>
+      getTimelineTime(right) - getTimelineTime(left) || (left.name < right.name ? 1 : -1),
+  );
+  return { date, files, videoCount: files.filter((file) => getMediaKind(file) === 'video').length };
+}
+
+/** The pool's photos and videos by day. A refresh regroups only the days whose files changed. */
+export class PhotoTimeline implements Service {
+  /** The latest day first. Null until the first refresh. */
+  readonly store = createStore<{ days: PhotoDay[] | null }>(() => ({ days: null }));
+
+  private readonly daysByDate = new Map<number, PhotoDay>();
+  private readonly datesByFileId = new Map<string, number>();
+  /** Null when every file has to be read again. */
+  private changedFileIds: Set<string> | null = null;
+  private readonly refreshTask = new CoalescedTask(() => this.applyChanges());
+
+  constructor(private readonly core: Pick<Core, 'catalog' | 'ports'>) {}
+
+  start(): void {
+    this.core.catalog.changes.subscribe(({ fileIds, folderIds }) => {
+      // Trashing a folder hides its files without changing them.
+      if (folderIds.length > 0) this.changedFileIds = null;
+      fileIds.forEach((id) => this.changedFileIds?.add(id));
+    });
+  }
+
+  refresh(): Promise<void> {
+    return this.refreshTask.requestRun();
+  }
+
+  private async applyChanges(): Promise<void> {
+    const { catalog, ports } = this.core;
+    const { changedFileIds } = this;
+    this.changedFileIds = new Set();
+    if (!changedFileIds) {
+      this.daysByDate.clear();
+      this.datesByFileId.clear();
+    }
+
+    const yieldIfDue = createTimeSlicer(ports.clock);
+    const fileIds = changedFileIds
+      ? [...changedFileIds]
+      : listLiveFiles(catalog).map(({ id }) => id);
+    const addedFilesByDate = new Map<number, FileItem[]>();
+    for (const [index, fileId] of fileIds.entries()) {
+      if (index % FILES_PER_YIELD_CHECK === 0) await yieldIfDue();
+      this.assignDate(fileId, addedFilesByDate);
+    }
+    if (changedFileIds && addedFilesByDate.size === 0) return;
+
+    for (const [date, addedFiles] of addedFilesByDate) {
+      await yieldIfDue();
+      const previousFiles = this.daysByDate.get(date)?.files ?? [];
+      const files = previousFiles.filter(({ id }) => !changedFileIds?.has(id)).concat(addedFiles);
+      if (files.length > 0) this.daysByDate.set(date, createDay(date, files));
+      else this.daysByDate.delete(date);
+    }
+    const days = [...this.daysByDate.values()].sort((left, right) => right.date - left.date);
+    this.store.setState({ days });
+  }
+
+  /** Gives `addedFilesByDate` an entry for the day that the file leaves and for the one it joins. */
+  private assignDate(fileId: string, addedFilesByDate: Map<number, FileItem[]>): void {
+    const { catalog } = this.core;
+    const previousDate = this.datesByFileId.get(fileId);
+    if (previousDate !== undefined) getOrCreate(addedFilesByDate, previousDate, () => []);
+    this.datesByFileId.delete(fileId);
+
+    const file = catalog.getFile(fileId);
+    if (!file || !getMediaKind(file) || !catalog.isFileLive(file)) return;
+    const date = getCaptureDate(file);
+    this.datesByFileId.set(fileId, date);
+    getOrCreate(addedFilesByDate, date, () => []).push(file);
+  }
+}

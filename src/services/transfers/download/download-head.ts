@@ -1,0 +1,29 @@
+import type { FileItem } from '../../catalog/model';
+import { decryptFrames, FRAME_BYTES } from '../../encryption/frames';
+import { getFrameStream } from '../frame-stream';
+import type { TransferContext } from '../transfer-context';
+import { DamagedReplicaError, readReplicaRange, withGoodReplica } from './read-replica';
+
+/**
+ * Reads at most `maxBytes` from the start of the file's first chunk, outside the queue. Only for
+ * display: the hash of a whole chunk cannot verify a part of an unencrypted one.
+ */
+export function downloadHead(
+  context: TransferContext,
+  file: FileItem,
+  maxBytes: number,
+  signal?: AbortSignal,
+): Promise<Uint8Array> {
+  const ref = { fileId: file.id, versionId: file.currentVersionId, chunkIndex: 0 };
+  const keyId = context.catalog.getVersion(ref.fileId, ref.versionId)?.keyId ?? null;
+  return withGoodReplica(context, ref, async (replica, chunk) => {
+    const frameStream = getFrameStream(context, keyId, chunk);
+    const length = Math.min(chunk.storedBytes, frameStream ? FRAME_BYTES : maxBytes);
+    const bytes = await readReplicaRange(context, replica, { offset: 0, length }, signal);
+    const plaintext = frameStream
+      ? decryptFrames(context.ports.crypto, frameStream, 0, bytes)
+      : bytes;
+    if (!plaintext) throw new DamagedReplicaError();
+    return plaintext.subarray(0, maxBytes);
+  });
+}
