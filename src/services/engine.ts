@@ -1,5 +1,6 @@
 import type { Ports } from '../ports';
 import { createQuotaRefresh } from './accounts/quota-refresh';
+import { AppLock } from './app-lock/app-lock';
 import { Backup } from './backup/backup';
 import { Cleanup } from './cleanup/cleanup';
 import { createCore } from './core';
@@ -7,6 +8,7 @@ import { Ledger } from './device-files/ledger';
 import { locateSource } from './device-files/locate-source';
 import { FileManager } from './file-manager/file-manager';
 import { UploadInbox } from './file-manager/upload-inbox';
+import { EncryptionMigration } from './encryption/encryption-migration';
 import { Lifecycle } from './lifecycle';
 import { LocalCopies } from './local-copies/local-copies';
 import { Purchase } from './purchase/purchase';
@@ -48,6 +50,8 @@ export function createEngine(ports: Ports) {
     fileManager: new FileManager(core, localCopies),
     uploadInbox: new UploadInbox({ ...core, ledger }),
     purchase: new Purchase(core),
+    encryptionMigration: new EncryptionMigration(core, localCopies),
+    appLock: new AppLock(core, [localCopies]),
   };
 
   const lifecycle = new Lifecycle(core, Object.values(features));

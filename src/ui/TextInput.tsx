@@ -1,10 +1,11 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import type { Ref } from 'react';
+import { use, type Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { getFontFamily } from './fonts';
+import { InertContext } from './InertView';
 import { createThemedStyles, useTheme } from './useTheme';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -15,6 +16,7 @@ export interface TextInputProps extends NativeTextInputProps {
 export function TextInput({ style, onFocus, onBlur, ...props }: TextInputProps) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
+  const isInert = use(InertContext);
   const keyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   return (
     <NativeTextInput
@@ -23,6 +25,7 @@ export function TextInput({ style, onFocus, onBlur, ...props }: TextInputProps) 
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       {...props}
+      {...(isInert && { readOnly: true })}
       onFocus={(event) => {
         const { target } = event.nativeEvent;
         keyboardState?.set((state) => ({ ...state, target }));

@@ -1,3 +1,4 @@
+import { use } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   interpolate,
@@ -6,6 +7,7 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
+import { InertContext } from './InertView';
 import { DISABLED_OPACITY, motion } from './tokens';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -17,6 +19,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'o
 
 /** The base of every control: it shrinks while pressed and fades while disabled. */
 export function Touchable({ style, role = 'button', disabled, ...props }: TouchableProps) {
+  const isInert = use(InertContext);
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: disabled ? DISABLED_OPACITY : interpolate(pressProgress.get(), [0, 1], [1, 0.8]),
@@ -26,7 +29,7 @@ export function Touchable({ style, role = 'button', disabled, ...props }: Toucha
     <AnimatedPressable
       {...props}
       role={role}
-      disabled={disabled}
+      disabled={disabled || isInert}
       onPressIn={() => pressProgress.set(withTiming(1, { duration: PRESS_IN_MS }))}
       onPressOut={() => pressProgress.set(withSpring(0, motion.spring))}
       style={[style, pressStyle]}

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import type { ButtonAction } from './Button';
 import { applyAlpha } from './color';
 import { IconTile } from './IconTile';
+import { InertContext } from './InertView';
 import { Text } from './Text';
 import type { Tone } from './theme';
 import { motion, radii, sizes, spacing } from './tokens';
@@ -23,7 +24,6 @@ interface ToastOptions {
 /** Replaces the current toast. A warning, an error or a toast with an action stays longer. */
 export function showToast(message: string, { tone = 'success', action }: ToastOptions = {}): void {
   const needsAttention = action !== undefined || tone === 'danger' || tone === 'warning';
-  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type: 'pill',
     visibilityTime: needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
@@ -49,6 +49,11 @@ interface ToastPillProps extends ToastOptions {
 function ToastPill({ message, tone, action, isVisible }: ToastPillProps) {
   const { colors, tones } = useTheme();
   const styles = useStyles();
+
+  const shouldAnnounce = !use(InertContext) && isVisible;
+  useEffect(() => {
+    if (shouldAnnounce) AccessibilityInfo.announceForAccessibility(message);
+  }, [shouldAnnounce, message]);
 
   // The library only moves a hidden toast off screen, where a screen reader would still find it.
   const [wasVisible, setWasVisible] = useState(false);

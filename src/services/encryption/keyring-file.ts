@@ -46,12 +46,17 @@ function getKeysContext(file: Omit<KeyFile, 'wrappedKeys'>): string {
   return ['tarn-keys', keyId, generation, scrypt.N, scrypt.r, scrypt.p, salt, wrappedKey].join(':');
 }
 
+/** Keyboards compose accents in different ways, and autocompletion or pasting adds white space. */
+export function normalizePassword(password: string): string {
+  return password.trim().normalize('NFC');
+}
+
 function derivePasswordKey(
   crypto: CryptoPrimitives,
   password: string,
   { salt, scrypt }: Pick<KeyFile, 'salt' | 'scrypt'>,
 ): Promise<Uint8Array> {
-  return crypto.deriveKey(utf8ToBytes(password.normalize('NFC')), hexToBytes(salt), scrypt);
+  return crypto.deriveKey(utf8ToBytes(normalizePassword(password)), hexToBytes(salt), scrypt);
 }
 
 function wrapKeys(

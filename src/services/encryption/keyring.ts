@@ -13,6 +13,7 @@ import {
   isSuccessor,
   keyFileSchema,
   mergeKeyFiles,
+  normalizePassword,
   openWithKey,
   openWithPassword,
   selectNewestKeyFiles,
@@ -188,7 +189,7 @@ export class Keyring {
   }
 
   private async addWriteKey(password: string): Promise<void> {
-    if (password === '') throw new EngineError('passwordEmpty');
+    if (normalizePassword(password) === '') throw new EngineError('passwordEmpty');
     await this.addKeys(await createKeyFile(this.deps.ports.crypto, password));
   }
 
@@ -232,12 +233,23 @@ export class Keyring {
     await secrets
       .setSecret(getSecretName(next.file.keyId), bytesToHex(next.writeKey))
       .catch(throwKeysUnavailable);
-    await this.saved.update({ keyFile: next.file });
+    await this.saveKeyFile(next.file);
     this.current = next;
     this.updateStore();
     if (previous && previous.file.keyId !== next.file.keyId) {
       // If this fails, the secure store merely keeps a key that the new one also opens.
       await secrets.removeSecret(getSecretName(previous.file.keyId)).catch(() => undefined);
+    }
+  }
+
+  /** Reverts on failure: a key file that is kept but not open would lock the pool. */
+  private async saveKeyFile(keyFile: KeyFile): Promise<void> {
+    const previousFile = this.saved.getState().keyFile;
+    try {
+      await this.saved.update({ keyFile });
+    } catch (error) {
+      await this.saved.update({ keyFile: previousFile });
+      throw error;
     }
   }
 

@@ -7,7 +7,15 @@ import { EngineError } from '../common/errors';
 import { createPersistedStore } from '../common/persisted-store';
 import type { PoolSettings } from '../settings/pool-settings';
 import { chooseAccount } from './choose-account';
-import { getMissingBytes, getStoredSize, planChunkCount } from './plan-chunks';
+import {
+  canHoldChunks,
+  getMissingBytes,
+  getStoredSize,
+  planChunkCount,
+  type ChunkPlanRequest,
+} from './plan-chunks';
+
+type PlannedFile = Pick<ChunkPlanRequest, 'sizeBytes' | 'isEncrypted' | 'copies'>;
 
 const stateSchema = z.object({ roundRobinCursor: z.int().min(0).catch(0) });
 
@@ -28,15 +36,18 @@ export class Placement {
   }
 
   /** Throws the result of `createNoRoomError` if not even one copy fits. */
-  planChunkCount(file: { sizeBytes: number; isEncrypted: boolean; copies: number }): number {
-    const chunkCount = planChunkCount({
-      ...file,
-      maxChunkBytes: Math.floor(this.settings.store.getState().chunkMB * MIB),
-      parallelParts: this.settings.getParallelParts(),
-      candidates: this.listCandidates(),
-    });
+  planChunkCount(file: PlannedFile): number {
+    const chunkCount = planChunkCount(this.createPlanRequest(file));
     if (chunkCount !== null) return chunkCount;
     throw this.createNoRoomError(getStoredSize(file.sizeBytes, file.isEncrypted));
+  }
+
+  hasRoomForCopies(file: PlannedFile): boolean {
+    const request = this.createPlanRequest(file);
+    const chunkCount = planChunkCount(request);
+    return (
+      chunkCount === 0 || (chunkCount !== null && canHoldChunks(request, chunkCount, file.copies))
+    );
   }
 
   /** The caller reserves the space before its next `await`, so that no other upload takes it. */
@@ -62,6 +73,15 @@ export class Placement {
     }
     const missingBytes = getMissingBytes(storedBytes, this.listCandidates());
     return new EngineError('poolFull', { missingBytes });
+  }
+
+  private createPlanRequest(file: PlannedFile): ChunkPlanRequest {
+    return {
+      ...file,
+      maxChunkBytes: Math.floor(this.settings.store.getState().chunkMB * MIB),
+      parallelParts: this.settings.getParallelParts(),
+      candidates: this.listCandidates(),
+    };
   }
 
   private listCandidates(): Account[] {

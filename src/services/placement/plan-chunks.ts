@@ -55,7 +55,11 @@ function getMinChunkCount(request: ChunkPlanRequest): number {
   return Math.ceil(chunkCount / request.parallelParts) * request.parallelParts;
 }
 
-function canHoldChunks(request: ChunkPlanRequest, chunkCount: number, copies: number): boolean {
+export function canHoldChunks(
+  request: ChunkPlanRequest,
+  chunkCount: number,
+  copies: number,
+): boolean {
   const chunkBytes = getStoredSize(Math.ceil(request.sizeBytes / chunkCount), request.isEncrypted);
   let replicaCapacity = 0;
   for (const { freeBytes } of request.candidates) {

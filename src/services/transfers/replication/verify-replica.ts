@@ -1,8 +1,7 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { isStorageError } from '../../../ports/storage';
 import type { Chunk, ChunkRef, Replica, ReplicaState } from '../../catalog/model';
 import { EngineError } from '../../common/errors';
-import { DamagedReplicaError, streamReplica } from '../download/read-replica';
+import { DamagedReplicaError, hashReplica } from '../download/read-replica';
 import { canCompareHashes, isMatchingObject } from '../replica-metadata';
 import type { TransferContext } from '../transfer-context';
 
@@ -23,19 +22,19 @@ async function readBack(
   replica: Replica,
   signal: AbortSignal | undefined,
 ): Promise<ReplicaState> {
-  const hasher = context.ports.crypto.createHasher('sha256');
   const part = { accountId: replica.accountId, storedBytes, fileBytes: storedBytes };
-  const range = { offset: 0, length: storedBytes };
   try {
-    await context.partScheduler.runPart({ ...part, origin: 'user' }, signal, () =>
-      streamReplica(context, { replica, range, signal }, (bytes) => hasher.update(bytes)),
+    const actualHash = await context.partScheduler.runPart(
+      { ...part, origin: 'user' },
+      signal,
+      () => hashReplica(context, replica, storedBytes, signal),
     );
+    return actualHash === sha256 ? 'stored' : 'damaged';
   } catch (error) {
     if (isStorageError(error, 'missing')) return 'missing';
     if (error instanceof DamagedReplicaError) return 'damaged';
     throw error;
   }
-  return bytesToHex(hasher.digest()) === sha256 ? 'stored' : 'damaged';
 }
 
 async function determineState(

@@ -129,7 +129,10 @@ export class ChunkUpload {
     };
     await this.run.markRunning();
     const source = this.reader.createStoredSource(signal);
-    const result = await putReplica(this.context, { pending, source, saveProgress, signal });
+    // The replaced version is deleted on the strength of this replica, so its size is not proof enough.
+    const requiresHashCheck = this.run.upload.replacesVersionId !== undefined;
+    const request = { pending, source, requiresHashCheck, saveProgress, signal };
+    const result = await putReplica(this.context, request);
     pending.stored = result.replica;
     pending.checkpoint = null;
     this.chunk.sha256 = result.sha256;

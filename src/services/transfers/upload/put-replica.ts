@@ -4,7 +4,8 @@ import { isStorageError, type ByteSource } from '../../../ports/storage';
 import { isAccountWritable } from '../../accounts/account';
 import type { Replica } from '../../catalog/model';
 import { EngineError, isEngineError } from '../../common/errors';
-import { isMatchingObject } from '../replica-metadata';
+import { DamagedReplicaError, hashReplica } from '../download/read-replica';
+import { canCompareHashes, isMatchingObject } from '../replica-metadata';
 import type { TransferContext } from '../transfer-context';
 import { HashingSource } from './hashing-source';
 import type { PendingReplica } from './pending-replica';
@@ -13,6 +14,8 @@ interface PutReplicaRequest {
   /** Its checkpoint and confirmed bytes are updated in place. */
   pending: PendingReplica;
   source: ByteSource;
+  /** Reads the replica back if the provider reports no hash. */
+  requiresHashCheck?: boolean;
   saveProgress(): Promise<void>;
   signal: AbortSignal | undefined;
 }
@@ -31,9 +34,10 @@ export function isAccountFailure(error: unknown): boolean {
  * size and hash. Returns the replica and the SHA-256 of all of its bytes.
  */
 export async function putReplica(
-  { ports, accounts, throughput }: TransferContext,
-  { pending, source, saveProgress, signal }: PutReplicaRequest,
+  context: TransferContext,
+  { pending, source, requiresHashCheck, saveProgress, signal }: PutReplicaRequest,
 ): Promise<{ replica: Replica; sha256: string }> {
+  const { ports, accounts, throughput } = context;
   const { id, accountId, path } = pending;
   if (!isAccountWritable(accounts.getAccount(accountId)))
     throw new EngineError('accountUnavailable');
@@ -87,5 +91,12 @@ export async function putReplica(
     checkedAt: ports.clock.getTime(),
     providerHash: expected.providerHash ?? object.hash,
   };
-  return { replica, sha256: bytesToHex(sha256Hasher.digest()) };
+  const sha256 = bytesToHex(sha256Hasher.digest());
+  if (requiresHashCheck && !canCompareHashes(object.hash, expected.providerHash)) {
+    const storedHash = await hashReplica(context, replica, source.sizeBytes, signal).catch(
+      (error: unknown) => (error instanceof DamagedReplicaError ? null : Promise.reject(error)),
+    );
+    if (storedHash !== sha256) throw new EngineError('verificationFailed');
+  }
+  return { replica, sha256 };
 }

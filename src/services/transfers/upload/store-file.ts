@@ -9,6 +9,7 @@ import type { JobControl, TransferContext } from '../transfer-context';
 import { ChunkReader, isSameStat, statSource } from './chunk-reader';
 import { ChunkUpload } from './chunk-upload';
 import { isPlanObsolete, planUpload } from './plan-upload';
+import { assertSafeReplacement } from './replacement';
 import { UploadProgress } from './upload-progress';
 
 const STABILITY_INTERVAL_MS = 3000;
@@ -56,6 +57,7 @@ async function storeChunks(
   for (let replicaCount = 1; replicaCount <= progress.plan.requiredCopies; replicaCount++) {
     chunkUploads.forEach((chunkUpload) => chunkUpload.placeReplica(replicaCount));
   }
+  assertSafeReplacement(context, upload, progress);
   await progress.savePlan();
 
   const tasks = chunkUploads.map(
@@ -67,6 +69,7 @@ async function storeChunks(
   await hashFile(control.signal);
   await readers[0]?.assertSourceUnchanged();
   for (const chunkUpload of chunkUploads) await chunkUpload.dropUnusableReplicas();
+  assertSafeReplacement(context, upload, progress);
 }
 
 async function waitUntilStable({ ports }: TransferContext, uri: string, signal: AbortSignal) {

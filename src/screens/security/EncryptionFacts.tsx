@@ -1,0 +1,39 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import { useTranslation } from 'react-i18next';
+import { SettingsGroup } from '../../ui/SettingsGroup';
+import { SettingsRow } from '../../ui/SettingsRow';
+
+export function EncryptionFacts() {
+  const { t } = useTranslation();
+  return (
+    <SettingsGroup title={t('encryption.facts.title')}>
+      <SettingsRow
+        icon={EyeOff}
+        tone="success"
+        label={t('encryption.facts.hidden')}
+        hint={t('encryption.facts.hiddenHint')}
+      />
+      <SettingsRow
+        icon={Eye}
+        tone="neutral"
+        label={t('encryption.facts.visible')}
+        hint={t('encryption.facts.visibleHint')}
+      />
+      <SettingsRow
+        icon={KeyRound}
+        tone="warning"
+        label={t('encryption.facts.password')}
+        hint={t('encryption.facts.passwordHint')}
+      />
+      <SettingsRow
+        icon={Link2Off}
+        tone="neutral"
+        label={t('encryption.facts.links')}
+        hint={t('encryption.facts.linksHint')}
+      />
+    </SettingsGroup>
+  );
+}

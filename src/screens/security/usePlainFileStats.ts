@@ -1,0 +1,6 @@
+import { useCatalogQuery } from '../../hooks/useCatalogQuery';
+import { getPlainFileStats } from '../../services/encryption/plain-files';
+
+export function usePlainFileStats() {
+  return useCatalogQuery(getPlainFileStats, []);
+}
