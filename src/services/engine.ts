@@ -14,6 +14,10 @@ import { LocalCopies } from './local-copies/local-copies';
 import { Purchase } from './purchase/purchase';
 import { PendingShares } from './sharing/pending-shares';
 import { ShareLinks } from './sharing/share-links';
+import { createHealthServices } from './health/create-health-services';
+import { Lifecycle } from './lifecycle';
+import { LocalCopies } from './local-copies/local-copies';
+import { Restore } from './restore/restore';
 import { createKeepAwake } from './transfers/keep-awake';
 import { PhotoTimeline } from './photos/photo-timeline';
 import { createThumbnailPacks, Thumbnails } from './thumbnails/thumbnails';
@@ -39,6 +43,8 @@ export function createEngine(ports: Ports) {
     keepAwake: createKeepAwake(core),
     quotaRefresh: createQuotaRefresh(core),
     trash: new Trash(core),
+    ...createHealthServices(core),
+    restore: new Restore(core),
     localCopies,
     ledger,
     backup,

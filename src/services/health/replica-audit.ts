@@ -12,6 +12,7 @@ import { POOL_ID_PATTERN } from '../pool-index/pool-discovery';
 import { isMatchingObject } from '../transfers/replica-metadata';
 import { verifyReplica } from '../transfers/replication/verify-replica';
 import { forEachChunk, getChunkKey } from './chunks';
+import { forEachDataObject, listRemoteDirectory } from './data-objects';
 
 /** `light` compares the providers' metadata. `deep` reads every replica back. */
 export type CheckDepth = 'light' | 'deep';
