@@ -15,8 +15,6 @@ import { Purchase } from './purchase/purchase';
 import { PendingShares } from './sharing/pending-shares';
 import { ShareLinks } from './sharing/share-links';
 import { createHealthServices } from './health/create-health-services';
-import { Lifecycle } from './lifecycle';
-import { LocalCopies } from './local-copies/local-copies';
 import { Restore } from './restore/restore';
 import { createKeepAwake } from './transfers/keep-awake';
 import { PhotoTimeline } from './photos/photo-timeline';
@@ -36,6 +34,7 @@ export function createEngine(ports: Ports) {
   localCopies.addSourceLocator((sha256) => locateSource(ports, ledger, sha256));
   const thumbnailPacks = createThumbnailPacks(core);
   const pendingShares = new PendingShares(core);
+  const links = new ShareLinks(core, localCopies);
   const features = {
     pendingShares,
     sourceCopySweep: createSourceCopySweep(core, pendingShares),
@@ -43,7 +42,6 @@ export function createEngine(ports: Ports) {
     keepAwake: createKeepAwake(core),
     quotaRefresh: createQuotaRefresh(core),
     trash: new Trash(core),
-    ...createHealthServices(core),
     restore: new Restore(core),
     localCopies,
     ledger,
@@ -52,7 +50,8 @@ export function createEngine(ports: Ports) {
     photoTimeline: new PhotoTimeline(core),
     thumbnailPacks,
     thumbnails: new Thumbnails(core, thumbnailPacks, localCopies),
-    links: new ShareLinks(core, localCopies),
+    links,
+    ...createHealthServices(core, links),
     fileManager: new FileManager(core, localCopies),
     uploadInbox: new UploadInbox({ ...core, ledger }),
     purchase: new Purchase(core),

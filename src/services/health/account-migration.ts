@@ -7,6 +7,7 @@ import { isAccountUsable } from '../accounts/account';
 import { EngineError, toErrorInfo, type ErrorInfo } from '../common/errors';
 import { createPersistedStore } from '../common/persisted-store';
 import type { Core, Service } from '../core';
+import type { ShareLinks } from '../sharing/share-links';
 import { LARGE_BATCH_BYTES } from '../transfers/create-transfer';
 import type { WaitReason } from '../transfers/transfer';
 import type { ChunkRunner } from './chunk-runner';
@@ -59,6 +60,7 @@ export class AccountMigration implements Service {
   constructor(
     private readonly core: Core,
     private readonly chunkRunner: ChunkRunner,
+    private readonly links: ShareLinks,
   ) {
     this.saved = createPersistedStore(core.ports.keyValue, 'migration', savedSchema);
     this.task = new ConditionalTask(core.ports, {
@@ -154,6 +156,7 @@ export class AccountMigration implements Service {
   async disconnectAccount(accountId: string): Promise<void> {
     const { accounts, poolIndex } = this.core;
     if (this.migration?.accountId === accountId) await this.endMigration();
+    await this.links.revokeAccountLinks(accountId);
     // The account keeps an index that lists everything stored on it.
     await poolIndex.sync();
     await accounts.removeAccount(accountId);
@@ -204,11 +207,19 @@ export class AccountMigration implements Service {
       throwIfAborted(signal);
       this.progress.setState({ remainingBytes: plan.totalBytes });
 
-      if (plan.chunks.length > 0) await this.migrateChunks(accountId, plan, signal);
-      else if (!isPublished) throw new EngineError('poolNotReady');
-      else if (!isReceivingUploads() && storedBytes === catalog.getStoredBytes(accountId)) {
-        return this.finishMigration(accountId, plan);
+      if (plan.chunks.length > 0) {
+        await this.migrateChunks(accountId, plan, signal);
+        continue;
       }
+      if (!isPublished) throw new EngineError('poolNotReady');
+      this.progress.setState({ unmovableFileCount: plan.unmovableFileCount });
+      if (plan.unmovableFileCount > 0) return;
+
+      await this.links.revokeAccountLinks(accountId);
+      throwIfAborted(signal);
+      if (isReceivingUploads() || storedBytes !== catalog.getStoredBytes(accountId)) continue;
+      await accounts.removeAccount(accountId);
+      return this.endMigration();
     }
   }
 
@@ -226,12 +237,5 @@ export class AccountMigration implements Service {
       })
       .finally(progressUpdate.flush);
     if (errors.length > 0) throw errors[0];
-  }
-
-  private async finishMigration(accountId: string, { unmovableFileCount }: MigrationPlan) {
-    this.progress.setState({ unmovableFileCount });
-    if (unmovableFileCount > 0) return;
-    await this.core.accounts.removeAccount(accountId);
-    await this.endMigration();
   }
 }

@@ -1,4 +1,5 @@
 import type { Core } from '../core';
+import type { ShareLinks } from '../sharing/share-links';
 import { AccountMigration } from './account-migration';
 import { ChunkRunner } from './chunk-runner';
 import { HealthCheck } from './health-check';
@@ -7,7 +8,7 @@ import { ReplicaRepair } from './replica-repair';
 import { WeeklyCheck } from './weekly-check';
 
 /** Each service comes after the ones that it uses. */
-export function createHealthServices(core: Core) {
+export function createHealthServices(core: Core, links: ShareLinks) {
   const chunkRunner = new ChunkRunner(core.ports);
   const redundancy = new RedundancyMonitor(core);
   const replicaRepair = new ReplicaRepair(core, redundancy, chunkRunner);
@@ -17,6 +18,6 @@ export function createHealthServices(core: Core) {
     replicaRepair,
     healthCheck,
     weeklyCheck: new WeeklyCheck(core, healthCheck),
-    migration: new AccountMigration(core, chunkRunner),
+    migration: new AccountMigration(core, chunkRunner, links),
   };
 }

@@ -1,12 +1,12 @@
 import type { PickedDirectory } from '../../ports/sharing';
 import type { Catalog } from '../catalog/catalog';
-import { getFileKind } from '../catalog/file-kind';
 import { isFile, type Item } from '../catalog/items';
 import type { FileItem } from '../catalog/model';
 import { listLiveFiles } from '../catalog/queries';
 import { EngineError } from '../common/errors';
 import { forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
+import { getMediaKind } from '../photos/media-kind';
 import { assertFreeSpace, prepareDirectoryTree, type PlannedDownload } from './directory-tree';
 import { LibraryContents } from './library-contents';
 import type { RestoreEntry } from './restore-log';
@@ -18,7 +18,7 @@ export type RestoreDestination =
 export function listLibraryFiles(catalog: Catalog, items: Item[]): FileItem[] {
   return items
     .flatMap((item) => (isFile(item) ? item : listLiveFiles(catalog, item.id)))
-    .filter(({ mime }) => ['image', 'video'].includes(getFileKind(mime)));
+    .filter((file) => getMediaKind(file) !== null);
 }
 
 function createFileEntry({ file, destination }: PlannedDownload): RestoreEntry {
