@@ -51,7 +51,7 @@ export function createCore(ports: Ports) {
     partScheduler: new PartScheduler(accounts, settings),
     progressJournal: new ProgressJournal(ports.keyValue, writer),
     abandonedUploads: new AbandonedUploads(ports, accounts, writer),
-    throughput: new ThroughputMeter(),
+    throughput: new ThroughputMeter(ports.clock),
   };
   return {
     ...transferContext,

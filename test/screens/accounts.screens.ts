@@ -1,5 +1,4 @@
 import { TELEGRAM_TEST_LOGIN } from '../../dev/telegram/test-logins';
-import { GIB } from '../../src/utils/bytes';
 import { AccountsPage, getCredentials } from '../browser/support/accounts-page';
 import { expect, test } from './support/fixtures';
 
@@ -48,7 +47,6 @@ test('forms', async ({ app, page, servers, captureScreen }) => {
 
 test('list and detail', async ({ app, page, servers, captureScreen }) => {
   const ui = new AccountsPage(page);
-  await servers.setExternalUsage('google-1', 6.25 * GIB);
   await app.open({ sample: ['archive'] });
   await app.navigateTo('Accounts');
   await captureScreen('list');

@@ -1,4 +1,3 @@
-import { GIB } from '../../src/utils/bytes';
 import { test } from './support/fixtures';
 
 test('empty, filled and with a notice', async ({ app, page, servers, captureScreen }) => {
@@ -7,9 +6,8 @@ test('empty, filled and with a notice', async ({ app, page, servers, captureScre
   await app.open({});
   await captureScreen('empty');
 
-  await servers.setExternalUsage('google-1', 6.25 * GIB);
-  await servers.setExternalUsage('onedrive-1', 1.5 * GIB);
   await app.loadSample(['history', 'documents']);
+  await page.getByRole('button', { name: 'Hide progress' }).waitFor({ state: 'hidden' });
   await captureScreen('pool');
 
   await servers.setFault('dropbox-1', 'auth');

@@ -5,7 +5,7 @@ import Sortable from 'react-native-sortables';
 import { formatAccountUsage, formatFreeSpace } from '../../components/accounts/account-usage';
 import { AccountStatusBadge } from '../../components/accounts/AccountStatusBadge';
 import { AccountUsageBar } from '../../components/accounts/AccountUsageBar';
-import { getProviderName } from '../../components/accounts/provider-names';
+import { getAccountSubtitle } from '../../components/accounts/provider-names';
 import { AccountIcon } from '../../components/accounts/ProviderIcon';
 import { useAccounts } from '../../hooks/useAccounts';
 import { useEngine } from '../../hooks/useEngine';
@@ -13,6 +13,7 @@ import { isolateText } from '../../i18n/bidi';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
+import { layoutStyles } from '../../ui/layout-styles';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -63,8 +64,13 @@ export function AccountCard({ accountId }: { accountId: string }) {
               {isolateText(account.label)}
             </Text>
             <View style={styles.details}>
-              <Text variant="detail" color="secondary">
-                {getProviderName(account.type)}
+              <Text
+                variant="detail"
+                color="secondary"
+                numberOfLines={1}
+                style={layoutStyles.shrink}
+              >
+                {getAccountSubtitle(account)}
               </Text>
               <AccountStatusBadge account={account} />
             </View>

@@ -4,7 +4,7 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { AccountNotice } from '../../components/accounts/AccountNotice';
-import { getProviderName } from '../../components/accounts/provider-names';
+import { getAccountSubtitle } from '../../components/accounts/provider-names';
 import { useAccount } from '../../hooks/useAccounts';
 import { usePoolRefresh } from '../../hooks/usePoolRefresh';
 import { isolateText } from '../../i18n/bidi';
@@ -41,9 +41,7 @@ export function AccountDetailScreen({ route, navigation }: ScreenProps<'AccountD
 
   return (
     <Screen
-      header={
-        <Header title={isolateText(account.label)} subtitle={getProviderName(account.type)} />
-      }
+      header={<Header title={isolateText(account.label)} subtitle={getAccountSubtitle(account)} />}
       onRefresh={refreshPool}
       isRefreshing={isRefreshing}
     >

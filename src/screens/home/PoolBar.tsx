@@ -25,13 +25,7 @@ export function PoolBar({ accounts, totalBytes }: { accounts: Account[]; totalBy
         const weight =
           account.quotaBytes === null ? UNLIMITED_WEIGHT : account.quotaBytes / (totalBytes || 1);
         return (
-          <View
-            key={account.id}
-            style={[
-              styles.segment,
-              { flexGrow: weight * 100, backgroundColor: applyAlpha(color, 0.4) },
-            ]}
-          >
+          <View key={account.id} style={[styles.segment, { flexGrow: weight * 100 }]}>
             {account.usedBytes > 0 && (
               <View
                 style={[
@@ -53,8 +47,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minWidth: BAR_HEIGHT,
     height: BAR_HEIGHT,
     overflow: 'hidden',
+    backgroundColor: applyAlpha(colors.onGradient, 0.25),
     borderRadius: radii.pill,
   },
-  emptySegment: { flexGrow: 1, backgroundColor: applyAlpha(colors.onGradient, 0.25) },
+  emptySegment: { flexGrow: 1 },
   usage: { position: 'absolute', top: 0, bottom: 0, start: 0, minWidth: BAR_HEIGHT / 2 },
 }));

@@ -48,9 +48,9 @@ export function PoolCard() {
         <Text variant="figure" color="onGradient">
           {isOnlyUnlimited ? t('common.unlimited') : formatBytes(space.totalBytes)}
         </Text>
-        {space.hasUnlimited && !isOnlyUnlimited && (
+        {space.totalBytes > 0 && (
           <Text variant="subtitle" color="onGradient">
-            {t('home.plusUnlimited')}
+            {space.hasUnlimited ? t('home.plusUnlimited') : t('home.total')}
           </Text>
         )}
       </View>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { AccountNotice } from '../../components/accounts/AccountNotice';
 import { useAccounts } from '../../hooks/useAccounts';
+import { useEngine } from '../../hooks/useEngine';
 import { formatList } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Notice } from '../../ui/Notice';
@@ -9,6 +11,10 @@ export function PoolNotices() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const failingAccounts = useAccounts().filter((account) => account.status !== 'ok');
+  const underReplicatedCount = useStore(
+    useEngine().redundancy.store,
+    ({ summary }) => summary?.underReplicatedCount ?? 0,
+  );
   const [firstAccount] = failingAccounts;
   return (
     <>
@@ -21,6 +27,13 @@ export function PoolNotices() {
         />
       ) : (
         firstAccount && <AccountNotice account={firstAccount} />
+      )}
+      {underReplicatedCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('home.underReplicated', { count: underReplicatedCount })}
+          action={{ label: t('home.review'), onPress: () => navigation.navigate('Health') }}
+        />
       )}
     </>
   );

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useEngine } from '../../hooks/useEngine';
 import { formatNumber } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { countPending } from '../../services/transfers/queue-counts';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { radii } from '../../ui/tokens';
@@ -15,10 +16,7 @@ export function TransfersButton() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const count = useStore(
-    useEngine().transfers.list.summaryStore,
-    ({ counts }) => counts.running + counts.queued + counts.paused,
-  );
+  const count = useStore(useEngine().transfers.list.summaryStore, countPending);
   return (
     <View>
       <IconButton

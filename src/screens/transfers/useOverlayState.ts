@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { isUnderReplicatedUpload } from '../../components/transfers/useTransferStatus';
 import { useEngine } from '../../hooks/useEngine';
 import { isLargeUpload } from '../../services/transfers/batch-prompts';
+import { countUnfinished } from '../../services/transfers/queue-counts';
 import { isListed } from '../../services/transfers/transfer';
 
 const SUCCESS_VISIBLE_MS = 5000;
@@ -13,22 +14,21 @@ export function useOverlayState() {
   const [isHidden, setIsHidden] = useState(false);
   const [hasUnderReplicatedUpload, setHasUnderReplicatedUpload] = useState(false);
   const [boostOffer, setBoostOffer] = useState<'none' | 'open' | 'declined'>('none');
-  const unfinishedCount = useStore(
-    transfers.list.summaryStore,
-    ({ counts }) => counts.running + counts.queued + counts.paused + counts.failed,
-  );
-  const isIdle = unfinishedCount === 0;
+  const isIdle = useStore(transfers.list.summaryStore, countUnfinished) === 0;
 
   const handleBatch = useEffectEvent((ids: readonly string[]) => {
     const firstTransfer = transfers.list.getTransfer(ids[0] ?? '');
     if (!firstTransfer || !isListed(firstTransfer)) return;
-    if (isIdle || firstTransfer.origin === 'user') setIsHidden(false);
+    if (firstTransfer.origin !== 'backup') setIsHidden(false);
     if (boostOffer === 'none' && isLargeUpload(transfers, ids)) setBoostOffer('open');
   });
 
   useEffect(() => {
     const subscriptions = [
       transfers.enqueuedBatches.subscribe((ids) => handleBatch(ids)),
+      transfers.list.summaryStore.subscribe((summary, previous) => {
+        if (countUnfinished(previous) === 0 && countUnfinished(summary) > 0) setIsHidden(false);
+      }),
       transfers.list.changes.subscribe((transfer) => {
         if (!isListed(transfer)) return;
         if (transfer.state === 'failed') setIsHidden(false);

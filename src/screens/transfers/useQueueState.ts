@@ -7,6 +7,7 @@ import { useEngine } from '../../hooks/useEngine';
 import { useShowError } from '../../hooks/useShowError';
 import { useQueueValue } from '../../hooks/useTransfer';
 import { needsMobileDataConsent } from '../../services/transfers/batch-prompts';
+import { countPending, countUnfinished } from '../../services/transfers/queue-counts';
 
 export type QueueState = ReturnType<typeof useQueueState>;
 
@@ -18,7 +19,7 @@ export function useQueueState() {
   const showError = useShowError();
   const summary = useStore(list.summaryStore);
   const isPausedAll = useStore(transfers.controls, (controls) => controls.isPausedAll);
-  const { running, queued, paused, failed } = summary.counts;
+  const { running, queued, paused } = summary.counts;
 
   const getNextTransfer = () => list.getTransfer(list.listIds('queued', 1)[0] ?? '');
   const waitReason = useQueueValue(() => {
@@ -47,8 +48,8 @@ export function useQueueState() {
 
   return {
     summary,
-    pendingCount: running + queued + paused,
-    unfinishedCount: running + queued + paused + failed,
+    pendingCount: countPending(summary),
+    unfinishedCount: countUnfinished(summary),
     isPaused,
     isPausedAll,
     /** Why the next queued transfer cannot start. */

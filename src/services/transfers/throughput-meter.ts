@@ -1,15 +1,36 @@
 import { createStore } from 'zustand/vanilla';
+import type { Clock } from '../../ports/device';
+import { getOrCreate } from '../../utils/maps';
 
 const TICK_MS = 1000;
-/** Progress arrives a piece at a time, so a speed is an average over this many ticks. */
-const WINDOW_TICKS = 8;
-export const THROUGHPUT_HISTORY_LENGTH = 60;
+const MIN_RETENTION_MS = 8000;
+const MAX_RETENTION_MS = 180_000;
+const HISTORY_LENGTH = 60;
 
-export interface Throughput {
+interface Throughput {
   bytesPerSecond: number;
   bytesPerSecondByAccountId: Record<string, number>;
   /** One `bytesPerSecond` sample a second, oldest first. */
   history: number[];
+}
+
+interface Piece {
+  sizeBytes: number;
+  startedAt: number;
+  endedAt: number;
+}
+
+/** On a slow link pieces arrive far apart, so each counts until well after the next one is due. */
+function isRecent({ startedAt, endedAt }: Piece, now: number): boolean {
+  const retentionMs = Math.max(MIN_RETENTION_MS, 2 * (endedAt - startedAt));
+  return now - endedAt <= Math.min(retentionMs, MAX_RETENTION_MS);
+}
+
+function computeBytesPerSecond(pieces: Piece[]): number {
+  const totalBytes = pieces.reduce((sum, piece) => sum + piece.sizeBytes, 0);
+  const startedAt = pieces.reduce((time, piece) => Math.min(time, piece.startedAt), Infinity);
+  const endedAt = pieces.at(-1)?.endedAt ?? startedAt;
+  return (totalBytes * 1000) / Math.max(TICK_MS, endedAt - startedAt);
 }
 
 /** Measures the bytes that accounts confirm. Its timer runs only while bytes are moving. */
@@ -19,40 +40,44 @@ export class ThroughputMeter {
     bytesPerSecondByAccountId: {},
     history: [],
   }));
-  private samples: { accountId: string; sizeBytes: number; tickIndex: number }[] = [];
-  private tickIndex = 0;
+  private readonly piecesByAccountId = new Map<string, Piece[]>();
   private timer: ReturnType<typeof setInterval> | undefined;
 
-  recordBytes(accountId: string, sizeBytes: number): void {
-    this.samples.push({ accountId, sizeBytes, tickIndex: this.tickIndex });
-    this.timer ??= setInterval(() => this.publishSample(), TICK_MS);
+  constructor(private readonly clock: Clock) {}
+
+  /** Returns a function that records the bytes moved since this call, or since its own last one. */
+  startMeasurement(accountId: string): (sizeBytes: number) => void {
+    let startedAt = this.clock.getMonotonicTime();
+    return (sizeBytes) => {
+      const endedAt = this.clock.getMonotonicTime();
+      getOrCreate(this.piecesByAccountId, accountId, () => []).push({
+        sizeBytes,
+        startedAt,
+        endedAt,
+      });
+      startedAt = endedAt;
+      this.timer ??= setInterval(() => this.publishSample(), TICK_MS);
+    };
   }
 
   stop(): void {
     clearInterval(this.timer);
     this.timer = undefined;
-    this.tickIndex = 0;
   }
 
   private publishSample(): void {
-    this.tickIndex++;
-    this.samples = this.samples.filter(
-      ({ tickIndex }) => tickIndex >= this.tickIndex - WINDOW_TICKS,
-    );
-    const windowSeconds = (Math.min(this.tickIndex, WINDOW_TICKS) * TICK_MS) / 1000;
+    const now = this.clock.getMonotonicTime();
     const bytesPerSecondByAccountId: Record<string, number> = {};
-    let bytesPerSecond = 0;
-    for (const { accountId, sizeBytes } of this.samples) {
-      const rate = sizeBytes / windowSeconds;
-      bytesPerSecondByAccountId[accountId] = (bytesPerSecondByAccountId[accountId] ?? 0) + rate;
-      bytesPerSecond += rate;
+    for (const [accountId, pieces] of this.piecesByAccountId) {
+      const recentPieces = pieces.filter((piece) => isRecent(piece, now));
+      this.piecesByAccountId.set(accountId, recentPieces);
+      if (recentPieces.length > 0)
+        bytesPerSecondByAccountId[accountId] = computeBytesPerSecond(recentPieces);
     }
-    const history = [...this.store.getState().history, bytesPerSecond];
-    this.store.setState({
-      bytesPerSecond,
-      bytesPerSecondByAccountId,
-      history: history.slice(-THROUGHPUT_HISTORY_LENGTH),
-    });
-    if (this.samples.length === 0) this.stop();
+    const accountRates = Object.values(bytesPerSecondByAccountId);
+    const bytesPerSecond = accountRates.reduce((sum, rate) => sum + rate, 0);
+    const history = [...this.store.getState().history, bytesPerSecond].slice(-HISTORY_LENGTH);
+    this.store.setState({ bytesPerSecond, bytesPerSecondByAccountId, history });
+    if (accountRates.length === 0) this.stop();
   }
 }

@@ -96,6 +96,15 @@ test('quotas are read again when the queue drains', async () => {
   expect(engine.accounts.listAccounts()[0].quotaBytes).toBe(50 * MIB);
 });
 
+test('the speed stays steady when pieces arrive 20 seconds apart', async () => {
+  const { device, providers } = await createTestPool([{ pieceBytes: 20 * KIB }]);
+  providers[0].latencyMs = 20_000;
+  await device.enqueueUpload('slow.bin', createBytes(400 * KIB));
+  await sleep(200_000);
+  const { history } = device.engine.throughput.store.getState();
+  expect(new Set(history.map(Math.round))).toEqual(new Set([KIB]));
+});
+
 test('a transfer is listed only under its current state', async () => {
   const { engine, id } = await startSlowUpload();
   await engine.transfers.pauseTransfers([id]);

@@ -15,6 +15,7 @@ import { useCodeSignIn, type CodeSignIn, type CodeSignInMethod } from './useCode
 import type { ConnectTarget } from './useConnectAccount';
 
 const EXAMPLE_COUNTRY_CODE = '+44';
+const NO_BREAK_SPACE = '\u00a0';
 
 const REJECTION_KEYS = {
   invalidPhone: 'connect.code.invalidPhone',
@@ -73,11 +74,6 @@ function PhoneStep({ flow, error, phoneNumber, onChange }: PhoneStepProps) {
         disabled: extractDigits(phoneNumber) === '',
       }}
     >
-      <Notice
-        tone="warning"
-        title={t('connect.code.warningTitle')}
-        message={t('connect.code.warningMessage')}
-      />
       <TextField
         inputMode="tel"
         autoComplete="tel"
@@ -88,6 +84,11 @@ function PhoneStep({ flow, error, phoneNumber, onChange }: PhoneStepProps) {
         onChangeText={onChange}
         onSubmitEditing={requestCode}
         style={styles.phoneInput}
+      />
+      <Notice
+        tone="warning"
+        title={t('connect.code.warningTitle')}
+        message={t('connect.code.warningMessage')}
       />
     </StepLayout>
   );
@@ -125,7 +126,9 @@ function CodeStep({ flow, error, phoneNumber, codeLength, delivery }: CodeStepPr
     <StepLayout
       flow={flow}
       title={t('connect.code.codeTitle')}
-      message={t(DELIVERY_KEYS[delivery], { phoneNumber: isolateLeftToRight(phoneNumber.trim()) })}
+      message={t(DELIVERY_KEYS[delivery], {
+        phoneNumber: isolateLeftToRight(phoneNumber.trim().replaceAll(' ', NO_BREAK_SPACE)),
+      })}
       action={{
         label: t('common.continue'),
         onPress: () => submitCode(code),

@@ -24,13 +24,14 @@ export async function readReplicaRange(
 ): Promise<Uint8Array> {
   const { accountId, remoteId } = replica;
   if (!isAccountUsable(accounts.getAccount(accountId))) throw new EngineError('accountUnavailable');
+  const recordBytes = throughput.startMeasurement(accountId);
   const bytes = await accounts.withConnection(
     accountId,
     ({ storage }) => storage.getChunk(remoteId, range, signal),
     { signal },
   );
   if (bytes.length !== range.length) throw new DamagedReplicaError();
-  throughput.recordBytes(accountId, bytes.length);
+  recordBytes(bytes.length);
   return bytes;
 }
 

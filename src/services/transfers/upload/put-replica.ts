@@ -48,8 +48,9 @@ export async function putReplica(
     sha256Hasher.update(bytes);
     providerHasher?.update(bytes);
   });
+  const recordBytes = throughput.startMeasurement(accountId);
   const confirmBytes = (confirmedBytes: number) => {
-    throughput.recordBytes(accountId, Math.max(0, confirmedBytes - pending.confirmedBytes));
+    recordBytes(Math.max(0, confirmedBytes - pending.confirmedBytes));
     pending.confirmedBytes = confirmedBytes;
   };
 
