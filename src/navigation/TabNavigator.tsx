@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { CreateSheet } from '../screens/files/CreateSheet';
-import { useReplicationWarning } from '../screens/files/useReplicationWarning';
 import { IsInTabsContext } from '../ui/bottom-layout';
 import type { TabParams } from './routes';
 import { TAB_SCREENS } from './screens';
@@ -11,7 +10,6 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
   const [isCreateSheetOpen, setIsCreateSheetOpen] = useState(false);
-  useReplicationWarning();
   return (
     <IsInTabsContext value>
       <Tab.Navigator

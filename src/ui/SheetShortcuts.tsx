@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { useSheet } from './Sheet';
@@ -9,7 +9,9 @@ import { radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { createThemedStyles, useTheme } from './useTheme';
 
-/** A sheet's most used actions, side by side. They wrap when their labels are long. */
+const MIN_SINGLE_ROW_WIDTH = 360;
+
+/** A sheet's most used actions: one row, or two columns on a narrow screen or with large text. */
 export function SheetShortcuts({ children }: PropsWithChildren) {
   return <View style={useStyles().group}>{children}</View>;
 }
@@ -19,8 +21,10 @@ export function SheetShortcut({ icon, label, onPress }: ButtonAction & { icon: L
   const { colors } = useTheme();
   const styles = useStyles();
   const sheet = useSheet();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale >= MIN_SINGLE_ROW_WIDTH ? 0 : '40%';
   return (
-    <Touchable onPress={() => sheet.close(onPress)} style={styles.shortcut}>
+    <Touchable onPress={() => sheet.close(onPress)} style={[styles.shortcut, { flexBasis }]}>
       <Icon icon={icon} size={22} color={colors.accent} />
       <Text variant="badge" color="accent" isCentered>
         {label}
@@ -35,8 +39,6 @@ const useStyles = createThemedStyles(({ tones }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
-    minWidth: 62,
-    maxWidth: '100%',
     paddingVertical: spacing.md,
     paddingHorizontal: 2,
     borderRadius: radii.row,

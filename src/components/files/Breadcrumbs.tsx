@@ -12,7 +12,8 @@ import { Touchable } from '../../ui/Touchable';
 import { useTheme } from '../../ui/useTheme';
 import { getFolderName } from './folder-text';
 
-const COLLAPSED_CRUMB_COUNT = 3;
+const MAX_CRUMB_COUNT = 4;
+const COLLAPSED_CRUMB_COUNT = 2;
 
 interface BreadcrumbsProps {
   /** From the root to the open folder. */
@@ -27,7 +28,7 @@ export function Breadcrumbs({ path, onOpenFolder }: BreadcrumbsProps) {
   const [expandedFolderId, setExpandedFolderId] = useState<string>();
   const openFolderId = path.at(-1)?.id;
   const isExpanded = expandedFolderId === openFolderId;
-  const isCollapsed = !isExpanded && path.length > COLLAPSED_CRUMB_COUNT + 1;
+  const isCollapsed = !isExpanded && path.length > MAX_CRUMB_COUNT;
 
   const crumbs = path.slice(isCollapsed ? -COLLAPSED_CRUMB_COUNT : 0).map((folder) => (
     <View key={folder.id} style={[styles.crumb, folder.parentId !== null && styles.shrinkingCrumb]}>

@@ -18,7 +18,7 @@ interface FileListProps<T> extends FlashListProps<T> {
  * gets just a sample of the last row type until it has measured one.
  */
 export function FileList<T>({ ref, data, contentContainerStyle, ...props }: FileListProps<T>) {
-  const { getItemType, onLoad, onEndReached } = props;
+  const { getItemType, onLoad, onCommitLayoutEffect } = props;
   const paddingBottom = useBottomClearance();
   const listRef = useRef<FlashListRef<T>>(null);
   useImperativeHandle<FlashListRef<T> | null, FlashListRef<T> | null>(ref, () => listRef.current);
@@ -32,6 +32,13 @@ export function FileList<T>({ ref, data, contentContainerStyle, ...props }: File
   }, [data, getItemType]);
   const [measuredType, setMeasuredType] = useState<typeof lastType>(null);
 
+  function updateMeasuredType() {
+    if (measuredType === lastType) return;
+    const isMeasured = (index: number) =>
+      index >= firstIndexOfLastType && listRef.current?.getLayout(index)?.isHeightMeasured;
+    if (sampleRows.some((_, index) => isMeasured(index))) setMeasuredType(lastType);
+  }
+
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
@@ -41,13 +48,12 @@ export function FileList<T>({ ref, data, contentContainerStyle, ...props }: File
       data={measuredType === lastType ? data : sampleRows}
       contentContainerStyle={StyleSheet.flatten([{ paddingBottom }, contentContainerStyle])}
       onLoad={(info) => {
-        const endIndex = listRef.current?.computeVisibleIndices().endIndex ?? -1;
-        if (endIndex >= firstIndexOfLastType) setMeasuredType(lastType);
+        updateMeasuredType();
         onLoad?.(info);
       }}
-      onEndReached={() => {
-        setMeasuredType(lastType);
-        onEndReached?.();
+      onCommitLayoutEffect={() => {
+        updateMeasuredType();
+        onCommitLayoutEffect?.();
       }}
     />
   );

@@ -1,40 +1,50 @@
 import { StyleSheet, View } from 'react-native';
 import { splitExtension } from '../../services/catalog/names';
+import { Highlights } from '../../ui/Highlights';
 import { layoutStyles } from '../../ui/layout-styles';
 import { Text } from '../../ui/Text';
 import type { TextVariant } from '../../ui/tokens';
 import { useTheme } from '../../ui/useTheme';
+import type { TextRange } from '../../utils/text-range';
 
 /** Matches when the first letter is Hebrew or Arabic. */
 const RIGHT_TO_LEFT_START = /^\P{L}*[\u05d0-\u065f\u066e-\u06ef\u06fa-\u08ff]/u;
-const RIGHT_TO_LEFT_MARK = '\u200f';
 /** Often all that tells two long names apart, as in `Scan 0042` or `Lease (2)`. */
-const TRAILING_NUMBER = /(\(\d{1,4}\)|\d{1,4})$/;
+const TRAILING_NUMBER = / ?(\(\d{1,4}\)|\d{1,4})$/;
+const RIGHT_TO_LEFT_MARK = '\u200f';
+/** Unlike a space, it keeps its width at the edge of a text. */
+const NO_BREAK_SPACE = '\u00a0';
+
+/** `head` may be truncated and `tail` may not. */
+function splitForDisplay(name: string) {
+  const { stem, extension } = splitExtension(name);
+  if (RIGHT_TO_LEFT_START.test(stem))
+    return { head: stem, tail: extension, writingDirection: 'rtl' } as const;
+  const head = stem.replace(TRAILING_NUMBER, '');
+  const tail = name.slice(head.length).replace(' ', NO_BREAK_SPACE);
+  return { head, tail, writingDirection: 'ltr' } as const;
+}
+
+interface FileNameProps {
+  name: string;
+  variant?: TextVariant;
+  highlights?: readonly TextRange[];
+}
 
 /** One line in the name's own direction. A long name keeps its number and its extension. */
-export function FileName({ name, variant = 'row' }: { name: string; variant?: TextVariant }) {
+export function FileName({ name, variant = 'row', highlights }: FileNameProps) {
   const { direction } = useTheme();
-  const { stem, extension } = splitExtension(name);
-  const writingDirection = RIGHT_TO_LEFT_START.test(stem) ? 'rtl' : 'ltr';
+  const { head, tail, writingDirection } = splitForDisplay(name);
   const flexDirection = writingDirection === direction ? 'row' : 'row-reverse';
-  const number = writingDirection === 'ltr' ? (TRAILING_NUMBER.exec(stem)?.[0] ?? '') : '';
+  const textProps = { variant, weight: 600, numberOfLines: 1 } as const;
   return (
     <View aria-label={name} style={[styles.name, { flexDirection }]}>
-      <Text
-        variant={variant}
-        weight={600}
-        numberOfLines={1}
-        style={[layoutStyles.shrink, { writingDirection }]}
-      >
-        {stem.slice(0, stem.length - number.length)}
+      <Text {...textProps} style={[layoutStyles.shrink, { writingDirection }]}>
+        <Highlights text={head} ranges={highlights} />
       </Text>
-      <Text
-        variant={variant}
-        weight={600}
-        numberOfLines={1}
-        style={[styles.extension, { writingDirection }]}
-      >
-        {writingDirection === 'rtl' ? RIGHT_TO_LEFT_MARK + extension : number + extension}
+      <Text {...textProps} style={[styles.tail, { writingDirection }]}>
+        {writingDirection === 'rtl' && RIGHT_TO_LEFT_MARK}
+        <Highlights text={tail} ranges={highlights} offset={head.length} />
       </Text>
     </View>
   );
@@ -42,5 +52,5 @@ export function FileName({ name, variant = 'row' }: { name: string; variant?: Te
 
 const styles = StyleSheet.create({
   name: { alignSelf: 'flex-start', maxWidth: '100%' },
-  extension: { flexShrink: 0, maxWidth: '70%' },
+  tail: { flexShrink: 0, maxWidth: '70%' },
 });

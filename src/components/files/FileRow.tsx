@@ -6,7 +6,8 @@ import { FileIndicators } from './FileIndicators';
 import { ItemRow, type ItemRowProps } from './ItemRow';
 import { useItemInteraction, type ItemProps } from './useItemInteraction';
 
-interface FileRowProps extends ItemProps<FileItem>, Pick<ItemRowProps, 'trailing' | 'children'> {
+interface FileRowProps
+  extends ItemProps<FileItem>, Pick<ItemRowProps, 'nameHighlights' | 'trailing' | 'children'> {
   file: FileItem;
   /** Defaults to the size and the date. */
   details?: string;

@@ -6,6 +6,7 @@ import { Text } from '../../ui/Text';
 import { radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { createThemedStyles } from '../../ui/useTheme';
+import type { TextRange } from '../../utils/text-range';
 import { FileName } from './FileName';
 import { getItemPressProps, type ItemInteraction } from './item-press';
 import { ItemIcon } from './ItemIcon';
@@ -13,6 +14,7 @@ import { ItemMenuButton } from './ItemMenuButton';
 
 export interface ItemRowProps extends ItemInteraction {
   item: Item;
+  nameHighlights?: readonly TextRange[];
   details: string;
   /** Follows `details` on the same line. */
   indicators?: ReactNode;
@@ -25,6 +27,7 @@ export interface ItemRowProps extends ItemInteraction {
 /** The layout of a file or a folder in a list. It includes the list's side margin. */
 export function ItemRow({
   item,
+  nameHighlights,
   details,
   indicators,
   trailing,
@@ -41,7 +44,7 @@ export function ItemRow({
       >
         <ItemIcon item={item} />
         <View style={styles.text}>
-          <FileName name={item.name} />
+          <FileName name={item.name} highlights={nameHighlights} />
           <View style={styles.details}>
             <Text variant="detail" color="secondary" numberOfLines={1} style={layoutStyles.shrink}>
               {details}

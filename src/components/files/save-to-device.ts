@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import { isFile, type Item } from '../../services/catalog/items';
 import type { Engine } from '../../services/engine';
 import { getMediaKind } from '../../services/photos/media-kind';
+import { enqueueTreeDownloads } from '../../services/restore/directory-tree';
 import type { DownloadDestination } from '../../services/transfers/transfer';
 import { showChoiceDialog } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
@@ -37,6 +38,14 @@ async function saveFile({ transfers }: Engine, fileId: string, destination: Down
   );
 }
 
+/** Resolves to the number of queued files. */
+async function enqueueItems(engine: Engine, items: Item[], destination: DownloadDestination) {
+  if (destination.kind === 'directory')
+    return enqueueTreeDownloads(engine, items, destination.directoryUri);
+  await engine.transfers.enqueueDownloads(items.map(({ id }) => ({ fileId: id, destination })));
+  return items.length;
+}
+
 /** Asks where on the device `items` should go, calls `onChosen`, and queues their downloads. */
 export async function saveToDevice(engine: Engine, items: Item[], onChosen?: () => void) {
   const destination = await chooseDestination(engine, items);
@@ -45,7 +54,6 @@ export async function saveToDevice(engine: Engine, items: Item[], onChosen?: () 
   const [firstItem] = items;
   if (items.length === 1 && firstItem && isFile(firstItem))
     return saveFile(engine, firstItem.id, destination);
-  const requests = items.filter(isFile).map(({ id }) => ({ fileId: id, destination }));
-  const count = (await engine.transfers.enqueueDownloads(requests)).length;
+  const count = await enqueueItems(engine, items, destination);
   showToast(t('files.save.started', { count }));
 }

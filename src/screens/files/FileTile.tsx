@@ -30,7 +30,7 @@ export const FileTile = memo(function FileTile({
         <FileThumbnail file={file} radius={0} iconSize={40} style={styles.picture} />
         <View style={styles.text}>
           <FileName name={file.name} variant="small" />
-          <Text variant="detail" color="secondary" numberOfLines={1}>
+          <Text variant="badge" weight={500} color="secondary" numberOfLines={1}>
             {joinDetails(formatBytes(file.sizeBytes), formatShortDate(file.modifiedAt))}
           </Text>
           <View style={styles.indicators}>
@@ -45,12 +45,13 @@ export const FileTile = memo(function FileTile({
 });
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  tile: { borderRadius: radii.sheet, backgroundColor: colors.card, boxShadow: shadows.card },
-  picture: {
-    aspectRatio: 10 / 7,
-    borderTopStartRadius: radii.sheet,
-    borderTopEndRadius: radii.sheet,
+  tile: {
+    overflow: 'hidden',
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
   },
+  picture: { aspectRatio: 10 / 7 },
   text: { padding: spacing.md, paddingTop: 10 },
   indicators: {
     flexDirection: 'row',

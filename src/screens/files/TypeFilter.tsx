@@ -13,10 +13,15 @@ import { EmptyState } from '../../ui/EmptyState';
 
 export type TypeFilter = 'all' | Exclude<FileKind, 'pdf' | 'text'>;
 
+/** Undefined when every kind matches. */
+export function getFilterKinds(filter: TypeFilter): FileKind[] | undefined {
+  if (filter === 'all') return undefined;
+  return filter === 'document' ? ['document', 'pdf', 'text'] : [filter];
+}
+
 export function filterByType(files: FileItem[], filter: TypeFilter): FileItem[] {
-  if (filter === 'all') return files;
-  const kinds: FileKind[] = filter === 'document' ? ['document', 'pdf', 'text'] : [filter];
-  return files.filter(({ mime }) => kinds.includes(getFileKind(mime)));
+  const kinds = getFilterKinds(filter);
+  return kinds ? files.filter(({ mime }) => kinds.includes(getFileKind(mime))) : files;
 }
 
 interface TypeFilterChipsProps {
