@@ -6,6 +6,7 @@ import { addBackupRules } from './steps/backup-rules';
 import { addDeviceFiles } from './steps/device-files';
 import { addDocuments } from './steps/documents';
 import { addHistory } from './steps/history';
+import { addLinks } from './steps/links';
 import { addOfflineFile } from './steps/offline';
 import { addPhotos } from './steps/photos';
 
@@ -15,6 +16,7 @@ const STEPS = {
   archive: addArchive,
   documents: addDocuments,
   offline: addOfflineFile,
+  links: addLinks,
   audioVideo: addAudioAndVideo,
   photos: addPhotos,
   deviceFiles: addDeviceFiles,

@@ -166,17 +166,11 @@ export class UploadInbox implements Service {
     const copies = files.flatMap((file) => this.findStoredCopy(file) ?? []);
     if (copies.length === 0) return;
     const { signal } = this.controller;
-    const { kept } = await deleteLocalCopies(this.context, copies, { signal });
-    // A deleted file that is saved again, or one whose content has changed, needs a new upload.
-    const unchangedFiles = new Set(
-      kept.filter(({ reason }) => reason !== 'changed').map(({ copy }) => copy.file),
-    );
-    const checkedFiles = new Set(copies.map(({ file }) => file));
-    const staleTags = new Set(
-      files
-        .filter((file) => checkedFiles.has(file) && !unchangedFiles.has(file))
-        .map(({ tag }) => tag),
-    );
+    const { deleted, kept } = await deleteLocalCopies(this.context, copies, { signal });
+    // A file that is saved again, or edited without a new size or time, needs a new upload.
+    const changed = kept.filter(({ reason }) => reason === 'changed').map(({ copy }) => copy);
+    const staleFiles = new Set([...deleted, ...changed].map(({ file }) => file));
+    const staleTags = new Set(files.filter((file) => staleFiles.has(file)).map(({ tag }) => tag));
     await this.retainOutcomes((tag) => !staleTags.has(tag));
   }
 }

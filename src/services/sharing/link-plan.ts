@@ -1,14 +1,13 @@
 import type { ProviderType } from '../../ports/providers';
 import { isAccountUsable, isAccountWritable, type Account } from '../accounts/account';
+import type { Catalog } from '../catalog/catalog';
 import type { FileItem, Replica } from '../catalog/model';
-import type { Core } from '../core';
 import { chooseAccount } from '../placement/choose-account';
 
 const LINK_PROVIDER_TYPES: readonly ProviderType[] = ['googleDrive', 'oneDrive', 'dropbox', 's3'];
 
 /** Why no replica of a file can be linked to. */
-export type LinkObstacle =
-  'empty' | 'encrypted' | 'split' | 'providerWithoutLinks' | 'accountUnavailable';
+type LinkObstacle = 'empty' | 'encrypted' | 'split' | 'providerWithoutLinks' | 'accountUnavailable';
 
 export interface BlockedLinkPlan {
   kind: 'blocked';
@@ -17,25 +16,27 @@ export interface BlockedLinkPlan {
   copyAccount: Account | undefined;
 }
 
-export type LinkPlan = { kind: 'direct'; replica: Replica; account: Account } | BlockedLinkPlan;
+type LinkPlan = { kind: 'direct'; replica: Replica; account: Account } | BlockedLinkPlan;
 
-export function hasLinkSupport(account: Account): boolean {
-  return LINK_PROVIDER_TYPES.includes(account.type);
+function chooseCopyAccount(linkAccounts: Account[], storedBytes: number): Account | undefined {
+  const candidates = linkAccounts.filter(isAccountWritable);
+  const chosen = chooseAccount({
+    candidates,
+    storedBytes,
+    rule: 'mostFree',
+    roundRobinCursor: 0,
+    excludedIds: [],
+  });
+  return candidates.find((account) => account === chosen);
 }
 
 /** Decides how the current version of `file` can be shared by link. Makes no request. */
-export function planLink({ catalog, accounts }: Core, file: FileItem): LinkPlan {
-  const linkAccounts = accounts.listAccounts().filter(hasLinkSupport);
+export function planLink(catalog: Catalog, accounts: readonly Account[], file: FileItem): LinkPlan {
+  const linkAccounts = accounts.filter(({ type }) => LINK_PROVIDER_TYPES.includes(type));
   const createBlockedPlan = (obstacle: LinkObstacle): LinkPlan => ({
     kind: 'blocked',
     obstacle,
-    copyAccount: chooseAccount({
-      candidates: linkAccounts.filter(isAccountWritable),
-      rule: 'mostFree',
-      roundRobinCursor: 0,
-      storedBytes: file.sizeBytes,
-      excludedIds: [],
-    }),
+    copyAccount: chooseCopyAccount(linkAccounts, file.sizeBytes),
   });
 
   const [chunk, ...otherChunks] = catalog.getVersion(file.id, file.currentVersionId)?.chunks ?? [];

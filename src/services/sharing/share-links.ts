@@ -77,7 +77,7 @@ export class ShareLinks implements Service {
   /** Links to a replica of the current version. Rejects unless `planLink` gives a direct plan. */
   async createLink(fileId: string): Promise<ShareLink> {
     const file = this.getShareableFile(fileId);
-    const plan = planLink(this.core, file);
+    const plan = planLink(this.core.catalog, this.core.accounts.listAccounts(), file);
     if (plan.kind !== 'direct') throw new EngineError('linkUnavailable');
     const { accountId, remoteId } = plan.replica;
 
