@@ -75,7 +75,7 @@ export class Thumbnails implements Service {
 
   /** Downloads the thumbnail's pack if necessary. Null if the pool has no thumbnail of `sha256`. */
   async fetchUri(sha256: string, signal?: AbortSignal): Promise<string | null> {
-    if (!this.imageCache.touchFile(sha256)) {
+    if (!(this.imageCache.touchFile(sha256) && (await this.imageCache.findUri(sha256)))) {
       const bytes = await this.packs.readValue(sha256, { signal });
       if (!bytes) return null;
       await getOrCreate(this.writesByHash, sha256, () =>
