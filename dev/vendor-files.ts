@@ -1,3 +1,4 @@
+import { build } from 'esbuild';
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buildDocumentPage } from '../plugins/build-document-page';
@@ -22,6 +23,11 @@ export async function writeVendorFiles(): Promise<void> {
     path.join(outputDirectory, 'document-page.html'),
     buildDocumentPage().replace('<head>', `<head>${WEB_VIEW_BRIDGE}`),
   );
+  await build({
+    entryPoints: [require.resolve('./device/scrypt-worker')],
+    bundle: true,
+    outdir: outputDirectory,
+  });
   for (const file of VENDOR_FILES) {
     await copyFile(
       path.join(PROJECT_DIRECTORY, 'node_modules', file),

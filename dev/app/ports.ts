@@ -1,7 +1,7 @@
-import { nobleCrypto } from '../../adapters/crypto/noble-crypto';
 import { version } from '../../package.json';
 import type { Ports } from '../../src/ports';
 import { DeviceBilling } from '../device/billing';
+import { browserCrypto } from '../device/crypto';
 import { clock, deviceState, deviceStore } from '../device/device-store';
 import { STANDARD_DIRECTORIES } from '../device/directories';
 import { fileManagerBridge } from '../device/file-manager';
@@ -25,7 +25,7 @@ export function createBrowserPorts({
   const isAndroid = platform === 'android';
   return {
     providers,
-    crypto: nobleCrypto,
+    crypto: browserCrypto,
     keyValue,
     secrets,
     files: fileSystem,

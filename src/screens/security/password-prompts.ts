@@ -13,7 +13,10 @@ interface PasswordPrompt {
 }
 
 /** Resolves to false if the user cancels. */
-async function promptForPassword({ onSubmit, ...content }: PasswordPrompt): Promise<boolean> {
+export async function promptForPassword({
+  onSubmit,
+  ...content
+}: PasswordPrompt): Promise<boolean> {
   const password = await showPromptDialog({
     ...content,
     icon: KeyRound,

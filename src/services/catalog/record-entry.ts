@@ -2,7 +2,7 @@ import { isStored, type FileView } from './file-view';
 import type { FileItem, Version } from './model';
 
 /** Marks the few file records that a query must parse, so that the rest stay unparsed. */
-export const RECORD_TAGS = ['garbage', 'purged', 'moved', 'degraded'] as const;
+export const RECORD_TAGS = ['garbage', 'purged', 'moved', 'degraded', 'plainHistory'] as const;
 export type RecordTag = (typeof RECORD_TAGS)[number];
 
 /** A record in memory: its serialised form, and what listings need without parsing it. */
@@ -38,6 +38,8 @@ export function listTags(view: FileView): RecordTag[] {
   if (view.purgedHashes.length > 0) tags.push('purged');
   if (view.ownerIds.size > 0) tags.push('moved');
   if (view.versions.some(({ version }) => isDegraded(version))) tags.push('degraded');
+  const hasPlainVersion = view.versions.some(({ version }) => version.keyId === null);
+  if (view.file?.encrypted && hasPlainVersion) tags.push('plainHistory');
   return tags;
 }
 

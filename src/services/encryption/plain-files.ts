@@ -7,9 +7,9 @@ function listUserFiles(catalog: Catalog): FileItem[] {
 }
 
 function selectPlainFiles(catalog: Catalog, files: FileItem[]): FileItem[] {
-  return files.filter(
-    (file) => !file.encrypted || catalog.getVersions(file.id).some(({ keyId }) => keyId === null),
-  );
+  const entries = catalog.records.getTaggedEntries('plainHistory');
+  const plainHistoryIds = new Set(Array.from(entries, ({ id }) => id));
+  return files.filter((file) => !file.encrypted || plainHistoryIds.has(file.id));
 }
 
 /** The files, trashed ones included, of which any version is not encrypted. */

@@ -89,6 +89,11 @@ describe('an encrypted pool', () => {
     expect(other.keyring.getWriteKey()).toEqual(device.keyring.getWriteKey());
   });
 
+  test('opens with a password that was pasted with white space around it', async () => {
+    const other = await unlockDevice(await createDevice(second), ` ${PASSWORD}\n`);
+    expect(listPaths(other.catalog)).toEqual(['diary.txt']);
+  });
+
   test('a wrong password changes nothing', async () => {
     const other = await createDevice(first);
     const paths = listIndexPaths(first);
@@ -225,6 +230,14 @@ describe('changing the password', () => {
       expect(listPaths(member.catalog)).toEqual(['diary.txt', 'one.txt', 'two.txt']);
       for (const { id, key } of keys) expect(member.keyring.getKey(id)).toEqual(key);
     }
+  });
+
+  test('fails without locking the pool if the key file cannot be saved', async () => {
+    using setMany = vi.spyOn(device.ports.keyValue, 'setMany');
+    setMany.mockRejectedValue(new Error('Disk full'));
+    await expect(device.keyring.changePassword(PASSWORD, 'new')).rejects.toThrow('Disk full');
+    await device.keyring.observeKeyFiles(getAccountId(first), []);
+    expect(device.keyring.getWriteKey()).toEqual(oldKey);
   });
 
   test('fails without effect if the secure store cannot save the new key', async () => {

@@ -1,0 +1,5 @@
+import { nobleCrypto } from '../../adapters/crypto/noble-crypto';
+
+self.onmessage = ({ data }: MessageEvent<Parameters<typeof nobleCrypto.deriveKey>>) => {
+  nobleCrypto.deriveKey(...data).then((key) => self.postMessage(key), reportError);
+};
