@@ -33,6 +33,7 @@ export function createEngine(ports: Ports) {
   const backup = new Backup({ ...core, ledger });
   localCopies.addSourceLocator((sha256) => locateSource(ports, ledger, sha256));
   const thumbnailPacks = createThumbnailPacks(core);
+  const thumbnails = new Thumbnails(core, thumbnailPacks, localCopies);
   const pendingShares = new PendingShares(core);
   const links = new ShareLinks(core, localCopies);
   const features = {
@@ -49,14 +50,14 @@ export function createEngine(ports: Ports) {
     cleanup: new Cleanup({ ...core, ledger }, backup),
     photoTimeline: new PhotoTimeline(core),
     thumbnailPacks,
-    thumbnails: new Thumbnails(core, thumbnailPacks, localCopies),
+    thumbnails,
     links,
     ...createHealthServices(core, links),
     fileManager: new FileManager(core, localCopies),
     uploadInbox: new UploadInbox({ ...core, ledger }),
     purchase: new Purchase(core),
     encryptionMigration: new EncryptionMigration(core, localCopies),
-    appLock: new AppLock(core, [localCopies]),
+    appLock: new AppLock(core, [localCopies, thumbnails]),
   };
 
   const lifecycle = new Lifecycle(core, Object.values(features));

@@ -4,7 +4,7 @@ import type { FileItem } from '../../services/catalog/model';
 import { Icon } from '../../ui/Icon';
 import { useTheme } from '../../ui/useTheme';
 import { getFileGlyph } from './file-glyphs';
-import { useThumbnailUri } from './useThumbnailUri';
+import { useThumbnail } from './useThumbnail';
 
 interface FileThumbnailProps {
   file: FileItem;
@@ -15,7 +15,7 @@ interface FileThumbnailProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Decorative. Shows the glyph of the file's type until a thumbnail is available. */
+/** Decorative. Shows the glyph of the file's type if it has no thumbnail. */
 export function FileThumbnail({
   file,
   size = 44,
@@ -23,23 +23,22 @@ export function FileThumbnail({
   iconSize = Math.round(size * 0.55),
   style = { width: size, height: size },
 }: FileThumbnailProps) {
-  const uri = useThumbnailUri(file);
-  const { icon, tint } = getFileGlyph(useTheme(), file.mime);
+  const theme = useTheme();
+  const { uri, hasThumbnail } = useThumbnail(file);
+  const { icon, tint } = getFileGlyph(theme, file.mime);
+  // The type's tint would flash in every cell that scrolls into view.
+  const backgroundColor = hasThumbnail ? theme.colors.line : tint.wash;
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, { borderRadius: radius, backgroundColor: tint.wash }, style]}
-    >
-      {uri ? (
-        // The default policy would keep a second, unbounded copy on disk.
+    <View aria-hidden style={[styles.frame, { borderRadius: radius, backgroundColor }, style]}>
+      {!hasThumbnail && <Icon icon={icon} size={iconSize} color={tint.color} />}
+      {uri && (
         <Image
           source={uri}
           recyclingKey={uri}
+          // The default policy would keep a second, unbounded copy on disk.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <Icon icon={icon} size={iconSize} color={tint.color} />
       )}
     </View>
   );

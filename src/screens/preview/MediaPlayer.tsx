@@ -2,6 +2,7 @@ import { VideoView } from 'expo-video';
 import Music from 'lucide-react-native/icons/music';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePreferences } from '../../hooks/usePreferences';
 import { HeroCard } from '../../ui/HeroCard';
 import { Icon } from '../../ui/Icon';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
@@ -22,6 +23,8 @@ export function MediaPlayer({
   const playback = usePlayback(uri, onError);
   const viewRef = useRef<VideoView>(null);
   const [isFullscreen, setIsFullscreen] = useState(false);
+  // The system's full-screen player would stay above the lock screen.
+  const canEnterFullscreen = usePreferences(({ lockEnabled }) => !lockEnabled && !isAudio);
   const coverSize = Math.min(MAX_COVER_SIZE, page.size.height * 0.42);
   return (
     <>
@@ -30,7 +33,7 @@ export function MediaPlayer({
           ref={viewRef}
           player={playback.player}
           nativeControls={isFullscreen}
-          fullscreenOptions={{ enable: true }}
+          fullscreenOptions={{ enable: canEnterFullscreen }}
           onFullscreenEnter={() => setIsFullscreen(true)}
           onFullscreenExit={() => setIsFullscreen(false)}
           contentFit="contain"
@@ -47,7 +50,9 @@ export function MediaPlayer({
       </View>
       <PlayerControls
         playback={playback}
-        onEnterFullscreen={isAudio ? undefined : () => void viewRef.current?.enterFullscreen()}
+        onEnterFullscreen={
+          canEnterFullscreen ? () => void viewRef.current?.enterFullscreen() : undefined
+        }
       />
     </>
   );

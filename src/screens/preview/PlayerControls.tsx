@@ -18,7 +18,7 @@ import type { Playback } from './usePlayback';
 
 interface PlayerControlsProps {
   playback: Playback;
-  /** Set for a video, which also gets a mute button. */
+  /** Also adds the mute button, which balances the row. */
   onEnterFullscreen?: () => void;
 }
 

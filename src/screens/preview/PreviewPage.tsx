@@ -2,6 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFile } from '../../hooks/useFile';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import { translateError } from '../../i18n/errors';
 import type { FileItem } from '../../services/catalog/model';
 import { getPreviewKind } from '../../services/preview/preview-content';
@@ -29,7 +30,9 @@ interface PageProps {
 
 export function PreviewPage({ fileId, ...props }: PageProps & { fileId: string }) {
   const file = useFile(fileId);
-  if (!file) return null;
+  // Locking deletes the local copy and has to stop playback.
+  const isLocked = useIsLocked();
+  if (!file || isLocked) return null;
   if (getPreviewKind(file)) return <ContentPage key={file.sha256} file={file} {...props} />;
   return props.page.isActive ? <NoPreview file={file} /> : <Poster file={file} />;
 }

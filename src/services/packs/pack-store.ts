@@ -125,6 +125,16 @@ export class PackStore implements Service {
     return this.index.listPackIds();
   }
 
+  /** True if reading the pack needs no download. */
+  hasLocalPack(packId: string): boolean {
+    return this.cache.touchFile(packId);
+  }
+
+  /** Deletes the decrypted local copies. They are downloaded again when they are next read. */
+  deleteDecryptedPacks(): Promise<void> {
+    return this.cache.deleteFiles((packId) => this.core.catalog.getFile(packId)?.encrypted ?? true);
+  }
+
   readPack(packId: string, options: ReadOptions = {}): Promise<PackValues> {
     return this.packTransfers.fetchPack(packId, options);
   }

@@ -64,6 +64,12 @@ export class Thumbnails implements Service {
     this.changeTimer.cancel();
   }
 
+  /** Leaves no thumbnail from an encrypted pack on the device. */
+  async clearCache(): Promise<void> {
+    await this.imageCache.clear();
+    await this.packs.deleteDecryptedPacks();
+  }
+
   hasThumbnail({ sha256 }: FileItem): boolean {
     return this.packs.hasValue(sha256);
   }

@@ -1,5 +1,6 @@
 import { useEffect, useReducer, useSyncExternalStore } from 'react';
 import { useEngine } from '../../hooks/useEngine';
+import { useIsLocked } from '../../hooks/useIsLocked';
 import type { FileItem } from '../../services/catalog/model';
 import { ignoreExpectedError } from '../../services/common/errors';
 import { getMediaKind } from '../../services/photos/media-kind';
@@ -7,16 +8,20 @@ import { getMediaKind } from '../../services/photos/media-kind';
 /** A cell that scrolls past sooner reads and downloads nothing. */
 const SETTLE_DELAY_MS = 40;
 
-/** Null while the thumbnail loads, and for a file that has none. */
-export function useThumbnailUri(file: FileItem): string | null {
+/** `uri` is null while the thumbnail loads, and for a file that has none. */
+export function useThumbnail(file: FileItem): { uri: string | null; hasThumbnail: boolean } {
   const { thumbnails, accounts, ports } = useEngine();
   const { id, sha256 } = file;
+  const isMedia = getMediaKind(file) !== null;
   const [, requestRender] = useReducer((count: number) => count + 1, 0);
-  const hasThumbnail = useSyncExternalStore(thumbnails.changes.subscribe, () =>
-    thumbnails.hasThumbnail(file),
+  const hasThumbnail = useSyncExternalStore(
+    thumbnails.changes.subscribe,
+    () => isMedia && thumbnails.hasThumbnail(file),
   );
-  const uri = thumbnails.getCachedUri(file);
-  const needsFetch = uri === null && getMediaKind(file) !== null;
+  // Locking clears the cache.
+  const isLocked = useIsLocked();
+  const uri = hasThumbnail && !isLocked ? thumbnails.getCachedUri(file) : null;
+  const needsFetch = !isLocked && uri === null && isMedia;
 
   useEffect(() => {
     if (!needsFetch) return;
@@ -36,5 +41,5 @@ export function useThumbnailUri(file: FileItem): string | null {
     };
   }, [thumbnails, accounts, ports, id, sha256, hasThumbnail, needsFetch]);
 
-  return uri;
+  return { uri, hasThumbnail };
 }
