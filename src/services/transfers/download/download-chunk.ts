@@ -18,7 +18,7 @@ export interface ChunkDownload {
   signal: AbortSignal;
 }
 
-/** Returns false if a plain chunk's hash differs. An encrypted chunk is authenticated by frame. */
+/** Returns false if the chunk's SHA-256 differs. */
 async function downloadRemainder(
   context: TransferContext,
   download: ChunkDownload,
@@ -28,7 +28,8 @@ async function downloadRemainder(
   const { version, chunk, partialUri, fileOffset, signal } = download;
   const frameStream = getFrameStream(context, version.keyId, chunk);
   let offset = download.getOffset();
-  const hasher = frameStream
+  // Only plaintext is kept, so the hash of an encrypted chunk cannot be resumed.
+  const hasher = frameStream && offset > 0
     ? null
     : await hashFileRange(ports, partialUri, { offset: fileOffset, length: offset }, signal);
 

@@ -19,6 +19,8 @@ export async function discardDownload(context: TransferContext, transferId: stri
 /** Downloads one version into the transfer's partial file, resuming from its journal. */
 export class VersionFetch {
   private readonly partialUri: string;
+  /** Chunks whose SHA-256 this run checked as they arrived, from their first byte to their last. */
+  private streamedChunkCount = 0;
 
   constructor(
     private readonly context: TransferContext,
@@ -29,7 +31,7 @@ export class VersionFetch {
     this.partialUri = getPartialUri(context, download.id);
   }
 
-  /** Returns the partial file's URI once its content has the version's SHA-256. */
+  /** Returns the partial file's URI once all of its content has been checked by SHA-256. */
   async fetchVerifiedFile(): Promise<string> {
     const isResumed = (await this.context.ports.files.statFile(this.partialUri)) !== null;
     // A crash can lose writes that the journal already counts, so a resumed file gets a second try.
@@ -43,10 +45,11 @@ export class VersionFetch {
     throw new EngineError('downloadCorrupt');
   }
 
-  /** Returns whether the finished file has the expected hash. */
+  /** Returns whether the finished file is intact. A resumed one is read again and hashed whole. */
   private async fetchRemainingChunks(): Promise<boolean> {
     const { signal } = this.control;
     await this.assertFreeSpace();
+    this.streamedChunkCount = 0;
     let nextFileOffset = 0;
     const tasks = this.version.chunks.map((chunk) => {
       const fileOffset = nextFileOffset;
@@ -58,7 +61,10 @@ export class VersionFetch {
       await this.assertFreeSpace();
       throw error;
     });
-    const file = { uri: this.partialUri, sizeBytes: this.version.sizeBytes };
+    const stat = await this.context.ports.files.statFile(this.partialUri);
+    if (stat?.sizeBytes !== this.version.sizeBytes) return false;
+    if (this.streamedChunkCount === this.version.chunks.length) return true;
+    const file = { ...stat, uri: this.partialUri };
     return (await hashFile(this.context.ports, file, signal)) === this.version.sha256;
   }
 
@@ -83,7 +89,9 @@ export class VersionFetch {
     await withGoodReplica(context, ref, (replica) =>
       context.partScheduler.runPart({ ...part, accountId: replica.accountId }, signal, async () => {
         await this.control.markRunning();
+        const isResumed = this.getOffset(chunk) > 0;
         await downloadChunk(context, chunkDownload, replica);
+        if (!isResumed) this.streamedChunkCount++;
       }),
     );
   }

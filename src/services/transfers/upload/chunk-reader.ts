@@ -1,4 +1,3 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Ports } from '../../../ports';
 import type { FileStat } from '../../../ports/file-system';
 import type { ByteRange, ByteSource } from '../../../ports/storage';
@@ -9,9 +8,9 @@ import { encryptFrame, FRAME_BYTES, FRAME_PLAINTEXT_BYTES } from '../../encrypti
 import { getChunkRange, getStoredSize } from '../../placement/plan-chunks';
 import { getFrameStream } from '../frame-stream';
 import type { TransferContext } from '../transfer-context';
+import { computeBlockDigest } from './block-digest';
 import type { ChunkProgress, UploadProgress } from './upload-progress';
 
-const BLOCK_DIGEST_BYTES = 8;
 
 export async function statSource(ports: Ports, uri: string): Promise<FileStat> {
   const stat = await ports.files.statFile(uri).catch(() => {
@@ -105,8 +104,7 @@ export class ChunkReader {
         throw new EngineError('sourceUnreadable');
       });
 
-    const hash = crypto.createHasher('sha256').update(block).digest();
-    const digest = bytesToHex(hash.subarray(0, BLOCK_DIGEST_BYTES));
+    const digest = computeBlockDigest(crypto, this.chunk.id, block);
     const expectedDigest = (this.chunk.blockDigests[blockIndex] ??= digest);
     if (block.length !== length || digest !== expectedDigest)
       throw new EngineError('sourceChanged');

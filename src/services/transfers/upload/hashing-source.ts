@@ -10,6 +10,8 @@ const CATCH_UP_READ_BYTES = 4 * MIB;
 export class HashingSource implements ByteSource {
   readonly sizeBytes: number;
   private hashedBytes = 0;
+  private confirmedBytes: number | undefined;
+  private currentRange: ByteRange | null = null;
   private lastRead: Promise<unknown> = Promise.resolve();
   private readAhead: { range: ByteRange; bytes: Promise<Uint8Array> } | null = null;
 
@@ -25,13 +27,26 @@ export class HashingSource implements ByteSource {
     const isHit =
       readAhead?.range.offset === range.offset && readAhead.range.length === range.length;
     this.readAhead = null;
+    this.currentRange = null;
     const bytes = await (isHit ? readAhead.bytes : this.queueRead(range));
 
-    const offset = range.offset + range.length;
-    const nextRange = { offset, length: Math.min(range.length, this.sizeBytes - offset) };
-    if (nextRange.length > 0)
-      this.readAhead = { range: nextRange, bytes: this.queueRead(nextRange) };
+    this.currentRange = range;
+    this.confirmBytes(this.confirmedBytes ?? range.offset);
     return bytes;
+  }
+
+  /** Reads ahead once all earlier pieces are confirmed, so that at most two are in memory. */
+  confirmBytes(confirmedBytes: number): void {
+    this.confirmedBytes = confirmedBytes;
+    const { currentRange } = this;
+    if (!currentRange || currentRange.offset > confirmedBytes || this.readAhead) return;
+
+    const offset = currentRange.offset + currentRange.length;
+    const range = { offset, length: Math.min(currentRange.length, this.sizeBytes - offset) };
+    if (range.length <= 0) return;
+    // The adapter sends its request before this work takes the thread.
+    this.lastRead = this.lastRead.then(yieldToEventLoop);
+    this.readAhead = { range, bytes: this.queueRead(range) };
   }
 
   /** Feeds the bytes that the adapter never asked for, because an earlier run had sent them. */

@@ -67,6 +67,7 @@ export async function putReplica(
           onCheckpoint(checkpoint, confirmedBytes) {
             if (confirmedBytes > pending.confirmedBytes) resetRetries();
             confirmBytes(confirmedBytes);
+            hashingSource.confirmBytes(confirmedBytes);
             pending.checkpoint = checkpoint;
             return saveProgress();
           },
