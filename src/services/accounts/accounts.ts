@@ -84,10 +84,10 @@ export class Accounts {
   /** Also returns a removed account, whose replicas the catalog may still list. */
   getAccount(id: string): Account | undefined {
     const session = this.getSession(id);
-    const storedProfile = this.profiles.getRow(id) ?? session?.profile;
-    if (!storedProfile) return undefined;
+    const profile = this.profiles.getRow(id) ?? session?.profile;
+    if (!profile) return undefined;
 
-    const { isRemoved, ...profile } = storedProfile;
+    const { isRemoved } = profile;
     const storedBytes = this.deps.catalog.getStoredBytes(id);
     const usage = computeAccountUsage(session, profile.manualQuotaBytes, storedBytes);
     const inFlightBytes = this.inFlightBytes.get(id) ?? 0;
@@ -95,10 +95,19 @@ export class Accounts {
     const reservedBytes = inFlightBytes + indexBytes + profile.keepFreeBytes;
     // A removal on another device ends this device's session, unless the session is newer.
     const activeSession = isRemoved && session?.isRegistered ? undefined : session;
+    // Placement calls this many times for each file, and object spread is much slower.
     return {
-      ...profile,
-      ...usage,
       id,
+      type: profile.type,
+      label: profile.label,
+      identity: profile.identity,
+      displayName: profile.displayName,
+      orderIndex: profile.orderIndex,
+      acceptsUploads: profile.acceptsUploads,
+      manualQuotaBytes: profile.manualQuotaBytes,
+      keepFreeBytes: profile.keepFreeBytes,
+      quotaBytes: usage.quotaBytes,
+      usedBytes: usage.usedBytes,
       status: activeSession?.status ?? (isRemoved ? 'removed' : 'needsReauth'),
       isSignedIn: activeSession !== undefined,
       isThrottled: this.retryPolicies.get(id)?.isThrottled ?? false,

@@ -14,7 +14,7 @@ import {
 } from './transfer';
 
 const KEY_PREFIX = 'transfer-page/';
-const PAGE_LENGTH = 50;
+const PAGE_LENGTH = 20;
 const MAX_FINISHED_COUNT = 200;
 const SUMMARY_INTERVAL_MS = 150;
 
