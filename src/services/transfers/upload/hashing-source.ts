@@ -1,4 +1,5 @@
 import type { ByteRange, ByteSource } from '../../../ports/storage';
+import { yieldToEventLoop } from '../../../utils/async';
 import { MIB, splitRange } from '../../../utils/bytes';
 
 const CATCH_UP_READ_BYTES = 4 * MIB;
