@@ -134,3 +134,19 @@ test('a new phone resumes the rules of the old one', async ({ app, page, secondA
 
   await expect(getRuleCard(secondApp.page)).toContainText('All backed up');
 });
+
+test('onboarding applies the second copy before the first backup', async ({ app, page }) => {
+  await app.open();
+  await app.updatePreferences({ textRecognitionEnabled: false });
+  await app.connectTestAccounts(['webdav-1', 's3-1']);
+  await app.device.takePhoto();
+  await getButton(page, 'Continue').click();
+
+  await page.getByRole('switch', { name: 'Keep a second copy' }).click();
+  await getButton(page, 'Start backup').click();
+  await app.answerSystemDialog('Allow');
+  await getButton(page, 'Open my pool').click();
+
+  await expect(getButton(page, /^All backed up/)).toBeVisible();
+  await expect(page.getByText('2/2')).toBeVisible();
+});

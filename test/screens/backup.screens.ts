@@ -23,11 +23,7 @@ test('with the sample', async ({ app, page, captureScreen }) => {
 
   await app.device.setPermission('media', 'denied');
   await app.device.leaveApp(4 * millisecondsInDay);
-  await page
-    .getByText('Last full backup')
-    .or(page.getByText('No full backup'))
-    .last()
-    .scrollIntoViewIfNeeded();
+  await page.getByText('No access to photos').scrollIntoViewIfNeeded();
   await captureScreen('permission-needed');
 
   await app.syncIndex();
@@ -37,4 +33,11 @@ test('with the sample', async ({ app, page, captureScreen }) => {
   await app.navigateTo('Backup');
   await expect(page.getByRole('button', { name: 'Resume on this phone' })).toBeVisible();
   await captureScreen('resume');
+});
+
+test('onboarding', async ({ app, page, captureScreen }) => {
+  await app.open();
+  await app.connectTestAccounts(['webdav-1']);
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await captureScreen('setup');
 });

@@ -1,4 +1,6 @@
 import { useRecyclingState } from '@shopify/flash-list';
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FileIndicators } from '../../components/files/FileIndicators';
@@ -60,16 +62,26 @@ export function DuplicateSetCard({
             item={file}
             name={file.name}
             details={formatFolderPath(catalog, file.folderId)}
-            badges={
-              <>
-                <FileIndicators file={file} />
-                {file === choice.kept && (
-                  <Badge tone="accent" label={t('cleanup.duplicates.keep')} />
-                )}
-              </>
+            badges={<FileIndicators file={file} />}
+            indicator={
+              file === choice.kept || !isChecked ? (
+                <Badge
+                  tone="success"
+                  icon={Check}
+                  label={t('cleanup.duplicates.keep')}
+                  style={styles.outcome}
+                />
+              ) : (
+                <Badge
+                  tone="danger"
+                  icon={Trash}
+                  label={t('routes.trash')}
+                  style={styles.outcome}
+                />
+              )
             }
             isChecked={file === choice.kept}
-            disabled={!canKeep}
+            disabled={!canKeep || !isChecked}
             onPress={() => onKeep(file.id)}
           />
         ))}
@@ -92,6 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: 0,
     paddingBottom: spacing.xs,
   },
+  outcome: { maxWidth: '36%', paddingVertical: 6, paddingHorizontal: 10 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

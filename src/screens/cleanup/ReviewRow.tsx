@@ -9,16 +9,15 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
-export interface ReviewRowContent {
+interface ReviewRowProps {
   /** Provides the thumbnail, and the preview that a long press opens. */
   item: Item | undefined;
   name: string;
   details: string;
   /** Follows `details`. */
   badges?: ReactNode;
-}
-
-interface ReviewRowProps extends ReviewRowContent {
+  /** Replaces the check mark. */
+  indicator?: ReactNode;
   role: 'checkbox' | 'radio';
   isChecked: boolean;
   disabled?: boolean;
@@ -30,6 +29,7 @@ export function ReviewRow({
   name,
   details,
   badges,
+  indicator,
   role,
   isChecked,
   ...pressProps
@@ -57,7 +57,7 @@ export function ReviewRow({
           {badges}
         </View>
       </View>
-      <CheckIndicator isChecked={isChecked} isRound={role === 'radio'} />
+      {indicator ?? <CheckIndicator isChecked={isChecked} />}
     </Touchable>
   );
 }

@@ -106,7 +106,7 @@ export class RuleRunner {
     } catch (error) {
       ignoreExpectedError(ports)(error);
       if (isEngineError(error, 'sourceNotPermitted'))
-        patch = { access: 'none', lastScanAt: startedAt };
+        patch = { access: 'none', lastScanAt: startedAt, freeUp: this.offerFreeUp([], mode) };
       else
         patch = run.uploadController.signal.aborted
           ? {}
