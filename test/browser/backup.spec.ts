@@ -83,7 +83,7 @@ test('acceptance 8: delete after upload removes only the files that have all the
   ]);
 });
 
-test('a denied permission is explained, and granting it in settings starts the backup', async ({
+test('denied and limited photo access are explained, and granting more in settings takes effect', async ({
   app,
   page,
 }) => {
@@ -93,9 +93,10 @@ test('a denied permission is explained, and granting it in settings starts the b
   await expect(getRuleCard(page)).toContainText('Permission needed');
 
   await getButton(page, 'Open settings').click();
-  await app.answerSystemDialog('Allow');
+  await app.answerSystemDialog('Limit access');
 
   await expect(getButton(page, 'Backed up 1')).toBeVisible();
+  await expect(page.getByText('Access to some photos only')).toBeVisible();
 });
 
 test('a folder rule names a skipped file with its reason, and can be removed', async ({
@@ -128,6 +129,7 @@ test('a new phone resumes the rules of the old one', async ({ app, page, secondA
   await app.syncIndex();
 
   await secondApp.open({ accounts: ['webdav-1'] });
+  await secondApp.page.evaluate(() => window.tarn.engine.poolIndex.acknowledgePoolFound());
   await secondApp.navigateTo('Backup');
   await getButton(secondApp.page, 'Resume on this phone').click();
   await secondApp.answerSystemDialog('Allow');

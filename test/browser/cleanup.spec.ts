@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
-test('a local copy is found by content and removed after a warning about the single copy', async ({
+test('a local copy is found by content and removed after warnings about the single copy and mobile data', async ({
   app,
   page,
 }) => {
@@ -14,6 +14,7 @@ test('a local copy is found by content and removed after a warning about the sin
   await app.uploadFile({ name: 'in-pool.txt', text });
   await app.device.writeFile('Documents', { name: 'same.txt', text });
   await app.device.writeFile('Documents', { name: 'other.txt', text: 'y'.repeat(2 * KIB) });
+  await app.device.updateSettings({ network: 'cellular' });
   await app.navigateTo('Cleanup');
   await getButton(page, /^Check another folder/).click();
   await app.answerSystemDialog('Documents');
@@ -21,6 +22,7 @@ test('a local copy is found by content and removed after a warning about the sin
   await getButton(page, /^Safely uploaded.* 1 file/).click();
   await getButton(page, /^Free up 2\sKB/).click();
   await expect(page.getByRole('dialog')).toContainText('will be the only one left');
+  await expect(page.getByRole('dialog')).toContainText('of mobile data');
   await getButton(page, 'Remove from phone').click();
 
   await expect(page.getByRole('heading', { name: /^2\sKB freed/ })).toBeVisible();

@@ -8,7 +8,12 @@ import {
   type DuplicateSet,
 } from '../../services/cleanup/duplicates';
 import { sumStoredBytes } from '../../services/cleanup/stored-bytes';
-import { confirmCleanup, runWithProgress, showCleanupResult } from './cleanup-dialogs';
+import {
+  confirmCleanup,
+  createMobileDataWarning,
+  runWithProgress,
+  showCleanupResult,
+} from './cleanup-dialogs';
 import { DuplicateSetCard } from './DuplicateSetCard';
 import { ReviewScreen } from './ReviewScreen';
 import { usePoolQuery } from './usePoolQuery';
@@ -28,6 +33,12 @@ export function DuplicatesScreen() {
     const isConfirmed = await confirmCleanup({
       title: t('cleanup.duplicates.confirmTitle', { count }),
       message: t('cleanup.duplicates.confirmMessage'),
+      warnings: [
+        await createMobileDataWarning(
+          engine,
+          sets.map((set) => getChoice(set).kept),
+        ),
+      ],
       confirmLabel: t('cleanup.duplicates.confirm'),
     });
     if (!isConfirmed) return;

@@ -12,7 +12,12 @@ import { sumSizes } from '../../services/device-files/open-file';
 import type { Engine } from '../../services/engine';
 import { showChoiceDialog } from '../../ui/dialogs';
 import { forEachBatch } from '../../utils/batches';
-import { confirmCleanup, runWithProgress, showCleanupResult } from './cleanup-dialogs';
+import {
+  confirmCleanup,
+  createMobileDataWarning,
+  runWithProgress,
+  showCleanupResult,
+} from './cleanup-dialogs';
 import { ReviewRow } from './ReviewRow';
 import { ReviewScreen, type CheckProps } from './ReviewScreen';
 
@@ -46,6 +51,10 @@ async function confirmDeletion(
     warnings: [
       singleCopyCount > 0 && t('cleanup.local.singleCopy', { count: singleCopyCount }),
       reachesCloud(engine, copies) && t('cleanup.local.reachesCloud'),
+      await createMobileDataWarning(
+        engine,
+        copies.flatMap(({ poolFiles }) => poolFiles),
+      ),
     ],
     confirmLabel: t('cleanup.local.confirm'),
   });

@@ -7,7 +7,12 @@ import {
   type OldVersions,
 } from '../../services/cleanup/old-versions';
 import { sumStoredBytes } from '../../services/cleanup/stored-bytes';
-import { confirmCleanup, runWithProgress, showCleanupResult } from './cleanup-dialogs';
+import {
+  confirmCleanup,
+  createMobileDataWarning,
+  runWithProgress,
+  showCleanupResult,
+} from './cleanup-dialogs';
 import { ReviewRow } from './ReviewRow';
 import { ReviewScreen } from './ReviewScreen';
 import { usePoolQuery } from './usePoolQuery';
@@ -22,6 +27,12 @@ export function OldVersionsScreen() {
         count: items.flatMap(({ versionIds }) => versionIds).length,
       }),
       message: t('cleanup.versions.confirmMessage'),
+      warnings: [
+        await createMobileDataWarning(
+          engine,
+          items.map(({ file }) => file),
+        ),
+      ],
       confirmLabel: t('cleanup.deleteForever'),
     });
     if (!isConfirmed) return;

@@ -4,7 +4,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { TaskOptions } from '../../services/cleanup/verify-file';
+import type { FileItem } from '../../services/catalog/model';
+import { computeReadBackBytes, type TaskOptions } from '../../services/cleanup/verify-file';
+import type { Core } from '../../services/core';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { DialogActions } from '../../ui/DialogActions';
@@ -23,6 +25,16 @@ function renderWarnings(warnings: DialogText['warnings'] = []) {
   return warnings.map(
     (warning) => warning && <Notice key={warning} tone="warning" message={warning} />,
   );
+}
+
+/** False unless verifying `files` would download them over mobile data. */
+export async function createMobileDataWarning(
+  core: Core,
+  files: FileItem[],
+): Promise<string | false> {
+  if (core.ports.device.getState().network !== 'cellular') return false;
+  const sizeBytes = await computeReadBackBytes(core, files);
+  return sizeBytes > 0 && t('cleanup.mobileData', { sizeBytes });
 }
 
 export function confirmCleanup({

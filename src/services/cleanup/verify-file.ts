@@ -1,4 +1,5 @@
 import { throwIfAborted } from '../../utils/async';
+import { forEachBatch } from '../../utils/batches';
 import { isAccountUsable } from '../accounts/account';
 import type { FileItem } from '../catalog/model';
 import { ignoreExpectedError } from '../common/errors';
@@ -22,7 +23,7 @@ export function getFileReplicaStatus({ catalog, accounts }: Core, file: FileItem
     : { heldCopies: 0, requiredCopies: 1 };
 }
 
-export interface FileVerification {
+interface FileVerification {
   /** For each chunk, the accounts that have just proved by hash that they hold it. */
   accountIdsByChunk: string[][];
   /** The number of such accounts for the least replicated chunk. 0 for an empty file. */
@@ -59,4 +60,22 @@ export async function verifyFile(
 export function isFileUnchanged({ catalog }: Core, file: FileItem): boolean {
   const latest = catalog.getFile(file.id);
   return latest?.currentVersionId === file.currentVersionId && catalog.isFileLive(latest);
+}
+
+/** The bytes that `verifyFile` downloads, because their providers give no hash. */
+export async function computeReadBackBytes(
+  { catalog }: Core,
+  files: readonly FileItem[],
+): Promise<number> {
+  let totalBytes = 0;
+  await forEachBatch(files, (batch) => {
+    const chunks = batch.flatMap(
+      (file) => catalog.getVersion(file.id, file.currentVersionId)?.chunks ?? [],
+    );
+    for (const { storedBytes, replicas } of chunks) {
+      totalBytes +=
+        storedBytes * replicas.filter(({ providerHash }) => providerHash === null).length;
+    }
+  });
+  return totalBytes;
 }

@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { StorageError } from '../../../src/ports/storage';
 import { renameItem } from '../../../src/services/catalog/edits';
 import { listTrash, purgeItems, trashItems } from '../../../src/services/catalog/trash-bin';
 import { restoreVersion } from '../../../src/services/catalog/versions';
@@ -241,4 +242,43 @@ test('a trashed target folder is replaced by a new one', async () => {
 
   expect(harness.listPoolNames()).toEqual(['b.jpg']);
   expect(catalog.getFolder(harness.listPoolFiles()[0].folderId).name).toBe('Backup');
+});
+
+test('a reinstall whose first listing fails sends nothing until it has adopted the old pool', async () => {
+  const { harness, providers } = await createBackupPool();
+  harness.takePhoto('a.jpg');
+  await harness.runNewRule();
+  await harness.engine.poolIndex.sync();
+  providers[0].beforeRequest = ({ operation, path }) => {
+    if (operation === 'list' && path.startsWith('pool-'))
+      throw new StorageError('refused', 'Listing failed');
+  };
+  const reinstalled = await reinstallApp(providers);
+  reinstalled.takePhoto('a.jpg');
+
+  await reinstalled.runNewRule();
+  expect(reinstalled.getStatus().state).toBe('pool');
+
+  providers[0].beforeRequest = undefined;
+  await reinstalled.fireSchedule();
+  expect(reinstalled.getStatus().state).toBe('upToDate');
+  expect(reinstalled.listPoolNames()).toEqual(['a.jpg']);
+});
+
+test('a plain edit of an encrypted document leaves both versions readable', async () => {
+  const { harness, device } = await createBackupPool();
+  const { keyring, catalog, backup } = harness.engine;
+  await keyring.setUp('correct horse');
+  harness.writeFile('a.txt', 'first');
+  await harness.runNewRule(DOCUMENTS_RULE);
+
+  await keyring.setEnabled(false, 'correct horse');
+  harness.writeFile('a.txt', 'second');
+  await backup.backUpNow();
+
+  const [file] = harness.listPoolFiles();
+  const contents = await Promise.all(
+    catalog.getVersions(file.id).map(({ id }) => device.downloadFile(file.id, id)),
+  );
+  expect(contents.map((bytes) => new TextDecoder().decode(bytes))).toEqual(['second', 'first']);
 });
