@@ -45,7 +45,7 @@ test('forms', async ({ app, page, servers, captureScreen }) => {
   await captureScreen('webdav-refused');
 });
 
-test('list and detail', async ({ app, page, servers, captureScreen }) => {
+test('list and detail', async ({ app, page, captureScreen }) => {
   const ui = new AccountsPage(page);
   await app.open({ sample: ['archive'] });
   await app.navigateTo('Accounts');

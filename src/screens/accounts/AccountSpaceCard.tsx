@@ -101,8 +101,8 @@ function SpaceBreakdown({ account, color }: { account: Account; color: string })
 
 const styles = StyleSheet.create({
   card: { gap: spacing.list, marginBottom: spacing.md, borderRadius: radii.sheet },
-  overview: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  figures: { flex: 1 },
+  overview: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  figures: { flexGrow: 1, maxWidth: '100%' },
   status: { flexDirection: 'row', marginTop: spacing.sm },
   breakdown: { gap: spacing.md },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },

@@ -16,6 +16,7 @@ import { radii, spacing } from '../../ui/tokens';
 import { useBackHandler } from '../../ui/useBackHandler';
 import { createThemedStyles } from '../../ui/useTheme';
 import { WelcomeLayout } from '../../ui/WelcomeLayout';
+import { BackupSetupStep } from '../backup/BackupSetupStep';
 import { DoneArt, PoolingArt } from './OnboardingArt';
 
 const STEP_COUNT = 3;
@@ -68,6 +69,7 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
       </WelcomeLayout>
     );
   }
+  if (stepIndex === 1) return <BackupSetupStep onDone={showNextStep} onBack={showPreviousStep} />;
   return (
     <WelcomeLayout
       step={step}

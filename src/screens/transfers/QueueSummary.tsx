@@ -7,7 +7,6 @@ import { formatDuration, formatPercent } from '../../i18n/format';
 import { getProgress } from '../../services/transfers/transfer';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { layoutStyles } from '../../ui/layout-styles';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
@@ -64,7 +63,7 @@ export function QueueSummary() {
             icon={queue.isPaused ? Play : Pause}
             label={queue.isPaused ? t('transfers.resumeAll') : t('transfers.pauseAll')}
             onPress={queue.togglePause}
-            style={layoutStyles.fill}
+            style={styles.button}
           />
         )}
         <Button
@@ -73,7 +72,7 @@ export function QueueSummary() {
           icon={X}
           label={t('transfers.cancelAll')}
           onPress={queue.cancelUnfinished}
-          style={layoutStyles.fill}
+          style={styles.button}
         />
       </View>
     </>
@@ -91,5 +90,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: spacing.md,
   },
   boost: { borderTopWidth: 1, borderTopColor: colors.line },
-  buttons: { flexDirection: 'row', gap: spacing.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 }));

@@ -82,7 +82,7 @@ function OverlayCard({ overlay }: { overlay: OverlayState }) {
             <Icon icon={icon} size={22} color={tones[tone].color} />
           )}
           <View style={layoutStyles.fill}>
-            <Text variant="small" weight={600} numberOfLines={2}>
+            <Text variant="small" weight={600} numberOfLines={2} maxFontSizeMultiplier={1.3}>
               {text}
             </Text>
             {isRunning && (
@@ -135,7 +135,7 @@ function BoostOffer({ onDecline }: { onDecline: () => void }) {
   const { settings } = useEngine();
   if (useStore(settings.store, (state) => state.boost)) return null;
   return (
-    <View aria-live="polite" style={styles.offer}>
+    <ScrollView aria-live="polite" contentContainerStyle={styles.offer}>
       <Text variant="detail">{t('transfers.boost.offer', { parts: MAX_PARALLEL_PARTS })}</Text>
       <View style={styles.offerButtons}>
         <Button
@@ -143,17 +143,17 @@ function BoostOffer({ onDecline }: { onDecline: () => void }) {
           variant="ghost"
           label={t('common.notNow')}
           onPress={onDecline}
-          style={layoutStyles.fill}
+          style={styles.offerButton}
         />
         <Button
           size="small"
           icon={Zap}
           label={t('transfers.boost.accept')}
           onPress={() => settings.update({ boost: true })}
-          style={layoutStyles.fill}
+          style={styles.offerButton}
         />
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
@@ -208,7 +208,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  offerButtons: { flexDirection: 'row', gap: spacing.sm },
+  offerButtons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  offerButton: { flexGrow: 1, maxWidth: '100%' },
   list: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.line },
   listContent: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
