@@ -127,7 +127,8 @@ export class AccountMigration implements Service {
     if (!this.migration) return;
     const account = accounts.getAccount(this.migration.accountId);
     if (!account || account.status === 'removed') {
-      this.endMigration().catch(ports.reportCrash);
+      // Also completes a removal that a crash interrupted.
+      this.completeMigration(this.migration.accountId).catch(ports.reportCrash);
       return;
     }
     // The flag travels with the index, so other devices stop uploading to the account too.
@@ -160,6 +161,11 @@ export class AccountMigration implements Service {
     // The account keeps an index that lists everything stored on it.
     await poolIndex.sync();
     await accounts.removeAccount(accountId);
+  }
+
+  private async completeMigration(accountId: string): Promise<void> {
+    await this.core.accounts.removeAccount(accountId);
+    await this.endMigration();
   }
 
   private async endMigration(): Promise<void> {
@@ -218,8 +224,7 @@ export class AccountMigration implements Service {
       await this.links.revokeAccountLinks(accountId);
       throwIfAborted(signal);
       if (isReceivingUploads() || storedBytes !== catalog.getStoredBytes(accountId)) continue;
-      await accounts.removeAccount(accountId);
-      return this.endMigration();
+      return this.completeMigration(accountId);
     }
   }
 

@@ -4,6 +4,7 @@ import type { Unsubscribe } from '../../ports/device';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { createThrottle } from '../../utils/throttle';
 import { FileScan, mentionsAnyAccount, type FileGroup } from '../catalog/file-scan';
+import type { FileItem } from '../catalog/model';
 import { createPersistedStore } from '../common/persisted-store';
 import type { Core, Service } from '../core';
 import { listHolderIds, listRemovedAccountIds } from './chunks';
@@ -16,6 +17,12 @@ const REFRESH_DELAY_MS_PER_FILE = 0.1;
 const ALERT_DELAY_MS = 60_000;
 
 const savedSchema = z.object({ alertedCount: z.int().catch(0) });
+
+/** The live files that could not be read without one account. */
+export interface Exposure extends FileGroup {
+  /** True if each of the files already requires another replica. */
+  isTopUpPending: boolean;
+}
 
 /** Covers live files only. */
 interface RedundancyState {
@@ -96,9 +103,17 @@ export class RedundancyMonitor implements Service {
     this.alertThrottle.flush();
   }
 
-  /** By account id: the live files that could not be read without that account. */
-  computeExposure(): Promise<Map<string, FileGroup>> {
-    return this.soleHolderIds.groupLiveFiles((accountIds) => accountIds);
+  /** By account id. An account on which no file depends has no entry. */
+  async computeExposure(): Promise<Map<string, Exposure>> {
+    const groups = await this.soleHolderIds.groupLiveFiles((accountIds) => accountIds);
+    await this.assessments.refreshValues();
+    const lacksReplicas = ({ id }: FileItem) =>
+      (this.assessments.values.get(id)?.condition ?? 'healthy') !== 'healthy';
+    const exposures = new Map<string, Exposure>();
+    groups.forEach((group, accountId) =>
+      exposures.set(accountId, { ...group, isTopUpPending: group.files.every(lacksReplicas) }),
+    );
+    return exposures;
   }
 
   private scheduleRefresh(): void {

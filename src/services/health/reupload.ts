@@ -1,5 +1,4 @@
 import type { FileItem } from '../catalog/model';
-import { EngineError } from '../common/errors';
 import { hashFile } from '../common/hash-file';
 import type { Core } from '../core';
 import type { LocalCopies } from '../local-copies/local-copies';
@@ -29,7 +28,7 @@ async function createReuploadRequest(
 
 /**
  * Replaces the current version of each of `files` whose content is still on the device. Returns how
- * many are being uploaded, and rejects with `sourceMissing` if none is.
+ * many are being uploaded.
  */
 export async function reuploadFiles(
   deps: ReuploadDependencies,
@@ -47,8 +46,6 @@ export async function reuploadFiles(
     const request = await createReuploadRequest(deps, file);
     if (request) requests.push(request);
   }
-  const uploadCount = files.length - unqueuedFiles.length + requests.length;
-  if (uploadCount === 0) throw new EngineError('sourceMissing');
   await deps.transfers.enqueueUploads(requests);
-  return uploadCount;
+  return files.length - unqueuedFiles.length + requests.length;
 }

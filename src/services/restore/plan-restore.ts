@@ -22,8 +22,7 @@ export function listLibraryFiles(catalog: Catalog, items: Item[]): FileItem[] {
 }
 
 function createFileEntry({ file, destination }: PlannedDownload): RestoreEntry {
-  const { id, name, sizeBytes } = file;
-  return { type: 'file', id, name, sizeBytes, state: 'pending', destination };
+  return { type: 'file', id: file.id, name: file.name, state: 'pending', destination };
 }
 
 async function planLibraryRestore(core: Core, items: Item[]): Promise<RestoreEntry[]> {
@@ -48,7 +47,7 @@ export async function planRestore(
   const { downloads, renamedFolders } = await prepareDirectoryTree(core, items, destination.uri);
   const folderEntries = renamedFolders.map(({ folder, directoryName }): RestoreEntry => {
     const { id, name } = folder;
-    return { type: 'folder', id, name, sizeBytes: 0, state: 'saved', savedName: directoryName };
+    return { type: 'folder', id, name, state: 'saved', savedName: directoryName };
   });
   return folderEntries.concat(downloads.map(createFileEntry));
 }

@@ -30,7 +30,6 @@ export type RestoreState = 'pending' | 'waiting' | 'saved' | 'skipped' | 'failed
 /** A file of the restore, or a folder whose directory got another name. */
 export interface RestoreEntry extends ItemRef {
   name: string;
-  sizeBytes: number;
   state: RestoreState;
   /** Files only. */
   destination?: DownloadDestination;
@@ -42,7 +41,6 @@ export interface RestoreEntry extends ItemRef {
 interface RestoreTotals {
   /** Of files. */
   counts: Record<RestoreState, number>;
-  bytes: Record<RestoreState, number>;
   /** Of files and folders. */
   renamedCount: number;
 }
@@ -50,8 +48,8 @@ interface RestoreTotals {
 export type RestoreSummary = RestoreJob & RestoreTotals;
 
 function createEmptyTotals(): RestoreTotals {
-  const zeros = { pending: 0, waiting: 0, saved: 0, skipped: 0, failed: 0, cancelled: 0 };
-  return { counts: { ...zeros }, bytes: { ...zeros }, renamedCount: 0 };
+  const counts = { pending: 0, waiting: 0, saved: 0, skipped: 0, failed: 0, cancelled: 0 };
+  return { counts, renamedCount: 0 };
 }
 
 /** The durable list of a restore's files and of what became of each. */
@@ -141,11 +139,9 @@ export class RestoreLog {
     this.addToTotals(entry, 1);
   }
 
-  private addToTotals({ type, state, sizeBytes, savedName }: RestoreEntry, sign: 1 | -1): void {
+  private addToTotals({ type, state, savedName }: RestoreEntry, sign: 1 | -1): void {
     if (savedName !== undefined) this.totals.renamedCount += sign;
-    if (type === 'folder') return;
-    this.totals.counts[state] += sign;
-    this.totals.bytes[state] += sign * sizeBytes;
+    if (type === 'file') this.totals.counts[state] += sign;
   }
 
   private savePage(entryIndex: number): Promise<void> {
@@ -157,8 +153,8 @@ export class RestoreLog {
   }
 
   private updateStore(): void {
-    const { counts, bytes, renamedCount } = this.totals;
-    const totals = { counts: { ...counts }, bytes: { ...bytes }, renamedCount };
+    const { counts, renamedCount } = this.totals;
+    const totals = { counts: { ...counts }, renamedCount };
     this.store.setState({ summary: this.job && { ...this.job, ...totals } });
   }
 }

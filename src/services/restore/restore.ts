@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../ports/device';
 import { throwIfAborted } from '../../utils/async';
 import { CoalescedTask } from '../../utils/coalesced-task';
-import type { FileGroup } from '../catalog/file-scan';
+import type { Account } from '../accounts/account';
 import type { Item } from '../catalog/items';
 import { EngineError, ignoreExpectedError, isEngineError } from '../common/errors';
 import { createId } from '../common/ids';
@@ -71,9 +71,13 @@ export class Restore implements Service {
     return this.enqueueTask.waitUntilIdle();
   }
 
-  /** By account id: the live files that cannot be downloaded until it is signed in to. */
-  groupWaitingFiles(): Promise<Map<string, FileGroup>> {
-    return this.awaitedAccountIds.groupLiveFiles((accountIds) => accountIds);
+  /** The accounts to sign in to, each with the number of live files that wait on it. */
+  async listAwaitedAccounts(): Promise<{ account: Account; fileCount: number }[]> {
+    const groups = await this.awaitedAccountIds.groupLiveFiles((accountIds) => accountIds);
+    return this.core.accounts
+      .listAccounts({ includeRemoved: true })
+      .filter(({ id, isSignedIn, status }) => (status === 'removed' ? groups.has(id) : !isSignedIn))
+      .map((account) => ({ account, fileCount: groups.get(account.id)?.files.length ?? 0 }));
   }
 
   /** Resolves once the restore is durable. Rejects with `deviceFull` before it writes anything. */
