@@ -129,8 +129,7 @@ test('an account known only from the index reconnects with just its password', a
   await app.open({ accounts: ['webdav-1', 'webdav-2'] });
   await app.reset('app');
   await app.open({ accounts: ['webdav-1'] });
-  await page.evaluate(() => window.tarn.engine.poolIndex.acknowledgePoolFound());
-  await app.restart();
+  await ui.getButton('Not now').click();
 
   await ui.getButton('Reconnect').click();
   await ui.getField('App password').fill((await getCredentials(servers, 'webdav-2')).password);

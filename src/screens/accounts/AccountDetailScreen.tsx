@@ -5,6 +5,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { AccountNotice } from '../../components/accounts/AccountNotice';
 import { getAccountSubtitle } from '../../components/accounts/provider-names';
+import { AccountExposureCard } from '../../components/health/AccountExposureCard';
 import { useAccount } from '../../hooks/useAccounts';
 import { usePoolRefresh } from '../../hooks/usePoolRefresh';
 import { isolateText } from '../../i18n/bidi';
@@ -48,6 +49,7 @@ export function AccountDetailScreen({ route, navigation }: ScreenProps<'AccountD
       <AccountNotice account={account} />
       <AccountSpaceCard account={account} />
       <AccountSettingsGroup account={account} />
+      <AccountExposureCard accountId={accountId} />
       <SettingsGroup title={t('accounts.detail.connection')}>
         <SettingsRow
           icon={UserRound}

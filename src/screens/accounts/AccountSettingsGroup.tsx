@@ -3,6 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useEngine } from '../../hooks/useEngine';
 import { formatBytes } from '../../i18n/format';
 import type { Account } from '../../services/accounts/account';
@@ -33,7 +34,11 @@ function parseLabel(text: string): string {
 
 export function AccountSettingsGroup({ account }: { account: Account }) {
   const { t } = useTranslation();
-  const { accounts } = useEngine();
+  const { accounts, migration } = useEngine();
+  const isMigrating = useStore(
+    migration.saved,
+    (saved) => saved.migration?.accountId === account.id,
+  );
 
   /** The dialog shows any error that `parseText` throws. */
   function editSetting(
@@ -96,6 +101,7 @@ export function AccountSettingsGroup({ account }: { account: Account }) {
         label={t('accounts.detail.acceptsUploads')}
         hint={t('accounts.detail.acceptsUploadsHint')}
         value={account.acceptsUploads}
+        disabled={isMigrating}
         onChange={(acceptsUploads) => accounts.updateAccount(account.id, { acceptsUploads })}
       />
       <SettingsRow

@@ -69,11 +69,9 @@ export function PoolContents() {
 /** The pool is not known to be empty until an account's index has been read. */
 function NoFilesState() {
   const { t } = useTranslation();
-  const isLoading = useStore(
-    useEngine().poolIndex.store,
-    ({ status, poolId }) => status === 'connecting' && poolId === null,
-  );
-  if (isLoading) return <SkeletonList rowCount={3} />;
+  const { status, poolId } = useStore(useEngine().poolIndex.store);
+  if (status === 'connecting' && poolId === null) return <SkeletonList rowCount={3} />;
+  if (status !== 'connecting' && status !== 'ready') return null;
   return (
     <EmptyState icon={FileUp} title={t('home.noFilesTitle')} message={t('home.noFilesMessage')} />
   );

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { AccountNotice } from '../../components/accounts/AccountNotice';
+import { MigrationNotice } from '../../components/health/MigrationNotice';
+import { PoolStatusNotice } from '../../components/restore/PoolStatusNotice';
 import { useAccounts } from '../../hooks/useAccounts';
 import { useEngine } from '../../hooks/useEngine';
 import { formatList } from '../../i18n/format';
@@ -18,6 +20,8 @@ export function PoolNotices() {
   const [firstAccount] = failingAccounts;
   return (
     <>
+      <PoolStatusNotice />
+      <MigrationNotice />
       {failingAccounts.length > 1 ? (
         <Notice
           tone="warning"

@@ -3,6 +3,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { PoolStatusNotice } from '../../components/restore/PoolStatusNotice';
 import { isUnderReplicatedUpload } from '../../components/transfers/useTransferStatus';
 import { useEngine } from '../../hooks/useEngine';
 import { useQueueValue } from '../../hooks/useTransfer';
@@ -54,6 +55,7 @@ export function QueueNotices() {
           action={accountsAction}
         />
       )}
+      {queue.waitReason === 'pool' && <PoolStatusNotice />}
       {hasUnderReplicatedUpload && (
         <Notice
           tone="warning"

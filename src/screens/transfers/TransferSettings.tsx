@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { UploadRuleRow } from '../../components/accounts/UploadRuleRow';
 import { useAccounts } from '../../hooks/useAccounts';
+import { useCopiesUpgradeOffer } from '../../hooks/useCopiesUpgradeOffer';
 import { useEngine } from '../../hooks/useEngine';
 import { formatBytes } from '../../i18n/format';
 import { MAX_COPIES, MAX_PARALLEL_PARTS } from '../../services/settings/pool-settings';
@@ -22,12 +23,14 @@ function createSteps(maxValue: number): number[] {
 export function TransferSettings() {
   const { t } = useTranslation();
   const { settings } = useEngine();
+  const offerCopiesUpgrade = useCopiesUpgradeOffer();
   const { copies, chunkMB, parallelParts, boost } = useStore(settings.store);
   const missingAccountCount =
     copies - useAccounts().filter((account) => account.acceptsUploads).length;
 
   function changeCopies(nextCopies: number) {
     settings.update({ copies: nextCopies });
+    if (nextCopies > copies) void offerCopiesUpgrade();
   }
 
   return (
