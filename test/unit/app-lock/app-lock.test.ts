@@ -152,6 +152,23 @@ describe('while the lock is enabled', () => {
     expect(await device.ports.files.statFile(uri)).toBeNull();
   });
 
+  test('locking deletes the decrypted thumbnails', async () => {
+    const { keyring, thumbnailPacks, thumbnails } = device.engine;
+    device.ports.thumbnailer.createThumbnail = async () => ({
+      bytes: createBytes(64),
+      durationMs: null,
+    });
+    await keyring.setUp('password');
+    const file = await device.uploadFile('a.jpg', createBytes(KIB));
+    await thumbnailPacks.flush();
+    expect(await thumbnails.fetchUri(file.sha256)).not.toBeNull();
+
+    await leaveApp(60_000);
+    await sleep(0);
+
+    expect(device.ports.files.listUris('file:///app')).toEqual([]);
+  });
+
   test('an upload finishes while the app is locked', async () => {
     await device.engine.transfers.setPausedAll(true);
     const { id } = await device.enqueueUpload('a.bin', createBytes(KIB));
