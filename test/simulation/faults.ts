@@ -41,7 +41,8 @@ function damageReplica(world: World, device: TestDevice) {
 
 export const FAULTS: Record<string, Action> = {
   damageReplica,
-  damageIndexFile({ random, providers: [provider] }) {
+  damageIndexFile({ random, providers: [provider], providersWithDamagedIndex }) {
+    providersWithDamagedIndex.add(provider);
     const path = random.pickOne(
       [...provider.objects.keys()].filter((key) => key.includes('/index/')),
     );

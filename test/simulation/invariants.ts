@@ -19,6 +19,10 @@ function describePool({ engine: { catalog } }: TestDevice) {
   };
 }
 
+function listVersionIds({ files }) {
+  return files.flatMap((file) => file.versions.map(({ id }) => id));
+}
+
 /** Ends every fault and lets the devices run until their catalogs stop changing. */
 async function settleDevices(world: World) {
   world.clearFaults();
@@ -54,16 +58,19 @@ export async function checkInvariants(world: World) {
   const pool = describePool(firstDevice);
   assert.deepEqual(describePool(secondDevice), pool);
 
-  // Both devices are lost. Any one account must rebuild the tree.
+  // Both devices are lost. Any one account with an intact index must rebuild the tree.
   const identities = firstDevice.engine.accounts.listAccounts().map(({ identity }) => identity);
   const providers = world.providers.filter((_, index) => identities.includes(`user-${index}`));
   for (const device of world.devices) device.process.kill();
   const firstProvider = world.random.pickOne(providers);
   const newDevice = await world.startDevice([firstProvider]);
-  assert.deepEqual(describePool(newDevice), pool);
+  if (!world.providersWithDamagedIndex.has(firstProvider))
+    assert.deepEqual(describePool(newDevice), pool);
 
   for (const provider of providers.filter((other) => other !== firstProvider))
     await newDevice.connectAccount(provider);
+  assert.deepEqual(listVersionIds(describePool(newDevice)), listVersionIds(pool));
+
   const versions = pool.files.flatMap((file) =>
     file.versions.map((version) => ({ ...version, fileId: file.id })),
   );

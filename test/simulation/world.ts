@@ -19,6 +19,7 @@ export class World {
   readonly expendableHashes = new Set<string>();
   readonly photos: { device: TestDevice; assetId: string; sha256: string }[] = [];
   readonly unexpectedErrors: unknown[] = [];
+  readonly providersWithDamagedIndex = new Set<MemoryProvider>();
   hasStartedMigration = false;
 
   constructor(seed: number) {

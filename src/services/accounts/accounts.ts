@@ -87,8 +87,9 @@ export class Accounts {
     const profile = this.profiles.getRow(id) ?? session?.profile;
     if (!profile) return undefined;
 
-    const { isRemoved } = profile;
     const storedBytes = this.deps.catalog.getStoredBytes(id);
+    // The account returns if another device stored a replica there before it saw the removal.
+    const isRemoved = profile.isRemoved && !(profile.wasEmptyAtRemoval && storedBytes > 0);
     const usage = computeAccountUsage(session, profile.manualQuotaBytes, storedBytes);
     const inFlightBytes = this.inFlightBytes.get(id) ?? 0;
     const indexBytes = RESERVED_SNAPSHOT_COUNT * this.deps.getSnapshotBytes();
@@ -206,7 +207,9 @@ export class Accounts {
 
   /** Deletes the credentials. Replicas stay recorded, so connecting again makes them available. */
   async removeAccount(id: string): Promise<void> {
-    if (this.profiles.getRow(id)) this.profiles.updateRow(id, { isRemoved: true });
+    const wasEmptyAtRemoval = this.deps.catalog.getStoredBytes(id) === 0;
+    if (this.profiles.getRow(id))
+      this.profiles.updateRow(id, { isRemoved: true, wasEmptyAtRemoval });
     await this.deps.catalog.flush();
     const session = this.getSession(id);
     if (!session) return;

@@ -151,3 +151,19 @@ test('connecting a removed account again brings its files back', async () => {
   await device.connectAccount(providers[0]);
   expect(await device.downloadFile(file.id)).toEqual(createBytes(KIB));
 });
+
+test('an account removed as empty returns if another device had just stored a file there', async () => {
+  const { device, providers, accountIds } = await createTestPool([{}, {}], {
+    uploadRule: 'customOrder',
+  });
+  await device.engine.poolIndex.sync();
+  const otherDevice = await startTestDevice(providers);
+  for (const provider of providers) await otherDevice.connectAccount(provider);
+  const file = await otherDevice.uploadFile('a.bin', createBytes(KIB));
+
+  await device.engine.accounts.removeAccount(accountIds[0]);
+  await device.engine.poolIndex.sync();
+  await otherDevice.engine.poolIndex.sync();
+
+  expect(await otherDevice.downloadFile(file.id)).toEqual(createBytes(KIB));
+});
