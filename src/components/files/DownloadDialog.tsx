@@ -1,9 +1,8 @@
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { useEngine } from '../../hooks/useEngine';
+import { useDownloadStatus } from '../../hooks/useDownloadStatus';
 import type { FileItem } from '../../services/catalog/model';
 import type { LocalCopies } from '../../services/local-copies/local-copies';
 import type { Transfer } from '../../services/transfers/transfer';
@@ -47,35 +46,19 @@ interface DownloadDialogProps {
 
 function DownloadDialog({ file, transferStore, onCancel }: DownloadDialogProps) {
   const { t } = useTranslation();
-  const { transfers, ports } = useEngine();
-  const transfer = useStore(transferStore);
-  const waitReason = useSyncExternalStore(
-    ports.device.subscribe,
-    () => transfer && transfers.getWaitReason(transfer),
+  const { progress, statusText, mobileDataAction } = useDownloadStatus(
+    file,
+    useStore(transferStore),
   );
-  const usedBytes = transfer?.bytesDone ?? 0;
-
-  function getStatusText() {
-    if (waitReason === 'offline') return t('files.download.offline');
-    if (waitReason === 'wifi') return t('files.download.wifi');
-    if (waitReason) return t('errors.accountUnavailable');
-    return t('common.usedOfTotal', { usedBytes, totalBytes: file.sizeBytes });
-  }
-
   return (
     <Dialog title={t('files.download.title')} onDismiss={onCancel}>
       <View style={styles.progress}>
         <FileName name={file.name} variant="body" />
-        <ProgressBar label={file.name} progress={transfer ? usedBytes / file.sizeBytes : null} />
-        <Hint text={getStatusText()} />
+        <ProgressBar label={file.name} progress={progress} />
+        <Hint text={statusText} />
       </View>
       <DialogActions onCancel={onCancel}>
-        {transfer && waitReason === 'wifi' && (
-          <Button
-            label={t('files.download.useMobileData')}
-            onPress={() => void transfers.setConditions([transfer.id], { wifiOnly: false })}
-          />
-        )}
+        {mobileDataAction && <Button {...mobileDataAction} />}
       </DialogActions>
     </Dialog>
   );
