@@ -12,6 +12,7 @@ import { EncryptionMigration } from './encryption/encryption-migration';
 import { Lifecycle } from './lifecycle';
 import { LocalCopies } from './local-copies/local-copies';
 import { Purchase } from './purchase/purchase';
+import { createSearchServices } from './search/search-services';
 import { PendingShares } from './sharing/pending-shares';
 import { ShareLinks } from './sharing/share-links';
 import { createHealthServices } from './health/create-health-services';
@@ -55,6 +56,7 @@ export function createEngine(ports: Ports) {
     ...createHealthServices(core, links),
     fileManager: new FileManager(core, localCopies),
     uploadInbox: new UploadInbox({ ...core, ledger }),
+    ...createSearchServices(core, localCopies, ledger),
     purchase: new Purchase(core),
     encryptionMigration: new EncryptionMigration(core, localCopies),
     appLock: new AppLock(core, [localCopies, thumbnails]),

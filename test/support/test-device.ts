@@ -33,6 +33,9 @@ export class TestDevice {
       openConnection: (credentials) => providers[credentials.providerIndex].openConnection(),
     }));
     this.ports = createFakePorts(crypto, descriptors);
+    // Text recognition makes requests of its own, so a test turns it on if it needs it.
+    const preferences = { textRecognitionEnabled: false };
+    this.ports.keyValue.values.set('preferences', JSON.stringify(preferences));
   }
 
   /** Kills the running process, if any, and starts a new one on the same storage. */

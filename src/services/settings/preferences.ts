@@ -17,6 +17,8 @@ const preferencesSchema = z.object({
   adFree: z.boolean().catch(false),
   fileManagerEnabled: z.boolean().catch(false),
   textRecognitionEnabled: z.boolean().catch(true),
+  /** Whether Android's image recogniser, which reports its use to Google, may run. */
+  imageRecognitionConsent: z.enum(['unasked', 'granted', 'declined']).catch('unasked'),
 });
 
 /** Settings that belong to this device. `PoolSettings` travel with the pool. */

@@ -1,0 +1,38 @@
+import { foldText } from '../catalog/sorting';
+
+/** Each term costs one scan of the index. */
+const MAX_TERM_COUNT = 8;
+/** Variants that keyboards and writers use interchangeably. */
+const CANONICAL_CHARACTERS: Record<string, string> = {
+  ς: 'σ',
+  '\u2018': "'",
+  '\u2019': "'",
+  '\u201c': '"',
+  '\u201d': '"',
+  '\u2010': '-',
+  '\u2013': '-',
+  // Arabic and Persian forms of heh, yeh, alef and kaf.
+  '\u0629': '\u0647',
+  '\u0649': '\u064a',
+  '\u06cc': '\u064a',
+  '\u0671': '\u0627',
+  '\u06a9': '\u0643',
+};
+/** The soft hyphen, tatweel, the rarer Arabic marks, joiners, direction marks and emoji styles. */
+const IGNORED_CHARACTERS =
+  '\\u0610-\\u061a\\u0670\\u06d6-\\u06ed\\ufe0e\\ufe0f\\u00ad\\u0640\\u200b-\\u200f\\u2066-\\u2069';
+const VARIANT_PATTERN = new RegExp(
+  `[${IGNORED_CHARACTERS}${Object.keys(CANONICAL_CHARACTERS).join('')}]`,
+  'g',
+);
+
+/** Folds each character independently of its neighbours, which `findMatchRanges` relies on. */
+export function foldSearchText(text: string): string {
+  return foldText(text).replace(VARIANT_PATTERN, (variant) => CANONICAL_CHARACTERS[variant] ?? '');
+}
+
+/** The folded words of `queryText`, longest first, because a long term rules out the most files. */
+export function parseTerms(queryText: string): string[] {
+  const terms = new Set(foldSearchText(queryText).match(/[^\s"]+/g));
+  return [...terms].sort((left, right) => right.length - left.length).slice(0, MAX_TERM_COUNT);
+}

@@ -1,0 +1,164 @@
+import { createStore } from 'zustand/vanilla';
+import { CoalescedTask } from '../../utils/coalesced-task';
+import type { Emitter } from '../../utils/emitter';
+import { createThrottle } from '../../utils/throttle';
+import type { CatalogChange } from '../catalog/catalog';
+import { listFolderTree } from '../catalog/folders';
+import { ROOT_FOLDER_ID, type FileItem, type Folder } from '../catalog/model';
+import { ignoreExpectedError } from '../common/errors';
+import { forEachInSlices } from '../common/time-slicer';
+import type { Core, Service } from '../core';
+import type { PackStore } from '../packs/pack-store';
+import { EntryListBuilder, type EntryBlock, type FileEntry } from './file-entries';
+import { matchFiles, type FileMatches, type SearchQuery } from './match-files';
+import { foldSearchText } from './search-terms';
+import { createSnippet, type Snippet } from './snippets';
+import { TextIndex } from './text-index';
+import { decodeTextValue } from './text-value';
+
+const UPDATE_INTERVAL_MS = 400;
+/** Looking up more changed files than this would exceed a time slice. */
+const MAX_REPLACED_COUNT = 2000;
+
+interface FolderEntry {
+  folder: Folder;
+  foldedName: string;
+}
+
+export interface SearchResults extends FileMatches {
+  folders: Folder[];
+}
+
+/** Finds files by name and recognised text. The index is built on first use, not at launch. */
+export class Search implements Service {
+  /** `revision` is 0 until names can be searched, and then changes whenever results may have. */
+  readonly store = createStore(() => ({ revision: 0 }));
+  readonly textIndex: TextIndex;
+
+  private fileEntries: FileEntry[] = [];
+  private blocks: EntryBlock[] = [];
+  private folderEntries: FolderEntry[] = [];
+  /** Null when every entry must be rebuilt. */
+  private changedFileIds: Set<string> | null = null;
+  /** Set while the index follows changes. */
+  private session: AbortController | null = null;
+  private readonly entriesTask = new CoalescedTask(() => this.updateEntries());
+  private readonly textsTask = new CoalescedTask(() =>
+    this.textIndex.loadTexts(this.session?.signal),
+  );
+  private readonly entriesTimer = this.createTimer(this.entriesTask);
+  private readonly textsTimer = this.createTimer(this.textsTask);
+
+  constructor(
+    private readonly core: Core,
+    private readonly packs: PackStore,
+    recognizedTexts: Emitter<string>,
+  ) {
+    this.textIndex = new TextIndex(core.ports, packs);
+    core.catalog.changes.subscribe((change) => this.handleCatalogChange(change));
+    this.textIndex.changes.subscribe(() => this.session && this.entriesTimer.schedule());
+    packs.changes.subscribe(() => this.session && this.textsTimer.schedule());
+    recognizedTexts.subscribe((sha256) => {
+      if (this.session) this.textIndex.loadText(sha256).catch(ignoreExpectedError(core.ports));
+    });
+  }
+
+  stop(): void {
+    this.stopUpdates();
+  }
+
+  /** Brings the index up to date, and keeps it so until `stopUpdates`. */
+  startUpdates(): void {
+    this.session ??= new AbortController();
+    this.updateIndex().catch(ignoreExpectedError(this.core.ports));
+  }
+
+  stopUpdates(): void {
+    this.session?.abort();
+    this.session = null;
+    this.entriesTimer.cancel();
+    this.textsTimer.cancel();
+  }
+
+  /** Names become searchable first, because the texts may have to be downloaded. */
+  async updateIndex(): Promise<void> {
+    await this.entriesTask.requestRun();
+    await this.textsTask.requestRun();
+    await this.entriesTask.requestRun();
+  }
+
+  /** `overflowWords` is the result of `textIndex.scanOverflow` for the same terms. */
+  findItems(query: SearchQuery, overflowWords?: ReadonlyMap<string, string>): SearchResults {
+    const { terms, kinds, timeRange } = query;
+    const folders = (kinds || timeRange ? [] : this.folderEntries)
+      .filter(({ foldedName }) => terms.every((term) => foldedName.includes(term)))
+      .map(({ folder }) => folder);
+    return { folders, ...matchFiles(this.blocks, query, overflowWords) };
+  }
+
+  /** Shows a term that the file's name lacks, since that explains why the file was found. */
+  async readSnippet(
+    file: FileItem,
+    terms: readonly string[],
+    signal?: AbortSignal,
+  ): Promise<Snippet | null> {
+    const value = await this.packs.readValue(file.sha256, { signal });
+    if (!value || signal?.aborted) return null;
+    const foldedName = foldSearchText(file.name);
+    const textTerms = terms.filter((term) => !foldedName.includes(term));
+    return createSnippet(decodeTextValue(value), [...new Set([...textTerms, ...terms])]);
+  }
+
+  private createTimer(task: CoalescedTask) {
+    return createThrottle(
+      () => void task.requestRun().catch(ignoreExpectedError(this.core.ports)),
+      UPDATE_INTERVAL_MS,
+    );
+  }
+
+  private handleCatalogChange({ fileIds, folderIds }: CatalogChange): void {
+    // Trashing or restoring a folder changes which files are live, but none of their records.
+    if (folderIds.length > 0) this.changedFileIds = null;
+    for (const fileId of fileIds) this.changedFileIds?.add(fileId);
+    if (this.session) this.entriesTimer.schedule();
+  }
+
+  private async updateEntries(): Promise<void> {
+    const builder = new EntryListBuilder(this.core.ports.clock);
+    const { changedFileIds } = this;
+    this.changedFileIds = new Set();
+    const entries = await (changedFileIds
+      ? this.replaceEntries(builder, changedFileIds)
+      : this.rebuildEntries(builder));
+    this.blocks = await builder.createBlocks(entries, (sha256) => this.textIndex.getWords(sha256));
+    this.fileEntries = entries;
+    this.store.setState(({ revision }) => ({ revision: revision + 1 }));
+  }
+
+  private async rebuildEntries(builder: EntryListBuilder): Promise<FileEntry[]> {
+    const { catalog, ports } = this.core;
+    const files: FileItem[] = [];
+    const folderEntries: FolderEntry[] = [];
+    await forEachInSlices(ports.clock, listFolderTree(catalog, ROOT_FOLDER_ID), (folder) => {
+      catalog.listFiles(folder.id).forEach((file) => files.push(file));
+      if (folder.id === ROOT_FOLDER_ID) return;
+      folderEntries.push({ folder, foldedName: foldSearchText(folder.name) });
+    });
+    this.folderEntries = folderEntries;
+    return builder.createEntries(files);
+  }
+
+  private async replaceEntries(builder: EntryListBuilder, fileIds: Set<string>) {
+    const { catalog } = this.core;
+    if (fileIds.size === 0) return this.fileEntries;
+    if (fileIds.size > MAX_REPLACED_COUNT) return this.rebuildEntries(builder);
+    const changedFiles = [...fileIds]
+      .flatMap((fileId) => catalog.getFile(fileId) ?? [])
+      .filter((file) => catalog.isFileLive(file));
+    const keptEntries = await builder.filterEntries(
+      this.fileEntries,
+      ({ file }) => !fileIds.has(file.id),
+    );
+    return builder.mergeEntries(keptEntries, await builder.createEntries(changedFiles));
+  }
+}
