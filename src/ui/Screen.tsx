@@ -2,7 +2,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useId, useState, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   View,
   type StyleProp,
@@ -18,7 +17,8 @@ import {
 import { Entrance } from './Entrance';
 import { layoutStyles } from './layout-styles';
 import { spacing } from './tokens';
-import { createThemedStyles, useTheme } from './useTheme';
+import { useRefreshControl } from './useRefreshControl';
+import { createThemedStyles } from './useTheme';
 
 interface ScrollBodyProps {
   children?: ReactNode;
@@ -75,25 +75,15 @@ export function Screen({ header, footer, isScrollable = true, ...bodyProps }: Sc
 }
 
 function ScrollBody({ children, onRefresh, isRefreshing = false, contentStyle }: ScrollBodyProps) {
-  const { colors } = useTheme();
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
+  const refreshControl = useRefreshControl(onRefresh, isRefreshing);
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
-      refreshControl={
-        onRefresh && (
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.card}
-          />
-        )
-      }
+      refreshControl={refreshControl}
     >
       <Entrance style={[layoutStyles.column, styles.content, contentStyle]}>{children}</Entrance>
     </ScrollView>

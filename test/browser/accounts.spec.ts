@@ -127,6 +127,8 @@ test('an account known only from the index reconnects with just its password', a
 }) => {
   const ui = new AccountsPage(page);
   await app.open({ accounts: ['webdav-1', 'webdav-2'] });
+  await app.uploadFile({ name: 'note.txt', text: 'note' });
+  await app.syncIndex();
   await app.reset('app');
   await app.open({ accounts: ['webdav-1'] });
   await ui.getButton('Not now').click();

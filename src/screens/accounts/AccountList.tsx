@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { UploadRuleRow } from '../../components/accounts/UploadRuleRow';
@@ -9,7 +9,7 @@ import { useBottomClearance } from '../../ui/bottom-layout';
 import { Hint } from '../../ui/Hint';
 import { SettingsGroup } from '../../ui/SettingsGroup';
 import { spacing } from '../../ui/tokens';
-import { useTheme } from '../../ui/useTheme';
+import { useRefreshControl } from '../../ui/useRefreshControl';
 import { AccountCard } from './AccountCard';
 
 function renderAccount({ item }: { item: string }) {
@@ -18,24 +18,16 @@ function renderAccount({ item }: { item: string }) {
 
 export function AccountList({ accountIds }: { accountIds: string[] }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { accounts } = useEngine();
   const [refreshPool, isRefreshing] = usePoolRefresh();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const paddingBottom = useBottomClearance();
+  const refreshControl = useRefreshControl(refreshPool, isRefreshing);
   return (
     <Animated.ScrollView
       ref={scrollRef}
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshPool}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.card}
-        />
-      }
+      refreshControl={refreshControl}
     >
       <Sortable.Grid
         customHandle
