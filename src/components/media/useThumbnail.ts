@@ -32,11 +32,12 @@ export function useThumbnail(file: FileItem): { uri: string | null; hasThumbnail
     }
     const startLoad = () => loadThumbnail().catch(ignoreExpectedError(ports));
     const timer = setTimeout(startLoad, SETTLE_DELAY_MS);
-    // A failed download is repeated when an account becomes reachable again.
-    const unsubscribe = accounts.availabilityChanges.subscribe(startLoad);
+    // A failed download is repeated when its account is back or compaction has replaced its pack.
+    const retryTriggers = hasThumbnail ? [accounts.availabilityChanges, thumbnails.changes] : [];
+    const subscriptions = retryTriggers.map((trigger) => trigger.subscribe(startLoad));
     return () => {
       clearTimeout(timer);
-      unsubscribe();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       controller.abort();
     };
   }, [thumbnails, accounts, ports, id, sha256, hasThumbnail, needsFetch]);

@@ -25,6 +25,8 @@ function FileSequence({ route, navigation }: ScreenProps<'Preview'>) {
   const [loadedFileId, setLoadedFileId] = useState<string>();
   const fileCount = fileIds.length;
 
+  // From iOS 26, a swipe anywhere on the screen would go back instead of to the previous file.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
   useEffect(() => {
     if (fileCount === 0) navigation.goBack();
   }, [fileCount, navigation]);
