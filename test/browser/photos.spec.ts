@@ -17,7 +17,7 @@ test('a new phone with one account shows Photos and requests no original', async
   await servers.clearTraffic();
 
   await secondApp.open({ accounts: ['webdav-2'] });
-  await secondApp.page.evaluate(() => window.tarn.engine.poolIndex.acknowledgePoolFound());
+  await secondApp.page.getByRole('button', { name: 'Not now' }).click();
   await secondApp.navigateTo('Photos');
   for (const name of NAMES) {
     const thumbnail = secondApp.page.getByRole('button', { name, exact: true }).locator('img');

@@ -2,7 +2,7 @@ import { equalBytes } from '@noble/ciphers/utils.js';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { AppDirectory } from '../../ports/file-system';
 import type { ByteRange } from '../../ports/storage';
-import { throwIfAborted } from '../../utils/async';
+import { sleep, throwIfAborted } from '../../utils/async';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { createThrottle } from '../../utils/throttle';
 import { ignoreExpectedError } from '../common/errors';
@@ -21,6 +21,7 @@ import { PackTransfers, type ReadOptions } from './pack-transfers';
 import { PendingValues } from './pending-values';
 
 const FLUSH_DELAY_MS = 20_000;
+const BACKGROUND_FLUSH_TIMEOUT_MS = 15_000;
 const COMPACTION_DELAY_MS = 5 * millisecondsInMinute;
 const MAX_CACHED_HEADER_COUNT = 64;
 
@@ -102,9 +103,11 @@ export class PackStore implements Service {
     this.compactionTimer.cancel();
   }
 
-  /** Only starts the uploads: they may wait for Wi-Fi, and the run waits for those that do not. */
-  async runBackgroundWork(): Promise<void> {
-    this.flushTimer.flush();
+  /** The timeout keeps a paused or blocked upload from holding the run open. */
+  async runBackgroundWork(signal: AbortSignal): Promise<void> {
+    const { network } = this.core.ports.device.getState();
+    if (network !== 'wifi' || this.pendingValues.getCount() === 0) return;
+    await Promise.race([this.flush(), sleep(BACKGROUND_FLUSH_TIMEOUT_MS, signal)]);
   }
 
   hasValue(sha256: string): boolean {

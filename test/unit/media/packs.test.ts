@@ -82,6 +82,14 @@ test('a pack waits for Wi-Fi', async () => {
   expect(isStoredInPlain(providers[0], 'value of a')).toBe(true);
 });
 
+test('a background run stores the pending values before it ends', async () => {
+  const { device, providers } = await createTestPool();
+  const file = await addValue(device, 'a');
+  await device.engine.runBackgroundTask(new AbortController().signal);
+  device.process.kill();
+  expect(await readValue(await startNewDevice(providers), file)).toBe('value of a');
+});
+
 test('values beyond the size limit start another pack', async () => {
   const { device } = await createTestPool();
   const { thumbnailPacks } = device.engine;
