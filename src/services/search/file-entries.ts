@@ -19,10 +19,11 @@ export interface FileEntry {
   time: number;
 }
 
-/** Consecutive entries. One scan of `foldedNames` rules a term out for all of their names. */
+/** Consecutive entries. */
 export interface EntryBlock {
   entries: FileEntry[];
   entriesWithText: FileEntry[];
+  /** Joined by single spaces, so that one scan covers them all. */
   foldedNames: string;
 }
 

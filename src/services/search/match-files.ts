@@ -26,33 +26,66 @@ function passesFilters({ time, kind }: FileEntry, { timeRange, kinds }: SearchQu
   return !kinds || kinds.includes(kind);
 }
 
+function containsAllTerms(text: string, terms: readonly string[]): boolean {
+  return terms.every((term) => text.includes(term));
+}
+
+/**
+ * The entries whose name has every term. No name that ends before the next occurrence of some term
+ * can match, so the scan jumps to the last of those. Hermes is too slow to test each name.
+ */
+function matchNames({ entries, foldedNames }: EntryBlock, query: SearchQuery): FileEntry[] {
+  const { terms } = query;
+  const matches: FileEntry[] = [];
+  let nextNameOffset = 0;
+  let candidateOffset = findCandidateOffset(foldedNames, terms, 0);
+  for (const entry of entries) {
+    if (candidateOffset < 0) break;
+    nextNameOffset += entry.foldedName.length + 1;
+    if (nextNameOffset <= candidateOffset || !passesFilters(entry, query)) continue;
+    if (containsAllTerms(entry.foldedName, terms)) matches.push(entry);
+    candidateOffset = findCandidateOffset(foldedNames, terms, nextNameOffset);
+  }
+  return matches;
+}
+
+/** The greatest offset at which a term first occurs from `start` on, or -1 if one does not. */
+function findCandidateOffset(text: string, terms: readonly string[], start: number): number {
+  let candidateOffset = start;
+  for (const term of terms) {
+    const offset = text.indexOf(term, start);
+    if (offset < 0) return -1;
+    if (offset > candidateOffset) candidateOffset = offset;
+  }
+  return candidateOffset;
+}
+
+function isTextMatch(foldedName: string, words: string, terms: readonly string[]): boolean {
+  for (const term of terms) {
+    if (words.indexOf(term) < 0 && foldedName.indexOf(term) < 0) return false;
+  }
+  return !containsAllTerms(foldedName, terms);
+}
+
 /** Runs for each keystroke. Returns up to `MAX_MATCH_COUNT` files, preferring matches by name. */
 export function matchFiles(
   blocks: readonly EntryBlock[],
   query: SearchQuery,
   overflowWords?: ReadonlyMap<string, string>,
 ): FileMatches {
+  const { terms } = query;
   const nameMatches: FileItem[] = [];
   const textMatches: FileItem[] = [];
   for (const block of blocks) {
     if (nameMatches.length >= MAX_MATCH_COUNT) break;
-    const needsTextMatches = nameMatches.length + textMatches.length < MAX_MATCH_COUNT;
-    const textOnlyTerm = query.terms.find((term) => !block.foldedNames.includes(term));
-    if (textOnlyTerm && !needsTextMatches) continue;
+    for (const entry of matchNames(block, query)) nameMatches.push(entry.file);
 
-    const candidates = textOnlyTerm && !overflowWords ? block.entriesWithText : block.entries;
-    candidates.forEach((entry) => {
+    if (nameMatches.length + textMatches.length >= MAX_MATCH_COUNT) continue;
+    for (const entry of overflowWords ? block.entries : block.entriesWithText) {
       const words = overflowWords?.get(entry.file.sha256) ?? entry.words;
-      if (textOnlyTerm && !words.includes(textOnlyTerm)) return;
-      if (!passesFilters(entry, query)) return;
-      let matches = nameMatches;
-      for (const term of query.terms) {
-        if (entry.foldedName.includes(term)) continue;
-        if (!needsTextMatches || words === '' || !words.includes(term)) return;
-        matches = textMatches;
-      }
-      matches.push(entry.file);
-    });
+      if (words === '' || !passesFilters(entry, query)) continue;
+      if (isTextMatch(entry.foldedName, words, terms)) textMatches.push(entry.file);
+    }
   }
   nameMatches.splice(MAX_MATCH_COUNT);
   textMatches.splice(MAX_MATCH_COUNT - nameMatches.length);
