@@ -136,7 +136,7 @@ class SafeDeletion {
       verifiedCopies.flatMap(({ copy }) => copy.poolFiles.map(({ sha256 }) => sha256)),
     );
     for (const sha256 of hashes) {
-      for (const { key } of ledger.findEntriesByHash(sha256))
+      for (const { key } of await ledger.findEntriesByHash(sha256))
         ledger.updateEntry(key, { isPinned: true });
     }
     await ledger.flush();

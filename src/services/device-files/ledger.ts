@@ -5,7 +5,7 @@ import { parseJson } from '../../utils/json';
 import { createThrottle } from '../../utils/throttle';
 import { BatchedWriter } from '../common/batched-writer';
 import type { ErrorInfo } from '../common/errors';
-import { createTimeSlicer } from '../common/time-slicer';
+import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Service } from '../core';
 import { getKeyPrefix, type DeviceFile, type DeviceSource } from './device-file';
 import type { Content } from './open-file';
@@ -38,18 +38,25 @@ export interface LocalSeen {
 
 type LocalSeenFields = Partial<Omit<LocalSeen, 'key' | 'location' | 'modifiedAt'>>;
 
+interface Slot {
+  entry: LocalSeen;
+  pageIndex: number;
+}
+
 /**
  * A persistent cache of the hashes of the device's files. Only the catalog says what is stored, so
  * a lost entry costs one more read of a file and never a missed or repeated upload.
  */
 export class Ledger implements Service {
-  private readonly pages = new Map<number, Map<string, LocalSeen>>();
-  private readonly pageIndexByKey = new Map<string, number>();
+  private readonly slotsByKey = new Map<string, Slot>();
+  /** May list slots that have since been removed. */
+  private readonly pages = new Map<number, Slot[]>();
   /** May list keys whose content has since changed. */
   private readonly keysByHash = new Map<string, string[]>();
   private readonly dirtyPageIndexes = new Set<number>();
   private lastPageIndex = 0;
   private loading: Promise<void> | undefined;
+  private hashIndexing: Promise<void> | undefined;
   private readonly writer: BatchedWriter;
   private readonly save = createThrottle(
     () => this.flush().catch(this.ports.reportCrash),
@@ -75,7 +82,7 @@ export class Ledger implements Service {
 
   /** The entry under `key`, which may describe earlier content. */
   getEntry(key: string): LocalSeen | undefined {
-    return this.pages.get(this.pageIndexByKey.get(key) ?? -1)?.get(key);
+    return this.slotsByKey.get(key)?.entry;
   }
 
   /** The file's entry, if its size and modification time still match. */
@@ -87,7 +94,14 @@ export class Ledger implements Service {
     return isCurrent ? entry : undefined;
   }
 
-  findEntriesByHash(sha256: string): LocalSeen[] {
+  async findEntriesByHash(sha256: string): Promise<LocalSeen[]> {
+    // A scan needs no such index, so the loaded entries join it on first use.
+    this.hashIndexing ??= forEachInSlices(
+      this.ports.clock,
+      [...this.slotsByKey.values()],
+      ({ entry }) => this.indexHashes(entry),
+    );
+    await this.hashIndexing;
     return (this.keysByHash.get(sha256) ?? [])
       .flatMap((key) => this.getEntry(key) ?? [])
       .filter(({ contents }) => contents.some((content) => content.sha256 === sha256));
@@ -117,11 +131,10 @@ export class Ledger implements Service {
   }
 
   removeEntry(key: string): void {
-    const pageIndex = this.pageIndexByKey.get(key);
-    if (pageIndex === undefined) return;
-    this.pageIndexByKey.delete(key);
-    this.pages.get(pageIndex)?.delete(key);
-    this.markDirty(pageIndex);
+    const slot = this.slotsByKey.get(key);
+    if (!slot) return;
+    this.slotsByKey.delete(key);
+    this.markDirty(slot.pageIndex);
   }
 
   /** Forgets the files that a complete scan of `source` did not find. */
@@ -129,7 +142,7 @@ export class Ledger implements Service {
     // Keys do not name their collection.
     if (source.type === 'media' && source.collection !== 'all') return;
     const keyPrefix = getKeyPrefix(source);
-    for (const key of this.pageIndexByKey.keys()) {
+    for (const key of this.slotsByKey.keys()) {
       if (!foundKeys.has(key) && key.startsWith(keyPrefix)) this.removeEntry(key);
     }
   }
@@ -138,8 +151,10 @@ export class Ledger implements Service {
     this.save.cancel();
     const writes = Array.from(this.dirtyPageIndexes, (pageIndex) =>
       this.writer.writeJson(KEY_PREFIX + pageIndex, () => {
-        const page = this.pages.get(pageIndex);
-        return page?.size ? [...page.values()] : null;
+        const slots = this.pages
+          .get(pageIndex)
+          ?.filter((slot) => this.slotsByKey.get(slot.entry.key) === slot);
+        return slots?.length ? slots.map(({ entry }) => entry) : null;
       }),
     );
     this.dirtyPageIndexes.clear();
@@ -148,15 +163,21 @@ export class Ledger implements Service {
 
   /** New entries fill the last page, so that a first backup rewrites one page at a time. */
   private setEntry(entry: LocalSeen): void {
-    if ((this.pages.get(this.lastPageIndex)?.size ?? 0) >= PAGE_LENGTH) this.lastPageIndex++;
-    const pageIndex = this.pageIndexByKey.get(entry.key) ?? this.lastPageIndex;
-    this.addToPage(pageIndex, entry);
-    this.markDirty(pageIndex);
+    if ((this.pages.get(this.lastPageIndex)?.length ?? 0) >= PAGE_LENGTH) this.lastPageIndex++;
+    const slot = this.slotsByKey.get(entry.key) ?? this.addSlot(entry, this.lastPageIndex);
+    slot.entry = entry;
+    this.indexHashes(entry);
+    this.markDirty(slot.pageIndex);
   }
 
-  private addToPage(pageIndex: number, entry: LocalSeen): void {
-    getOrCreate(this.pages, pageIndex, () => new Map()).set(entry.key, entry);
-    this.pageIndexByKey.set(entry.key, pageIndex);
+  private addSlot(entry: LocalSeen, pageIndex: number): Slot {
+    const slot = { entry, pageIndex };
+    getOrCreate(this.pages, pageIndex, () => []).push(slot);
+    this.slotsByKey.set(entry.key, slot);
+    return slot;
+  }
+
+  private indexHashes(entry: LocalSeen): void {
     for (const { sha256 } of entry.contents) {
       const keys = getOrCreate(this.keysByHash, sha256, () => []);
       if (keys.at(-1) !== entry.key) keys.push(entry.key);
@@ -182,11 +203,7 @@ export class Ledger implements Service {
       const values = await keyValue.getMany(batch.map((pageIndex) => KEY_PREFIX + pageIndex));
       for (const [batchIndex, pageIndex] of batch.entries()) {
         const entries = (parseJson(values[batchIndex] ?? '[]') ?? []) as LocalSeen[];
-        for (const entry of entries) {
-          // An interrupted save can leave an older entry for this key in an earlier page.
-          this.removeEntry(entry.key);
-          this.addToPage(pageIndex, entry);
-        }
+        for (const entry of entries) this.addSlot(entry, pageIndex);
         await yieldIfDue();
       }
     }

@@ -25,7 +25,7 @@ export async function locateSource(
   sha256: string,
 ): Promise<string | null> {
   await ledger.ensureLoaded();
-  for (const entry of ledger.findEntriesByHash(sha256)) {
+  for (const entry of await ledger.findEntriesByHash(sha256)) {
     const uri = entry.contents[0]?.sha256 === sha256 && (await findEntryUri(ports, entry));
     if (uri) return uri;
   }

@@ -9,6 +9,7 @@ import { getKeyPrefix, type DeviceFile, type DeviceSource } from './device-file'
 
 const ASSET_PAGE_SIZE = 1000;
 const FILES_PER_YIELD_CHECK = 100;
+const NON_ASCII = /[^ -~]/;
 
 interface ScanOptions {
   signal: AbortSignal;
@@ -46,13 +47,15 @@ function* toDeviceFiles(
   directoryNames: string[],
   entries: DirectoryEntry[],
 ): Generator<DeviceFile> {
-  const names = new Set(entries.map(({ name }) => name));
+  const accentedNames = new Set(
+    entries.map(({ name }) => name).filter((name) => NON_ASCII.test(name)),
+  );
   const directoryKey = keyPrefix + directoryNames.map((name) => `${name}/`).join('');
   for (const { uri, name, sizeBytes, modifiedAt, isDirectory } of entries) {
     if (isDirectory) continue;
     // Both encodings of an accent name one file, unless the directory really has both.
-    const composedName = name.normalize('NFC');
-    const key = directoryKey + (names.has(composedName) ? name : composedName);
+    const composedName = NON_ASCII.test(name) ? name.normalize('NFC') : name;
+    const key = directoryKey + (accentedNames.has(composedName) ? name : composedName);
     yield { type: 'file', key, uri, name, sizeBytes, modifiedAt, directoryNames };
   }
 }
