@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Link2Off from 'lucide-react-native/icons/link-2-off';
+import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '../../ui/SettingsGroup';
 import { SettingsRow } from '../../ui/SettingsRow';
@@ -29,7 +29,7 @@ export function EncryptionFacts() {
         hint={t('encryption.facts.passwordHint')}
       />
       <SettingsRow
-        icon={Link2Off}
+        icon={Link}
         tone="neutral"
         label={t('encryption.facts.links')}
         hint={t('encryption.facts.linksHint')}
