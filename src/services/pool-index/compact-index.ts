@@ -25,6 +25,12 @@ function deleteObjects(index: AccountIndex, objects: RemoteObject[]): Promise<vo
   );
 }
 
+/** Replaces quarantined files that are deleted, so that the orphan sweep still knows of the damage. */
+async function writeDamageMarker({ directory }: AccountIndex): Promise<void> {
+  const { name, bytes } = directory.encodeFile('changes', '');
+  await directory.writeBytes(QUARANTINE_PREFIX + name, bytes);
+}
+
 /** Moves damaged files aside. The device that wrote one notices its absence and publishes again. */
 async function quarantineDamagedFiles(index: AccountIndex): Promise<boolean> {
   const now = index.deps.ports.clock.getMonotonicTime();
@@ -99,6 +105,7 @@ async function foldIndex(index: AccountIndex): Promise<boolean> {
 
   // Encrypting leaves no previous generation to fall back on, so the snapshot is read back first.
   await writeSnapshot(index, previousFiles.concat(currentFiles), isEncrypting);
+  if (quarantinedFiles.some(isExposed)) await writeDamageMarker(index);
   await deleteObjects(index, previousFiles.concat(exposedFiles));
   return true;
 }

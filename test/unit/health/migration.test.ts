@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { trashItems } from '../../../src/services/catalog/trash-bin';
 import { planMigration } from '../../../src/services/health/migration-plan';
 import { sleep } from '../../../src/utils/async';
@@ -161,6 +161,7 @@ describe('a migration', () => {
       expect(getStatus(device, accountIds[0]), `step ${stepOffset}`).toBe('removed');
       expect(await device.downloadFile(file.id)).toEqual(CONTENT);
       device.process.kill();
+      vi.clearAllTimers();
     }
   });
 });

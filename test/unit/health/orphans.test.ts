@@ -113,6 +113,17 @@ test('a quarantined index file protects the older objects of every account', asy
   });
 });
 
+test('a quarantined index file still protects them after the pool is encrypted', async () => {
+  const { engine, providers, addObject } = await createSweepPool();
+  addObject();
+  const quarantinedPath = addObject('index/damaged-changes-aaaaaaaaaaaaaaaa.txt');
+  await engine.keyring.setUp('password');
+  await engine.poolIndex.runMaintenance();
+  advanceDays(8);
+  expect(providers[0].objects.has(quarantinedPath)).toBe(false);
+  expect(await findOrphans(engine)).toMatchObject({ orphans: [], withheldCount: 1 });
+});
+
 test('an orphan that a record claims before the deletion is kept', async () => {
   const { engine, providers } = await createSweepPool();
   const secondDevice = await startSecondDevice(providers);

@@ -154,6 +154,7 @@ describe('a restore to a directory', () => {
       expect(counts.saved + counts.skipped, `step ${stepOffset}`).toBe(2);
       expect(listRestoredPaths(device)).toEqual(paths);
       device.process.kill();
+      vi.clearAllTimers();
     }
   });
 
