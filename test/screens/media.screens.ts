@@ -19,6 +19,7 @@ test('Photos', async ({ app, page, captureScreen }) => {
   await page.getByRole('button', { name: 'Cancel selection' }).click();
 
   await dragPointer(page, [378, 92], [378, 330]);
+  await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
   await captureScreen('photos-scrubber');
 });
 

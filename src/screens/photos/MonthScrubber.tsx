@@ -1,3 +1,4 @@
+import { selectionAsync } from 'expo-haptics';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +51,9 @@ export function MonthScrubber({ months, indexStore, onSelect }: MonthScrubberPro
   /** Reads the thumb's latest offset, so that a slow render skips months instead of queueing them. */
   function selectDraggedMonth() {
     const index = Math.round((thumbOffset.get() / maxOffset) * lastIndex);
-    if (index !== indexStore.getState()) onSelect(index);
+    if (index === indexStore.getState()) return;
+    onSelect(index);
+    void selectionAsync();
   }
 
   const drag = Gesture.Pan()

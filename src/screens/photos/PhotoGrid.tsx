@@ -13,7 +13,7 @@ import { PhotoCell } from './PhotoCell';
 import { CELL_GAP, useGridMetrics } from './useGridMetrics';
 
 /** A shorter grid takes a swipe or two to scroll through. */
-const MIN_SCRUBBER_ROW_COUNT = 20;
+const MIN_SCRUBBER_ROW_COUNT = 12;
 
 const getRowType = (row: GridRow) => row.type;
 

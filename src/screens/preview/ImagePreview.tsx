@@ -36,6 +36,7 @@ export function ImagePreview({ file, page, uri, onError }: ViewerProps & { uri: 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .runOnJS(true)
+    // eslint-disable-next-line react-hooks/refs -- `onEnd` only stores its callback.
     .onEnd(({ x, y }) => {
       if (isZoomed) zoomRef.current?.reset(true);
       else zoomRef.current?.zoom(DOUBLE_TAP_SCALE, { x, y });

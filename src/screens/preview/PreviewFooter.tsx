@@ -29,6 +29,7 @@ export function PreviewFooter({ file, index, fileCount, onIndexChange }: Preview
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { saveToDevice } = useFileActions();
+  const dateText = formatDate(getCaptureDate(file), 'date', 'UTC');
   return (
     <>
       <View style={styles.factRow}>
@@ -50,7 +51,7 @@ export function PreviewFooter({ file, index, fileCount, onIndexChange }: Preview
             label={file.capturedAt === null ? t('files.info.modified') : t('files.info.captured')}
           >
             <Text variant="detail" weight={600}>
-              {formatDate(getCaptureDate(file), 'date', 'UTC')}
+              {dateText}
             </Text>
           </Fact>
           <Fact label={t('preview.copies')}>
@@ -113,5 +114,5 @@ const styles = StyleSheet.create({
   fact: { alignItems: 'center' },
   factValue: { flexDirection: 'row', alignItems: 'center', minHeight: 24 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  saveButton: { flex: 1, borderRadius: radii.sheet },
+  saveButton: { flex: 1, paddingHorizontal: spacing.sm, borderRadius: radii.sheet },
 });

@@ -71,21 +71,34 @@ export class PhotoTimeline implements Service {
     const { catalog, ports } = this.core;
     const { changedFileIds } = this;
     this.changedFileIds = new Set();
-    if (!changedFileIds) {
+    const yieldIfDue = createTimeSlicer(ports.clock);
+    /** Has an entry for each day that gains or loses a file. */
+    const addedFilesByDate = new Map<number, FileItem[]>();
+    const addFile = (file: FileItem) => {
+      if (!getMediaKind(file)) return;
+      const date = getCaptureDate(file);
+      this.datesByFileId.set(file.id, date);
+      getOrCreate(addedFilesByDate, date, () => []).push(file);
+    };
+
+    if (changedFileIds) {
+      for (const [index, fileId] of [...changedFileIds].entries()) {
+        if (index % FILES_PER_YIELD_CHECK === 0) await yieldIfDue();
+        const previousDate = this.datesByFileId.get(fileId);
+        if (previousDate !== undefined) getOrCreate(addedFilesByDate, previousDate, () => []);
+        this.datesByFileId.delete(fileId);
+        const file = catalog.getFile(fileId);
+        if (file && catalog.isFileLive(file)) addFile(file);
+      }
+      if (addedFilesByDate.size === 0) return;
+    } else {
       this.daysByDate.clear();
       this.datesByFileId.clear();
+      for (const [index, file] of listLiveFiles(catalog).entries()) {
+        if (index % FILES_PER_YIELD_CHECK === 0) await yieldIfDue();
+        addFile(file);
+      }
     }
-
-    const yieldIfDue = createTimeSlicer(ports.clock);
-    const fileIds = changedFileIds
-      ? [...changedFileIds]
-      : listLiveFiles(catalog).map(({ id }) => id);
-    const addedFilesByDate = new Map<number, FileItem[]>();
-    for (const [index, fileId] of fileIds.entries()) {
-      if (index % FILES_PER_YIELD_CHECK === 0) await yieldIfDue();
-      this.assignDate(fileId, addedFilesByDate);
-    }
-    if (changedFileIds && addedFilesByDate.size === 0) return;
 
     for (const [date, addedFiles] of addedFilesByDate) {
       await yieldIfDue();
@@ -96,19 +109,5 @@ export class PhotoTimeline implements Service {
     }
     const days = [...this.daysByDate.values()].sort((left, right) => right.date - left.date);
     this.store.setState({ days });
-  }
-
-  /** Gives `addedFilesByDate` an entry for the day that the file leaves and for the one it joins. */
-  private assignDate(fileId: string, addedFilesByDate: Map<number, FileItem[]>): void {
-    const { catalog } = this.core;
-    const previousDate = this.datesByFileId.get(fileId);
-    if (previousDate !== undefined) getOrCreate(addedFilesByDate, previousDate, () => []);
-    this.datesByFileId.delete(fileId);
-
-    const file = catalog.getFile(fileId);
-    if (!file || !getMediaKind(file) || !catalog.isFileLive(file)) return;
-    const date = getCaptureDate(file);
-    this.datesByFileId.set(fileId, date);
-    getOrCreate(addedFilesByDate, date, () => []).push(file);
   }
 }
