@@ -13,7 +13,7 @@ export const accountProfileSchema = z.object({
   manualQuotaBytes: z.number().nullable(),
   keepFreeBytes: z.number(),
   isRemoved: z.boolean(),
-  wasEmptyAtRemoval: z.boolean().optional(),
+  storedBytesAtRemoval: z.number().optional(),
 });
 
 export type AccountProfile = z.infer<typeof accountProfileSchema>;
@@ -37,7 +37,7 @@ export type AccountSession = z.infer<typeof accountSessionSchema>;
 
 export type AccountStatus = AccountSession['status'] | 'removed';
 
-export interface Account extends Omit<AccountProfile, 'isRemoved' | 'wasEmptyAtRemoval'> {
+export interface Account extends Omit<AccountProfile, 'isRemoved' | 'storedBytesAtRemoval'> {
   id: string;
   status: AccountStatus;
   /** False for an account that this device knows only from the index. */

@@ -89,7 +89,8 @@ export class Accounts {
 
     const storedBytes = this.deps.catalog.getStoredBytes(id);
     // The account returns if another device stored a replica there before it saw the removal.
-    const isRemoved = profile.isRemoved && !(profile.wasEmptyAtRemoval && storedBytes > 0);
+    const isRemoved =
+      profile.isRemoved && storedBytes <= (profile.storedBytesAtRemoval ?? Infinity);
     const usage = computeAccountUsage(session, profile.manualQuotaBytes, storedBytes);
     const inFlightBytes = this.inFlightBytes.get(id) ?? 0;
     const indexBytes = RESERVED_SNAPSHOT_COUNT * this.deps.getSnapshotBytes();
@@ -207,9 +208,9 @@ export class Accounts {
 
   /** Deletes the credentials. Replicas stay recorded, so connecting again makes them available. */
   async removeAccount(id: string): Promise<void> {
-    const wasEmptyAtRemoval = this.deps.catalog.getStoredBytes(id) === 0;
+    const storedBytesAtRemoval = this.deps.catalog.getStoredBytes(id);
     if (this.profiles.getRow(id))
-      this.profiles.updateRow(id, { isRemoved: true, wasEmptyAtRemoval });
+      this.profiles.updateRow(id, { isRemoved: true, storedBytesAtRemoval });
     await this.deps.catalog.flush();
     const session = this.getSession(id);
     if (!session) return;
