@@ -17,7 +17,14 @@ import { FileTile } from './FileTile';
 import { createListRows, type ListContents, type ListRow } from './list-rows';
 import { ListToolbar } from './ListToolbar';
 
+const MIN_TWO_COLUMN_WIDTH = 280;
 const MIN_THREE_COLUMN_WIDTH = 600;
+
+function useColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= MIN_THREE_COLUMN_WIDTH) return 3;
+  return width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+}
 
 const getRowKey = (row: ListRow) => row.key;
 const getRowType = (row: ListRow) => row.type;
@@ -41,7 +48,7 @@ export function ItemList({ files, folders, uploadIds, selection, ...props }: Ite
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const isGrid = usePreferences(({ viewMode }) => viewMode === 'grid') && props.isSortable === true;
-  const columnCount = useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH ? 3 : 2;
+  const columnCount = useColumnCount();
   const rows = useMemo(
     () => createListRows({ files, folders, uploadIds }, { isGrid, columnCount }),
     [files, folders, uploadIds, isGrid, columnCount],
