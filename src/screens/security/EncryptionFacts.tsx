@@ -6,34 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { SettingsGroup } from '../../ui/SettingsGroup';
 import { SettingsRow } from '../../ui/SettingsRow';
 
+const FACTS = [
+  [EyeOff, 'success', 'encryption.facts.hidden', 'encryption.facts.hiddenHint'],
+  [Eye, 'neutral', 'encryption.facts.visible', 'encryption.facts.visibleHint'],
+  [KeyRound, 'warning', 'encryption.facts.password', 'encryption.facts.passwordHint'],
+  [Link, 'neutral', 'encryption.facts.links', 'encryption.facts.linksHint'],
+] as const;
+
 export function EncryptionFacts() {
   const { t } = useTranslation();
   return (
     <SettingsGroup title={t('encryption.facts.title')}>
-      <SettingsRow
-        icon={EyeOff}
-        tone="success"
-        label={t('encryption.facts.hidden')}
-        hint={t('encryption.facts.hiddenHint')}
-      />
-      <SettingsRow
-        icon={Eye}
-        tone="neutral"
-        label={t('encryption.facts.visible')}
-        hint={t('encryption.facts.visibleHint')}
-      />
-      <SettingsRow
-        icon={KeyRound}
-        tone="warning"
-        label={t('encryption.facts.password')}
-        hint={t('encryption.facts.passwordHint')}
-      />
-      <SettingsRow
-        icon={Link}
-        tone="neutral"
-        label={t('encryption.facts.links')}
-        hint={t('encryption.facts.linksHint')}
-      />
+      {FACTS.map(([icon, tone, labelKey, hintKey]) => (
+        <SettingsRow key={labelKey} icon={icon} tone={tone} label={t(labelKey)} hint={t(hintKey)} />
+      ))}
     </SettingsGroup>
   );
 }

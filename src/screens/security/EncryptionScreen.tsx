@@ -11,22 +11,19 @@ import { Screen } from '../../ui/Screen';
 import { SettingsGroup } from '../../ui/SettingsGroup';
 import { SettingsRow, SwitchRow } from '../../ui/SettingsRow';
 import { showSheet } from '../../ui/sheets';
+import { promptPasswordNeeded } from '../restore/pool-dialogs';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { EncryptionFacts } from './EncryptionFacts';
 import { EncryptionHero } from './EncryptionHero';
 import { ExistingFiles } from './ExistingFiles';
-import {
-  promptToDisableEncryption,
-  promptToEnableEncryption,
-  promptToUnlockKeys,
-} from './password-prompts';
+import { promptToDisableEncryption, promptToEnableEncryption } from './password-prompts';
 
 export function EncryptionScreen() {
   const { t } = useTranslation();
   const engine = useEngine();
   const keyringState = useStore(engine.keyring.store);
   const { status, isEnabled } = keyringState;
-  const [unlockKeys, isUnlocking] = useAsyncAction(() => promptToUnlockKeys(engine));
+  const [unlockKeys, isUnlocking] = useAsyncAction(() => promptPasswordNeeded(engine));
   const [retryKeys, isRetrying] = useAsyncAction(() => engine.poolIndex.sync());
   const [setEnabled] = useAsyncAction((value: boolean) =>
     value ? promptToEnableEncryption(engine) : promptToDisableEncryption(engine),

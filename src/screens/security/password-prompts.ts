@@ -27,16 +27,6 @@ export async function promptForPassword({
   return password !== null;
 }
 
-export async function promptToUnlockKeys({ keyring, poolIndex }: Engine): Promise<void> {
-  const isAccepted = await promptForPassword({
-    title: t('encryption.state.lockedTitle'),
-    message: t('errors.passwordNeeded'),
-    confirmLabel: t('lock.unlock'),
-    onSubmit: (password) => keyring.unlock(password),
-  });
-  if (isAccepted) await poolIndex.sync();
-}
-
 export async function promptToEnableEncryption(engine: Engine): Promise<void> {
   const isAccepted = await promptForPassword({
     title: t('encryption.turnOnTitle'),
