@@ -58,7 +58,7 @@ export function BlockedLink({ file, plan }: { file: FileItem; plan: BlockedLinkP
           <ProgressBar label={t('links.consent.progress')} progress={progress || null} />
           <Hint text={t('links.consent.progressHint')} />
         </View>
-        <Button variant="outline" label={t('common.cancel')} onPress={cancelCopy} />
+        <Button variant="secondary" label={t('common.cancel')} onPress={cancelCopy} />
       </>
     );
   }
@@ -73,7 +73,7 @@ export function BlockedLink({ file, plan }: { file: FileItem; plan: BlockedLinkP
       />
       {copyAccount && (
         <Button
-          variant="outline"
+          variant="secondary"
           icon={Link}
           label={t('links.consent.offer')}
           onPress={() => startCopy(copyAccount)}

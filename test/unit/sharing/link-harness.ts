@@ -1,7 +1,7 @@
 import { planLink } from '../../../src/services/sharing/link-plan';
 import { createTestPool } from '../../support/test-pool';
 
-export const LINK_ACCOUNT = { type: 'dropbox', hasLinks: true } as const;
+const LINK_ACCOUNT = { type: 'dropbox', hasLinks: true } as const;
 export const CONTENT = new TextEncoder().encode('The key is under the mat.');
 
 export async function createPoolWithFile({
