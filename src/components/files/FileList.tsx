@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBottomClearance } from '../../ui/bottom-layout';
+import { ListCell, RowCountContext } from './ListCell';
 
 const SAMPLE_ROW_COUNT = 100;
 /** Anchoring would scroll a row that is inserted at the top out of view. */
@@ -31,6 +32,7 @@ export function FileList<T>({ ref, data, contentContainerStyle, ...props }: File
     return { lastType: type, firstIndexOfLastType: firstIndex, sampleRows: rows };
   }, [data, getItemType]);
   const [measuredType, setMeasuredType] = useState<typeof lastType>(null);
+  const listedRows = measuredType === lastType ? data : sampleRows;
 
   function updateMeasuredType() {
     if (measuredType === lastType) return;
@@ -40,21 +42,24 @@ export function FileList<T>({ ref, data, contentContainerStyle, ...props }: File
   }
 
   return (
-    <FlashList
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      {...props}
-      ref={listRef}
-      data={measuredType === lastType ? data : sampleRows}
-      contentContainerStyle={StyleSheet.flatten([{ paddingBottom }, contentContainerStyle])}
-      onLoad={(info) => {
-        updateMeasuredType();
-        onLoad?.(info);
-      }}
-      onCommitLayoutEffect={() => {
-        updateMeasuredType();
-        onCommitLayoutEffect?.();
-      }}
-    />
+    <RowCountContext value={listedRows.length}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        {...props}
+        ref={listRef}
+        data={listedRows}
+        CellRendererComponent={ListCell}
+        contentContainerStyle={StyleSheet.flatten([{ paddingBottom }, contentContainerStyle])}
+        onLoad={(info) => {
+          updateMeasuredType();
+          onLoad?.(info);
+        }}
+        onCommitLayoutEffect={() => {
+          updateMeasuredType();
+          onCommitLayoutEffect?.();
+        }}
+      />
+    </RowCountContext>
   );
 }
