@@ -55,7 +55,7 @@ export function EncryptionHero({ keyringState }: { keyringState: KeyringState })
     <HeroCard style={styles.card}>
       <IconTile icon={icon} tone={tint} size={52} radius={18} iconSize={28} />
       <View style={styles.text}>
-        <Text role="heading" variant="heading" color="onGradient">
+        <Text role="heading" variant="title" color="onGradient">
           {t(titleKey)}
         </Text>
         <Text color="onGradient">{t(messageKey)}</Text>
