@@ -14,7 +14,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useTheme } from '../../ui/useTheme';
 import { AwaitedAccountGroup } from './AwaitedAccounts';
-import { CATEGORY_STYLES, REPORT_CATEGORIES } from './report-categories';
+import { CATEGORY_STYLES, REPORT_CATEGORIES, type ReportCategory } from './report-categories';
 
 export function RestoreProgress({ summary }: { summary: RestoreSummary }) {
   const { t } = useTranslation();
@@ -38,6 +38,9 @@ export function RestoreProgress({ summary }: { summary: RestoreSummary }) {
     navigation.goBack();
     return restore.clearReport();
   });
+
+  const openReport = (category: ReportCategory) =>
+    navigation.navigate('RestoreReport', { category });
 
   const subtitle =
     directoryName === null
@@ -73,7 +76,6 @@ export function RestoreProgress({ summary }: { summary: RestoreSummary }) {
         {REPORT_CATEGORIES.map((category) => {
           const { labelKey, icon, tone } = CATEGORY_STYLES[category];
           const count = category === 'renamed' ? summary.renamedCount : counts[category];
-          const openList = () => navigation.navigate('RestoreReport', { category });
           return (
             <CountTile
               key={category}
@@ -82,7 +84,7 @@ export function RestoreProgress({ summary }: { summary: RestoreSummary }) {
               tone={tone}
               value={formatNumber(count)}
               label={t(labelKey)}
-              onPress={count > 0 ? openList : undefined}
+              onPress={count > 0 ? () => openReport(category) : undefined}
             />
           );
         })}

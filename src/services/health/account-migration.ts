@@ -29,7 +29,7 @@ const savedSchema = z.object({ migration: migrationSchema.nullable().catch(null)
 
 export type MigrationWaitReason = Exclude<WaitReason, 'charging'>;
 
-export interface MigrationProgress {
+interface MigrationProgress {
   /** Null until a pass has scanned the catalog. */
   remainingBytes: number | null;
   waitReason: MigrationWaitReason | null;

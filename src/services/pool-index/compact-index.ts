@@ -25,7 +25,7 @@ function deleteObjects(index: AccountIndex, objects: RemoteObject[]): Promise<vo
   );
 }
 
-/** Replaces quarantined files that are deleted, so that the orphan sweep still knows of the damage. */
+/** Replaces damaged files that cannot be kept, so that the orphan sweep still knows of the damage. */
 async function writeDamageMarker({ directory }: AccountIndex): Promise<void> {
   const { name, bytes } = directory.encodeFile('changes', '');
   await directory.writeBytes(QUARANTINE_PREFIX + name, bytes);
@@ -42,8 +42,10 @@ async function quarantineDamagedFiles(index: AccountIndex): Promise<boolean> {
   for (const object of damagedFiles) {
     const name = QUARANTINE_PREFIX + object.name;
     // A kept key file would outlive a password change.
-    const isWorthKeeping = object.sizeBytes > 0 && getFileType(object.name) !== 'keys';
-    if (isWorthKeeping && !quarantinedFiles.some((file) => file.name === name)) {
+    const isWorthKeeping = getFileType(object.name) !== 'keys';
+    if (isWorthKeeping && object.sizeBytes === 0) {
+      await writeDamageMarker(index);
+    } else if (isWorthKeeping && !quarantinedFiles.some((file) => file.name === name)) {
       await index.directory.writeBytes(name, await index.directory.readBytes(object));
     }
     await index.directory.deleteObject(object.remoteId);

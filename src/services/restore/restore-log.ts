@@ -25,7 +25,7 @@ export type RestoreJob = z.infer<typeof jobSchema>;
  * `waiting`: the file needs an account that this device is not signed in to. `skipped`: an identical
  * file was already there.
  */
-export type RestoreState = 'pending' | 'waiting' | 'saved' | 'skipped' | 'failed' | 'cancelled';
+type RestoreState = 'pending' | 'waiting' | 'saved' | 'skipped' | 'failed' | 'cancelled';
 
 /** A file of the restore, or a folder whose directory got another name. */
 export interface RestoreEntry extends ItemRef {

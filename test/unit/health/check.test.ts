@@ -68,6 +68,16 @@ describe('the light check', () => {
     expect(countReplicaObjects(providers)).toEqual([0, 1, 1]);
   });
 
+  test('repairs an encrypted file so that the new replica alone decrypts', async () => {
+    const { device, providers } = await createTestPool([{}, {}], { copies: 2 });
+    await device.engine.keyring.setUp('password');
+    const file = await device.uploadFile('a.bin', CONTENT);
+    deleteReplicas(providers[0]);
+    await device.engine.healthCheck.runCheck(LIGHT);
+    deleteReplicas(providers[1]);
+    expect(await device.downloadFile(file.id)).toEqual(CONTENT);
+  });
+
   test('changes no record of a healthy pool', async () => {
     const { engine } = await createPoolWithFile([{}, {}], 2);
     const { sequence } = engine.catalog.records;

@@ -113,7 +113,7 @@ test('a quarantined index file protects the older objects of every account', asy
   });
 });
 
-test('a quarantined index file still protects them after the pool is encrypted', async () => {
+test('a quarantined index file protects older objects after the pool is encrypted', async () => {
   const { engine, providers, addObject } = await createSweepPool();
   addObject();
   const quarantinedPath = addObject('index/damaged-changes-aaaaaaaaaaaaaaaa.txt');
@@ -121,6 +121,17 @@ test('a quarantined index file still protects them after the pool is encrypted',
   await engine.poolIndex.runMaintenance();
   advanceDays(8);
   expect(providers[0].objects.has(quarantinedPath)).toBe(false);
+  expect(await findOrphans(engine)).toMatchObject({ orphans: [], withheldCount: 1 });
+});
+
+test('an index file that was truncated to nothing protects older objects', async () => {
+  const { engine, providers, addObject } = await createSweepPool();
+  addObject();
+  providers[0].objects.get(addObject('index/changes-aaaaaaaaaaaaaaaa.txt')).bytes =
+    new Uint8Array();
+  await engine.poolIndex.sync();
+  advanceDays(8);
+  await engine.poolIndex.runMaintenance();
   expect(await findOrphans(engine)).toMatchObject({ orphans: [], withheldCount: 1 });
 });
 
