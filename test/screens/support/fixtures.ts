@@ -47,6 +47,10 @@ async function applyVariant(app: AppDriver, variant: Variant): Promise<void> {
   await app.page.setViewportSize(variant.viewport);
   await app.updatePreferences({ themeMode: variant.themeMode, language: variant.language });
   await app.page.evaluate(waitUntilSettled);
+  // The document viewer reloads when the theme changes.
+  for (const frame of await app.page.locator('iframe[title]:not([aria-hidden="true"] *)').all()) {
+    await frame.contentFrame().locator('pre, canvas').first().waitFor();
+  }
   if (variant.textScale === 1) return;
   await app.page.evaluate(scaleText, variant.textScale);
   await app.page.evaluate(waitUntilSettled);
