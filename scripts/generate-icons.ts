@@ -5,7 +5,7 @@ import { LOGO_CORNER_RATIO, LOGO_PATHS, LOGO_STROKE_WIDTH } from '../src/ui/logo
 import { getAccentGradient } from '../src/ui/theme';
 
 interface IconSpec {
-  name: string;
+  path: string;
   size: number;
   markScale: number;
   /** Null leaves the background transparent. */
@@ -13,12 +13,12 @@ interface IconSpec {
 }
 
 const ICONS: IconSpec[] = [
-  { name: 'icon', size: 1024, markScale: 1, cornerRatio: 0 },
+  { path: 'assets/icon.png', size: 1024, markScale: 1, cornerRatio: 0 },
   // Android masks an adaptive icon and a splash icon to their central two thirds.
-  { name: 'adaptive-icon', size: 1024, markScale: 0.66, cornerRatio: 0 },
-  { name: 'splash-icon', size: 512, markScale: 0.95, cornerRatio: 0.5 },
-  { name: 'notification-icon', size: 96, markScale: 1.4, cornerRatio: null },
-  { name: 'favicon', size: 64, markScale: 1.1, cornerRatio: LOGO_CORNER_RATIO },
+  { path: 'assets/adaptive-icon.png', size: 1024, markScale: 0.66, cornerRatio: 0 },
+  { path: 'assets/splash-icon.png', size: 512, markScale: 0.95, cornerRatio: 0.5 },
+  { path: 'assets/notification-icon.png', size: 96, markScale: 1.4, cornerRatio: null },
+  { path: 'dev/public/favicon.png', size: 64, markScale: 1.1, cornerRatio: LOGO_CORNER_RATIO },
 ];
 
 function createSvg({ size, markScale, cornerRatio }: IconSpec): string {
@@ -44,7 +44,7 @@ async function generateIcons() {
   const page = await browser.newPage();
   for (const icon of ICONS) {
     await page.setContent(createSvg(icon));
-    await page.locator('svg').screenshot({ path: `assets/${icon.name}.png`, omitBackground: true });
+    await page.locator('svg').screenshot({ path: icon.path, omitBackground: true });
   }
   await browser.close();
 }

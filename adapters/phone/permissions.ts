@@ -59,6 +59,16 @@ const media: PermissionHandler = {
       : MediaLibrary.requestPermissionsAsync(false, MEDIA_TYPES),
 };
 
+const mediaWrite: PermissionHandler = {
+  async getStatus() {
+    if (hasAndroidApiLevel(ANDROID_11)) return 'unavailable';
+    // Access to the library, even a limited one, includes adding to it.
+    if (['granted', 'limited'].includes(await media.getStatus())) return 'granted';
+    return (await MediaLibrary.getPermissionsAsync(true)).status;
+  },
+  showPrompt: () => MediaLibrary.requestPermissionsAsync(true),
+};
+
 const mediaLocation: PermissionHandler = {
   getStatus: async () =>
     hasAndroidApiLevel(ANDROID_10)
@@ -101,7 +111,7 @@ const allFiles: PermissionHandler = {
     hasAndroidApiLevel(ANDROID_11) ? openSettings('allFiles') : media.showPrompt(),
 };
 
-const HANDLERS = { media, mediaLocation, notifications, backgroundActivity, allFiles };
+const HANDLERS = { media, mediaWrite, mediaLocation, notifications, backgroundActivity, allFiles };
 
 export const permissions: Permissions = {
   getStatus: (kind) => HANDLERS[kind].getStatus(),

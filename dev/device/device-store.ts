@@ -51,6 +51,7 @@ const INITIAL_STATE: FakeDeviceState = {
   clockOffsetMs: 0,
   permissions: {
     media: 'undetermined',
+    mediaWrite: 'granted',
     mediaLocation: 'granted',
     notifications: 'granted',
     backgroundActivity: 'granted',

@@ -4,6 +4,7 @@ import { showSystemDialog } from './system-dialog';
 
 const PROMPT_TITLES: Record<PermissionKind, string> = {
   media: 'Allow Tarn to access photos and videos?',
+  mediaWrite: 'Allow Tarn to add to your photos?',
   mediaLocation: 'Allow Tarn to read where photos were taken?',
   notifications: 'Allow Tarn to send notifications?',
   backgroundActivity: 'Allow Tarn to run in the background?',

@@ -20,8 +20,9 @@ export interface Clock {
   getMonotonicTime(): number;
 }
 
+/** `media` allows reading the photo library, and `mediaWrite` adding to it. */
 export type PermissionKind =
-  'media' | 'mediaLocation' | 'notifications' | 'backgroundActivity' | 'allFiles';
+  'media' | 'mediaWrite' | 'mediaLocation' | 'notifications' | 'backgroundActivity' | 'allFiles';
 
 /**
  * `unavailable` means that this system or build has no such permission. `limited` is access to

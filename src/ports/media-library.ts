@@ -45,6 +45,6 @@ export interface MediaLibrary {
   openAsset(assetId: string, options: { allowNetwork: boolean }): Promise<OpenAssetResult>;
   /** At most 2,000 ids a call. Resolves to false when the user declines the prompt. */
   deleteAssets(assetIds: string[]): Promise<boolean>;
-  /** Copies an app file into the library under the file's own name. */
+  /** Copies an app file into the library under the file's own name. Needs `mediaWrite`. */
   saveAsset(uri: string): Promise<void>;
 }

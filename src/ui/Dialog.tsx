@@ -32,6 +32,7 @@ export function Dialog({ title, message, icon, tone, onDismiss, children }: Dial
     <KeyboardAvoidingView
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onDismiss}
       behavior="padding"

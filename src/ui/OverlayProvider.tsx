@@ -13,9 +13,10 @@ export function OverlayProvider({ children }: PropsWithChildren) {
   return (
     <View style={layoutStyles.fill}>
       <PortalProvider>
-        {/* TalkBack ignores aria-modal, so the content behind a modal is hidden explicitly. */}
+        {/* A native View ignores aria-modal, so the content behind a modal is hidden explicitly. */}
         <View
           collapsable={false}
+          accessibilityElementsHidden={hasModal}
           importantForAccessibility={hasModal ? 'no-hide-descendants' : 'auto'}
           style={layoutStyles.fill}
         >

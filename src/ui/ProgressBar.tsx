@@ -24,7 +24,8 @@ export function ProgressBar({ progress, label, height = 6, color, trackColor }: 
       <Bar
         progress={clampProgress(progress ?? 0)}
         indeterminate={progress === null && !isMotionReduced}
-        animated={!isMotionReduced}
+        // Bar's spring would run on the JavaScript thread, on every frame of a transfer.
+        animated={false}
         width={null}
         height={height}
         borderWidth={0}

@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { create } from 'zustand';
+import { InertContext } from './InertView';
 import { useBackHandler } from './useBackHandler';
 
 /** The number of open sheets and dialogs. */
@@ -7,7 +8,8 @@ export const useModalCount = create<number>(() => 0);
 
 /** Counts the calling component as an open modal, which Android's back button dismisses. */
 export function useModal(onDismiss: () => void): void {
-  useBackHandler(onDismiss);
+  // A modal that opens behind the lock screen must not take the back button from it.
+  useBackHandler(onDismiss, !use(InertContext));
   useEffect(() => {
     useModalCount.setState((count) => count + 1);
     return () => useModalCount.setState((count) => count - 1);

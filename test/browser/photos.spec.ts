@@ -44,6 +44,22 @@ test('a long press saves a photo to the photo library', async ({ app, page }) =>
   expect(await app.device.hashFile(savedFile.path)).toBe(file.sha256);
 });
 
+test('saving to the photo library without permission offers the system settings', async ({
+  app,
+  page,
+}) => {
+  await app.open({ accounts: ['webdav-1'] });
+  await app.device.setPermission('mediaWrite', 'denied');
+  await app.uploadFile({ name: 'lake.jpg', sizeBytes: 2000 });
+  await app.navigateTo('Photos');
+
+  await page.getByRole('button', { name: 'lake.jpg', exact: true }).click({ delay: 900 });
+  await page.getByRole('button', { name: 'Save to phone' }).click();
+  await page.getByRole('button', { name: 'Photo library' }).click();
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  expect(await app.device.listFiles()).toEqual([]);
+});
+
 test('a whole day can be selected and moved to the trash', async ({ app, page }) => {
   await app.open({ accounts: ['webdav-1'] });
   await uploadPhotos(app, NAMES);

@@ -1,4 +1,4 @@
-import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { Asset } from 'expo-media-library';
 import type { MediaLibrary } from '../../../src/ports/media-library';
 import { resolveUri } from '../files/bookmarks';
 import { hasErrorCode } from '../native-errors';
@@ -33,8 +33,6 @@ export const mediaLibrary: MediaLibrary = {
   },
 
   async saveAsset(uri) {
-    // From Android 11, adding to the library needs no permission.
-    if (!hasAndroidApiLevel(ANDROID_11)) await requestPermissionsAsync(true);
     await Asset.create(await resolveUri(uri));
   },
 };

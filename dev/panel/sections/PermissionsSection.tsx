@@ -5,6 +5,7 @@ import { useDeviceState, useHandle } from '../useHandle';
 
 const PERMISSION_KINDS: Record<string, PermissionKind> = {
   'Photos and videos': 'media',
+  'Adding photos': 'mediaWrite',
   'Photo locations': 'mediaLocation',
   Notifications: 'notifications',
   'Background activity': 'backgroundActivity',

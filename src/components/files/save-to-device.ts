@@ -7,6 +7,7 @@ import { enqueueTreeDownloads } from '../../services/restore/directory-tree';
 import type { DownloadDestination } from '../../services/transfers/transfer';
 import { showChoiceDialog } from '../../ui/dialogs';
 import { showToast } from '../../ui/toast';
+import { requestMediaWritePermission } from '../permissions/media-write-permission';
 
 function isMediaFile(item: Item): boolean {
   return isFile(item) && getMediaKind(item) !== null;
@@ -23,7 +24,9 @@ async function chooseDestination({ ports }: Engine, items: Item[]) {
         ],
       })
     : 'directory';
-  if (kind !== 'directory') return kind && { kind };
+  if (kind === null) return null;
+  if (kind === 'mediaLibrary')
+    return (await requestMediaWritePermission(ports.permissions)) ? { kind } : null;
   const directory = await ports.pickers.pickDirectory();
   return directory && { kind, directoryUri: directory.uri };
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePermission } from '../../hooks/usePermission';
-import type { PermissionKind } from '../../ports/device';
 import { Notice } from '../../ui/Notice';
 
 const DENIED_KEYS = {
@@ -22,7 +21,7 @@ const LIMITED_KEYS = {
 } as const;
 
 /** Explains a denied or limited permission and links to the system settings. Otherwise null. */
-export function PermissionNotice({ kind }: { kind: PermissionKind }) {
+export function PermissionNotice({ kind }: { kind: keyof typeof DENIED_KEYS }) {
   const { t } = useTranslation();
   const permission = usePermission(kind);
   const [openSettings] = useAsyncAction(permission.openSettings);

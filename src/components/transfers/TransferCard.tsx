@@ -60,9 +60,7 @@ function CardContent({ transfer }: { transfer: Transfer }) {
       {hasProgressBar && (
         <View style={styles.row}>
           <View style={styles.progress}>
-            {/* The key keeps a recycled row from animating between two transfers. */}
             <ProgressBar
-              key={transfer.id}
               progress={progress}
               height={5}
               color={tones[tone].color}

@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { GuideLink } from '../guide/GuideLink';
 import { AccountList } from './AccountList';
 
 export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {
@@ -28,12 +29,15 @@ export function AccountsScreen({ navigation }: ScreenProps<'Accounts'>) {
       title={t('routes.accounts')}
       subtitle={t('common.accountCount', { count: accountIds.length })}
       actions={
-        <IconButton
-          variant="filled"
-          icon={Plus}
-          label={t('common.addAccount')}
-          onPress={() => navigation.navigate('AddAccount')}
-        />
+        <>
+          <GuideLink topic="pooling" variant="icon" />
+          <IconButton
+            variant="filled"
+            icon={Plus}
+            label={t('common.addAccount')}
+            onPress={() => navigation.navigate('AddAccount')}
+          />
+        </>
       }
     />
   );

@@ -23,6 +23,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { GuideLink } from '../guide/GuideLink';
 import { useTrashActions } from './useTrashActions';
 
 export function FileInfoScreen({ route, navigation }: ScreenProps<'FileInfo'>) {
@@ -89,6 +90,7 @@ export function FileInfoScreen({ route, navigation }: ScreenProps<'FileInfo'>) {
         />
       )}
       <FileDetails file={file} />
+      <GuideLink topic="versions" />
     </Screen>
   );
 }

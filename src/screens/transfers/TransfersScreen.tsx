@@ -1,17 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import UploadIcon from 'lucide-react-native/icons/upload';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NoAccountsState } from '../../components/accounts/NoAccountsState';
+import { FileList } from '../../components/files/FileList';
 import { PermissionNotice } from '../../components/permissions/PermissionNotice';
 import { TransferCard } from '../../components/transfers/TransferCard';
 import { useHasAccounts } from '../../hooks/useAccounts';
 import { useEngine } from '../../hooks/useEngine';
 import { useUpload } from '../../hooks/useUpload';
 import { ROOT_FOLDER_ID } from '../../services/catalog/model';
-import { useBottomClearance } from '../../ui/bottom-layout';
 import { Button, type ButtonAction } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
@@ -76,25 +75,16 @@ export function TransfersScreen() {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <RowList rows={rows} renderRow={renderRow} />
+      <FileList
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        ListHeaderComponent={ListHeader}
+        ListFooterComponent={<PermissionNotice kind="notifications" />}
+        ListFooterComponentStyle={styles.row}
+      />
     </Screen>
-  );
-}
-
-function RowList({ rows, renderRow }: { rows: ListRow[]; renderRow: (row: ListRow) => ReactNode }) {
-  const paddingBottom = useBottomClearance();
-  return (
-    <FlashList
-      data={rows}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-      ListHeaderComponent={ListHeader}
-      ListFooterComponent={<PermissionNotice kind="notifications" />}
-      ListFooterComponentStyle={styles.row}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom }}
-    />
   );
 }
 

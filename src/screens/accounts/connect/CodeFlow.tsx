@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { isolateLeftToRight } from '../../../i18n/bidi';
 import type { CodeSignInStep, SignInResult } from '../../../ports/providers';
 import { Button, type ButtonAction } from '../../../ui/Button';
@@ -62,7 +62,13 @@ interface PhoneStepProps extends StepProps {
 
 function PhoneStep({ flow, error, phoneNumber, onChange }: PhoneStepProps) {
   const { t } = useTranslation();
-  const requestCode = () => flow.submitStep((session) => session.submitPhoneNumber(phoneNumber));
+
+  function requestCode() {
+    // Android sends the next step no keyboard event if the keyboard stays open.
+    Keyboard.dismiss();
+    return flow.submitStep((session) => session.submitPhoneNumber(phoneNumber));
+  }
+
   return (
     <StepLayout
       flow={flow}
