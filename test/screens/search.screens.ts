@@ -23,7 +23,7 @@ test('with the sample', async ({ app, page, captureScreen }) => {
   await expect(page.getByText('Inside files')).toBeVisible();
   await captureScreen('results');
   await searchBox.fill('السماء');
-  await expect(page.getByTestId('highlight')).toHaveText('السماء');
+  await expect(page.getByTestId('highlight')).toHaveText(['السماء']);
   await captureScreen('right-to-left-snippet');
 
   await page.getByRole('button', { name: /^Date/ }).click();
