@@ -85,7 +85,7 @@ export class ContentSource {
   private async exportAsset({ sha256, sizeBytes }: FileItem): Promise<OpenedContent | null> {
     const { ports } = this.core;
     await this.ledger.ensureLoaded();
-    for (const { location } of this.ledger.findEntriesByHash(sha256)) {
+    for (const { location } of await this.ledger.findEntriesByHash(sha256)) {
       if ('uri' in location) continue;
       const result = await ports.mediaLibrary.openAsset(location.assetId, { allowNetwork: false });
       if (result.status !== 'opened') continue;
