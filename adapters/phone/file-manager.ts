@@ -5,7 +5,7 @@ import {
   type FileManagerRequest,
 } from '../../modules/tarn-files/file-manager-request';
 import type { FileManagerBridge, FileManagerHandler } from '../../src/ports/file-manager';
-import { onAbort } from '../../src/utils/async';
+import { waitForAbort } from '../../src/utils/async';
 
 interface PendingRequest {
   controller: AbortController;
@@ -30,7 +30,7 @@ export class AndroidFileManager implements FileManagerBridge {
 
   /** Resolves when no request is pending or `signal` aborts. */
   async waitForRequests(signal: AbortSignal): Promise<void> {
-    const aborted = new Promise<void>((resolve) => onAbort(signal, resolve));
+    const aborted = waitForAbort(signal);
     for (const { response } of this.pendingRequests.values())
       await Promise.race([response, aborted]);
   }

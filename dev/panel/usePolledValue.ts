@@ -32,6 +32,6 @@ export function usePolledValue<T>(loadValue: () => Promise<T>): T | undefined {
 
 const loadServerStatus = () => servers.getStatus();
 
-export function useServerStatus() {
+export function usePolledServerStatus() {
   return usePolledValue(loadServerStatus);
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useBackHandler } from '../ui/useBackHandler';
+import { toggleMember } from '../utils/sets';
 
 export interface Selection {
   isActive: boolean;
@@ -15,12 +16,6 @@ export interface Selection {
 
 const NO_IDS: ReadonlySet<string> = new Set();
 
-function toggleId(ids: ReadonlySet<string> | null, id: string): Set<string> {
-  const nextIds = new Set(ids);
-  if (!nextIds.delete(id)) nextIds.add(id);
-  return nextIds;
-}
-
 /** The multi-select state of a screen. Android's back button ends it. */
 export function useSelection(): Selection {
   const isFocused = useIsFocused();
@@ -30,7 +25,7 @@ export function useSelection(): Selection {
       isActive: selectedIds !== null,
       selectedIds: selectedIds ?? NO_IDS,
       startSelection: () => setSelectedIds(NO_IDS),
-      toggleItem: (id) => setSelectedIds((ids) => toggleId(ids, id)),
+      toggleItem: (id) => setSelectedIds((ids) => toggleMember(ids ?? NO_IDS, id)),
       selectItems: (ids) => setSelectedIds(new Set(ids)),
       endSelection: () => setSelectedIds(null),
     }),

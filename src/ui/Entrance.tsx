@@ -5,18 +5,17 @@ import Animated, {
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
-  withDelay,
   withTiming,
 } from 'react-native-reanimated';
 import { motion, spacing } from './tokens';
 
 /** Fades its children in as they rise, unless the device asks for reduced motion. */
-export function Entrance({ delayMs = 0, style, ...props }: ViewProps & { delayMs?: number }) {
+export function Entrance({ style, ...props }: ViewProps) {
   const progress = useSharedValue(useReducedMotion() ? 1 : 0);
   useEffect(() => {
     const timing = { duration: motion.entranceMs, easing: Easing.out(Easing.cubic) };
-    progress.set(withDelay(delayMs, withTiming(1, timing)));
-  }, [delayMs, progress]);
+    progress.set(withTiming(1, timing));
+  }, [progress]);
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * spacing.sm }],

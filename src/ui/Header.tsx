@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { BackButton } from './BackButton';
 import { IsInTabsContext } from './bottom-layout';
-import { IconButton } from './IconButton';
 import { layoutStyles } from './layout-styles';
 import { Text } from './Text';
 import { spacing } from './tokens';
@@ -23,23 +21,13 @@ interface HeaderProps {
 }
 
 export function Header({ title, subtitle, leading, onBack, actions }: HeaderProps) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const isInTabs = use(IsInTabsContext);
   const hasBackButton = leading === undefined && (!isInTabs || onBack !== undefined);
   const isLongTitle = title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
-      {hasBackButton ? (
-        <IconButton
-          icon={ArrowLeft}
-          iconSize={24}
-          label={t('common.back')}
-          onPress={onBack ?? navigation.goBack}
-        />
-      ) : (
-        leading
-      )}
+      {hasBackButton ? <BackButton onPress={onBack ?? navigation.goBack} /> : leading}
       <View style={layoutStyles.fill}>
         <Text
           role="heading"

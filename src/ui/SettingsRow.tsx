@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { layoutStyles } from './layout-styles';
 import { Stepper, type StepperProps } from './Stepper';
-import { SwitchIndicator, type SwitchProps } from './Switch';
+import { SwitchIndicator } from './SwitchIndicator';
 import { Text } from './Text';
 import type { Tint, Tone } from './theme';
 import { spacing } from './tokens';
@@ -88,12 +88,13 @@ export function SettingsRow({
   );
 }
 
-export function SwitchRow({
-  value,
-  onChange,
-  disabled,
-  ...labelProps
-}: RowLabelProps & SwitchProps) {
+interface SwitchRowProps extends RowLabelProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...labelProps }: SwitchRowProps) {
   return (
     <Touchable
       role="switch"

@@ -1,10 +1,8 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackButton } from './BackButton';
 import { Entrance } from './Entrance';
-import { IconButton } from './IconButton';
 import { layoutStyles } from './layout-styles';
 import { StepDots, type Step } from './StepDots';
 import { Text } from './Text';
@@ -28,7 +26,6 @@ interface WelcomeLayoutProps {
 
 /** A full-screen illustration above a panel. It needs no navigator. */
 export function WelcomeLayout({ art, title, message, step, onBack, children }: WelcomeLayoutProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -41,7 +38,7 @@ export function WelcomeLayout({ art, title, message, step, onBack, children }: W
         <WelcomeArt>{art}</WelcomeArt>
         {onBack && (
           <View style={styles.backButton}>
-            <IconButton icon={ArrowLeft} iconSize={24} label={t('common.back')} onPress={onBack} />
+            <BackButton onPress={onBack} />
           </View>
         )}
         <View

@@ -44,7 +44,7 @@ export const TYPE_COLORS = {
   archive: { light: '#C2410C', dark: '#FB923C', pastel: '#FFEDD5' },
 };
 
-export const FOLDER_COLORS = ['#3B82F6', '#10B981', '#F59E0B', '#F43F5E', '#8B5CF6'];
+export const FOLDER_TINT_COLORS = ['#3B82F6', '#10B981', '#F59E0B', '#F43F5E', '#8B5CF6'];
 
 /** Series colours, ordered so that neighbours differ in hue. `pale` is drawn on the gradient. */
 export const CATEGORY_COLORS = [

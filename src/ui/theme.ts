@@ -3,7 +3,7 @@ import {
   ACCENTS,
   BLACK,
   CATEGORY_COLORS,
-  FOLDER_COLORS,
+  FOLDER_TINT_COLORS,
   OUTLINE,
   SURFACES,
   TEXT_COLORS,
@@ -81,7 +81,7 @@ export function createTheme({ mode, accent: accentName, trueBlack }: ThemeOption
       other: neutral,
     },
     /** For graphics, not text. */
-    folderTints: FOLDER_COLORS.map((color) => createTint(color)),
+    folderTints: FOLDER_TINT_COLORS.map((color) => createTint(color)),
     /** For graphics, not text: one for each account or chart series. */
     categoryTints: CATEGORY_COLORS.map((colors) => ({
       ...createTint(colors[mode]),

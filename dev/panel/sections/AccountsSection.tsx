@@ -9,7 +9,7 @@ import { TELEGRAM_TEST_LOGIN } from '../../telegram/test-logins';
 import { Button, Row, Select } from '../Controls';
 import { Section } from '../Section';
 import { useHandle } from '../useHandle';
-import { useServerStatus } from '../usePolledValue';
+import { usePolledServerStatus } from '../usePolledValue';
 
 const PROVIDER_NAMES: Record<ProviderType, string> = {
   googleDrive: 'Google Drive',
@@ -68,7 +68,7 @@ function LoginFields({ account }: { account: TestAccount }) {
 }
 
 export function AccountsSection() {
-  const status = useServerStatus();
+  const status = usePolledServerStatus();
   const [areLoginsVisible, setAreLoginsVisible] = useState(false);
   return (
     <Section title="Test accounts">

@@ -3,7 +3,7 @@ import { servers } from '../../app/servers';
 import { DeviceSettingRow, SelectRow } from '../Controls';
 import { Section } from '../Section';
 import { useHandle } from '../useHandle';
-import { useServerStatus } from '../usePolledValue';
+import { usePolledServerStatus } from '../usePolledValue';
 
 const LINK_SPEEDS = {
   Unlimited: null,
@@ -15,7 +15,7 @@ const TELEGRAM_FILE_LIMITS = { '2,000 MB': 2000 * MIB, '20 MB': 20 * MIB, '4 MB'
 
 export function NetworkSection() {
   const { setTelegramFileLimit } = useHandle();
-  const status = useServerStatus();
+  const status = usePolledServerStatus();
   return (
     <Section title="Network">
       <DeviceSettingRow

@@ -3,12 +3,12 @@ import { servers } from '../../app/servers';
 import { Button, Row, SelectRow } from '../Controls';
 import { FileList } from '../FileList';
 import { Section } from '../Section';
-import { usePolledValue, useServerStatus } from '../usePolledValue';
+import { usePolledValue, usePolledServerStatus } from '../usePolledValue';
 
 const PREVIEW_BYTES = 1024;
 
 export function StoredObjectsSection() {
-  const accounts = useServerStatus()?.accounts ?? [];
+  const accounts = usePolledServerStatus()?.accounts ?? [];
   const [accountId, setAccountId] = useState('google-1');
   const [preview, setPreview] = useState<{ path: string; text: string } | null>(null);
   const objects = usePolledValue(useCallback(() => servers.listObjects(accountId), [accountId]));

@@ -23,8 +23,6 @@ interface RingCardProps {
 
 /** A figure beside a ring, above any further content. */
 export function RingCard({ label, figure, detail, progress, children, ...ring }: RingCardProps) {
-  // Rounding must not show 100% while anything is left.
-  const shownProgress = progress < 1 ? Math.min(progress, 0.99) : 1;
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -37,7 +35,7 @@ export function RingCard({ label, figure, detail, progress, children, ...ring }:
         </View>
         <Ring progress={progress} label={label} color={ring.ringColor}>
           <Text variant="heading" maxFontSizeMultiplier={RING_TEXT_SCALE}>
-            {formatPercent(shownProgress)}
+            {formatPercent(progress)}
           </Text>
           {ring.ringLabel ? (
             <Text

@@ -28,7 +28,7 @@ function getDocumentGlyph({ tones }: Theme, mime: string) {
   return { icon: ICONS.document, tint: tones.accent };
 }
 
-/** What stands for a file that has no thumbnail. */
+/** The placeholder icon and tint of a file that has no thumbnail. */
 export function getFileGlyph(theme: Theme, mime: string): { icon: LucideIcon; tint: Tint } {
   const kind = getFileKind(mime);
   if (kind === 'document') return getDocumentGlyph(theme, mime);

@@ -1,7 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Images from 'lucide-react-native/icons/images';
 import Search from 'lucide-react-native/icons/search';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectionHeader } from '../../components/files/SelectionHeader';
@@ -14,6 +13,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { SelectButton } from '../files/SelectButton';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoGridSkeleton } from './PhotoGridSkeleton';
 import { usePhotoDays } from './usePhotoDays';
@@ -59,16 +59,12 @@ function PhotosHeader({ days, selection }: { days: PhotoDay[]; selection: Select
         <>
           <IconButton
             icon={Search}
+            iconSize={20}
             variant="card"
             label={t('common.search')}
             onPress={() => navigation.navigate('Search')}
           />
-          <IconButton
-            icon={SquareCheck}
-            variant="card"
-            label={t('common.select')}
-            onPress={selection.startSelection}
-          />
+          <SelectButton selection={selection} />
         </>
       }
     />

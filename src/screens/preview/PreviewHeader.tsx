@@ -1,4 +1,3 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { showItemActions } from '../../components/files/ItemActionsSheet';
 import { useFileActions } from '../../components/files/useFileActions';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { FileItem } from '../../services/catalog/model';
+import { BackButton } from '../../ui/BackButton';
 import { Hint } from '../../ui/Hint';
 import { IconButton } from '../../ui/IconButton';
 import { spacing } from '../../ui/tokens';
@@ -24,12 +24,7 @@ export function PreviewHeader({ file, index, fileCount }: PreviewHeaderProps) {
   const { toggleStar } = useFileActions();
   return (
     <View style={styles.header}>
-      <IconButton
-        icon={ArrowLeft}
-        iconSize={24}
-        label={t('common.back')}
-        onPress={navigation.goBack}
-      />
+      <BackButton onPress={navigation.goBack} />
       <View style={styles.title}>
         <View accessible role="heading" aria-label={file.name}>
           <FileName name={file.name} />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { PoolStatusNotice } from '../../components/restore/PoolStatusNotice';
 import { isUnderReplicatedUpload } from '../../components/transfers/useTransferStatus';
 import { useEngine } from '../../hooks/useEngine';
+import { useNetwork } from '../../hooks/useNetwork';
 import { useQueueValue } from '../../hooks/useTransfer';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Notice } from '../../ui/Notice';
@@ -15,9 +16,9 @@ import { useQueueState } from './useQueueState';
 export function QueueNotices() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { ports, transfers } = useEngine();
+  const { transfers } = useEngine();
   const queue = useQueueState();
-  const isOffline = useQueueValue(() => ports.device.getState().network === 'offline');
+  const isOffline = useNetwork() === 'offline';
   const hasUnderReplicatedUpload = useQueueValue(() =>
     transfers.list
       .listIds('done')

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
-import { motion, radii, sizes } from './tokens';
-import { Touchable } from './Touchable';
+import { motion, radii } from './tokens';
 import { createThemedStyles, useTheme } from './useTheme';
 
 const THUMB_TRAVEL = 20;
@@ -20,31 +19,7 @@ export function SwitchIndicator({ isOn }: { isOn: boolean }) {
   );
 }
 
-export interface SwitchProps {
-  label: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-  disabled?: boolean;
-}
-
-export function Switch({ label, value, onChange, disabled }: SwitchProps) {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={styles.target}
-    >
-      <SwitchIndicator isOn={value} />
-    </Touchable>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   track: { width: 48, padding: 3, borderRadius: radii.pill, backgroundColor: colors.outline },
   activeTrack: { backgroundColor: colors.accent },
   thumb: { width: 22, height: 22, borderRadius: radii.pill, backgroundColor: colors.onAccent },
