@@ -1,18 +1,16 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
 const LOCALES_DIRECTORY = path.join(__dirname, '../src/i18n/locales');
 
 const localeSchema = z.object({
-  permissionPrompts: z
-    .object({
-      readPhotos: z.string(),
-      savePhotos: z.string(),
-      faceId: z.string(),
-      localNetwork: z.string(),
-    })
-    .optional(),
+  permissionPrompts: z.object({
+    readPhotos: z.string(),
+    savePhotos: z.string(),
+    faceId: z.string(),
+    localNetwork: z.string(),
+  }),
 });
 
 export function listLanguages(): string[] {
@@ -21,21 +19,10 @@ export function listLanguages(): string[] {
     .map((name) => path.basename(name, '.json'));
 }
 
-function findLocaleFile(language: string): string {
-  const bundlePath = path.join(LOCALES_DIRECTORY, `${language}.json`);
-  return existsSync(bundlePath)
-    ? bundlePath
-    : path.join(LOCALES_DIRECTORY, language, 'sharing.json');
-}
-
 /** Returns the texts of the iOS permission prompts, by Info.plist key. */
 export function readPermissionPrompts(language: string): Record<string, string> {
-  const json = readFileSync(findLocaleFile(language), 'utf8');
+  const json = readFileSync(path.join(LOCALES_DIRECTORY, `${language}.json`), 'utf8');
   const { permissionPrompts } = localeSchema.parse(JSON.parse(json));
-  if (!permissionPrompts) {
-    if (language === 'en') throw new Error('The English locale has no permissionPrompts section');
-    return readPermissionPrompts('en');
-  }
   return {
     NSPhotoLibraryUsageDescription: permissionPrompts.readPhotos,
     NSPhotoLibraryAddUsageDescription: permissionPrompts.savePhotos,

@@ -5,7 +5,8 @@ import { isolateText } from './bidi';
 import { formatBytes, formatNumber } from './format';
 import type { Locale } from './languages';
 import { localeStore } from './locale-store';
-import { ENGLISH_BUNDLES, type Messages } from './messages';
+import english from './locales/en.json';
+import type { Messages } from './messages';
 import { TRANSLATION_LOADERS } from './translation-loaders';
 
 declare module 'i18next' {
@@ -33,11 +34,10 @@ void i18next
   .init({
     lng: 'en',
     fallbackLng: 'en',
-    resources: {},
+    resources: { en: { translation: english } },
     initAsync: false,
     interpolation: { alwaysFormat: true, escapeValue: false },
   });
-for (const bundle of ENGLISH_BUNDLES) i18next.addResourceBundle('en', 'translation', bundle, true);
 
 /** Switches messages and formats synchronously, loading the language on its first use. */
 export function applyLocale({ language, formatTag }: Locale): void {

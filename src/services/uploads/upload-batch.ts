@@ -37,7 +37,7 @@ export async function importDirectoryTree(
   for (const current of directories) {
     await yieldIfDue();
     const entries = await ports.files.listDirectory(current.uri).catch(() => {
-      throw new EngineError('directoryUnreadable', { name: current.name });
+      throw new EngineError('pickedDirectoryUnreadable', { name: current.name });
     });
     const folderId = ensureFolderPath(catalog, current.parentId, [current.name]).id;
     for (const { uri, name, sizeBytes, isDirectory } of entries) {

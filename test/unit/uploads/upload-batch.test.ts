@@ -89,6 +89,6 @@ describe('importDirectoryTree', () => {
     device.ports.files.revokedUris.add(DIRECTORY.uri);
     await expect(
       importDirectoryTree(device.engine, DIRECTORY, ROOT_FOLDER_ID),
-    ).rejects.toMatchObject({ code: 'directoryUnreadable', params: { name: 'Trip' } });
+    ).rejects.toMatchObject({ code: 'pickedDirectoryUnreadable', params: { name: 'Trip' } });
   });
 });
