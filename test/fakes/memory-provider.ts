@@ -1,4 +1,5 @@
-import { createHash } from 'node:crypto';
+import { md5 } from '@noble/hashes/legacy.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Connection, ProviderType } from '../../src/ports/providers';
 import {
   StorageError,
@@ -28,10 +29,10 @@ export type MemoryProviderOptions = Partial<
 const TIMEOUT_MS = 30_000;
 
 function createMd5Hasher() {
-  const hash = createHash('md5');
+  const hash = md5.create();
   return {
     update: (bytes: Uint8Array) => void hash.update(bytes),
-    digest: () => `md5:${hash.digest('hex')}`,
+    digest: () => `md5:${bytesToHex(hash.digest())}`,
   };
 }
 
