@@ -34,7 +34,10 @@ export interface FileSystem {
   copyFile(sourceUri: string, targetUri: string): Promise<void>;
   /** Both URIs are in app directories. Creates the parents and replaces an existing file. */
   moveFile(sourceUri: string, targetUri: string): Promise<void>;
-  /** Moves an app file into a granted directory in which `name` is unused. Returns its new URI. */
+  /**
+   * Moves an app file into a granted directory in which `name` is unused. Returns its new URI. A
+   * crash can leave the target truncated, and then leaves the source too.
+   */
   exportFile(sourceUri: string, directoryUri: string, name: string, mime: string): Promise<string>;
   /** Deletes a file or a directory tree. Succeeds when it is already absent. */
   deleteEntry(uri: string): Promise<void>;

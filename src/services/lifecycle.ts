@@ -1,6 +1,10 @@
-import { waitForAbort } from '../utils/async';
+import { waitForAbort, waitWithTimeout } from '../utils/async';
 import { ignoreExpectedError } from './common/errors';
 import type { Core, Service } from './core';
+import { waitForResponsiveAccounts } from './pool-index/responsive-accounts';
+
+/** How long an expired background run may take to stop its work and publish the index. */
+const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 /** Starts and stops the services, and runs them with no screen when the system schedules it. */
 export class Lifecycle {
@@ -41,27 +45,34 @@ export class Lifecycle {
 
   /** Resolves when all work has ended or `signal` has stopped it, and the index is published. */
   async runBackgroundTask(signal: AbortSignal): Promise<void> {
-    const { ports, accountMonitor, poolIndex, transfers, catalog } = this.core;
     await this.start();
+    const work = this.runDueWork(signal);
+    try {
+      await Promise.race([work, waitForAbort(signal)]);
+      await waitWithTimeout(work, SHUTDOWN_TIMEOUT_MS);
+    } finally {
+      await this.core.catalog.flush();
+    }
+  }
+
+  private async runDueWork(signal: AbortSignal): Promise<void> {
+    const { ports, accountMonitor, poolIndex, transfers } = this.core;
     transfers.setSuspended(false);
     const expiry = waitForAbort(signal).then(async () => {
       if (this.canOutliveTask()) return;
       transfers.setSuspended(true);
       await transfers.waitUntilIdle();
     });
-    try {
-      await Promise.all([accountMonitor.refreshAccounts(), poolIndex.sync()]);
-      await Promise.all(
-        this.services.map((service) =>
-          service.runBackgroundWork?.(signal).catch(ignoreExpectedError(ports)),
-        ),
-      );
-      await Promise.race([transfers.waitUntilIdle(), expiry]);
-      await poolIndex.sync();
-      if (!signal.aborted) await poolIndex.runMaintenance();
-    } finally {
-      await catalog.flush();
-    }
+    const refresh = Promise.all([accountMonitor.refreshAccounts(), poolIndex.sync()]);
+    await waitForResponsiveAccounts(poolIndex, refresh, signal);
+    await Promise.all(
+      this.services.map((service) =>
+        service.runBackgroundWork?.(signal).catch(ignoreExpectedError(ports)),
+      ),
+    );
+    await Promise.race([transfers.waitUntilIdle(), expiry]);
+    await poolIndex.sync();
+    if (!signal.aborted) await poolIndex.runMaintenance();
   }
 
   /** On Android, a runtime that has shown a screen continues under the foreground service. */

@@ -50,6 +50,14 @@ export function sleep(durationMs: number, signal?: AbortSignal): Promise<void> {
   });
 }
 
+/** Resolves to false if `promise` is still pending after `timeoutMs`. Its work continues. */
+export function waitWithTimeout(promise: Promise<unknown>, timeoutMs: number): Promise<boolean> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(false), timeoutMs);
+    promise.finally(() => clearTimeout(timer)).then(() => resolve(true), reject);
+  });
+}
+
 /** Lets rendering and input run during a long computation. */
 export function yieldToEventLoop(): Promise<void> {
   return sleep(0);

@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '../../ports/key-value';
 import { CoalescedTask } from '../../utils/coalesced-task';
+import { parseJson } from '../../utils/json';
 
 /** Group commit: everything staged while one batch is being written goes into the next. */
 export class BatchedWriter {
@@ -40,7 +41,10 @@ export class BatchedWriter {
   }
 }
 
-/** Reads every value that this app wrote under `prefix`, by the rest of its key. */
+/**
+ * Reads every value that this app wrote under `prefix`, by the rest of its key. A corrupt value is
+ * skipped, so that it cannot keep the app from starting.
+ */
 export async function readJsonByPrefix<T>(
   keyValue: KeyValueStore,
   prefix: string,
@@ -49,8 +53,8 @@ export async function readJsonByPrefix<T>(
   const values = await keyValue.getMany(keys);
   const valuesBySuffix = new Map<string, T>();
   keys.forEach((key, index) => {
-    const json = values[index];
-    if (json) valuesBySuffix.set(key.slice(prefix.length), JSON.parse(json));
+    const value = parseJson(values[index] ?? 'null');
+    if (value) valuesBySuffix.set(key.slice(prefix.length), value as T);
   });
   return valuesBySuffix;
 }

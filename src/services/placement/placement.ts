@@ -10,7 +10,6 @@ import { chooseAccount } from './choose-account';
 import {
   canHoldChunks,
   getMissingBytes,
-  getStoredSize,
   planChunkCount,
   type ChunkPlanRequest,
 } from './plan-chunks';
@@ -35,11 +34,9 @@ export class Placement {
     return this.state.load();
   }
 
-  /** Throws the result of `createNoRoomError` if not even one copy fits. */
-  planChunkCount(file: PlannedFile): number {
-    const chunkCount = planChunkCount(this.createPlanRequest(file));
-    if (chunkCount !== null) return chunkCount;
-    throw this.createNoRoomError(getStoredSize(file.sizeBytes, file.isEncrypted));
+  /** Returns null if not even one copy fits. */
+  planChunkCount(file: PlannedFile): number | null {
+    return planChunkCount(this.createPlanRequest(file));
   }
 
   hasRoomForCopies(file: PlannedFile): boolean {

@@ -36,6 +36,7 @@ export class Dispatcher {
   /** Queued transfers that need an account which is not available. */
   private readonly blockedIds = new Set<string>();
   private availabilityRevision = 0;
+  private recoveryCount = 0;
   private readonly nextTurn = createThrottle(() => this.startJobs(), 0);
 
   constructor(
@@ -68,6 +69,11 @@ export class Dispatcher {
     this.availabilityRevision++;
     [...this.blockedIds].forEach((id) => this.requeueTransfer(id));
     this.nextTurn.schedule();
+  }
+
+  /** A job that is running now is queued again if it fails because an account is unreachable. */
+  recordAccountRecovery(): void {
+    this.recoveryCount++;
   }
 
   async abortJob(transferId: string): Promise<void> {
@@ -107,7 +113,10 @@ export class Dispatcher {
     for (let startCount = 0; startCount < MAX_STARTS_PER_TURN; startCount++) {
       const transfer = this.findNextTransfer();
       if (!transfer) {
-        if (this.jobs.size === 0) this.runner.downloader.clearDirectoryCache();
+        const isDownloading = [...this.jobs.values()].some(
+          (job) => job.transfer.direction === 'down',
+        );
+        if (!isDownloading) this.runner.downloader.clearDirectoryCache();
         return;
       }
       this.startJob(transfer);
@@ -142,13 +151,16 @@ export class Dispatcher {
   private async runJob(transfer: Transfer, signal: AbortSignal): Promise<void> {
     const { id } = transfer;
     const revisionAtStart = this.availabilityRevision;
+    const recoveryCountAtStart = this.recoveryCount;
     let result;
     try {
       result = await this.runner.runJob(transfer, this.createControl(transfer, signal));
     } catch (error) {
       // A job that the user paused keeps that state.
       if (this.list.getTransfer(id)?.state === 'paused') return;
-      if (signal.aborted || isTemporaryBlock(error)) {
+      const mayHaveRecovered =
+        isStorageError(error, 'unreachable') && this.recoveryCount > recoveryCountAtStart;
+      if (signal.aborted || isTemporaryBlock(error) || mayHaveRecovered) {
         if (!signal.aborted && revisionAtStart === this.availabilityRevision)
           this.blockedIds.add(id);
         this.list.updateTransfer(id, { state: 'queued', crashCount: 0 });

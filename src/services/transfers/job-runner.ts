@@ -1,5 +1,4 @@
 import { Downloader } from './download/downloader';
-import { discardDownload } from './download/version-fetch';
 import type { Download, Transfer, Upload } from './transfer';
 import type { JobControl, TransferContext } from './transfer-context';
 import { runUpload, type UploadHook } from './upload/run-upload';
@@ -33,7 +32,7 @@ export class JobRunner {
   /** Removes the journal, the partial file and any unrecorded replicas of a finished transfer. */
   async discardProgress(transferId: string): Promise<void> {
     const progress = UploadProgress.load(this.context, transferId);
-    if (!progress) await discardDownload(this.context, transferId);
+    if (!progress) await this.downloader.discardProgress(transferId);
     else if (progress.plan.isComplete)
       await this.context.progressJournal.removeTransfer(transferId);
     else await progress.discard();

@@ -10,6 +10,7 @@ import { createDownload, createUpload } from './create-transfer';
 import { Dispatcher } from './dispatcher';
 import { JobRunner } from './job-runner';
 import {
+  isFinished,
   isListed,
   type DownloadRequest,
   type Transfer,
@@ -37,6 +38,8 @@ export class Transfers {
 
   private readonly runner: JobRunner;
   private readonly dispatcher: Dispatcher;
+  /** Transfers that may not start, because they are about to be discarded. */
+  private readonly cancellingIds = new Set<string>();
   private isSuspended = true;
   private usableAccountCount = 0;
 
@@ -55,7 +58,10 @@ export class Transfers {
       context,
       this.list,
       this.runner,
-      (transfer) => !this.isSuspended && this.getUnmetCondition(transfer) === null,
+      (transfer) =>
+        !this.isSuspended &&
+        !this.cancellingIds.has(transfer.id) &&
+        this.getUnmetCondition(transfer) === null,
     );
   }
 
@@ -142,9 +148,15 @@ export class Transfers {
 
   /** Also deletes what the transfers had sent or received. An upload that was complete is kept. */
   async cancelTransfers(ids: readonly string[]): Promise<void> {
-    await this.pauseTransfers(ids);
-    for (let start = 0; start < ids.length; start += CANCEL_BATCH_SIZE) {
-      await this.discardTransfers(ids.slice(start, start + CANCEL_BATCH_SIZE));
+    ids.forEach((id) => this.cancellingIds.add(id));
+    try {
+      await Promise.all(ids.map((id) => this.dispatcher.abortJob(id)));
+      for (let start = 0; start < ids.length; start += CANCEL_BATCH_SIZE) {
+        await this.discardTransfers(ids.slice(start, start + CANCEL_BATCH_SIZE));
+      }
+    } finally {
+      ids.forEach((id) => this.cancellingIds.delete(id));
+      this.dispatcher.applyConditions();
     }
   }
 
@@ -222,7 +234,7 @@ export class Transfers {
   private async discardTransfers(ids: readonly string[]): Promise<void> {
     const transfers = ids
       .flatMap((id) => this.list.getTransfer(id) ?? [])
-      .filter((transfer) => transfer.state === 'paused' || transfer.state === 'failed');
+      .filter((transfer) => !isFinished(transfer));
     transfers.forEach((transfer) => this.list.saveTransfer({ ...transfer, state: 'cancelled' }));
     await this.list.flush();
     await Promise.all(
@@ -246,6 +258,7 @@ export class Transfers {
       const outageFailures = this.list
         .listTransfers()
         .filter(({ error }) => error?.code === 'providerUnreachable');
+      this.dispatcher.recordAccountRecovery();
       void this.resumeTransfers(outageFailures.map(({ id }) => id));
       void abandonedUploads.deleteWaitingReplicas();
     }

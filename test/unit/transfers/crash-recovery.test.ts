@@ -113,3 +113,33 @@ test('a restart deletes the picked copies that no queued upload reads', async ()
 
   expect(files.listUris(files.getAppUri('data', 'imports'))).toEqual([queuedUri]);
 });
+
+async function restartWithTruncatedValues(keyPattern) {
+  const { device, providers } = await createTestPool([{ pieceBytes: KIB }]);
+  beforeDataPiece(providers[0], 2, () => device.process.kill());
+  const upload = await device.enqueueUpload('a.bin', createBytes(3 * KIB));
+  await device.process.killed;
+  const { values } = device.ports.keyValue;
+  const keys = [...values.keys()].filter((key) => keyPattern.test(key));
+  expect(keys).not.toEqual([]);
+  keys.forEach((key) => values.set(key, values.get(key).slice(0, -5)));
+  await device.restart();
+  return { device, upload };
+}
+
+test.each([
+  ['plan', /^transfer-progress\/.*plan$/],
+  ['chunk', /^transfer-progress\/.*-0$/],
+])('an upload with a corrupt %s entry starts again', async (_, keyPattern) => {
+  const { device, upload } = await restartWithTruncatedValues(keyPattern);
+
+  await device.engine.transfers.waitUntilIdle();
+
+  expect(await device.downloadFile(upload.fileId)).toEqual(createBytes(3 * KIB));
+});
+
+test('a corrupt page of the queue does not stop later uploads', async () => {
+  const { device } = await restartWithTruncatedValues(/^transfer-page\//);
+
+  expect(await device.uploadFile('b.bin', createBytes(KIB))).toMatchObject({ name: 'b.bin' });
+});

@@ -184,3 +184,18 @@ test('a finished queue leaves no journal entries', async () => {
     (await device.ports.keyValue.listKeys()).filter((key) => key.startsWith('transfer-')),
   ).toEqual([]);
 });
+
+test('an upload that is paused and at once resumed is stored once', async () => {
+  const { device, providers } = await createTestPool([{ pieceBytes: KIB }]);
+  const { transfers } = device.engine;
+  const { id } = await device.enqueueUpload('a.bin', createBytes(5 * KIB));
+  beforeDataPiece(providers[0], 3, () => {
+    void transfers.pauseTransfers([id]);
+    void transfers.resumeTransfers([id]);
+  });
+
+  await transfers.waitForTransfer(id);
+
+  expect(providers[0].listDataPaths()).toHaveLength(1);
+  expect(countDataRequests(providers[0], 'putChunk')).toBeLessThanOrEqual(6);
+});

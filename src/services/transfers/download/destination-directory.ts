@@ -34,8 +34,23 @@ export class DestinationDirectory {
     }
   }
 
-  async saveFile(download: Download, verifiedUri: string): Promise<DownloadResult> {
-    const name = this.claimUnusedName(download.name);
+  /** Deletes the file `name` only if it holds a proper prefix of the file at `completeUri`. */
+  async deleteTruncatedFile(name: string, completeUri: string): Promise<void> {
+    const { ports } = this;
+    const nameKey = getLocalNameKey(name);
+    const entry = this.entriesByNameKey.get(nameKey);
+    if (!entry || entry.isDirectory) return;
+    const stat = await ports.files.statFile(entry.uri);
+    const completeStat = await ports.files.statFile(completeUri);
+    if (!stat || !completeStat || stat.sizeBytes >= completeStat.sizeBytes) return;
+    const hashPrefix = (uri: string) => hashFile(ports, { uri, sizeBytes: stat.sizeBytes });
+    if ((await hashPrefix(entry.uri)) !== (await hashPrefix(completeUri))) return;
+    await ports.files.deleteEntry(entry.uri);
+    this.entriesByNameKey.delete(nameKey);
+  }
+
+  /** `name` comes from `claimUnusedName`. */
+  async saveFile(download: Download, verifiedUri: string, name: string): Promise<DownloadResult> {
     const uri = await this.ports.files.exportFile(
       verifiedUri,
       this.directoryUri,
@@ -47,7 +62,7 @@ export class DestinationDirectory {
     return { uri, savedName: name, wasAlreadyPresent: false };
   }
 
-  private claimUnusedName(fileName: string): string {
+  claimUnusedName(fileName: string): string {
     for (let copyNumber = 1; ; copyNumber++) {
       const name = toSafeLocalName(fileName, copyNumber);
       const nameKey = getLocalNameKey(name);

@@ -4,7 +4,14 @@ import type { Download, DownloadResult } from '../transfer';
 import type { JobControl, TransferContext } from '../transfer-context';
 import { DestinationDirectory } from './destination-directory';
 import { toSafeLocalName } from './local-names';
-import { VersionFetch } from './version-fetch';
+import { discardDownload, getPartialUri, VersionFetch } from './version-fetch';
+
+const EXPORT_ENTRY = 'export';
+
+interface ExportTarget {
+  directoryUri: string;
+  name: string;
+}
 
 export function throwDestinationError(): never {
   throw new EngineError('destinationUnavailable');
@@ -19,12 +26,19 @@ export class Downloader {
   async runDownload(download: Download, control: JobControl): Promise<DownloadResult> {
     const { destination } = download;
     if (destination.kind === 'directory') {
+      await this.deleteInterruptedExport(download.id).catch(throwDestinationError);
       const directory = await this.openDirectory(destination.directoryUri);
       const existingFile = await directory.findIdenticalFile(download, control.signal);
       if (existingFile) return existingFile;
     }
     const verifiedUri = await this.fetchContent(download, control);
     return this.deliverFile(download, verifiedUri).catch(throwDestinationError);
+  }
+
+  async discardProgress(transferId: string): Promise<void> {
+    // The directory may no longer be accessible.
+    await this.deleteInterruptedExport(transferId).catch(() => {});
+    await discardDownload(this.context, transferId);
   }
 
   /** Called between batches, since other apps may change the directories meanwhile. */
@@ -53,13 +67,35 @@ export class Downloader {
     const { destination } = download;
     switch (destination.kind) {
       case 'directory':
-        return (await this.openDirectory(destination.directoryUri)).saveFile(download, verifiedUri);
+        return this.saveToDirectory(download, verifiedUri, destination.directoryUri);
       case 'appFile':
         await this.context.ports.files.moveFile(verifiedUri, destination.uri);
         return { uri: destination.uri, savedName: download.name, wasAlreadyPresent: false };
       case 'mediaLibrary':
         return this.saveToMediaLibrary(download, verifiedUri);
     }
+  }
+
+  private async saveToDirectory(
+    download: Download,
+    verifiedUri: string,
+    directoryUri: string,
+  ): Promise<DownloadResult> {
+    const directory = await this.openDirectory(directoryUri);
+    const target: ExportTarget = { directoryUri, name: directory.claimUnusedName(download.name) };
+    await this.context.progressJournal.saveEntry(download.id, EXPORT_ENTRY, target);
+    return directory.saveFile(download, verifiedUri, target.name);
+  }
+
+  /** An export is not atomic on Android, so a crash can leave a truncated file under its name. */
+  private async deleteInterruptedExport(transferId: string): Promise<void> {
+    const { ports, progressJournal } = this.context;
+    const target = progressJournal.getEntry<ExportTarget>(transferId, EXPORT_ENTRY);
+    const verifiedUri = getPartialUri(this.context, transferId);
+    // A complete export has deleted its source.
+    if (!target || !(await ports.files.statFile(verifiedUri))) return;
+    const directory = await this.openDirectory(target.directoryUri);
+    await directory.deleteTruncatedFile(target.name, verifiedUri);
   }
 
   private async saveToMediaLibrary(

@@ -1,5 +1,6 @@
 import { isStorageError } from '../../../ports/storage';
 import { runTaskGroup, sleep } from '../../../utils/async';
+import { isAccountWritable } from '../../accounts/account';
 import { getRetryDelayMs, MAX_RETRIES } from '../../accounts/retry-policy';
 import type { Replica } from '../../catalog/model';
 import { EngineError, isEngineError } from '../../common/errors';
@@ -98,6 +99,9 @@ export class ChunkUpload {
           await sleep(getRetryDelayMs(retryCount++), signal);
         } else {
           this.failuresByAccountId.set(accountId, error);
+          // Moving discards the bytes already sent, for nothing if the network itself is down.
+          const isResumable = isStorageError(error, 'unreachable') && pending.confirmedBytes > 0;
+          if (isResumable && !(await this.isAnyAccountReachable(signal))) return;
           accountId = this.chooseAccountId();
         }
         if (!accountId) return;
@@ -106,6 +110,19 @@ export class ChunkUpload {
         await this.dropReplica(failedReplica);
       }
     }
+  }
+
+  private async isAnyAccountReachable(signal: AbortSignal): Promise<boolean> {
+    const { accounts } = this.context;
+    for (const { id } of accounts.listAccounts().filter(isAccountWritable)) {
+      try {
+        await accounts.withConnection(id, ({ storage }) => storage.quota(signal), { signal });
+        return true;
+      } catch (error) {
+        if (!isStorageError(error)) throw error;
+      }
+    }
+    return false;
   }
 
   private storeReplica(pending: PendingReplica, signal: AbortSignal): Promise<void> {

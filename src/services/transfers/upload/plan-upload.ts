@@ -5,14 +5,31 @@ import { EngineError } from '../../common/errors';
 import { createId } from '../../common/ids';
 import { MAX_FILE_BYTES } from '../../common/limits';
 import { NONCE_PREFIX_BYTES } from '../../encryption/frames';
+import { getStoredSize } from '../../placement/plan-chunks';
 import type { Upload } from '../transfer';
 import type { TransferContext } from '../transfer-context';
 import { getWritablePoolId } from './pending-replica';
+import { getReplacedVersion } from './replacement';
 import { UploadProgress, type UploadPlan } from './upload-progress';
 
-/** A system file can describe encrypted files, so it stays encrypted when encryption is off. */
-function getUploadKey({ keyring }: TransferContext, upload: Upload) {
-  return upload.folderId === SYSTEM_FOLDER_ID ? keyring.getIndexKey() : keyring.getWriteKey();
+/**
+ * With encryption off, two kinds of upload stay encrypted: the replacement of an encrypted version,
+ * and a system file, which can describe encrypted files.
+ */
+function getUploadKey(context: TransferContext, upload: Upload) {
+  const staysEncrypted =
+    upload.folderId === SYSTEM_FOLDER_ID || Boolean(getReplacedVersion(context, upload)?.keyId);
+  return staysEncrypted ? context.keyring.getIndexKey() : context.keyring.getWriteKey();
+}
+
+/** True if the file would fit the accounts as they are now in more chunks than `plan` has. */
+export function fitsInSmallerChunks({ placement }: TransferContext, plan: UploadPlan): boolean {
+  const chunkCount = placement.planChunkCount({
+    sizeBytes: plan.stat.sizeBytes,
+    isEncrypted: plan.keyId !== null,
+    copies: plan.requiredCopies,
+  });
+  return chunkCount !== null && chunkCount > plan.chunkCount;
 }
 
 /** True if the pool was replaced, or encryption enabled or rekeyed, after `plan` was made. */
@@ -40,8 +57,13 @@ export function planUpload(
   const poolId = getWritablePoolId(context);
   const keyId = getUploadKey(context, upload)?.id ?? null;
   const isEncrypted = keyId !== null;
-  const copies = upload.copies ?? context.settings.store.getState().copies;
+  const copies =
+    upload.copies ??
+    getReplacedVersion(context, upload)?.requiredCopies ??
+    context.settings.store.getState().copies;
   const chunkCount = context.placement.planChunkCount({ sizeBytes, isEncrypted, copies });
+  if (chunkCount === null)
+    throw context.placement.createNoRoomError(getStoredSize(sizeBytes, isEncrypted));
   const plan = {
     versionId: createId(crypto),
     poolId,

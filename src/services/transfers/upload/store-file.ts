@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { runTaskGroup, sleep } from '../../../utils/async';
+import { raceWithAbort, runTaskGroup, sleep } from '../../../utils/async';
 import { MAX_RETRIES } from '../../accounts/retry-policy';
 import { isEngineError } from '../../common/errors';
 import { getStoredSize } from '../../placement/plan-chunks';
@@ -8,7 +8,7 @@ import type { Upload } from '../transfer';
 import type { JobControl, TransferContext } from '../transfer-context';
 import { ChunkReader, isSameStat, statSource } from './chunk-reader';
 import { ChunkUpload } from './chunk-upload';
-import { isPlanObsolete, planUpload } from './plan-upload';
+import { fitsInSmallerChunks, isPlanObsolete, planUpload } from './plan-upload';
 import { assertSafeReplacement } from './replacement';
 import { UploadProgress } from './upload-progress';
 
@@ -81,7 +81,8 @@ async function waitUntilStable({ ports }: TransferContext, uri: string, signal: 
 }
 
 /**
- * Stores every chunk of the upload, resuming from its journal. Starts again if the source changes.
+ * Stores every chunk of the upload, resuming from its journal. Starts again if the source changes,
+ * or if an account fills up and only smaller chunks fit the others.
  * The caller releases `reservation` after it has recorded the result.
  */
 export async function storeFile(
@@ -111,6 +112,17 @@ export async function storeFile(
       if (!isPlanObsolete(context, upload, progress.plan))
         await progress.savePlan({ isComplete: true });
     } catch (error) {
+      reservation.releaseAll();
+      if (
+        isEngineError(error, 'poolFull') &&
+        progress &&
+        fitsInSmallerChunks(context, progress.plan)
+      ) {
+        await discardProgress();
+        // The new plan counts on the space of the discarded chunks.
+        await raceWithAbort(context.abandonedUploads.deleteWaitingReplicas(), control.signal);
+        continue;
+      }
       const hasSourceChanged = isEngineError(error, 'sourceChanged');
       if (hasSourceChanged || isEngineError(error, 'sourceMissing')) await discardProgress();
       if (!hasSourceChanged || restartCount >= MAX_RETRIES) throw error;
