@@ -13,7 +13,8 @@ interface SliderOptions {
 export function getSliderProps({ label, value, maxValue, valueText, onStep }: SliderOptions) {
   return {
     accessible: true,
-    role: 'slider',
+    // iOS gives `role: 'slider'` no trait, so VoiceOver could not adjust it.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuemin': 0,
     'aria-valuemax': maxValue,

@@ -1,6 +1,5 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ExposureGroup } from '../../components/health/ExposureGroup';
@@ -9,6 +8,7 @@ import { PoolStatusNotice } from '../../components/restore/PoolStatusNotice';
 import { useAccounts } from '../../hooks/useAccounts';
 import { useCatalogQuery } from '../../hooks/useCatalogQuery';
 import { useEngine } from '../../hooks/useEngine';
+import { useNetwork } from '../../hooks/useNetwork';
 import { useShowError } from '../../hooks/useShowError';
 import { formatRelativeTime } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
@@ -32,10 +32,7 @@ export function HealthScreen({ navigation }: ScreenProps<'Health'>) {
   const fileCount = useCatalogQuery((catalog) => catalog.getTotals().fileCount, []);
   const { progress } = useStore(healthCheck.store);
   const { lastReport } = useStore(healthCheck.history);
-  const isOffline = useSyncExternalStore(
-    ports.device.subscribe,
-    () => ports.device.getState().network === 'offline',
-  );
+  const isOffline = useNetwork() === 'offline';
 
   if (fileCount === 0) {
     const addAccount = {

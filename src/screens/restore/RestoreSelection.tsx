@@ -22,6 +22,7 @@ import { Logo } from '../../ui/Logo';
 import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { spacing } from '../../ui/tokens';
+import { toggleMember } from '../../utils/sets';
 import { AwaitedAccountGroup } from './AwaitedAccounts';
 import { chooseDestination } from './choose-destination';
 import { SourceRow } from './SourceRow';
@@ -34,12 +35,6 @@ export function RestoreSelection({ header }: { header: ReactNode }) {
   const selectedSources = sources.filter(({ folder }) => !excludedIds.has(folder.id));
   const isWholePool = selectedSources.length === sources.length;
   const { fileCount, sizeBytes } = sumSourceStats(selectedSources);
-
-  function toggleSource(folderId: string) {
-    const nextIds = new Set(excludedIds);
-    if (!nextIds.delete(folderId)) nextIds.add(folderId);
-    setExcludedIds(nextIds);
-  }
 
   function toggleWholePool() {
     setExcludedIds(new Set(isWholePool ? sources.map(({ folder }) => folder.id) : []));
@@ -111,7 +106,7 @@ export function RestoreSelection({ header }: { header: ReactNode }) {
               label={isRoot ? t('restore.looseFiles') : isolateText(folder.name)}
               stats={stats}
               isChecked={!excludedIds.has(folder.id)}
-              onPress={() => toggleSource(folder.id)}
+              onPress={() => setExcludedIds(toggleMember(excludedIds, folder.id))}
             />
           );
         }}

@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import { requestMediaWritePermission } from '../../components/permissions/media-write-permission';
 import type { Item } from '../../services/catalog/items';
 import type { Engine } from '../../services/engine';
 import { listLibraryFiles, type RestoreDestination } from '../../services/restore/plan-restore';
@@ -33,5 +34,5 @@ export async function chooseDestination(
   if ((await ports.permissions.getStatus('media')) === 'undetermined') {
     await ports.permissions.requestPermission('media');
   }
-  return { kind };
+  return (await requestMediaWritePermission(ports.permissions)) ? { kind } : null;
 }

@@ -1,9 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useEngine } from '../../hooks/useEngine';
+import { useNetwork } from '../../hooks/useNetwork';
 import { layoutStyles } from '../../ui/layout-styles';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SettingsRow } from '../../ui/SettingsRow';
@@ -13,12 +13,9 @@ import { spacing } from '../../ui/tokens';
 /** The progress of text recognition, as the content of a card. */
 export function RecognitionStatus() {
   const { t } = useTranslation();
-  const { textRecognition, ports } = useEngine();
+  const { textRecognition } = useEngine();
   const { doneCount, remainingCount, stalledBy } = useStore(textRecognition.store);
-  const network = useSyncExternalStore(
-    ports.device.subscribe,
-    () => ports.device.getState().network,
-  );
+  const network = useNetwork();
   if (remainingCount === 0) {
     return (
       <SettingsRow icon={CircleCheck} tone="success" label={t('search.recognition.upToDate')} />

@@ -1,4 +1,3 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -13,7 +12,7 @@ import { MAX_NAME_LENGTH } from '../../services/common/limits';
 import { getTimeRange, type DateFilter } from '../../services/search/date-filter';
 import { MAX_MATCH_COUNT } from '../../services/search/match-files';
 import { parseTerms } from '../../services/search/search-terms';
-import { IconButton } from '../../ui/IconButton';
+import { BackButton } from '../../ui/BackButton';
 import { layoutStyles } from '../../ui/layout-styles';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -91,12 +90,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
     <SelectionHeader selection={selection} items={sections.flat()} />
   ) : (
     <View style={styles.header}>
-      <IconButton
-        icon={ArrowLeft}
-        iconSize={24}
-        label={t('common.back')}
-        onPress={navigation.goBack}
-      />
+      <BackButton onPress={navigation.goBack} />
       <SearchField
         autoFocus={!hasTerms && !hasFilters}
         label={t('search.placeholder')}
