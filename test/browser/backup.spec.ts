@@ -129,7 +129,7 @@ test('a new phone resumes the rules of the old one', async ({ app, page, secondA
   await app.syncIndex();
 
   await secondApp.open({ accounts: ['webdav-1'] });
-  await secondApp.page.evaluate(() => window.tarn.engine.poolIndex.acknowledgePoolFound());
+  await getButton(secondApp.page, 'Not now').click();
   await secondApp.navigateTo('Backup');
   await getButton(secondApp.page, 'Resume on this phone').click();
   await secondApp.answerSystemDialog('Allow');

@@ -29,7 +29,7 @@ test('with the sample', async ({ app, page, captureScreen }) => {
   await app.syncIndex();
   await app.reset('app');
   await app.open({ accounts: ['webdav-1'] });
-  await page.evaluate(() => window.tarn.engine.poolIndex.acknowledgePoolFound());
+  await page.getByRole('button', { name: 'Not now' }).click();
   await app.navigateTo('Backup');
   await expect(page.getByRole('button', { name: 'Resume on this phone' })).toBeVisible();
   await captureScreen('resume');
