@@ -2,6 +2,7 @@ import { CoalescedTask } from '../../utils/coalesced-task';
 import { toErrorInfo } from '../common/errors';
 import { createTimeSlicer } from '../common/time-slicer';
 import type { DeviceFile } from '../device-files/device-file';
+import { waitForResponsiveAccounts } from '../pool-index/responsive-accounts';
 import type { BackupContext } from './context';
 import { FileBackup, isPermanentError, type FileResult, type RunParameters } from './file-backup';
 import type { FileOutcome } from './report';
@@ -64,7 +65,7 @@ export class UploadFeeder {
     const { poolIndex, uploads } = this.context;
     const earlierUploads = uploads.listUploads(this.run.rule.id);
     await Promise.all([
-      poolIndex.sync(),
+      waitForResponsiveAccounts(poolIndex, poolIndex.sync(), this.run.signal),
       ...earlierUploads.map((upload) => uploads.waitUntilSettled(upload, this.run.signal)),
     ]);
   }
