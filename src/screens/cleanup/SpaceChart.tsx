@@ -83,9 +83,9 @@ export function SpaceChart({ deviceSegments, poolSegments, searchProgress }: Spa
   const { t } = useTranslation();
   const styles = useStyles();
   const segments = [...deviceSegments, ...poolSegments].filter(({ sizeBytes }) => sizeBytes > 0);
-  const places = [
-    { title: t('cleanup.onDevice'), placeSegments: deviceSegments },
-    { title: t('cleanup.inPool'), placeSegments: poolSegments },
+  const locations = [
+    { title: t('cleanup.onDevice'), locationSegments: deviceSegments },
+    { title: t('cleanup.inPool'), locationSegments: poolSegments },
   ];
 
   return (
@@ -97,14 +97,14 @@ export function SpaceChart({ deviceSegments, poolSegments, searchProgress }: Spa
         </View>
         <SegmentRing segments={segments} />
       </View>
-      <View style={styles.places}>
-        {places.map(({ title, placeSegments }) => (
-          <View key={title} style={styles.place}>
+      <View style={styles.locations}>
+        {locations.map(({ title, locationSegments }) => (
+          <View key={title} style={styles.location}>
             <View accessible>
               <Hint text={title} />
-              <Text variant="bar">{formatBytes(sumSizes(placeSegments))}</Text>
+              <Text variant="bar">{formatBytes(sumSizes(locationSegments))}</Text>
             </View>
-            {placeSegments.map(({ label, tone }) => (
+            {locationSegments.map(({ label, tone }) => (
               <LegendItem key={label} color={tone.color} label={label} />
             ))}
           </View>
@@ -132,8 +132,8 @@ const useStyles = createThemedStyles(({ colors, direction }) => ({
   total: { flexGrow: 1, maxWidth: '100%' },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   arcs: { transform: [{ scaleX: direction === 'rtl' ? -1 : 1 }, { rotate: '-90deg' }] },
-  places: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  place: {
+  locations: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  location: {
     flexGrow: 1,
     gap: 6,
     minWidth: '48%',
