@@ -30,7 +30,7 @@ export function waitForAbort(signal: AbortSignal): Promise<void> {
 }
 
 /** Rejects as soon as `signal` aborts. The work behind `promise` continues. */
-export function raceWithAbort<T>(promise: Promise<T>, signal: AbortSignal): Promise<T> {
+export function raceWithAbort<T>(promise: Promise<T>, signal: AbortSignal | undefined): Promise<T> {
   return new Promise((resolve, reject) => {
     const unsubscribe = onAbort(signal, () => reject(new AbortError()));
     promise.finally(unsubscribe).then(resolve, reject);

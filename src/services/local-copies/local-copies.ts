@@ -1,9 +1,9 @@
 import PQueue from 'p-queue';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { AbortError, onAbort, throwIfAborted } from '../../utils/async';
+import { raceWithAbort, throwIfAborted } from '../../utils/async';
 import { getOrCreate } from '../../utils/maps';
 import { EngineError } from '../common/errors';
-import { createId } from '../common/ids';
+import { createTemporaryUri } from '../common/write-file';
 import type { Core, Service } from '../core';
 import type { Transfer, TransferOrigin } from '../transfers/transfer';
 import { DownloadCache } from './download-cache';
@@ -86,16 +86,13 @@ export class LocalCopies implements Service {
     const key = `${origin}/${getContentKey(content)}`;
     const sharedFetch = getOrCreate(this.fetchesByKey, key, () => this.startFetch(content, origin));
     const reportTransfer = (transfer: Transfer | undefined) => transfer && onTransfer?.(transfer);
-    const subscriptions = [sharedFetch.transferStore.subscribe(reportTransfer)];
+    const unsubscribe = sharedFetch.transferStore.subscribe(reportTransfer);
     reportTransfer(sharedFetch.transferStore.getState());
     sharedFetch.callerCount++;
     try {
-      return await new Promise((resolve, reject) => {
-        subscriptions.push(onAbort(signal, () => reject(new AbortError())));
-        sharedFetch.result.then(resolve, reject);
-      });
+      return await raceWithAbort(sharedFetch.result, signal);
     } finally {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      unsubscribe();
       if (--sharedFetch.callerCount === 0) {
         sharedFetch.controller.abort();
         if (this.fetchesByKey.get(key) === sharedFetch) this.fetchesByKey.delete(key);
@@ -156,7 +153,7 @@ export class LocalCopies implements Service {
     const appUri = await this.findAppUri(content);
     if (appUri) return appUri;
 
-    const temporaryUri = ports.files.getAppUri('cache', 'temporary', createId(ports.crypto));
+    const temporaryUri = createTemporaryUri(ports);
     try {
       const sourceUri = await this.findSourceUri(content);
       const isCopied =

@@ -4,8 +4,8 @@ import { Emitter } from '../../utils/emitter';
 import type { CatalogChange } from '../catalog/catalog';
 import type { FileItem } from '../catalog/model';
 import { ignoreExpectedError } from '../common/errors';
-import { createId } from '../common/ids';
 import { createTimeSlicer } from '../common/time-slicer';
+import { createTemporaryUri } from '../common/write-file';
 import type { Core, Service } from '../core';
 import { isFinished, type Download, type Transfer } from '../transfers/transfer';
 import { copyVerifiedContent, getContentKey, type FileContent } from './file-content';
@@ -200,7 +200,7 @@ export class OfflineFiles implements Service {
     if (await ports.files.statFile(stagingUri)) return true;
     const localUri = await this.findLocalUri(file.id);
     if (!localUri) return false;
-    const temporaryUri = ports.files.getAppUri('cache', 'temporary', createId(ports.crypto));
+    const temporaryUri = createTemporaryUri(ports);
     const isCopied = await copyVerifiedContent(ports, file, localUri, temporaryUri);
     if (isCopied) await ports.files.moveFile(temporaryUri, stagingUri);
     return isCopied;

@@ -1,21 +1,17 @@
 import { ignoreExpectedError, isEngineError } from '../common/errors';
-import { createTimeSlicer } from '../common/time-slicer';
+import { forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { planCompaction, type PackUsage } from './compaction-plan';
 import { MAX_PACK_VALUE_COUNT, type PackValues } from './pack-format';
 import { getValueKey, type PackIndex } from './pack-index';
 import { getPackCopyCount, type PackTransfers } from './pack-transfers';
 
-const FILES_PER_YIELD_CHECK = 1000;
-
 /** The keys of the current versions of all files, including the trashed ones. */
 async function collectLiveKeys({ catalog, ports }: Core): Promise<Set<string>> {
-  const yieldIfDue = createTimeSlicer(ports.clock);
   const keys = new Set<string>();
-  for (const [index, file] of catalog.listAllFiles().entries()) {
-    if (index % FILES_PER_YIELD_CHECK === 0) await yieldIfDue();
-    keys.add(getValueKey(file.sha256));
-  }
+  await forEachInSlices(ports.clock, catalog.listAllFiles(), (file) =>
+    keys.add(getValueKey(file.sha256)),
+  );
   return keys;
 }
 

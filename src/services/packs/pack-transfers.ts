@@ -1,5 +1,5 @@
 import PQueue from 'p-queue';
-import { AbortError, onAbort, throwIfAborted } from '../../utils/async';
+import { raceWithAbort, throwIfAborted } from '../../utils/async';
 import { getOrCreate } from '../../utils/maps';
 import { SYSTEM_FOLDER_ID } from '../catalog/model';
 import { EngineError } from '../common/errors';
@@ -120,10 +120,7 @@ export class PackTransfers {
       callerCount: 0,
     }));
     download.callerCount++;
-    await new Promise((resolve, reject) => {
-      const unsubscribe = onAbort(signal, () => reject(new AbortError()));
-      download.result.then(resolve, reject).finally(unsubscribe);
-    }).finally(() => download.callerCount--);
+    await raceWithAbort(download.result, signal).finally(() => download.callerCount--);
     return this.cache.getUri(packId);
   }
 

@@ -49,7 +49,7 @@ export async function uploadPlainCopy(
   file: FileItem,
   options: PlainCopyOptions,
 ): Promise<{ pending: PendingReplica; remoteId: string }> {
-  const { abandonedUploads, accounts, ports } = core;
+  const { abandonedUploads, accounts, partScheduler, ports } = core;
   const { accountId, signal, onProgress } = options;
   const source = await fetchSource(core, localCopies, file, options);
 
@@ -60,11 +60,20 @@ export async function uploadPlainCopy(
     onProgress?.((1 + pending.confirmedBytes / file.sizeBytes) / 2);
     return abandonedUploads.trackReplica(pending);
   };
+  // The user is waiting for the link, so the copy does not queue behind long uploads.
+  const part = {
+    accountId,
+    storedBytes: file.sizeBytes,
+    fileBytes: file.sizeBytes,
+    origin: 'preview' as const,
+  };
   const reservation = new SpaceReservation(accounts);
   reservation.reserveBytes(accountId, file.sizeBytes);
   try {
     await saveProgress();
-    const { replica, sha256 } = await putReplica(core, { pending, source, saveProgress, signal });
+    const { replica, sha256 } = await partScheduler.runPart(part, signal, () =>
+      putReplica(core, { pending, source, saveProgress, signal }),
+    );
     if (sha256 !== file.sha256) throw new EngineError('verificationFailed');
     return { pending, remoteId: replica.remoteId };
   } catch (error) {

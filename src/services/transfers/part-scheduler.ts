@@ -101,9 +101,14 @@ export class PartScheduler {
 
   private startWaiters(): void {
     for (;;) {
+      const readyQueues = [...this.queues.values()].filter(
+        (candidate) => candidate.waiters.length > 0 && this.hasFreeSlot(candidate),
+      );
+      // Smaller parts would otherwise take the memory that a preview waits for as it is freed.
+      const previewQueues = readyQueues.filter(({ lane }) => lane === 'preview');
       // Serving the queue with the fewest active parts first spreads the slots over the accounts.
-      const [queue] = [...this.queues.values()]
-        .filter((candidate) => candidate.waiters.length > 0 && this.hasFreeSlot(candidate))
+      const [queue] = (previewQueues.length > 0 ? previewQueues : readyQueues)
+        .filter((candidate) => this.hasMemory(candidate))
         .sort((a, b) => a.activeCount - b.activeCount);
       const waiter = queue?.waiters.shift();
       if (!queue || !waiter) return;
@@ -113,20 +118,26 @@ export class PartScheduler {
     }
   }
 
-  private hasFreeSlot(queue: PartQueue): boolean {
-    const bufferBytes = queue.waiters[0]?.bufferBytes ?? 0;
-    const sumLane = (field: 'activeCount' | 'activeBytes') =>
-      this.sumQueues((other) => (other.lane === queue.lane ? other[field] : 0));
+  private hasMemory({ lane, waiters }: PartQueue): boolean {
+    const bufferBytes = waiters[0]?.bufferBytes ?? 0;
     // No lane may take the whole budget, so that small and large files never starve each other.
-    const hasMemory =
-      this.sumQueues((other) => other.activeBytes) + bufferBytes <= MEMORY_BUDGET_BYTES &&
-      sumLane('activeBytes') + bufferBytes <= MEMORY_BUDGET_BYTES - MAX_PART_BUFFER_BYTES;
-    if (!hasMemory) return false;
-    if (queue.lane !== 'small') return sumLane('activeCount') < this.settings.getParallelParts();
+    return (
+      this.sumQueues((queue) => queue.activeBytes) + bufferBytes <= MEMORY_BUDGET_BYTES &&
+      this.sumLane(lane, 'activeBytes') + bufferBytes <= MEMORY_BUDGET_BYTES - MAX_PART_BUFFER_BYTES
+    );
+  }
+
+  private hasFreeSlot(queue: PartQueue): boolean {
+    if (queue.lane !== 'small')
+      return this.sumLane(queue.lane, 'activeCount') < this.settings.getParallelParts();
     return (
       queue.activeBytes < SMALL_BYTES_PER_ACCOUNT &&
       queue.activeCount < (this.accounts.getAccount(queue.accountId)?.maxConcurrentRequests ?? 1)
     );
+  }
+
+  private sumLane(lane: Lane, field: 'activeCount' | 'activeBytes'): number {
+    return this.sumQueues((queue) => (queue.lane === lane ? queue[field] : 0));
   }
 
   private sumQueues(getValue: (queue: PartQueue) => number): number {

@@ -6,6 +6,7 @@ import { sleep } from '../../../src/utils/async';
 import { KIB, MIB } from '../../../src/utils/bytes';
 import { createBackupPool, DIRECTORY_URI, DOCUMENTS_RULE } from '../../support/backup-harness';
 import { computeSha256, createBytes } from '../../support/bytes';
+import { beforeDataPiece, countDataRequests } from '../../support/test-pool';
 
 function refuseUploads(provider, extension: string) {
   provider.beforeRequest = ({ operation, path }) => {
@@ -153,8 +154,7 @@ test('granting the location permission stores the original as a version of the r
   expect(harness.listPoolFiles().map(({ sha256 }) => sha256)).toEqual([computeSha256(original)]);
 });
 
-test('a Live Photo is not backed up until both its still and its video are stored', async () => {
-  const { harness, providers } = await createBackupPool();
+function takeLivePhoto(harness) {
   const video = {
     role: 'pairedVideo',
     uri: 'file:///media/a.mov',
@@ -163,6 +163,25 @@ test('a Live Photo is not backed up until both its still and its video are store
   } as const;
   harness.ports.files.setFile(video.uri, createBytes(KIB, 'video'));
   harness.takePhoto('a.heic').resources.push(video);
+}
+
+test('both files of a Live Photo are restored', async () => {
+  const { harness } = await createBackupPool();
+  takeLivePhoto(harness);
+  await harness.runNewRule();
+
+  const destination = { kind: 'directory', uri: 'file:///saved', name: 'Saved' };
+  await harness.engine.restore.startRestore(harness.listPoolFiles(), destination);
+  await sleep(1000);
+
+  const { files } = harness.ports;
+  expect(files.getBytes('file:///saved/a.heic')).toEqual(createBytes(KIB, 'a.heic'));
+  expect(files.getBytes('file:///saved/a.mov')).toEqual(createBytes(KIB, 'video'));
+});
+
+test('a Live Photo is not backed up until both its still and its video are stored', async () => {
+  const { harness, providers } = await createBackupPool();
+  takeLivePhoto(harness);
   refuseUploads(providers[0], '.heic');
 
   await harness.runNewRule();
@@ -171,6 +190,23 @@ test('a Live Photo is not backed up until both its still and its video are store
   providers[0].beforeRequest = undefined;
   await harness.fireSchedule();
   expect(harness.listPoolNames()).toEqual(['a.heic', 'a.mov']);
+});
+
+test('a file that the provider rejects as too large is not sent again after a restart', async () => {
+  const { harness, device, providers } = await createBackupPool();
+  harness.takePhoto('a.jpg');
+  beforeDataPiece(providers[0], 1, () => {
+    throw new StorageError('tooLarge', 'Payload too large');
+  });
+  await harness.runNewRule();
+
+  await device.restart();
+  await harness.fireSchedule();
+
+  expect(harness.listReportItems('failed')).toMatchObject([
+    { outcome: { error: { code: 'providerTooLarge' } } },
+  ]);
+  expect(countDataRequests(providers[0], 'putChunk')).toBe(1);
 });
 
 test('an original that is only in iCloud waits visibly on mobile data', async () => {

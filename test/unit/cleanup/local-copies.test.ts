@@ -165,6 +165,25 @@ describe('deleting', () => {
     await expectKept(pool, 'changed');
   });
 
+  test('a photo is kept if it is edited while the rest of its batch is being hashed', async () => {
+    const { harness } = await createBackupPool();
+    const { files } = harness.ports;
+    harness.takePhotos(2);
+    await harness.runNewRule();
+    const copies = await findCopies(harness);
+    const readBytes = files.readBytes.bind(files);
+    let firstHashedUri;
+    vi.spyOn(files, 'readBytes').mockImplementation((uri, range) => {
+      firstHashedUri ??= uri;
+      if (uri !== firstHashedUri) files.setFile(firstHashedUri, createBytes(2 * KIB));
+      return readBytes(uri, range);
+    });
+
+    await deleteLocalCopies(harness.engine, copies);
+
+    expect(files.listUris('file:///media')).toEqual([firstHashedUri]);
+  });
+
   test('a photo is kept if it has gained an edit since it was listed', async () => {
     const pool = await createMatchedPhoto();
     pool.asset.incompleteReason = 'edited';

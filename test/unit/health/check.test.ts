@@ -85,6 +85,20 @@ describe('the light check', () => {
     expect(engine.catalog.records.sequence).toBe(sequence);
   });
 
+  test('does not repair a replica whose listed size is wrong and whose hash is right', async () => {
+    const { engine, providers } = await createPoolWithFile([{}, {}], 2);
+    const describeObject = providers[0].describeObject.bind(providers[0]);
+    providers[0].describeObject = (path, object) => ({
+      ...describeObject(path, object),
+      ...(path.includes('/data/') && { sizeBytes: CONTENT.length + 100 }),
+    });
+    expect(await engine.healthCheck.runCheck(LIGHT)).toMatchObject({
+      checkedCount: 2,
+      damagedCount: 0,
+      repairedCount: 0,
+    });
+  });
+
   test('confirms by stat what a listing lacks', async () => {
     const { engine, providers } = await createPoolWithFile([{}], 1);
     const listDirectory = providers[0].list.bind(providers[0]);

@@ -48,6 +48,20 @@ describe('a migration', () => {
     expect(countReplicaObjects(pool.providers)).toEqual([0, 1, 1]);
   });
 
+  test('ends although two devices have each removed one of two replicas', async () => {
+    const pool = await createPoolWithFile([{}, {}, {}], 2);
+    const { device, engine, providers, accountIds, file } = pool;
+    const ref = { fileId: file.id, versionId: file.currentVersionId, chunkIndex: 0 };
+    engine.catalog.setRequiredCopies(file.id, 1);
+    for (const { id } of engine.catalog.getChunk(ref).replicas)
+      engine.catalog.removeReplica(ref, id);
+    // Without latency, a migration that repeats forever would keep virtual time from advancing.
+    providers.forEach((provider) => (provider.latencyMs = 100));
+    await migrateFirstAccount(pool);
+    expect(getStatus(device, accountIds[0])).toBe('removed');
+    expect(await device.downloadFile(file.id)).toEqual(CONTENT);
+  });
+
   test('announces fewer replicas if every other account already has one', async () => {
     const { engine, accountIds } = await createPoolWithFile([{}, {}], 2);
     expect(await planMigration(engine, accountIds[0])).toMatchObject({

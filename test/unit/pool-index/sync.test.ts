@@ -183,3 +183,18 @@ describe('isFilePublished', () => {
     expect(listResults(await publishFile(device, 'a.txt'))).toEqual([true, false]);
   });
 });
+
+test.each(['first', 'last'])(
+  'two concurrent uploads survive when the device that is an hour slow publishes %s',
+  async (position) => {
+    const slowDevice = await createDevice(first, second);
+    slowDevice.ports.clockSkew.offsetMs = -3_600_000;
+    addFile(device.catalog, 'a.jpg');
+    addFile(slowDevice.catalog, 'b.jpg');
+
+    const publishers = position === 'first' ? [slowDevice, device] : [device, slowDevice];
+    for (const publisher of publishers) await publisher.poolIndex.sync();
+
+    expect(listPaths((await createDevice(first)).catalog)).toEqual(['a.jpg', 'b.jpg']);
+  },
+);

@@ -69,6 +69,24 @@ test('a killed download resumes inside its chunk', async () => {
   );
 });
 
+test('a partial file that was damaged while the app was closed is downloaded again', async () => {
+  const { device } = await createTestPool();
+  const { files } = device.ports;
+  const bytes = createBytes(2 * KIB);
+  const file = await device.uploadFile('a.bin', bytes);
+  device.engine.transfers.list.changes.subscribe(
+    ({ bytesDone }) => bytesDone > 0 && device.process.kill(),
+  );
+  await Promise.race([saveToDirectory(device, [file]), device.process.killed]);
+  const [partialUri] = files.listUris(files.getAppUri('data', 'downloads'));
+  files.getBytes(partialUri)[0] ^= 1;
+
+  await device.restart();
+  await device.engine.transfers.waitUntilIdle();
+
+  expect(files.getBytes(`${DIRECTORY_URI}/a.bin`)).toEqual(bytes);
+});
+
 test('a full device reports the missing bytes', async () => {
   const { device } = await createTestPool();
   const file = await device.uploadFile('a.bin', createBytes(10 * KIB), { ownsSource: true });

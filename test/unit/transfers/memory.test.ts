@@ -73,3 +73,20 @@ test('uploads, downloads and previews share one budget', async () => {
   expect(outstandingBytes).toBeGreaterThan(BUDGET_BYTES / 2);
   expect(outstandingBytes).toBeLessThanOrEqual(BUDGET_BYTES);
 });
+
+test('a stream of small files does not keep a preview waiting for the budget', async () => {
+  const { device, accountIds } = await createTestPool([{}], { boost: true });
+  const runParts = (count, origin, sizeBytes, durationMs) => {
+    const part = { accountId: accountIds[0], origin, storedBytes: sizeBytes, fileBytes: sizeBytes };
+    return Array.from({ length: count }, () =>
+      device.engine.partScheduler.runPart(part, undefined, () => sleep(durationMs)),
+    );
+  };
+  runParts(6, 'user', 100 * MIB, 3_600_000);
+  const smallParts = runParts(100, 'backup', 3 * MIB, 1000);
+
+  const [preview] = runParts(1, 'preview', 100 * MIB, 0);
+
+  const firstToEnd = await Promise.race([preview.then(() => 'preview'), smallParts[20]]);
+  expect(firstToEnd).toBe('preview');
+});
