@@ -7,8 +7,8 @@ import { EngineError } from '../common/errors';
 import { forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { getMediaKind } from '../photos/media-kind';
+import { LibraryContents } from '../transfers/download/library-contents';
 import { assertFreeSpace, prepareDirectoryTree, type PlannedDownload } from './directory-tree';
-import { LibraryContents } from './library-contents';
 import type { RestoreEntry } from './restore-log';
 
 export type RestoreDestination =

@@ -7,6 +7,7 @@ import { EngineError, ignoreExpectedError, isEngineError } from '../common/error
 import { createId } from '../common/ids';
 import { forEachInSlices } from '../common/time-slicer';
 import type { Core, Service } from '../core';
+import { LibraryContents } from '../transfers/download/library-contents';
 import { getLocalNameKey } from '../transfers/download/local-names';
 import { isFinished, type Download, type Transfer } from '../transfers/transfer';
 import {
@@ -15,7 +16,6 @@ import {
   listSignedOutAccountIds,
 } from './awaited-accounts';
 import type { PlannedDownload } from './directory-tree';
-import { LibraryContents } from './library-contents';
 import { planRestore, type RestoreDestination } from './plan-restore';
 import { RestoreLog, type RestoreEntry } from './restore-log';
 

@@ -116,7 +116,7 @@ export class Dispatcher {
         const isDownloading = [...this.jobs.values()].some(
           (job) => job.transfer.direction === 'down',
         );
-        if (!isDownloading) this.runner.downloader.clearDirectoryCache();
+        if (!isDownloading) this.runner.downloader.clearListings();
         return;
       }
       this.startJob(transfer);

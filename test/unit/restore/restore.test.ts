@@ -224,6 +224,23 @@ describe('a restore to the photo library', () => {
     expect((await restorePool(device, LIBRARY)).counts.saved).toBe(2);
   });
 
+  test('saves a photo once although the app is killed as the library takes it', async () => {
+    const { device } = await createPoolWithPaths(['a.jpg']);
+    const { mediaLibrary } = device.ports;
+    const saveAsset = mediaLibrary.saveAsset.bind(mediaLibrary);
+    const saveSpy = vi.spyOn(mediaLibrary, 'saveAsset').mockImplementationOnce(async (uri) => {
+      await saveAsset(uri);
+      device.process.kill();
+    });
+    await startPoolRestore(device, LIBRARY);
+    await device.process.killed;
+
+    await device.restart();
+
+    expect((await waitForSummary(device)).counts).toMatchObject({ saved: 1 });
+    expect(saveSpy).toHaveBeenCalledOnce();
+  });
+
   test('skips what the library already has', async () => {
     const { device } = await createPoolWithPaths(['a.jpg']);
     await restorePool(device, LIBRARY);

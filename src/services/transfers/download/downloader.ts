@@ -3,10 +3,12 @@ import { EngineError, isEngineError } from '../../common/errors';
 import type { Download, DownloadResult } from '../transfer';
 import type { JobControl, TransferContext } from '../transfer-context';
 import { DestinationDirectory } from './destination-directory';
+import { LibraryContents } from './library-contents';
 import { toSafeLocalName } from './local-names';
 import { discardDownload, getPartialUri, VersionFetch } from './version-fetch';
 
 const EXPORT_ENTRY = 'export';
+const LIBRARY_SAVE_ENTRY = 'library-save';
 
 interface ExportTarget {
   directoryUri: string;
@@ -20,6 +22,7 @@ export function throwDestinationError(): never {
 /** Runs a download: fetches the content, verifies it, and only then gives it its final name. */
 export class Downloader {
   private readonly directories = new Map<string, Promise<DestinationDirectory>>();
+  private library: Promise<LibraryContents> | undefined;
 
   constructor(private readonly context: TransferContext) {}
 
@@ -30,6 +33,8 @@ export class Downloader {
       const directory = await this.openDirectory(destination.directoryUri);
       const existingFile = await directory.findIdenticalFile(download, control.signal);
       if (existingFile) return existingFile;
+    } else if (await this.wasSavedToMediaLibrary(download).catch(throwDestinationError)) {
+      return { uri: null, savedName: toSafeLocalName(download.name), wasAlreadyPresent: false };
     }
     const verifiedUri = await this.fetchContent(download, control);
     return this.deliverFile(download, verifiedUri).catch(throwDestinationError);
@@ -41,9 +46,10 @@ export class Downloader {
     await discardDownload(this.context, transferId);
   }
 
-  /** Called between batches, since other apps may change the directories meanwhile. */
-  clearDirectoryCache(): void {
+  /** Called between batches, since other apps may change the destinations meanwhile. */
+  clearListings(): void {
     this.directories.clear();
+    this.library = undefined;
   }
 
   private async fetchContent(download: Download, control: JobControl): Promise<string> {
@@ -98,6 +104,19 @@ export class Downloader {
     await directory.deleteTruncatedFile(target.name, verifiedUri);
   }
 
+  /** True if an earlier run saved the asset and ended before it could record that. */
+  private async wasSavedToMediaLibrary({
+    id,
+    name,
+    sha256,
+    bytesTotal,
+  }: Download): Promise<boolean> {
+    const { ports, progressJournal } = this.context;
+    if (!progressJournal.getEntry(id, LIBRARY_SAVE_ENTRY)) return false;
+    this.library ??= LibraryContents.load(ports);
+    return (await this.library).hasIdenticalAsset({ name, sha256, sizeBytes: bytesTotal });
+  }
+
   private async saveToMediaLibrary(
     download: Download,
     verifiedUri: string,
@@ -105,12 +124,13 @@ export class Downloader {
     const { files, mediaLibrary } = this.context.ports;
     const savedName = toSafeLocalName(download.name);
     // The library takes the asset's name and type from the file's name.
-    const namedUri = files.getAppUri('cache', 'downloads', download.id, savedName);
+    const namedUri = files.getAppUri('cache', 'temporary', download.id, savedName);
+    await this.context.progressJournal.saveEntry(download.id, LIBRARY_SAVE_ENTRY, {});
     await files.moveFile(verifiedUri, namedUri);
     try {
       await mediaLibrary.saveAsset(namedUri);
     } finally {
-      await files.deleteEntry(files.getAppUri('cache', 'downloads', download.id));
+      await files.deleteEntry(files.getAppUri('cache', 'temporary', download.id));
     }
     return { uri: null, savedName, wasAlreadyPresent: false };
   }

@@ -1,10 +1,12 @@
-import type { Ports } from '../../ports';
-import { getOrCreate } from '../../utils/maps';
-import type { FileItem } from '../catalog/model';
-import { hashFile } from '../common/hash-file';
-import { getLocalNameKey, toSafeLocalName } from '../transfers/download/local-names';
+import type { Ports } from '../../../ports';
+import { getOrCreate } from '../../../utils/maps';
+import type { FileItem } from '../../catalog/model';
+import { hashFile } from '../../common/hash-file';
+import { getLocalNameKey, toSafeLocalName } from './local-names';
 
 const PAGE_SIZE = 500;
+
+type AssetContent = Pick<FileItem, 'name' | 'sizeBytes' | 'sha256'>;
 
 /** The photo library's assets by name, to recognise the pool files that it already has. */
 export class LibraryContents {
@@ -27,11 +29,11 @@ export class LibraryContents {
     return contents;
   }
 
-  hasAssetNamed(file: FileItem): boolean {
+  hasAssetNamed(file: AssetContent): boolean {
     return this.listAssetIds(file).length > 0;
   }
 
-  async hasIdenticalAsset(file: FileItem): Promise<boolean> {
+  async hasIdenticalAsset(file: AssetContent): Promise<boolean> {
     for (const assetId of this.listAssetIds(file)) {
       // An asset that cannot be read proves nothing, so the file is saved.
       if (await this.isAssetIdentical(assetId, file).catch(() => false)) return true;
@@ -39,11 +41,11 @@ export class LibraryContents {
     return false;
   }
 
-  private listAssetIds({ name }: FileItem): string[] {
+  private listAssetIds({ name }: AssetContent): string[] {
     return this.assetIdsByNameKey.get(getLocalNameKey(toSafeLocalName(name))) ?? [];
   }
 
-  private async isAssetIdentical(assetId: string, { sizeBytes, sha256 }: FileItem) {
+  private async isAssetIdentical(assetId: string, { sizeBytes, sha256 }: AssetContent) {
     const { files, mediaLibrary } = this.ports;
     const asset = await mediaLibrary.openAsset(assetId, { allowNetwork: false });
     if (asset.status !== 'opened') return false;
