@@ -5,6 +5,7 @@ import { generateFile, type FileSpec } from '../sample/generated-file';
 import type { SampleStepName } from '../sample/load-sample';
 import { createDeviceControls } from './device-controls';
 import { fillCatalog } from './fill-catalog';
+import { setFontScale } from './font-scale';
 import { navigateTo, skipOnboarding } from './navigation';
 import { setTelegramFileLimit } from './providers';
 import { scheduleReset } from './reset';
@@ -31,6 +32,7 @@ export function createDevHandle(engine: Engine) {
     device: createDeviceControls(engine),
     scheduleReset,
     navigateTo,
+    setFontScale,
     skipOnboarding: () => skipOnboarding(engine),
     connectTestAccounts: (testAccountIds: string[]) => connectTestAccounts(engine, testAccountIds),
     waitForTransfers: () => engine.transfers.waitUntilIdle(),

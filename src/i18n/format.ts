@@ -81,7 +81,9 @@ export function formatDate(
   style: keyof typeof DATE_STYLES = 'date',
   timeZone?: 'UTC',
 ): string {
-  return isolateText(getDateFormatter({ ...DATE_STYLES[style], timeZone }).format(time));
+  // Months and years are grouped by the Gregorian calendar, which is not Persian's default.
+  const options = { ...DATE_STYLES[style], timeZone, calendar: 'gregory' };
+  return isolateText(getDateFormatter(options).format(time));
 }
 
 /** Omits the year of a date in the current year. */

@@ -5,7 +5,7 @@ const SLOW_ACCOUNT_TIMEOUT_MS = 10_000;
 
 /**
  * Awaits `requests` to all accounts, until `signal` aborts. A dead account takes minutes to fail,
- * so a timeout applies as soon as any one account's index has been read.
+ * so a timeout applies as soon as a single account's index has been read.
  */
 export async function waitForResponsiveAccounts(
   poolIndex: PoolIndex,

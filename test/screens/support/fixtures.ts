@@ -7,12 +7,21 @@ import { BASE_VARIANT, getSelectedVariants, type Variant } from './variants';
 export { expect };
 
 /**
- * Runs in the page. A browser has no system font scale, so this multiplies the size of every text.
- * Unlike a phone, it ignores `maxFontSizeMultiplier`.
+ * Runs in the page. A browser has no system font scale, so this multiplies the size of every text,
+ * up to its `maxFontSizeMultiplier`.
  */
 function scaleText(textScale: number): void {
   document.getElementById('text-scale')?.remove();
   if (textScale === 1) return;
+  const getScale = (element: Element) => {
+    // The prop reaches no DOM attribute, so it is read from the nearest React components.
+    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+    for (let depth = 0; fiber && depth < 5; depth++, fiber = fiber.return) {
+      const maxScale = fiber.memoizedProps?.maxFontSizeMultiplier;
+      if (maxScale) return Math.min(textScale, maxScale);
+    }
+    return textScale;
+  };
   const elements = [...document.querySelectorAll<HTMLElement>('body *')];
   const rules = elements.map((element, index) => {
     element.dataset.textIndex = String(index);
@@ -20,8 +29,8 @@ function scaleText(textScale: number): void {
     if (!hasText && !element.matches('input, textarea')) return '';
     const { fontSize, lineHeight } = getComputedStyle(element);
     return `[data-text-index="${index}"] {
-      font-size: calc(${fontSize} * ${textScale}) !important;
-      line-height: calc(${lineHeight} * ${textScale}) !important;
+      font-size: calc(${fontSize} * ${getScale(element)}) !important;
+      line-height: calc(${lineHeight} * ${getScale(element)}) !important;
     }`;
   });
   const style = document.createElement('style');
@@ -45,6 +54,7 @@ async function waitUntilSettled(): Promise<void> {
 async function applyVariant(app: AppDriver, variant: Variant): Promise<void> {
   await app.page.evaluate(scaleText, 1);
   await app.page.setViewportSize(variant.viewport);
+  await app.page.evaluate((scale) => window.tarn.setFontScale(scale), variant.textScale);
   await app.updatePreferences({ themeMode: variant.themeMode, language: variant.language });
   await app.page.evaluate(waitUntilSettled);
   // The document viewer reloads when the theme changes.
