@@ -35,7 +35,7 @@ export const accountSessionSchema = z.object({
 
 export type AccountSession = z.infer<typeof accountSessionSchema>;
 
-export type AccountStatus = AccountSession['status'] | 'removed';
+type AccountStatus = AccountSession['status'] | 'removed';
 
 export interface Account extends Omit<AccountProfile, 'isRemoved' | 'storedBytesAtRemoval'> {
   id: string;

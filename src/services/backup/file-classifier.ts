@@ -4,6 +4,7 @@ import { getFileReplicaStatus } from '../cleanup/verify-file';
 import type { DeviceFilesContext } from '../device-files/context';
 import type { DeviceFile } from '../device-files/device-file';
 import type { LocalSeen } from '../device-files/ledger';
+import { listRemovedAccountIds } from '../health/chunks';
 import { BACKED_UP, WAITING, type FileOutcome, type SkipReason } from './report';
 
 /** Trashed and unfinished files, and the markers and caches that systems keep beside real ones. */
@@ -29,10 +30,7 @@ export class FileClassifier {
     private readonly context: DeviceFilesContext,
     private readonly hasLocationAccess: boolean,
   ) {
-    this.removedAccountIds = context.accounts
-      .listAccounts({ includeRemoved: true })
-      .filter(({ status }) => status === 'removed')
-      .map(({ id }) => id);
+    this.removedAccountIds = listRemovedAccountIds(context.accounts);
   }
 
   classifyFile(file: DeviceFile): FileOutcome {

@@ -22,7 +22,7 @@ import {
 /** Bounds the age of a verification at the time of deletion. Each batch is one system prompt. */
 const BATCH_SIZE = 1000;
 
-export type KeepReason = 'unverified' | 'onlyOnTelegram' | 'changed' | 'notDeletable' | 'stopped';
+type KeepReason = 'unverified' | 'onlyOnTelegram' | 'changed' | 'notDeletable' | 'stopped';
 
 export interface DeletionResult {
   deleted: LocalCopy[];

@@ -10,7 +10,7 @@ interface DeviceFileBase {
   modifiedAt: number;
 }
 
-export interface AssetFile extends DeviceFileBase {
+interface AssetFile extends DeviceFileBase {
   type: 'asset';
   asset: MediaAsset;
 }

@@ -4,11 +4,9 @@ import { CoalescedTask } from '../../utils/coalesced-task';
 import { getOrCreate } from '../../utils/maps';
 import type { FileItem } from '../catalog/model';
 import { listLiveFiles } from '../catalog/queries';
-import { createTimeSlicer } from '../common/time-slicer';
+import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Core, Service } from '../core';
 import { getMediaKind } from './media-kind';
-
-const FILES_PER_YIELD_CHECK = 200;
 
 export interface PhotoDay {
   /** Midnight UTC of the calendar day, so it is formatted in UTC. */
@@ -82,22 +80,18 @@ export class PhotoTimeline implements Service {
     };
 
     if (changedFileIds) {
-      for (const [index, fileId] of [...changedFileIds].entries()) {
-        if (index % FILES_PER_YIELD_CHECK === 0) await yieldIfDue();
+      await forEachInSlices(ports.clock, [...changedFileIds], (fileId) => {
         const previousDate = this.datesByFileId.get(fileId);
         if (previousDate !== undefined) getOrCreate(addedFilesByDate, previousDate, () => []);
         this.datesByFileId.delete(fileId);
         const file = catalog.getFile(fileId);
         if (file && catalog.isFileLive(file)) addFile(file);
-      }
+      });
       if (addedFilesByDate.size === 0) return;
     } else {
       this.daysByDate.clear();
       this.datesByFileId.clear();
-      for (const [index, file] of listLiveFiles(catalog).entries()) {
-        if (index % FILES_PER_YIELD_CHECK === 0) await yieldIfDue();
-        addFile(file);
-      }
+      await forEachInSlices(ports.clock, listLiveFiles(catalog), addFile);
     }
 
     for (const [date, addedFiles] of addedFilesByDate) {

@@ -34,7 +34,7 @@ function enqueueDownloads(device, fileId, count, origin = 'user') {
   return device.engine.transfers.enqueueDownloads(requests);
 }
 
-test.each(['plain', 'encrypted'])('a %s upload holds only a part of its chunk', async (mode) => {
+test.each(['plain', 'encrypted'])('an upload holds only a part of its %s chunk', async (mode) => {
   const pool = await createTestPool([{ pieceBytes: 5 * MIB }], { boost: true });
   if (mode === 'encrypted') await pool.device.engine.keyring.setUp('a long password');
 

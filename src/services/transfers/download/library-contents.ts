@@ -2,6 +2,7 @@ import type { Ports } from '../../../ports';
 import { getOrCreate } from '../../../utils/maps';
 import type { FileItem } from '../../catalog/model';
 import { hashFile } from '../../common/hash-file';
+import { deleteTemporaryResources } from '../../device-files/open-file';
 import { getLocalNameKey, toSafeLocalName } from './local-names';
 
 const PAGE_SIZE = 500;
@@ -54,8 +55,7 @@ export class LibraryContents {
       if (!uri || (await files.statFile(uri))?.sizeBytes !== sizeBytes) return false;
       return (await hashFile(this.ports, { uri, sizeBytes })) === sha256;
     } finally {
-      const temporaryResources = asset.resources.filter(({ isTemporary }) => isTemporary);
-      await Promise.all(temporaryResources.map(({ uri }) => files.deleteEntry(uri)));
+      await deleteTemporaryResources(this.ports, asset.resources);
     }
   }
 }

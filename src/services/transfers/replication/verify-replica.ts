@@ -9,7 +9,7 @@ import type { TransferContext } from '../transfer-context';
  * `metadata` accepts the provider's size where it has no hash. `hash` then reads the bytes back.
  * `bytes` always reads them back.
  */
-export type VerificationDepth = 'metadata' | 'hash' | 'bytes';
+type VerificationDepth = 'metadata' | 'hash' | 'bytes';
 
 interface VerifyOptions {
   depth: VerificationDepth;
