@@ -41,6 +41,7 @@ export async function runBackup(
   if (!source) throw new EngineError('sourceNotPermitted');
   await ledger.ensureLoaded();
   const hasLocationAccess = (await ports.permissions.getStatus('mediaLocation')) !== 'denied';
+  await context.catalog.prepareLookups();
   const classifier = new FileClassifier(context, hasLocationAccess);
 
   const backedUpFiles: DeviceFile[] = [];

@@ -5,7 +5,7 @@ import { Emitter } from '../../utils/emitter';
 import { getOrCreate } from '../../utils/maps';
 import { createFlag, createReplicaFields, encodeReplica, getReplicaPath } from './file-fields';
 import { FileLookup } from './file-lookup';
-import { FolderContents, type FolderStats } from './folder-contents';
+import { FolderContents, type FolderStats, type UpperBounds } from './folder-contents';
 import { FolderTree } from './folder-tree';
 import {
   ROOT_FOLDER_ID,
@@ -53,6 +53,7 @@ export class Catalog {
     (file) => file.sizeBytes,
     () => this.listStoredFiles(),
   );
+  private lookupBuild: Promise<void> | undefined;
   private readonly versionsByFile = new Map<string, Version[]>();
   private purgedHashes: Set<string> | null = null;
   private readonly tables = new Map<string, Table<object>>();
@@ -95,7 +96,7 @@ export class Catalog {
     return type === 'file' ? this.getFile(id) : this.getFolder(id);
   }
 
-  /** Unsorted, and without the files that were themselves trashed. */
+  /** The most recently changed last, and without the files that were themselves trashed. */
   listFiles(folderId: string): FileItem[] {
     return this.contents.listFiles(folderId);
   }
@@ -103,6 +104,16 @@ export class Catalog {
   /** Every file that has a version, including trashed and system files. */
   listAllFiles(): FileItem[] {
     return this.listStoredFiles().map(this.contents.resolveFile);
+  }
+
+  /** Visits the records of `listAllFiles` without blocking. A `folderId` may name no folder. */
+  forEachFileInSlices(visitFile: (file: FileItem) => void): Promise<void> {
+    return this.records.forEachEntryInSlices(FILE_KIND, ({ file }) => file && visitFile(file));
+  }
+
+  /** False if no file of `listFiles(folderId)` has a `field` above `value`. */
+  mayHaveFileAbove(folderId: string, field: keyof UpperBounds, value: number): boolean {
+    return this.contents.mayHaveFileAbove(folderId, field, value);
   }
 
   getFolderStats(folderId: string): FolderStats {
@@ -163,6 +174,17 @@ export class Catalog {
 
   findFolderByName(parentId: string, name: string): Folder | undefined {
     return this.tree.findSubfolder(parentId, sanitizeName(name));
+  }
+
+  /** Await this before a lookup by hash or size, the first of which otherwise indexes the whole pool. */
+  prepareLookups(): Promise<void> {
+    this.lookupBuild ??= this.buildLookups();
+    return this.lookupBuild;
+  }
+
+  /** The files of each content that more than one has, including trashed and system files. */
+  listSameHashGroups(): FileItem[][] {
+    return this.filesByHash.listGroups().map((files) => files.map(this.contents.resolveFile));
   }
 
   /** Matches current versions, including those of trashed and system files. */
@@ -285,9 +307,15 @@ export class Catalog {
     return forEachBatch(items, (batch) => this.batchChanges(() => batch.forEach(mutate)));
   }
 
+  private async buildLookups(): Promise<void> {
+    for (const lookup of [this.filesByHash, this.filesBySize]) {
+      await lookup.buildInSlices((visitFile) => this.forEachFileInSlices(visitFile));
+    }
+  }
+
   private listStoredFiles(): FileItem[] {
     const files: FileItem[] = [];
-    this.records.getEntries(FILE_KIND).forEach(({ file }) => file && files.push(file));
+    this.records.forEachEntry(FILE_KIND, ({ file }) => file && files.push(file));
     return files;
   }
 

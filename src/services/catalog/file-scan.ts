@@ -69,13 +69,12 @@ export class FileScan<T> {
     const { records, ports } = this.catalog;
     const { sequence } = records;
     const accountIds = this.rules.listAccountIds().sort();
-    const entries =
-      accountIds.join() === this.scannedAccountsKey
-        ? records.listEntriesSince(this.scannedSequence)
-        : Array.from(records.getEntries(FILE_KIND).values());
-    await forEachInSlices(ports.clock, entries, (entry) => {
+    const scanEntry = (entry: RecordEntry) => {
       if (entry.page.kind === FILE_KIND) this.scanFile(entry, accountIds);
-    });
+    };
+    await (accountIds.join() === this.scannedAccountsKey
+      ? forEachInSlices(ports.clock, records.listEntriesSince(this.scannedSequence), scanEntry)
+      : records.forEachEntryInSlices(FILE_KIND, scanEntry));
     this.scannedSequence = sequence;
     this.scannedAccountsKey = accountIds.join();
   }

@@ -12,25 +12,51 @@ export interface FolderStats {
   sizeBytes: number;
 }
 
+export type UpperBounds = Pick<FileItem, 'createdAt' | 'sizeBytes'>;
+
 /** The untrashed files whose records name one folder. */
 class FileGroup {
-  readonly files = new Set<FileItem>();
   readonly byName = new FileLookup(
     (file) => file.name,
-    () => Array.from(this.files),
+    () => this.listFiles(),
   );
+  /** Removing a file does not lower them. */
+  readonly upperBounds: UpperBounds = { createdAt: -Infinity, sizeBytes: -Infinity };
+  fileCount = 0;
   sizeBytes = 0;
 
+  /** On Hermes, an array is several times faster than a set to fill and to copy. */
+  private files: FileItem[] = [];
+  /** Still in `files`, until that is next read. */
+  private readonly removedFiles = new Set<FileItem>();
+
+  /** In the order in which they were added. */
+  listFiles(): FileItem[] {
+    if (this.removedFiles.size > 0) this.compactFiles();
+    return this.files.slice();
+  }
+
   addFile(file: FileItem): void {
-    this.files.add(file);
+    const { upperBounds } = this;
+    if (file.createdAt > upperBounds.createdAt) upperBounds.createdAt = file.createdAt;
+    if (file.sizeBytes > upperBounds.sizeBytes) upperBounds.sizeBytes = file.sizeBytes;
+    this.files.push(file);
     this.byName.addFile(file);
+    this.fileCount++;
     this.sizeBytes += file.sizeBytes;
   }
 
   removeFile(file: FileItem): void {
-    this.files.delete(file);
+    this.removedFiles.add(file);
     this.byName.removeFile(file);
+    this.fileCount--;
     this.sizeBytes -= file.sizeBytes;
+    if (this.removedFiles.size > this.fileCount) this.compactFiles();
+  }
+
+  private compactFiles(): void {
+    this.files = this.files.filter((file) => !this.removedFiles.has(file));
+    this.removedFiles.clear();
   }
 }
 
@@ -57,9 +83,13 @@ export class FolderContents {
   };
 
   listFiles(folderId: string): FileItem[] {
-    const files: FileItem[] = [];
-    for (const group of this.listGroups(folderId)) group.files.forEach((file) => files.push(file));
-    return folderId === ROOT_FOLDER_ID ? files.map(this.resolveFile) : files;
+    const groups = this.listGroups(folderId);
+    if (folderId !== ROOT_FOLDER_ID) return groups[0]?.listFiles() ?? [];
+    return groups.flatMap((group) => group.listFiles()).map(this.resolveFile);
+  }
+
+  mayHaveFileAbove(folderId: string, field: keyof UpperBounds, value: number): boolean {
+    return this.listGroups(folderId).some((group) => group.upperBounds[field] > value);
   }
 
   findFile(folderId: string, name: string): FileItem | undefined {
@@ -72,7 +102,7 @@ export class FolderContents {
     return getOrCreate(this.statsByFolder, folderId, () => {
       const stats = { fileCount: 0, folderCount: 0, sizeBytes: 0 };
       for (const group of this.listGroups(folderId)) {
-        stats.fileCount += group.files.size;
+        stats.fileCount += group.fileCount;
         stats.sizeBytes += group.sizeBytes;
       }
       for (const subfolder of this.tree.listSubfolders(folderId)) {
@@ -119,8 +149,15 @@ export class FolderContents {
   private getGroups(): Map<string, FileGroup> {
     if (this.groupsByFolder) return this.groupsByFolder;
     const groups = new Map<string, FileGroup>();
-    this.records.getEntries(FILE_KIND).forEach(({ file }) => {
-      if (file?.trashedAt === null) getOrCreate(groups, file.folderId, createGroup).addFile(file);
+    // Consecutive files usually share a folder, which saves most lookups.
+    let last: { folderId: string; group: FileGroup } | undefined;
+    this.records.forEachEntry(FILE_KIND, ({ file }) => {
+      if (file?.trashedAt !== null) return;
+      const { folderId } = file;
+      if (last?.folderId !== folderId) {
+        last = { folderId, group: getOrCreate(groups, folderId, createGroup) };
+      }
+      last.group.addFile(file);
     });
     this.groupsByFolder = groups;
     return groups;

@@ -74,8 +74,13 @@ export class FolderTree {
 
   /** Leaves out the subfolders that were themselves trashed. */
   listSubfolders(parentId: string): Folder[] {
-    const groups = Array.from(this.getTree().childrenByParent.get(parentId)?.values() ?? []);
-    return groups.flat().filter((folder) => folder.trashedAt === null);
+    const subfolders: Folder[] = [];
+    this.getTree()
+      .childrenByParent.get(parentId)
+      ?.forEach((namesakes) => {
+        for (const folder of namesakes) if (folder.trashedAt === null) subfolders.push(folder);
+      });
+    return subfolders;
   }
 
   findSubfolder(parentId: string, name: string): Folder | undefined {

@@ -1,4 +1,4 @@
-import { getOrCreate } from '../../utils/maps';
+import { forEachInSlices } from '../common/time-slicer';
 import type { Catalog } from './catalog';
 import { listFolderTree } from './folders';
 import { ROOT_FOLDER_ID, type FileItem } from './model';
@@ -30,14 +30,15 @@ function listTopFiles(
     files.sort((a, b) => b[field] - a[field]).slice(0, limit);
   let candidates: FileItem[] = [];
   let threshold = -Infinity;
-  // Files are listed roughly oldest first, so the reverse order raises the threshold early.
-  listLiveFiles(catalog)
-    .reverse()
-    .forEach((file) => {
-      if (file[field] <= threshold || candidates.push(file) < 2 * limit) return;
+  for (const { id } of listFolderTree(catalog, ROOT_FOLDER_ID)) {
+    if (!catalog.mayHaveFileAbove(id, field, threshold)) continue;
+    // Files are listed roughly oldest first, so the reverse order raises the threshold early.
+    for (const file of catalog.listFiles(id).reverse()) {
+      if (file[field] <= threshold || candidates.push(file) < 2 * limit) continue;
       candidates = selectTop(candidates);
       threshold = candidates[limit - 1]?.[field] ?? threshold;
-    });
+    }
+  }
   return selectTop(candidates);
 }
 
@@ -51,25 +52,23 @@ export function listLargestFiles(catalog: Catalog, limit: number): FileItem[] {
 }
 
 export function listStarredFiles(catalog: Catalog): FileItem[] {
-  return listLiveFiles(catalog).filter((file) => file.starred);
+  return listFolderTree(catalog, ROOT_FOLDER_ID).flatMap(({ id }) =>
+    catalog.listFiles(id).filter((file) => file.starred),
+  );
 }
 
 /** Groups of live, non-empty files with one content, the most reclaimable first. */
-export function listDuplicateGroups(catalog: Catalog): DuplicateGroup[] {
-  const firstFiles = new Map<string, FileItem>();
-  const groups = new Map<string, DuplicateGroup>();
-  listLiveFiles(catalog).forEach((file) => {
-    const { sha256, sizeBytes } = file;
-    const first = getOrCreate(firstFiles, sha256, () => file);
-    if (first === file || sizeBytes === 0) return;
-    const group = getOrCreate(groups, sha256, () => ({
-      sha256,
-      files: [first],
-      reclaimableBytes: 0,
-    }));
-    group.files.push(file);
-    group.reclaimableBytes += sizeBytes;
+export async function listDuplicateGroups(catalog: Catalog): Promise<DuplicateGroup[]> {
+  await catalog.prepareLookups();
+  const groups: DuplicateGroup[] = [];
+  await forEachInSlices(catalog.ports.clock, catalog.listSameHashGroups(), (sameHashFiles) => {
+    const files = sameHashFiles
+      .filter((file) => file.sizeBytes > 0 && catalog.isFileLive(file))
+      .sort((left, right) => left.createdAt - right.createdAt);
+    const [, duplicate] = files;
+    if (!duplicate) return;
+    const reclaimableBytes = (files.length - 1) * duplicate.sizeBytes;
+    groups.push({ sha256: duplicate.sha256, files, reclaimableBytes });
   });
-  groups.forEach(({ files }) => files.sort((left, right) => left.createdAt - right.createdAt));
-  return Array.from(groups.values()).sort((a, b) => b.reclaimableBytes - a.reclaimableBytes);
+  return groups.sort((left, right) => right.reclaimableBytes - left.reclaimableBytes);
 }

@@ -69,7 +69,7 @@ export type EntryRow = [
   tags: RecordTag[] | null,
 ];
 
-export function encodeEntryRow(entry: RecordEntry, tags: RecordTag[]): EntryRow {
+export function encodeEntryRow(entry: Omit<RecordEntry, 'page'>, tags?: RecordTag[]): EntryRow {
   const { file } = entry;
   const fileRow: FileRow | null = file && [
     file.folderId,
@@ -87,7 +87,7 @@ export function encodeEntryRow(entry: RecordEntry, tags: RecordTag[]): EntryRow 
     file.captureOffsetMinutes,
     file.durationMs,
   ];
-  return [entry.id, entry.json.length, entry.sequence, fileRow, tags.length > 0 ? tags : null];
+  return [entry.id, entry.json.length, entry.sequence, fileRow, tags ?? null];
 }
 
 /** Shares the strings that equal those of `previous`, the preceding file, to save memory. */

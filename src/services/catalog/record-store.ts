@@ -5,6 +5,7 @@ import { Emitter } from '../../utils/emitter';
 import { parseJson } from '../../utils/json';
 import { getOrCreate } from '../../utils/maps';
 import { createId } from '../common/ids';
+import { createTimeSlicer } from '../common/time-slicer';
 import { decodeFile, type FileView } from './file-view';
 import { LogicalClock } from './logical-clock';
 import type { FileItem } from './model';
@@ -47,10 +48,11 @@ export class RecordStore {
 
   private readonly entriesByKind = new Map<string, Map<string, RecordEntry>>();
   private readonly entriesByTag = new Map<RecordTag, Set<RecordEntry>>();
+  private readonly tagsByFileId = new Map<string, RecordTag[]>();
   /** The entry of each change since `load`; the last element has the current `sequence`. */
   private readonly changeLog: RecordEntry[] = [];
   private readonly lastPageByKind = new Map<string, RecordPage>();
-  private pageCount = 0;
+  private pages: RecordPage[] = [];
   private dirtyPages = new Set<RecordPage>();
   private readonly cache: PageCache;
   private readonly saveTask = new CoalescedTask(() => this.saveDirtyPages());
@@ -70,7 +72,9 @@ export class RecordStore {
     if (this.cacheId !== '') return;
     for (const map of [this.entriesByKind, this.entriesByTag, this.lastPageByKind, this.dirtyPages])
       map.clear();
-    this.pageCount = this.totalLength = 0;
+    this.tagsByFileId.clear();
+    this.pages = [];
+    this.totalLength = 0;
 
     const saved = await this.cache.loadPages((sections) => this.loadPage(sections));
     const metadata = metadataSchema.safeParse(saved).data;
@@ -98,8 +102,25 @@ export class RecordStore {
 
   listEntries(): RecordEntry[] {
     const all: RecordEntry[] = [];
-    this.entriesByKind.forEach((entries) => entries.forEach((entry) => all.push(entry)));
+    for (const kind of this.entriesByKind.keys())
+      this.forEachEntry(kind, (entry) => all.push(entry));
     return all;
+  }
+
+  /** On Hermes, faster than iterating over `getEntries`. */
+  forEachEntry(kind: string, visitEntry: (entry: RecordEntry) => void): void {
+    for (const page of this.pages) {
+      if (page.kind === kind) for (const entry of page.entries) visitEntry(entry);
+    }
+  }
+
+  /** Does not block the event loop. May miss the entries that are created meanwhile. */
+  async forEachEntryInSlices(kind: string, visitEntry: (entry: RecordEntry) => void) {
+    const yieldIfDue = createTimeSlicer(this.ports.clock);
+    for (const page of this.pages.filter((candidate) => candidate.kind === kind)) {
+      await yieldIfDue();
+      for (const entry of page.entries) visitEntry(entry);
+    }
   }
 
   getTaggedEntries(tag: RecordTag): Set<RecordEntry> {
@@ -109,11 +130,14 @@ export class RecordStore {
   /** The entries that changed after `sequence`, the least recently changed first. */
   listEntriesSince(sequence: number): RecordEntry[] {
     const logIndex = sequence - this.loadedSequence;
-    const entries =
-      logIndex >= 0
-        ? Array.from(new Set(this.changeLog.slice(logIndex)))
-        : this.listEntries().filter((entry) => entry.sequence > sequence);
-    return entries.sort((left, right) => left.sequence - right.sequence);
+    if (logIndex >= 0) {
+      const isLatestChange = (entry: RecordEntry, index: number) =>
+        entry.sequence === sequence + index + 1;
+      return this.changeLog.slice(logIndex).filter(isLatestChange);
+    }
+    return this.listEntries()
+      .filter((entry) => entry.sequence > sequence)
+      .sort((left, right) => left.sequence - right.sequence);
   }
 
   readFields(kind: string, id: string): Field[] {
@@ -162,10 +186,8 @@ export class RecordStore {
       if (tags.includes(tag)) this.getTaggedEntries(tag).add(entry);
       else this.getTaggedEntries(tag).delete(entry);
     }
-  }
-
-  private getTags(entry: RecordEntry): RecordTag[] {
-    return RECORD_TAGS.filter((tag) => this.getTaggedEntries(tag).has(entry));
+    if (tags.length > 0) this.tagsByFileId.set(entry.id, tags);
+    else this.tagsByFileId.delete(entry.id);
   }
 
   private countStoredBytes(view: FileView, sign: 1 | -1): void {
@@ -188,7 +210,8 @@ export class RecordStore {
   }
 
   private createPage(kind: string): RecordPage {
-    const page = { index: this.pageCount++, kind, entries: [] };
+    const page = { index: this.pages.length, kind, entries: [] };
+    this.pages.push(page);
     this.lastPageByKind.set(kind, page);
     return page;
   }
@@ -217,17 +240,26 @@ export class RecordStore {
     this.totalLength += offset;
   }
 
+  /** All pages are captured at one instant, so the slow part is left to the returned function. */
+  private capturePage({ index, kind, entries }: RecordPage): [number, () => string[]] {
+    const hasTags = kind === FILE_KIND && this.tagsByFileId.size > 0;
+    const captured = entries.map(({ id, json, sequence, file }) => {
+      const tags = hasTags ? this.tagsByFileId.get(id) : undefined;
+      return { id, json, sequence, file, tags };
+    });
+    const serialize = () => [
+      JSON.stringify([kind, captured.map((entry) => encodeEntryRow(entry, entry.tags))]),
+      // On Hermes, `join` would give a UTF-16 string of twice the size.
+      captured.reduce((text, { json }) => text + json, ''),
+    ];
+    return [index, serialize];
+  }
+
   private async saveDirtyPages(): Promise<void> {
     const pages = this.dirtyPages;
     if (pages.size === 0) return;
     this.dirtyPages = new Set();
-    const contents = Array.from(pages, ({ index, kind, entries }): [number, () => string[]] => {
-      const rows = entries.map((entry) => encodeEntryRow(entry, this.getTags(entry)));
-      const records = entries.map((entry) => entry.json);
-      // On Hermes, `join` would give a UTF-16 string of twice the size.
-      const concatRecords = () => records.reduce((text, json) => text + json, '');
-      return [index, () => [JSON.stringify([kind, rows]), concatRecords()]];
-    });
+    const contents = Array.from(pages, (page) => this.capturePage(page));
     try {
       await this.cache.savePages(contents, {
         cacheId: this.cacheId,

@@ -1,4 +1,7 @@
+import type { Clock } from '../../ports/device';
 import { MAX_FILE_COUNT } from '../common/limits';
+import { sortInSlices } from '../common/sliced-sort';
+import { createTimeSlicer, mapInSlices } from '../common/time-slicer';
 import type { Catalog } from './catalog';
 import { getFileKind } from './file-kind';
 import type { FileItem, Folder } from './model';
@@ -8,8 +11,6 @@ export interface SortOrder {
   sortDescending: boolean;
 }
 
-/** Above this many new files, one full sort is faster than inserting each. */
-const MAX_INSERT_COUNT = 200;
 const NON_ASCII = /[^ -~]/;
 /** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel marks. */
 const COMBINING_MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
@@ -80,42 +81,59 @@ function getItemKey({ name, id }: FileItem | Folder): string {
   return getNameKey(name) + '\0\0' + id;
 }
 
-const INDEX_RADIX = 36;
+/** Gives every time and size, also a negative one, the same number of digits. */
+const NUMBER_KEY_OFFSET = 2 ** 52 + 2 ** 51;
+const KEY_RADIX = 32;
 
-/** Sorts plain strings that end in each item's index, which Hermes does without calling back. */
-function sortByKey<T>(items: readonly T[], getKey: (item: T) => string): T[] {
-  return items
-    .map((item, index) => getKey(item) + '\0' + index.toString(INDEX_RADIX))
-    .sort()
-    .map((key) => items[parseInt(key.slice(key.lastIndexOf('\0') + 1), INDEX_RADIX)] as T);
+function getNumberKey(value: number): string {
+  return (value + NUMBER_KEY_OFFSET).toString(KEY_RADIX);
 }
 
-function sortByName<T extends FileItem | Folder>(items: readonly T[]): T[] {
-  return sortByKey(items, getItemKey);
+/** Ties are ordered by name. */
+export function getFileSortKey(file: FileItem, sortField: SortOrder['sortField']): string {
+  if (sortField === 'date') return getNumberKey(file.modifiedAt) + getItemKey(file);
+  if (sortField === 'size') return getNumberKey(file.sizeBytes) + getItemKey(file);
+  if (sortField === 'type') return getFileKind(file.mime) + file.mime + '\0' + getItemKey(file);
+  return getItemKey(file);
 }
 
-function sortByNumber<T extends FileItem | Folder>(
-  items: readonly T[],
-  getValue: (item: T) => number,
-): T[] {
-  return items.slice().sort((left, right) => {
-    const difference = getValue(left) - getValue(right);
-    if (difference !== 0) return difference;
-    const leftKey = getItemKey(left);
-    const rightKey = getItemKey(right);
-    return Number(leftKey > rightKey) - Number(leftKey < rightKey);
-  });
+/** Hermes sorts plain strings without calling back, so each key ends in its item's index. */
+function appendIndex(key: string, index: number): string {
+  return key + '\0' + index.toString(KEY_RADIX);
 }
 
-/** Returns a new array. Ties are ordered by name. */
+function findItemByKey<T>(items: readonly T[], key: string): T {
+  return items[parseInt(key.slice(key.lastIndexOf('\0') + 1), KEY_RADIX)] as T;
+}
+
+const KEY_ORDER = {
+  sortRun: (keys: string[]) => keys.sort(),
+  isBefore: (left: string, right: string) => left < right,
+};
+
+function sortByKey<T>(items: readonly T[], order: SortOrder, getKey: (item: T) => string): T[] {
+  const keys = items.map((item, index) => appendIndex(getKey(item), index));
+  const sorted = keys.sort().map((key) => findItemByKey(items, key));
+  return order.sortDescending ? sorted.reverse() : sorted;
+}
+
+/** Returns a new array. */
 export function sortFiles(files: readonly FileItem[], order: SortOrder): FileItem[] {
-  const sorted = {
-    name: () => sortByName(files),
-    date: () => sortByNumber(files, (file) => file.modifiedAt),
-    size: () => sortByNumber(files, (file) => file.sizeBytes),
-    type: () =>
-      sortByKey(files, (file) => getFileKind(file.mime) + file.mime + '\0' + getItemKey(file)),
-  }[order.sortField]();
+  return sortByKey(files, order, (file) => getFileSortKey(file, order.sortField));
+}
+
+/** Like `sortFiles`, but does not block the event loop. */
+export async function sortFilesInSlices(
+  clock: Clock,
+  files: readonly FileItem[],
+  order: SortOrder,
+): Promise<FileItem[]> {
+  const yieldIfDue = createTimeSlicer(clock);
+  const createKey = (file: FileItem, index: number) =>
+    appendIndex(getFileSortKey(file, order.sortField), index);
+  const keys = await mapInSlices(files, createKey, yieldIfDue);
+  const sortedKeys = await sortInSlices(keys, KEY_ORDER, yieldIfDue);
+  const sorted = await mapInSlices(sortedKeys, (key) => findItemByKey(files, key), yieldIfDue);
   return order.sortDescending ? sorted.reverse() : sorted;
 }
 
@@ -124,47 +142,11 @@ export function listSortedSubfolders(
   folderId: string,
   order: SortOrder,
 ): Folder[] {
-  const folders = catalog.tree.listSubfolders(folderId);
-  const sorted = {
-    name: () => sortByName(folders),
-    date: () => sortByNumber(folders, (folder) => folder.createdAt),
-    size: () => sortByNumber(folders, (folder) => catalog.getFolderStats(folder.id).sizeBytes),
-    type: () => sortByName(folders),
-  }[order.sortField]();
-  return order.sortDescending ? sorted.reverse() : sorted;
-}
-
-/** The index in `sortedFiles` before which `file` belongs. */
-function findInsertIndex(sortedFiles: FileItem[], file: FileItem, order: SortOrder): number {
-  let low = 0;
-  let high = sortedFiles.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    const [first] = sortFiles([file, ...sortedFiles.slice(middle, middle + 1)], order);
-    if (first === file) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}
-
-/**
- * Returns a `sortFiles` for a list that changes little between calls. It sorts only the files that
- * are new since the last call, and returns the same array when nothing has changed.
- */
-export function createFileSorter(order: SortOrder): (files: readonly FileItem[]) => FileItem[] {
-  let sortedFiles: FileItem[] = [];
-  return (files) => {
-    const newFiles = new Set(files);
-    const keptFiles = sortedFiles.filter((file) => newFiles.delete(file));
-    if (newFiles.size > MAX_INSERT_COUNT) {
-      sortedFiles = sortFiles(files, order);
-    } else if (newFiles.size > 0 || keptFiles.length < sortedFiles.length) {
-      for (const file of newFiles)
-        keptFiles.splice(findInsertIndex(keptFiles, file, order), 0, file);
-      sortedFiles = keptFiles;
-    }
-    return sortedFiles;
-  };
+  return sortByKey(catalog.tree.listSubfolders(folderId), order, (folder) => {
+    if (order.sortField === 'date') return getNumberKey(folder.createdAt) + getItemKey(folder);
+    if (order.sortField !== 'size') return getItemKey(folder);
+    return getNumberKey(catalog.getFolderStats(folder.id).sizeBytes) + getItemKey(folder);
+  });
 }
 
 /** A folder's untrashed subfolders and files, each sorted. */

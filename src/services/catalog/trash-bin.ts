@@ -19,7 +19,7 @@ export function listTrash(catalog: Catalog): TrashItem[] {
     const { sizeBytes } = catalog.getFolderStats(id);
     items.push({ type: 'folder', id, name, trashedAt, sizeBytes });
   });
-  catalog.records.getEntries(FILE_KIND).forEach(({ file }) => {
+  catalog.records.forEachEntry(FILE_KIND, ({ file }) => {
     if (!file || file.trashedAt === null) return;
     const { id, name, trashedAt, sizeBytes } = file;
     items.push({ type: 'file', id, name, trashedAt, sizeBytes });

@@ -58,7 +58,7 @@ function rankDuplicates(core: Core, files: FileItem[]): Duplicate[] {
 /** The most reclaimable first. */
 export async function listDuplicateSets(core: Core): Promise<DuplicateSet[]> {
   const sets: DuplicateSet[] = [];
-  await forEachBatch(listDuplicateGroups(core.catalog), (groups) => {
+  await forEachBatch(await listDuplicateGroups(core.catalog), (groups) => {
     for (const { sha256, files } of groups)
       sets.push({ sha256, duplicates: rankDuplicates(core, files) });
   });

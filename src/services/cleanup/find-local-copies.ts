@@ -62,6 +62,7 @@ export async function findLocalCopies(
   const { ports, ledger, catalog } = context;
   if (catalog.getTotals().fileCount === 0) return [];
   await ledger.ensureLoaded();
+  await catalog.prepareLookups();
   const sources: DeviceSource[] = [
     { type: 'media', collection: 'all' },
     ...directoryUris.map((uri) => ({ type: 'directory' as const, uri })),

@@ -3,6 +3,7 @@ import { yieldToEventLoop } from '../../utils/async';
 
 const SLICE_MS = 15;
 const ITEMS_PER_CLOCK_READ = 50;
+const MAPPED_ITEMS_PER_CLOCK_READ = 500;
 
 /** Returns a function to await in a long loop: it yields only when the time slice is used up. */
 export function createTimeSlicer(clock: Clock): () => Promise<void> {
@@ -25,4 +26,18 @@ export async function forEachInSlices<T>(
     await yieldIfDue();
     items.slice(start, start + ITEMS_PER_CLOCK_READ).forEach((item) => processItem(item));
   }
+}
+
+/** For a cheap `mapItem`. The steps of one computation share `yieldIfDue`. */
+export async function mapInSlices<T, Result>(
+  items: readonly T[],
+  mapItem: (item: T, index: number) => Result,
+  yieldIfDue: () => Promise<void>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (let index = 0; index < items.length; index++) {
+    if (index % MAPPED_ITEMS_PER_CLOCK_READ === 0) await yieldIfDue();
+    results[index] = mapItem(items[index] as T, index);
+  }
+  return results;
 }

@@ -1,32 +1,35 @@
 import { ignoreExpectedError, isEngineError } from '../common/errors';
-import { forEachInSlices } from '../common/time-slicer';
+import { createTimeSlicer } from '../common/time-slicer';
 import type { Core } from '../core';
 import { planCompaction, type PackUsage } from './compaction-plan';
 import { MAX_PACK_VALUE_COUNT, type PackValues } from './pack-format';
 import { getValueKey, type PackIndex } from './pack-index';
 import { getPackCopyCount, type PackTransfers } from './pack-transfers';
 
-/** The keys of the current versions of all files, including the trashed ones. */
-async function collectLiveKeys({ catalog, ports }: Core): Promise<Set<string>> {
-  const keys = new Set<string>();
-  await forEachInSlices(ports.clock, catalog.listAllFiles(), (file) =>
-    keys.add(getValueKey(file.sha256)),
-  );
-  return keys;
-}
-
-async function measureUsage(core: Core, index: PackIndex): Promise<PackUsage[]> {
+/** A value is live if it belongs to the current version of a file, also of a trashed one. */
+async function measureUsage(
+  { catalog, keyring, ports }: Core,
+  index: PackIndex,
+): Promise<PackUsage[]> {
   // Listed before the files, so that no pack is newer than the keys that it is compared with.
-  const packs = index.listPacks();
-  const liveKeys = await collectLiveKeys(core);
-  const hasPassword = core.keyring.store.getState().status === 'unlocked';
-  return packs.map(({ file: { id, sizeBytes, encrypted }, keys }) => {
+  const packFiles = index.listPackIds().flatMap((id) => catalog.getFile(id) ?? []);
+  const liveKeys = new Set<string>();
+  await catalog.forEachFileInSlices(({ sha256 }) => liveKeys.add(getValueKey(sha256)));
+  await index.prepareLookups();
+
+  const hasPassword = keyring.store.getState().status === 'unlocked';
+  const yieldIfDue = createTimeSlicer(ports.clock);
+  const usage: PackUsage[] = [];
+  for (const { id, sizeBytes, encrypted } of packFiles) {
+    await yieldIfDue();
+    const keys = index.listKeys(id);
     const liveCount = keys.filter(
       (key) => liveKeys.has(key) && index.findPackId(key) === id,
     ).length;
     const isStale = liveCount < keys.length || (hasPassword && !encrypted);
-    return { id, sizeBytes, liveCount, isStale };
-  });
+    usage.push({ id, sizeBytes, liveCount, isStale });
+  }
+  return usage;
 }
 
 async function mergePacks(
@@ -35,6 +38,7 @@ async function mergePacks(
   packTransfers: PackTransfers,
   packIds: string[],
 ): Promise<void> {
+  await catalog.prepareLookups();
   const liveValues: PackValues = new Map();
   for (const packId of packIds) {
     const values = await packTransfers.fetchPack(packId, { origin: 'system' }).catch((error) => {

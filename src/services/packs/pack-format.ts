@@ -1,5 +1,6 @@
 /** The byte layout of a pack, as docs/format.md describes it. */
-import { bytesToHex, concatBytes, hexToBytes } from '@noble/hashes/utils.js';
+import { fromHex, toHex } from '@exodus/bytes/hex.js';
+import { concatBytes } from '@noble/hashes/utils.js';
 import type { ByteRange } from '../../ports/storage';
 import { MIB } from '../../utils/bytes';
 
@@ -27,7 +28,7 @@ export function encodePack(values: PackValues): Uint8Array {
   view.setUint32(4, values.size);
   Array.from(values).forEach(([sha256, value], index) => {
     const rowOffset = getHeaderLength(index);
-    header.set(hexToBytes(sha256), rowOffset);
+    header.set(fromHex(sha256), rowOffset);
     view.setUint32(rowOffset + HASH_BYTES, value.length);
   });
   return concatBytes(header, ...values.values());
@@ -43,7 +44,7 @@ export function decodePackHeader(bytes: Uint8Array): Map<string, ByteRange> {
   for (let index = 0; index < valueCount; index++) {
     const rowOffset = getHeaderLength(index);
     const length = view.getUint32(rowOffset + HASH_BYTES);
-    ranges.set(bytesToHex(bytes.subarray(rowOffset, rowOffset + HASH_BYTES)), { offset, length });
+    ranges.set(toHex(bytes.subarray(rowOffset, rowOffset + HASH_BYTES)), { offset, length });
     offset += length;
   }
   return ranges;

@@ -7,6 +7,7 @@ import { CoalescedTask } from '../../utils/coalesced-task';
 import { createThrottle } from '../../utils/throttle';
 import { ignoreExpectedError } from '../common/errors';
 import { FileCache } from '../common/file-cache';
+import { createTimeSlicer } from '../common/time-slicer';
 import type { Core, Service } from '../core';
 import { compactPacks } from './compact-packs';
 import {
@@ -110,8 +111,13 @@ export class PackStore implements Service {
     await Promise.race([this.flush(), sleep(BACKGROUND_FLUSH_TIMEOUT_MS, signal)]);
   }
 
+  /** Without this, the first `hasValue` that finds nothing reads every pack's keys in one pass. */
+  prepareLookups(): Promise<void> {
+    return this.index.prepareLookups();
+  }
+
   hasValue(sha256: string): boolean {
-    return this.pendingValues.hasValue(sha256) || this.findPackId(sha256) !== undefined;
+    return this.pendingValues.hasValue(sha256) || this.index.hasKey(getValueKey(sha256));
   }
 
   /** Supersedes an earlier value. Resolves once the value is durable on this device. */
@@ -174,12 +180,9 @@ export class PackStore implements Service {
     task.requestRun().catch(ignoreExpectedError(this.core.ports));
   }
 
-  private findPackId(sha256: string): string | undefined {
-    return this.index.findPackId(getValueKey(sha256));
-  }
-
   private async readPackedValue(sha256: string, options: ReadOptions): Promise<Uint8Array | null> {
-    const packId = this.findPackId(sha256);
+    await this.prepareLookups();
+    const packId = this.index.findPackId(getValueKey(sha256));
     if (!packId) return null;
     const uri = await this.packTransfers.fetchPackUri(packId, options);
     const range = (await this.readHeader(packId, uri)).get(sha256);
@@ -188,6 +191,7 @@ export class PackStore implements Service {
 
   /** False if the file is gone, or if another device or an interrupted run has stored the value. */
   private async needsUpload(sha256: string, value: Uint8Array): Promise<boolean> {
+    await this.core.catalog.prepareLookups();
     if (this.core.catalog.findFilesByHash(sha256).length === 0) return false;
     const packedValue = await this.readPackedValue(sha256, { origin: 'system' }).catch(() => null);
     return !packedValue || !equalBytes(packedValue, value);
@@ -208,15 +212,20 @@ export class PackStore implements Service {
       this.resumedUploadIds.splice(0).map((id) => transfers.waitForTransfer(id)),
     );
 
+    const yieldIfDue = createTimeSlicer(this.core.ports.clock);
     const batch: PackValues = new Map();
     let batchBytes = 0;
     const uploadBatch = async () => {
       if (batch.size > 0) await this.packTransfers.uploadPack(batch);
-      for (const [sha256, value] of batch) await this.pendingValues.removeValue(sha256, value);
+      for (const [sha256, value] of batch) {
+        await yieldIfDue();
+        await this.pendingValues.removeValue(sha256, value);
+      }
       batch.clear();
       batchBytes = 0;
     };
     for (const sha256 of this.pendingValues.listHashes()) {
+      await yieldIfDue();
       const value = await this.pendingValues.readValue(sha256);
       if (!value) continue;
       if (!(await this.needsUpload(sha256, value))) {

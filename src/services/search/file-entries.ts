@@ -2,11 +2,10 @@ import type { Clock } from '../../ports/device';
 import { splitRange } from '../../utils/bytes';
 import { getFileKind, type FileKind } from '../catalog/file-kind';
 import type { FileItem } from '../catalog/model';
-import { createTimeSlicer } from '../common/time-slicer';
+import { mergeInSlices, sortInSlices } from '../common/sliced-sort';
+import { createTimeSlicer, mapInSlices } from '../common/time-slicer';
 import { foldSearchText } from './search-terms';
 
-/** Creating and sorting as many entries takes under 10 ms on Hermes. */
-const BATCH_LENGTH = 1000;
 const BLOCK_LENGTH = 128;
 
 /** What a search compares for one live file. */
@@ -37,6 +36,11 @@ function createEntry(file: FileItem): FileEntry {
   return { file, foldedName, words: '', kind: getFileKind(file.mime), time: getFileTime(file) };
 }
 
+const NEWEST_FIRST = {
+  sortRun: (entries: FileEntry[]) => entries.sort((left, right) => right.time - left.time),
+  isBefore: (left: FileEntry, right: FileEntry) => left.time > right.time,
+};
+
 /** Builds lists of entries, newest first, without blocking the event loop. */
 export class EntryListBuilder {
   private readonly yieldIfDue;
@@ -45,31 +49,13 @@ export class EntryListBuilder {
     this.yieldIfDue = createTimeSlicer(clock);
   }
 
-  /** A merge sort, because `Array.sort` cannot yield. */
   async createEntries(files: readonly FileItem[]): Promise<FileEntry[]> {
-    await this.yieldIfDue();
-    if (files.length <= BATCH_LENGTH) {
-      return files.map(createEntry).sort((left, right) => right.time - left.time);
-    }
-    const middle = Math.floor(files.length / 2);
-    return this.mergeEntries(
-      await this.createEntries(files.slice(0, middle)),
-      await this.createEntries(files.slice(middle)),
-    );
+    const entries = await mapInSlices(files, createEntry, this.yieldIfDue);
+    return sortInSlices(entries, NEWEST_FIRST, this.yieldIfDue);
   }
 
-  async mergeEntries(left: FileEntry[], right: FileEntry[]): Promise<FileEntry[]> {
-    const merged: FileEntry[] = [];
-    let rightIndex = 0;
-    const appendEntry = (entry: FileEntry) => {
-      for (let next = right[rightIndex]; next && next.time > entry.time; next = right[rightIndex]) {
-        merged.push(next);
-        rightIndex++;
-      }
-      merged.push(entry);
-    };
-    await this.forEachBlock(left, (block) => block.forEach(appendEntry));
-    return merged.concat(right.slice(rightIndex));
+  mergeEntries(left: FileEntry[], right: FileEntry[]): Promise<FileEntry[]> {
+    return mergeInSlices(left, right, NEWEST_FIRST, this.yieldIfDue);
   }
 
   async filterEntries(entries: FileEntry[], isKept: (entry: FileEntry) => boolean) {

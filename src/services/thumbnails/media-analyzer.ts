@@ -35,6 +35,7 @@ export class MediaAnalyzer {
     }
 
     const needsDuration = kind === 'video' && file.durationMs === null;
+    await this.packs.prepareLookups();
     if (this.packs.hasValue(file.sha256) && !needsDuration) return;
     const thumbnail = await this.decodeQueue.add(() => this.decodeFile(file.sha256, uri, kind));
     if (!thumbnail) return;

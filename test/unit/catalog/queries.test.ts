@@ -89,7 +89,7 @@ test('duplicate groups count only live files with content', async () => {
     addFile(catalog, 'a', { version: createVersion(content) }),
   );
   await trashItems(catalog, [toFileRef(files[2])]);
-  expect(listDuplicateGroups(catalog)).toEqual([
+  expect(await listDuplicateGroups(catalog)).toEqual([
     { sha256: hashText('same'), files: files.slice(0, 2), reclaimableBytes: 4 },
   ]);
 });

@@ -2,13 +2,12 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceState } from '../../../ports/device';
 import { onAbort, sleep } from '../../../utils/async';
-import { splitRange } from '../../../utils/bytes';
 import { CoalescedTask } from '../../../utils/coalesced-task';
 import { Emitter } from '../../../utils/emitter';
 import { createThrottle } from '../../../utils/throttle';
 import type { FileItem } from '../../catalog/model';
 import { ignoreExpectedError } from '../../common/errors';
-import { createTimeSlicer } from '../../common/time-slicer';
+import { createTimeSlicer, forEachInSlices } from '../../common/time-slicer';
 import type { Core, Service } from '../../core';
 import type { PackStore } from '../../packs/pack-store';
 import type { ContentSource } from './content-source';
@@ -21,7 +20,6 @@ const RETRY_DELAY_MS = 2 * millisecondsInMinute;
 const BATTERY_PAUSE_MS = 1000;
 /** Leaves most of a scheduled run to backup and the index. */
 const MAX_BACKGROUND_RUN_MS = 2 * millisecondsInMinute;
-const FILES_PER_YIELD_CHECK = 500;
 
 export interface RecognitionProgress {
   /** Files finished since the queue was last empty. */
@@ -65,7 +63,7 @@ export class TextRecognition implements Service {
 
   constructor(
     private readonly core: Core,
-    packs: PackStore,
+    private readonly packs: PackStore,
     private readonly source: ContentSource,
   ) {
     this.recognizer = new FileRecognizer(core, packs, source);
@@ -163,22 +161,22 @@ export class TextRecognition implements Service {
     this.scheduleRun();
   }
 
-  private async queueChangedFiles(yieldIfDue: () => Promise<void>): Promise<void> {
-    const { catalog } = this.core;
-    const fileIds = this.changedFileIds
-      ? [...this.changedFileIds]
-      : catalog.listAllFiles().map(({ id }) => id);
+  private async queueChangedFiles(): Promise<void> {
+    const { catalog, ports } = this.core;
+    const { changedFileIds } = this;
     this.changedFileIds = new Set();
-    for (const { offset, length } of splitRange(0, fileIds.length, FILES_PER_YIELD_CHECK)) {
-      await yieldIfDue();
-      const isAllowed = this.recognizer.gate.isAllowed();
-      for (const fileId of fileIds.slice(offset, offset + length)) {
-        const file = catalog.getFile(fileId);
-        if (!file || !this.recognizer.needsRecognition(file)) continue;
-        const needsConsent = !isAllowed && this.recognizer.needsImageRecognizer(file);
-        this.queue.addFile(fileId, needsConsent ? 'consent' : null);
-      }
-    }
+    await this.packs.prepareLookups();
+    await (changedFileIds
+      ? forEachInSlices(ports.clock, [...changedFileIds], (id) => this.queueFile(id))
+      : catalog.forEachFileInSlices(({ id }) => this.queueFile(id)));
+  }
+
+  private queueFile(fileId: string): void {
+    const { recognizer } = this;
+    const file = this.core.catalog.getFile(fileId);
+    if (!file || !recognizer.needsRecognition(file)) return;
+    const needsConsent = !recognizer.gate.isAllowed() && recognizer.needsImageRecognizer(file);
+    this.queue.addFile(fileId, needsConsent ? 'consent' : null);
   }
 
   private async processQueue(): Promise<void> {
@@ -188,7 +186,7 @@ export class TextRecognition implements Service {
     const { signal } = this.runController;
     try {
       while (this.canRun() && !signal.aborted) {
-        await this.queueChangedFiles(yieldIfDue);
+        await this.queueChangedFiles();
         this.publishProgress();
         const fileId = this.isIdle() ? this.queue.takeNextFileId() : undefined;
         if (fileId === undefined) break;
