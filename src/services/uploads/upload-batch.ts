@@ -1,9 +1,11 @@
+import type { DirectoryEntry } from '../../ports/file-system';
 import type { PickedDirectory, PickedFile } from '../../ports/sharing';
 import { forEachBatch } from '../../utils/batches';
-import { ensureFolderPath } from '../catalog/folders';
+import { assertDepthLimit, ensureFolderPath } from '../catalog/folders';
 import type { ClashPolicy } from '../catalog/move';
 import { sanitizeName } from '../catalog/names';
 import { EngineError } from '../common/errors';
+import { MAX_FILE_COUNT } from '../common/limits';
 import { createTimeSlicer } from '../common/time-slicer';
 import type { Core } from '../core';
 import { isFinished, type Upload, type UploadRequest } from '../transfers/transfer';
@@ -25,24 +27,49 @@ function getPathKey({ folderId, name }: { folderId: string; name: string }): str
   return `${folderId}/${sanitizeName(name)}`;
 }
 
-/** Mirrors the tree of `directory` under `parentId`, and lists every file in it. */
-export async function importDirectoryTree(
+/** Lists each directory's files, and rejects as soon as the tree exceeds a limit of the pool. */
+async function scanDirectoryTree(
   { catalog, ports }: Core,
+  top: PickedDirectory,
+  parentId: string,
+): Promise<{ path: string[]; files: DirectoryEntry[] }[]> {
+  const yieldIfDue = createTimeSlicer(ports.clock);
+  const directories = [{ ...top, path: [top.name] }];
+  const listings = [];
+  let fileCount = 0;
+  for (const { uri, name, path } of directories) {
+    await yieldIfDue();
+    assertDepthLimit(catalog, parentId, path.length);
+    const entries = await ports.files.listDirectory(uri).catch(() => {
+      throw new EngineError('pickedDirectoryUnreadable', { name });
+    });
+    const files = entries.filter(({ isDirectory }) => !isDirectory);
+    fileCount += files.length;
+    if (fileCount > MAX_FILE_COUNT) {
+      throw new EngineError('tooManyFiles', { maxCount: MAX_FILE_COUNT });
+    }
+    listings.push({ path, files });
+    for (const entry of entries) {
+      if (entry.isDirectory) directories.push({ ...entry, path: [...path, entry.name] });
+    }
+  }
+  return listings;
+}
+
+/** Mirrors the tree of `directory` under `parentId` and lists its files. A refused tree adds no folder. */
+export async function importDirectoryTree(
+  core: Core,
   directory: PickedDirectory,
   parentId: string,
 ): Promise<UploadSource[]> {
-  const yieldIfDue = createTimeSlicer(ports.clock);
+  const listings = await scanDirectoryTree(core, directory, parentId);
+  const yieldIfDue = createTimeSlicer(core.ports.clock);
   const sources: UploadSource[] = [];
-  const directories = [{ ...directory, parentId }];
-  for (const current of directories) {
+  for (const { path, files } of listings) {
     await yieldIfDue();
-    const entries = await ports.files.listDirectory(current.uri).catch(() => {
-      throw new EngineError('pickedDirectoryUnreadable', { name: current.name });
-    });
-    const folderId = ensureFolderPath(catalog, current.parentId, [current.name]).id;
-    for (const { uri, name, sizeBytes, isDirectory } of entries) {
-      if (isDirectory) directories.push({ uri, name, parentId: folderId });
-      else sources.push({ uri, name, sizeBytes, folderId, isCopy: false });
+    const folderId = ensureFolderPath(core.catalog, parentId, path).id;
+    for (const { uri, name, sizeBytes } of files) {
+      sources.push({ uri, name, sizeBytes, folderId, isCopy: false });
     }
   }
   return sources;

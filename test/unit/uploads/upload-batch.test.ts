@@ -70,6 +70,15 @@ describe('a name clash', () => {
   });
 });
 
+test('a batch that would take the pool past its file limit queues nothing', async () => {
+  const { device } = await createTestPool();
+  const { transfers } = device.engine;
+  await device.uploadFile('a.txt', OLD_CONTENT);
+  const requests = Array(250_000).fill({ name: 'b.txt', folderId: ROOT_FOLDER_ID, sizeBytes: 1 });
+  await expect(transfers.enqueueUploads(requests)).rejects.toMatchObject({ code: 'tooManyFiles' });
+  expect(transfers.list.listTransfers()).toHaveLength(1);
+});
+
 describe('importDirectoryTree', () => {
   const DIRECTORY = { uri: 'file:///trip', name: 'Trip' };
 
@@ -82,6 +91,23 @@ describe('importDirectoryTree', () => {
     const folders = listFolderTree(catalog, ROOT_FOLDER_ID);
     expect(folders.map(({ name }) => name)).toEqual(['', 'Trip', 'day1', 'day2']);
     expect(sources).toMatchObject([{ name: 'b.jpg', folderId: folders[2].id, isCopy: false }]);
+  });
+
+  test('refuses a tree that is too deep before it creates a folder', async () => {
+    const { device } = await createTestPool();
+    device.ports.files.setFile(`${DIRECTORY.uri}/${'sub/'.repeat(64)}a.jpg`, NEW_CONTENT);
+    await expect(
+      importDirectoryTree(device.engine, DIRECTORY, ROOT_FOLDER_ID),
+    ).rejects.toMatchObject({ code: 'folderTooDeep' });
+    expect(device.engine.catalog.tree.listSubfolders(ROOT_FOLDER_ID)).toEqual([]);
+  });
+
+  test('refuses a tree with more files than a pool holds', async () => {
+    const { device } = await createTestPool();
+    device.ports.files.listDirectory = async () => Array(250_001).fill({ isDirectory: false });
+    await expect(
+      importDirectoryTree(device.engine, DIRECTORY, ROOT_FOLDER_ID),
+    ).rejects.toMatchObject({ code: 'tooManyFiles', params: { maxCount: 250_000 } });
   });
 
   test('names a directory that cannot be read', async () => {
