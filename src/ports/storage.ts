@@ -100,7 +100,7 @@ export interface StorageProvider {
   list(directoryPath: string, signal?: AbortSignal): Promise<RemoteListing>;
 }
 
-export interface PublicLink {
+interface PublicLink {
   url: string;
   /** Opaque input for `revokeLink`. Holds no secret. */
   revocationId: string;

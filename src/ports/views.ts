@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-export type DocumentContent = { kind: 'pdf'; uri: string } | { kind: 'text'; text: string };
+type DocumentContent = { kind: 'pdf'; uri: string } | { kind: 'text'; text: string };
 
 export interface DocumentViewerProps {
   content: DocumentContent;

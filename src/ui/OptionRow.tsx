@@ -9,14 +9,14 @@ import { radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { createThemedStyles, useTheme } from './useTheme';
 
-export interface Option<T> {
+interface Option<T> {
   value: T;
   label: string;
   hint?: string;
   icon?: LucideIcon;
 }
 
-export interface OptionGroupProps<T> {
+interface OptionGroupProps<T> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Option<T>[];

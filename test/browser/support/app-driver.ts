@@ -71,6 +71,8 @@ export class AppDriver {
 
   /** Kills the app without warning and launches it again. */
   async restart(): Promise<void> {
+    // Navigation aborts IndexedDB writes that were already issued, and a read waits for them.
+    await this.page.evaluate(() => window.tarn.engine.ports.keyValue.getMany(['preferences']));
     await this.launch();
   }
 
