@@ -2,6 +2,9 @@ import type { Clock } from '../../ports/device';
 import type { FileItem } from './model';
 import { getFileSortKey, sortFiles, sortFilesInSlices, type SortOrder } from './sorting';
 
+/** With more new files than this, one full sort is faster than a search for each. */
+const MAX_INSERTED_FRACTION = 0.25;
+
 /** Sorts a list that changes little between calls, such as an open folder's files. */
 export class FileSorter {
   private previousFiles: readonly FileItem[] = [];
@@ -35,6 +38,9 @@ export class FileSorter {
   }
 
   private insertFiles(newFiles: FileItem[]): FileItem[] {
+    if (newFiles.length > this.sortedFiles.length * MAX_INSERTED_FRACTION) {
+      return sortFiles(this.sortedFiles.concat(newFiles), this.order);
+    }
     const merged: FileItem[] = [];
     let start = 0;
     for (const file of sortFiles(newFiles, this.order)) {
@@ -49,12 +55,13 @@ export class FileSorter {
   /** The index in `sortedFiles`, from `start` on, before which `file` belongs. */
   private findInsertIndex(file: FileItem, start: number): number {
     const { sortField, sortDescending } = this.order;
+    const key = getFileSortKey(file, sortField);
     let low = start;
     let high = this.sortedFiles.length;
     while (low < high) {
       const middle = Math.floor((low + high) / 2);
       const middleFile = this.sortedFiles[middle] as FileItem;
-      const isLower = getFileSortKey(file, sortField) < getFileSortKey(middleFile, sortField);
+      const isLower = key < getFileSortKey(middleFile, sortField);
       if (isLower === sortDescending) low = middle + 1;
       else high = middle;
     }

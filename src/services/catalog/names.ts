@@ -5,7 +5,7 @@ import { MAX_NAME_LENGTH } from '../common/limits';
 const FORBIDDEN_CHARACTERS = /[/\u0000-\u001f\u007f]/g;
 const EXTENSION = /(\.tar)?\.[^.\s]{1,16}$/i;
 
-export function normalizeName(name: string): string {
+function normalizeName(name: string): string {
   return name.normalize('NFC').trim();
 }
 

@@ -2,8 +2,8 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { getOrCreate } from '../../utils/maps';
-import type { FileItem } from '../catalog/model';
-import { listLiveFiles } from '../catalog/queries';
+import { listFolderTree } from '../catalog/folders';
+import { ROOT_FOLDER_ID, type FileItem } from '../catalog/model';
 import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Core, Service } from '../core';
 import { getMediaKind } from './media-kind';
@@ -91,7 +91,10 @@ export class PhotoTimeline implements Service {
     } else {
       this.daysByDate.clear();
       this.datesByFileId.clear();
-      await forEachInSlices(ports.clock, listLiveFiles(catalog), addFile);
+      for (const folder of listFolderTree(catalog, ROOT_FOLDER_ID)) {
+        await yieldIfDue();
+        await forEachInSlices(ports.clock, catalog.listFiles(folder.id), addFile);
+      }
     }
 
     for (const [date, addedFiles] of addedFilesByDate) {

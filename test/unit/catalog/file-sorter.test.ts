@@ -51,3 +51,13 @@ test('dates before 1970 sort before later ones', () => {
   const sorted = sortFiles(files, { sortField: 'date', sortDescending: false });
   expect(sorted.map((file) => file.modifiedAt)).toEqual(times);
 });
+
+test.each([false, true])(
+  'appended files are inserted in order (descending: %s)',
+  (sortDescending) => {
+    const order = { sortField: 'name', sortDescending };
+    const sorter = new FileSorter(order);
+    sorter.sortFiles(FILES.slice(0, -5));
+    expect(sorter.sortFiles(FILES)).toEqual(sortFiles(FILES, order));
+  },
+);
