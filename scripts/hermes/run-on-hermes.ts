@@ -60,7 +60,7 @@ export function runOnHermes<Result>(
   writeFileSync(scriptPath, `var hermesInput = ${JSON.stringify(input)};${bundle}`);
   const output = execFileSync(
     require.resolve(`hermes-engine-cli/${BINARY_PATHS[HOST]}`),
-    ['-O', '-w', '-Xmicrotask-queue', scriptPath],
+    ['-O', '-w', '-Xmicrotask-queue', '-gc-max-heap=3G', scriptPath],
     { encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] },
   );
   return JSON.parse(output);
