@@ -51,7 +51,7 @@ export function Button({
 }: ButtonProps) {
   const theme = useTheme();
   const { backgroundColor, color } = getButtonColors(theme, variant);
-  const borderColor = variant === 'outline' ? theme.colors.line : backgroundColor;
+  const borderColor = variant === 'outline' ? theme.colors.border : backgroundColor;
   const isSmall = size === 'small';
   return (
     <Touchable
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
   },

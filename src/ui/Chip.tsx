@@ -89,7 +89,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 14,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.line,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   selectedChip: { borderColor: colors.accent, backgroundColor: colors.accent },

@@ -35,7 +35,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     maxHeight: '50%',
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colors.line,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: shadows.sheet,
   },

@@ -16,7 +16,7 @@ interface Option<T> {
   icon?: LucideIcon;
 }
 
-interface OptionGroupProps<T> {
+export interface OptionGroupProps<T> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Option<T>[];

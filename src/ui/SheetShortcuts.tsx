@@ -1,15 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { useSheet } from './Sheet';
 import { Text } from './Text';
 import { radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
 import { createThemedStyles, useTheme } from './useTheme';
-
-const MIN_SINGLE_ROW_WIDTH = 360;
 
 /** A sheet's most used actions: one row, or two columns on a narrow screen or with large text. */
 export function SheetShortcuts({ children }: PropsWithChildren) {
@@ -21,8 +20,7 @@ export function SheetShortcut({ icon, label, onPress }: ButtonAction & { icon: L
   const { colors } = useTheme();
   const styles = useStyles();
   const sheet = useSheet();
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale >= MIN_SINGLE_ROW_WIDTH ? 0 : '40%';
+  const flexBasis = useIsNarrow() ? '40%' : 0;
   return (
     <Touchable onPress={() => sheet.close(onPress)} style={[styles.shortcut, { flexBasis }]}>
       <Icon icon={icon} size={22} color={colors.accent} />

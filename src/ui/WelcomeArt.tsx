@@ -14,19 +14,19 @@ import { createThemedStyles, useTheme } from './useTheme';
 const DISC_SIZE = 285;
 const FLOAT_TIMING = { duration: 2400, easing: Easing.inOut(Easing.sin) };
 const DOTS = [
-  { top: '20%', start: '9%', width: 10 },
+  { top: '10%', start: '20%', width: 10 },
   { top: '72%', start: '91%', width: 7 },
   { top: '14%', start: '84%', width: 9 },
-  { top: '52%', start: '5%', width: 6 },
+  { top: '62%', start: '4%', width: 6 },
   { top: '86%', start: '14%', width: 8 },
 ] as const;
 
-/** Floats `children` on a disc, which scales down to fit the height that is left for it. */
+/** Floats `children` on a disc, which scales down to fit the space that is left for it. */
 export function WelcomeArt({ children }: PropsWithChildren) {
   const { folderTints } = useTheme();
   const styles = useStyles();
-  const [height, setHeight] = useState(0);
-  const scale = Math.min(1, height / (DISC_SIZE + 2 * spacing.gutter));
+  const [availableSize, setAvailableSize] = useState(0);
+  const scale = Math.min(1, availableSize / (DISC_SIZE + 2 * spacing.gutter));
 
   const offset = useSharedValue(0);
   useEffect(() => {
@@ -37,7 +37,9 @@ export function WelcomeArt({ children }: PropsWithChildren) {
   return (
     <View
       aria-hidden
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setAvailableSize(Math.min(layout.width, layout.height))
+      }
       style={styles.container}
     >
       {DOTS.map((dot, index) => (

@@ -60,6 +60,8 @@ export function createTheme({ mode, accent: accentName, trueBlack }: ThemeOption
       /** Text on the gradient, the toast, a scrim or `media`. */
       onGradient: WHITE,
       outline: OUTLINE[mode],
+      /** The edge of a card-coloured control, which must stay visible on a card. */
+      border: blendColors(OUTLINE[mode], surfaces.card, isDark ? 0.45 : 0.28),
       media: BLACK,
       scrim: applyAlpha(BLACK, isDark ? 0.7 : 0.4),
     },

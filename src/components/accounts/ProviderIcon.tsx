@@ -22,9 +22,12 @@ const GLYPHS: Record<ProviderType, { solid: string; translucent: string }> = {
       'M7 3 2 6.3l5 3.3 5-3.3zM17 3l-5 3.3 5 3.3 5-3.3zM7 9.6l-5 3.3 5 3.3 5-3.3zM17 9.6l-5 3.3 5 3.3 5-3.3z',
     translucent: 'm12 14.4-5 3.3 5 3.3 5-3.3z',
   },
+  // Speech bubbles: Telegram's API terms forbid the use of its logo.
   telegram: {
-    solid: 'M21 3.8 2 11.2l5 2L17.5 7l-7.7 7.7 8.2 5.7z',
-    translucent: 'M17.5 7 7 13.2 9 19.6l3.4-3.1-2.6-1.8z',
+    solid:
+      'M5.5 3h8A3.5 3.5 0 0 1 17 6.5v4a3.5 3.5 0 0 1-3.5 3.5H6.5L2 17.5v-11A3.5 3.5 0 0 1 5.5 3z',
+    translucent:
+      'M12 8h6.5a3.5 3.5 0 0 1 3.5 3.5V22l-4.5-3.5H12A3.5 3.5 0 0 1 8.5 15v-3.5A3.5 3.5 0 0 1 12 8z',
   },
   s3: {
     solid: 'M4 8.3c1.8 1.2 4.8 1.8 8 1.8s6.2-.6 8-1.8L18 19.3c-.3 1.4-2.9 2.2-6 2.2s-5.7-.8-6-2.2z',

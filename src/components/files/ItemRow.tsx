@@ -16,7 +16,7 @@ export interface ItemRowProps extends ItemInteraction {
   item: Item;
   nameHighlights?: readonly TextRange[];
   details: string;
-  /** Follows `details` on the same line. */
+  /** Follows `details` on the same line, or wraps below it. */
   indicators?: ReactNode;
   /** Replaces the menu button. */
   trailing?: ReactNode;
@@ -49,7 +49,7 @@ export function ItemRow({
             <Text variant="detail" color="secondary" numberOfLines={1} style={layoutStyles.shrink}>
               {details}
             </Text>
-            {indicators}
+            {indicators && <View style={styles.indicators}>{indicators}</View>}
           </View>
           {children}
         </View>
@@ -80,6 +80,15 @@ const useStyles = createThemedStyles(({ tones }) => ({
   bodyUnderMenu: { paddingEnd: sizes.touchTarget + spacing.xs },
   selectedBody: { backgroundColor: tones.accent.wash },
   text: { flex: 1, gap: 2 },
-  details: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 6,
+    rowGap: 2,
+    minHeight: 20,
+  },
+  indicators: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   menu: { top: 0, bottom: 0, end: spacing.sm },
 }));

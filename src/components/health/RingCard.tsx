@@ -6,6 +6,7 @@ import { Hint } from '../../ui/Hint';
 import { Ring } from '../../ui/Ring';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 
 /** The ring has a fixed size, so the text inside it can grow only this much. */
 const RING_TEXT_SCALE = 1.2;
@@ -23,6 +24,7 @@ interface RingCardProps {
 
 /** A figure beside a ring, above any further content. */
 export function RingCard({ label, figure, detail, progress, children, ...ring }: RingCardProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
@@ -30,11 +32,11 @@ export function RingCard({ label, figure, detail, progress, children, ...ring }:
           <Text variant="detail" color="secondary">
             {label}
           </Text>
-          <Text variant="figure">{figure}</Text>
+          <Text variant={isNarrow ? 'page' : 'figure'}>{figure}</Text>
           <Hint text={detail} />
         </View>
-        <Ring progress={progress} label={label} color={ring.ringColor}>
-          <Text variant="heading" maxFontSizeMultiplier={RING_TEXT_SCALE}>
+        <Ring progress={progress} label={label} size={isNarrow ? 104 : 120} color={ring.ringColor}>
+          <Text variant={isNarrow ? 'title' : 'heading'} maxFontSizeMultiplier={RING_TEXT_SCALE}>
             {formatPercent(progress)}
           </Text>
           {ring.ringLabel ? (
@@ -60,8 +62,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'center',
     gap: spacing.md,
   },
-  text: { flexShrink: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

@@ -10,7 +10,7 @@ import { RULE_KINDS, type BackupRule } from '../../services/backup/rule';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { SwitchRow } from '../../ui/SettingsRow';
-import { radii, spacing } from '../../ui/tokens';
+import { radii } from '../../ui/tokens';
 import { createThemedStyles } from '../../ui/useTheme';
 import { WelcomeLayout } from '../../ui/WelcomeLayout';
 import { BackupArt } from './BackupArt';
@@ -121,7 +121,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 6,
-    marginHorizontal: -spacing.list,
   },
   options: { borderRadius: radii.card, backgroundColor: colors.page },
 }));

@@ -62,23 +62,11 @@ export function DuplicateSetCard({
             item={file}
             name={file.name}
             details={formatFolderPath(catalog, file.folderId)}
-            badges={<FileIndicators file={file} />}
-            indicator={
-              file === choice.kept || !isChecked ? (
-                <Badge
-                  tone="success"
-                  icon={Check}
-                  label={t('cleanup.duplicates.keep')}
-                  style={styles.outcome}
-                />
-              ) : (
-                <Badge
-                  tone="danger"
-                  icon={Trash}
-                  label={t('routes.trash')}
-                  style={styles.outcome}
-                />
-              )
+            badges={
+              <>
+                <FileIndicators file={file} />
+                <OutcomeBadge isKept={file === choice.kept || !isChecked} />
+              </>
             }
             isChecked={file === choice.kept}
             disabled={!canKeep || !isChecked}
@@ -97,6 +85,12 @@ export function DuplicateSetCard({
   );
 }
 
+function OutcomeBadge({ isKept }: { isKept: boolean }) {
+  const { t } = useTranslation();
+  if (isKept) return <Badge tone="success" icon={Check} label={t('cleanup.duplicates.keep')} />;
+  return <Badge tone="danger" icon={Trash} label={t('routes.trash')} />;
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
   card: {
     marginBottom: spacing.lg,
@@ -104,7 +98,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: 0,
     paddingBottom: spacing.xs,
   },
-  outcome: { maxWidth: '36%', paddingVertical: 6, paddingHorizontal: 10 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

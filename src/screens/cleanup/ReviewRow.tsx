@@ -16,8 +16,6 @@ interface ReviewRowProps {
   details: string;
   /** Follows `details`. */
   badges?: ReactNode;
-  /** Replaces the check mark. */
-  indicator?: ReactNode;
   role: 'checkbox' | 'radio';
   isChecked: boolean;
   disabled?: boolean;
@@ -29,7 +27,6 @@ export function ReviewRow({
   name,
   details,
   badges,
-  indicator,
   role,
   isChecked,
   ...pressProps
@@ -57,7 +54,7 @@ export function ReviewRow({
           {badges}
         </View>
       </View>
-      {indicator ?? <CheckIndicator isChecked={isChecked} />}
+      <CheckIndicator isChecked={isChecked} isRound={role === 'radio'} />
     </Touchable>
   );
 }

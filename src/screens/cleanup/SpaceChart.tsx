@@ -12,6 +12,7 @@ import { LegendItem } from '../../ui/StackedBar';
 import { Text } from '../../ui/Text';
 import type { Tint } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
 
 const RING_SIZE = 120;
@@ -82,6 +83,7 @@ interface SpaceChartProps {
 export function SpaceChart({ deviceSegments, poolSegments, searchProgress }: SpaceChartProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const segments = [...deviceSegments, ...poolSegments].filter(({ sizeBytes }) => sizeBytes > 0);
   const locations = [
     { title: t('cleanup.onDevice'), locationSegments: deviceSegments },
@@ -93,7 +95,7 @@ export function SpaceChart({ deviceSegments, poolSegments, searchProgress }: Spa
       <View style={styles.summary}>
         <View accessible style={styles.total}>
           <Hint text={t('cleanup.canBeFreed')} />
-          <Text variant="figure">{formatBytes(sumSizes(segments))}</Text>
+          <Text variant={isNarrow ? 'page' : 'figure'}>{formatBytes(sumSizes(segments))}</Text>
         </View>
         <SegmentRing segments={segments} />
       </View>

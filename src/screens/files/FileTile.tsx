@@ -30,7 +30,13 @@ export const FileTile = memo(function FileTile({
         <FileThumbnail file={file} radius={0} iconSize={40} style={styles.picture} />
         <View style={styles.text}>
           <FileName name={file.name} variant="small" />
-          <Text variant="badge" weight={500} color="secondary" numberOfLines={1}>
+          <Text
+            variant="badge"
+            weight={500}
+            color="secondary"
+            numberOfLines={2}
+            style={styles.details}
+          >
             {joinDetails(formatBytes(file.sizeBytes), formatShortDate(file.modifiedAt))}
           </Text>
           <View style={styles.indicators}>
@@ -46,13 +52,15 @@ export const FileTile = memo(function FileTile({
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   tile: {
+    flexGrow: 1,
     overflow: 'hidden',
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
   picture: { aspectRatio: 10 / 7 },
-  text: { padding: spacing.md, paddingTop: 10 },
+  text: { flexGrow: 1, padding: spacing.md, paddingTop: 10 },
+  details: { flexGrow: 1 },
   indicators: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
   body: { flex: 1, gap: 6 },
   labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -17,6 +17,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Logo } from '../../ui/Logo';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/tokens';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { AccountBars } from './AccountBars';
 import { PoolCard } from './PoolCard';
 import { PoolContents } from './PoolContents';
@@ -25,6 +26,7 @@ import { TransfersButton } from './TransfersButton';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const hasAccounts = useHasAccounts();
   const { pickAndUploadFiles } = useUpload();
   const [refreshPool, isRefreshing] = usePoolRefresh();
@@ -33,7 +35,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     <Header
       leading={<Logo />}
       title={t('common.appName')}
-      subtitle={t('common.tagline')}
+      subtitle={isNarrow ? undefined : t('common.tagline')}
       actions={
         <>
           <IconButton

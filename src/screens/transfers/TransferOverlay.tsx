@@ -26,6 +26,7 @@ import { Ring } from '../../ui/Ring';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
 import { describeQueue } from './describe-queue';
 import { useMobileDataPrompt } from './useMobileDataPrompt';
@@ -54,6 +55,7 @@ function OverlayCard({ overlay }: { overlay: OverlayState }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const queue = useQueueState();
   const [isExpanded, setIsExpanded] = useState(false);
   const { summary, pendingCount, timeLeftMs } = queue;
@@ -67,7 +69,7 @@ function OverlayCard({ overlay }: { overlay: OverlayState }) {
         <Touchable
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.summary}
+          style={[styles.summary, isNarrow && styles.narrowSummary]}
         >
           {isRunning ? (
             <View aria-hidden>
@@ -86,7 +88,13 @@ function OverlayCard({ overlay }: { overlay: OverlayState }) {
               {text}
             </Text>
             {isRunning && (
-              <Text variant="badge" weight={500} color="secondary" numberOfLines={1}>
+              <Text
+                variant="badge"
+                weight={500}
+                color="secondary"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.3}
+              >
                 {joinDetails(
                   formatPercent(getProgress(summary)),
                   timeLeftMs !== null &&
@@ -201,6 +209,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingStart: spacing.lg,
     paddingEnd: spacing.md,
   },
+  narrowSummary: { gap: spacing.sm, paddingStart: spacing.md, paddingEnd: 0 },
   offer: {
     gap: 10,
     paddingVertical: spacing.md,
