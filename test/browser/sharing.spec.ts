@@ -20,7 +20,7 @@ test.describe('links', () => {
 
     const second = new SharingPage(secondApp);
     await secondApp.open({ accounts: ['s3-1'] });
-    await secondApp.page.evaluate(() => window.tarn.engine.poolIndex.acknowledgePoolFound());
+    await secondApp.page.getByRole('button', { name: 'Not now' }).click();
     await secondApp.navigateTo('SharedLinks');
     await expect(secondApp.page.getByText('Expires on')).toBeVisible();
     await second.getButton('Revoke link to note.txt').click();

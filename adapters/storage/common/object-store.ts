@@ -15,6 +15,12 @@ export interface ObjectStore {
   getObject: StorageProvider['getChunk'];
   /** One result for each id, in order: null where the provider confirms that it is absent. */
   statObjects(objectIds: string[], signal?: AbortSignal): Promise<(RemoteObject | null)[]>;
+  /** A cheaper check of a new object. Null proves nothing, and `statObjects` then decides. */
+  confirmSize?(
+    objectId: string,
+    expectedBytes: number,
+    signal?: AbortSignal,
+  ): Promise<RemoteObject | null>;
   /** Ignores ids that are already absent. */
   deleteObjects(objectIds: string[], signal?: AbortSignal): Promise<void>;
   /** Where two objects can share a name, the newer must come later. */

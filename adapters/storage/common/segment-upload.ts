@@ -105,12 +105,16 @@ export class SegmentUpload {
   private scheduleEarlyPut(index: number, previousStartTime: number) {
     const durationMs = this.lastPutDurationMs;
     const canOverlap = this.store.addressing === 'path' && index < this.objectPaths.length;
-    if (!canOverlap || durationMs < OVERLAP_DURATION_MS.min || durationMs > OVERLAP_DURATION_MS.max) return undefined;
-    return setTimeout(() => {
-      this.earlyPut = this.startPut(index, null);
-      // The rejection is rethrown when the segment's turn comes.
-      this.earlyPut.objectId.catch(() => {});
-    }, previousStartTime + durationMs - OVERLAP_MS - performance.now());
+    if (!canOverlap || durationMs < OVERLAP_DURATION_MS.min || durationMs > OVERLAP_DURATION_MS.max)
+      return undefined;
+    return setTimeout(
+      () => {
+        this.earlyPut = this.startPut(index, null);
+        // The rejection is rethrown when the segment's turn comes.
+        this.earlyPut.objectId.catch(() => {});
+      },
+      previousStartTime + durationMs - OVERLAP_MS - performance.now(),
+    );
   }
 
   private startPut(index: number, checkpoint: string | null): SegmentPut {
@@ -145,6 +149,11 @@ export class SegmentUpload {
 
   private async confirmSegments(): Promise<RemoteObject> {
     const { store, request, layout, objectIds } = this;
+    const [firstId = ''] = objectIds;
+    const confirmed =
+      this.isWhole && (await store.confirmSize?.(firstId, layout.totalBytes, request.signal));
+    if (confirmed) return confirmed;
+
     const segments = await store.statObjects(objectIds, request.signal);
     const setId = formatSetId(store.addressing, request.path, { ...layout, objectIds });
     const object = this.isWhole ? segments[0] : mergeSegments(setId, layout, segments);

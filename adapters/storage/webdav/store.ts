@@ -7,8 +7,8 @@ import {
 import { splitRange } from '../../../src/utils/bytes';
 import { isHtmlPage, isSuccess } from '../common/http-errors';
 import type { ObjectStore } from '../common/object-store';
-import { getParentPath } from '../common/paths';
-import { getRangeBytes, isRangeResponse } from '../common/replies';
+import { getBaseName, getParentPath } from '../common/paths';
+import { getRangeBytes, isRangeResponse, parseTimestamp } from '../common/replies';
 import { waitUnlessAborted } from '../common/wait-unless-aborted';
 import type { HttpResponse } from '../common/http';
 import type { WebDavClient } from './client';
@@ -23,6 +23,7 @@ const MAX_CONCURRENT_DELETES = 8;
 export function createWebDavStore(client: WebDavClient): ObjectStore {
   const directories = new DirectoryCreator(client);
   const metadata = new MetadataReader(client);
+  let doesHeadReportSize = true;
 
   /**
    * Writes straight to the final name. A temporary name and MOVE would cost a round trip and protect
@@ -43,6 +44,17 @@ export function createWebDavStore(client: WebDavClient): ObjectStore {
     }
     assertWriteSucceeded(response);
     return path;
+  }
+
+  /** Saves parsing a PROPFIND reply, which is a tenth of the work of a small upload. */
+  async function confirmSize(path: string, expectedBytes: number, signal?: AbortSignal) {
+    if (!doesHeadReportSize) return null;
+    const response = await client.send({ method: 'HEAD', url: client.getObjectUrl(path), signal });
+    doesHeadReportSize = response.headers.has('content-length');
+    const sizeBytes = Number(response.headers.get('content-length'));
+    if (response.status !== 200 || isHtmlPage(response) || sizeBytes !== expectedBytes) return null;
+    const modifiedAt = parseTimestamp(response.headers.get('last-modified'));
+    return { remoteId: path, name: getBaseName(path), sizeBytes, hash: null, modifiedAt };
   }
 
   async function getObject(path: string, range: ByteRange, signal?: AbortSignal) {
@@ -92,6 +104,7 @@ export function createWebDavStore(client: WebDavClient): ObjectStore {
   return {
     addressing: 'path',
     putObject,
+    confirmSize,
     getObject,
     deleteObjects,
     statObjects: (paths, signal) => metadata.statObjects(paths, signal),

@@ -110,22 +110,21 @@ export class Dispatcher {
   }
 
   private startJobs(): void {
+    const active = Array.from(this.jobs, ([id, job]) => this.list.getTransfer(id) ?? job.transfer);
     for (let startCount = 0; startCount < MAX_STARTS_PER_TURN; startCount++) {
-      const transfer = this.findNextTransfer();
+      const transfer = this.findNextTransfer(active);
       if (!transfer) {
-        const isDownloading = [...this.jobs.values()].some(
-          (job) => job.transfer.direction === 'down',
-        );
+        const isDownloading = active.some(({ direction }) => direction === 'down');
         if (!isDownloading) this.runner.downloader.clearListings();
         return;
       }
       this.startJob(transfer);
+      active.push(transfer);
     }
     this.nextTurn.schedule();
   }
 
-  private findNextTransfer(): Transfer | undefined {
-    const active = [...this.jobs.keys()].flatMap((id) => this.list.getTransfer(id) ?? []);
+  private findNextTransfer(active: Transfer[]): Transfer | undefined {
     const candidates = this.readyQueue.listHeads().filter(this.canRun);
     const isolated = [...active, ...candidates].find(needsIsolation);
     if (isolated) return active.length === 0 ? isolated : undefined;

@@ -54,9 +54,11 @@ export async function streamReplica(
       if (oldestPiece) await onPiece(oldestPiece);
     }
     for (const piece of pieces) await onPiece(await piece);
+  } catch (error) {
+    controller.abort();
+    throw error;
   } finally {
     unsubscribe();
-    controller.abort();
   }
 }
 

@@ -38,7 +38,9 @@ export class VersionFetch {
     if (isResumed && (await this.fetchRemainingChunks())) return this.partialUri;
 
     await discardDownload(this.context, this.download.id);
-    await this.context.ports.files.writeBytes(this.partialUri, 0, new Uint8Array());
+    if (this.version.sizeBytes === 0) {
+      await this.context.ports.files.writeBytes(this.partialUri, 0, new Uint8Array());
+    }
     if (await this.fetchRemainingChunks()) return this.partialUri;
 
     await discardDownload(this.context, this.download.id);
