@@ -29,9 +29,10 @@ async function downloadRemainder(
   const frameStream = getFrameStream(context, version.keyId, chunk);
   let offset = download.getOffset();
   // Only plaintext is kept, so the hash of an encrypted chunk cannot be resumed.
-  const hasher = frameStream && offset > 0
-    ? null
-    : await hashFileRange(ports, partialUri, { offset: fileOffset, length: offset }, signal);
+  const hasher =
+    frameStream && offset > 0
+      ? null
+      : await hashFileRange(ports, partialUri, { offset: fileOffset, length: offset }, signal);
 
   const range = { offset, length: chunk.storedBytes - offset };
   await streamReplica(context, { replica, range, signal }, async (bytes) => {

@@ -26,7 +26,7 @@ class SourceReadError extends Error {
   }
 }
 
-function getNaming({ catalog }: TransferContext, ref: ChunkRef, chunk: Chunk): ReplicaNaming {
+function getNaming({ catalog }: TransferContext, ref: ChunkRef): ReplicaNaming {
   const version = catalog.getVersion(ref.fileId, ref.versionId);
   const isReadable = version?.keyId === null && version.chunks.length === 1;
   const readableName = isReadable ? (catalog.getFile(ref.fileId)?.name ?? null) : null;
@@ -44,7 +44,7 @@ async function copyToAccount(context: TransferContext, request: CopyRequest): Pr
         throw new SourceReadError(error);
       }),
   };
-  const pending = createPendingReplica(context, accountId, getNaming(context, ref, chunk));
+  const pending = createPendingReplica(context, accountId, getNaming(context, ref));
   const saveProgress = () => abandonedUploads.trackReplica(pending);
   const reservation = new SpaceReservation(context.accounts);
   reservation.reserveBytes(accountId, storedBytes);

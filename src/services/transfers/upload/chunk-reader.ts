@@ -11,7 +11,6 @@ import type { TransferContext } from '../transfer-context';
 import { computeBlockDigest } from './block-digest';
 import type { ChunkProgress, UploadProgress } from './upload-progress';
 
-
 export async function statSource(ports: Ports, uri: string): Promise<FileStat> {
   const stat = await ports.files.statFile(uri).catch(() => {
     throw new EngineError('sourceUnreadable');
