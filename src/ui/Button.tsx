@@ -6,6 +6,7 @@ import { Text } from './Text';
 import type { Theme } from './theme';
 import { radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 import { useTheme } from './useTheme';
 
 export type ButtonVariant =
@@ -52,6 +53,8 @@ export function Button({
   const theme = useTheme();
   const { backgroundColor, color } = getButtonColors(theme, variant);
   const borderColor = variant === 'outline' ? theme.colors.border : backgroundColor;
+  // A large label needs the icon's width.
+  const hasLargeText = useHasLargeText();
   const isSmall = size === 'small';
   return (
     <Touchable
@@ -62,7 +65,9 @@ export function Button({
       style={[styles.button, styles[size], { backgroundColor, borderColor }, style]}
     >
       {isPending && <ActivityIndicator aria-hidden color={color} />}
-      {icon && !isPending && <Icon icon={icon} size={isSmall ? 16 : 20} color={color} />}
+      {icon && !isPending && !hasLargeText && (
+        <Icon icon={icon} size={isSmall ? 16 : 20} color={color} />
+      )}
       <Text
         variant={isSmall ? 'small' : 'row'}
         weight={600}

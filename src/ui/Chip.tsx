@@ -86,6 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 34,
+    paddingVertical: spacing.xs,
     paddingHorizontal: 14,
     borderRadius: radii.card,
     borderWidth: 1,

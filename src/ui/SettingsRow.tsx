@@ -12,6 +12,7 @@ import { Text } from './Text';
 import type { Tint, Tone } from './theme';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 import { useTheme } from './useTheme';
 
 interface RowLabelProps {
@@ -22,10 +23,12 @@ interface RowLabelProps {
 }
 
 function RowLabel({ icon, tone, label, hint, value }: RowLabelProps & { value?: string }) {
+  // In a wrapping row, a control that leaves the label less than this moves below it.
+  const flexBasis = useHasLargeText() ? 170 : 104;
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} size={38} radius={10} />}
-      <View style={styles.label}>
+      <View style={[styles.label, { flexBasis }]}>
         <View style={styles.labelLine}>
           <Text
             variant="label"
@@ -70,7 +73,7 @@ export function SettingsRow({
       {trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, styles.wrappingRow]}>{content}</View>;
   return (
     <Touchable
       onPress={() => onPress()}
@@ -128,7 +131,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 104, gap: 2 },
+  label: { flexGrow: 1, flexShrink: 1, gap: 2 },
   // A value that does not fit beside the label wraps below it.
   labelLine: {
     flexDirection: 'row',

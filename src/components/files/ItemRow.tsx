@@ -46,7 +46,7 @@ export function ItemRow({
         <View style={styles.text}>
           <FileName name={item.name} highlights={nameHighlights} />
           <View style={styles.details}>
-            <Text variant="detail" color="secondary" numberOfLines={1} style={layoutStyles.shrink}>
+            <Text variant="detail" color="secondary" numberOfLines={2} style={layoutStyles.shrink}>
               {details}
             </Text>
             {indicators && <View style={styles.indicators}>{indicators}</View>}

@@ -36,7 +36,13 @@ export function SelectionBar({ selection, items, selectedCount, children }: Sele
           label={t('files.selection.cancel')}
           onPress={selection.endSelection}
         />
-        <Text role="heading" aria-live="polite" variant="bar" style={layoutStyles.fill}>
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="bar"
+          maxFontSizeMultiplier={1.5}
+          style={layoutStyles.fill}
+        >
           {t('common.selectedCount', { count: selectedCount })}
         </Text>
         <Button

@@ -67,7 +67,7 @@ export function AccountCard({ accountId }: { accountId: string }) {
               <Text
                 variant="detail"
                 color="secondary"
-                numberOfLines={1}
+                numberOfLines={2}
                 style={layoutStyles.shrink}
               >
                 {getAccountSubtitle(account)}

@@ -10,7 +10,7 @@ import { RULE_KINDS, type BackupRule } from '../../services/backup/rule';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { SwitchRow } from '../../ui/SettingsRow';
-import { radii } from '../../ui/tokens';
+import { radii, spacing } from '../../ui/tokens';
 import { createThemedStyles } from '../../ui/useTheme';
 import { WelcomeLayout } from '../../ui/WelcomeLayout';
 import { BackupArt } from './BackupArt';
@@ -73,14 +73,15 @@ export function BackupSetupStep({ onDone, onBack }: { onDone: () => void; onBack
     >
       <View role="group" aria-label={t('backup.rule.source')} style={styles.sources}>
         {rules.map((rule) => (
-          <Chip
-            key={rule.id}
-            role="checkbox"
-            icon={RULE_KIND_STYLES[rule.kind].icon}
-            label={getRuleName(rule)}
-            isSelected={isSelected(rule)}
-            onPress={() => toggleRule(rule)}
-          />
+          <View key={rule.id} style={styles.source}>
+            <Chip
+              role="checkbox"
+              icon={RULE_KIND_STYLES[rule.kind].icon}
+              label={getRuleName(rule)}
+              isSelected={isSelected(rule)}
+              onPress={() => toggleRule(rule)}
+            />
+          </View>
         ))}
       </View>
       <View style={styles.options}>
@@ -116,11 +117,7 @@ export function BackupSetupStep({ onDone, onBack }: { onDone: () => void; onBack
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  sources: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: 6,
-  },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  source: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
   options: { borderRadius: radii.card, backgroundColor: colors.page },
 }));

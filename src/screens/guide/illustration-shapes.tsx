@@ -168,7 +168,9 @@ export function SymbolShape({
   tintIndex,
   ...placement
 }: TintedPlacement & { symbol: keyof typeof SYMBOL_PATHS }) {
-  const { colors, folderTints, tones } = useTheme();
+  const { colors, direction, folderTints, tones } = useTheme();
+  // Cancels the mirroring of the scene: a check mark or a clock is never mirrored.
+  const scaleX = direction === 'rtl' ? -1 : 1;
   return (
     <Shape {...placement}>
       <Circle
@@ -179,6 +181,7 @@ export function SymbolShape({
       />
       <Path
         d={SYMBOL_PATHS[symbol]}
+        transform={`scale(${scaleX} 1)`}
         {...ROUND_STROKE}
         stroke={colors.onGradient}
         strokeWidth={2.5}

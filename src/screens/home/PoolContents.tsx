@@ -14,6 +14,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { layoutStyles } from '../../ui/layout-styles';
 import { SkeletonList } from '../../ui/Skeleton';
 import { spacing } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { HomeSection } from './HomeSection';
 
 const FOLDER_COUNT = 4;
@@ -30,13 +31,16 @@ function listMainFolders(catalog: Catalog) {
 export function PoolContents() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const folders = useCatalogQuery(listMainFolders, []);
   const recentFiles = useCatalogQuery((catalog) => listRecentFiles(catalog, RECENT_FILE_COUNT), []);
   if (folders.length + recentFiles.length === 0) return <NoFilesState />;
 
   const openRootFolder = () =>
     navigation.navigate('Tabs', { screen: 'Files', params: { folderId: ROOT_FOLDER_ID } });
-  const folderRows = [folders.slice(0, 2), folders.slice(2)].filter((row) => row.length > 0);
+  const folderRows = hasLargeText
+    ? folders.map((folder) => [folder])
+    : [folders.slice(0, 2), folders.slice(2)].filter((row) => row.length > 0);
   return (
     <>
       {folders.length > 0 && (
@@ -47,7 +51,7 @@ export function PoolContents() {
                 {row.map((folder) => (
                   <FolderTile key={folder.id} folder={folder} />
                 ))}
-                {row.length === 1 && <View style={layoutStyles.fill} />}
+                {row.length === 1 && !hasLargeText && <View style={layoutStyles.fill} />}
               </View>
             ))}
           </View>

@@ -49,7 +49,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   badge: {
     minWidth: 20,
-    paddingVertical: 3,
+    minHeight: 20,
+    justifyContent: 'center',
     paddingHorizontal: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,

@@ -89,12 +89,14 @@ function ConnectedAccounts() {
   return accounts.map((account) => (
     <View key={account.id} accessible style={styles.account}>
       <AccountIcon account={account} size={32} />
-      <Text variant="small" weight={600} numberOfLines={1} style={layoutStyles.fill}>
-        {isolateText(account.label)}
-      </Text>
-      <Text variant="detail" color="secondary">
-        {formatFreeSpace(account)}
-      </Text>
+      <View style={styles.accountText}>
+        <Text variant="small" weight={600} numberOfLines={1} style={layoutStyles.shrink}>
+          {isolateText(account.label)}
+        </Text>
+        <Text variant="detail" color="secondary">
+          {formatFreeSpace(account)}
+        </Text>
+      </View>
     </View>
   ));
 }
@@ -108,5 +110,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radii.row,
     backgroundColor: colors.page,
+  },
+  accountText: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
 }));

@@ -18,6 +18,9 @@ import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { showShareOptions } from './ShareOptionsSheet';
 
+/** Keeps the facts on one line, which leaves the height to the file. */
+const FACT_TEXT_SCALE = 1.3;
+
 interface PreviewFooterProps {
   file: FileItem;
   index: number;
@@ -43,14 +46,14 @@ export function PreviewFooter({ file, index, fileCount, onIndexChange }: Preview
         )}
         <View style={styles.facts}>
           <Fact label={t('files.info.size')}>
-            <Text variant="detail" weight={600}>
+            <Text variant="detail" weight={600} maxFontSizeMultiplier={FACT_TEXT_SCALE}>
               {formatBytes(file.sizeBytes)}
             </Text>
           </Fact>
           <Fact
             label={file.capturedAt === null ? t('files.info.modified') : t('files.info.captured')}
           >
-            <Text variant="detail" weight={600}>
+            <Text variant="detail" weight={600} maxFontSizeMultiplier={FACT_TEXT_SCALE}>
               {dateText}
             </Text>
           </Fact>
@@ -94,7 +97,7 @@ export function PreviewFooter({ file, index, fileCount, onIndexChange }: Preview
 function Fact({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View accessible style={styles.fact}>
-      <Text variant="tab" color="secondary">
+      <Text variant="tab" color="secondary" maxFontSizeMultiplier={FACT_TEXT_SCALE}>
         {label}
       </Text>
       <View style={styles.factValue}>{children}</View>

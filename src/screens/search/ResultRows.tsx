@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FileRow } from '../../components/files/FileRow';
 import { formatFolderPath, getFolderName } from '../../components/files/folder-text';
 import { ItemRow } from '../../components/files/ItemRow';
@@ -48,6 +49,8 @@ export const FileResultRow = memo(function FileResultRow({
   hasSnippet,
   ...rowProps
 }: FileResultRowProps) {
+  // Re-renders the formatted date when the language changes.
+  useTranslation();
   const folder = useEngine().catalog.getFolder(file.folderId);
   return (
     <FileRow
