@@ -86,7 +86,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 34,
-    paddingVertical: spacing.xs,
     paddingHorizontal: 14,
     borderRadius: radii.card,
     borderWidth: 1,
