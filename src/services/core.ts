@@ -48,7 +48,7 @@ export function createCore(ports: Ports) {
     accounts,
     poolIndex,
     placement: new Placement(ports, accounts, settings),
-    partScheduler: new PartScheduler(accounts, settings),
+    partScheduler: new PartScheduler(ports.clock, accounts, settings),
     progressJournal: new ProgressJournal(ports.keyValue, writer),
     abandonedUploads: new AbandonedUploads(ports, accounts, writer),
     throughput: new ThroughputMeter(ports.clock),

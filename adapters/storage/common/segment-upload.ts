@@ -22,8 +22,8 @@ const checkpointSchema = z.object({
   objectCheckpoint: z.string().nullable(),
 });
 
-/** A little more than a typical round trip. */
-const OVERLAP_MS = 100;
+/** A typical round trip, plus the delay of a timer on a busy thread. */
+const OVERLAP_MS = 150;
 /** A faster link has a short round trip, and on a slower one it is a negligible share. */
 const OVERLAP_DURATION_MS = { min: 400, max: 2000 };
 

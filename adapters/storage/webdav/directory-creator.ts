@@ -22,6 +22,12 @@ export class DirectoryCreator {
     return creation;
   }
 
+  /** Saves the requests for a directory that was just listed, and for its ancestors. */
+  markExisting(path: string): void {
+    this.creations.set(path, Promise.resolve());
+    if (path !== '') this.markExisting(getParentPath(path));
+  }
+
   /** For when a directory turns out to have been removed on the server. */
   clearCache(): void {
     this.creations.clear();

@@ -92,6 +92,12 @@ export function createWebDavStore(client: WebDavClient): ObjectStore {
     }
   }
 
+  async function listDirectory(directoryPath: string, signal?: AbortSignal) {
+    const listing = await metadata.listDirectory(directoryPath, signal);
+    if (listing.objects.length > 0) directories.markExisting(directoryPath);
+    return listing;
+  }
+
   async function fetchQuota(signal?: AbortSignal): Promise<Quota> {
     const { quotaUsedBytes: usedBytes, quotaAvailableBytes } =
       await client.fetchBaseResource(signal);
@@ -108,7 +114,7 @@ export function createWebDavStore(client: WebDavClient): ObjectStore {
     getObject,
     deleteObjects,
     statObjects: (paths, signal) => metadata.statObjects(paths, signal),
-    list: (directoryPath, signal) => metadata.listDirectory(directoryPath, signal),
+    list: listDirectory,
     quota: fetchQuota,
   };
 }

@@ -1,3 +1,4 @@
+import type { Clock } from '../../ports/device';
 import { AbortError, onAbort, throwIfAborted } from '../../utils/async';
 import { MIB } from '../../utils/bytes';
 import { getOrCreate } from '../../utils/maps';
@@ -10,6 +11,11 @@ const MAX_PART_BUFFER_BYTES = 16 * MIB;
 const MEMORY_BUDGET_BYTES = 112 * MIB;
 /** Enough to keep one link busy, and little enough that a slow account cannot take the budget. */
 const SMALL_BYTES_PER_ACCOUNT = 12 * MIB;
+const MIN_PACED_BYTES = MIB / 2;
+const MAX_PACING_DELAY_MS = 1000;
+/** Below 1, so that pacing spreads the starts without limiting the speed. */
+const PACING_FACTOR = 0.75;
+const INITIAL_PART_DURATION_MS = 1000;
 
 /** The transfer of one chunk to or from one account. */
 export interface Part {
@@ -34,6 +40,8 @@ interface PartQueue {
   waiters: Waiter[];
   activeCount: number;
   activeBytes: number;
+  lastPartDurationMs: number;
+  pacingTimer?: ReturnType<typeof setTimeout>;
 }
 
 function getLane(part: Part): Lane {
@@ -46,6 +54,7 @@ export class PartScheduler {
   private readonly queues = new Map<string, PartQueue>();
 
   constructor(
+    private readonly clock: Clock,
     private readonly accounts: Accounts,
     private readonly settings: PoolSettings,
   ) {
@@ -57,11 +66,14 @@ export class PartScheduler {
     const queue = this.getQueue(part.accountId, getLane(part));
     const bufferBytes = Math.min(part.storedBytes, MAX_PART_BUFFER_BYTES);
     await this.waitForSlot(queue, bufferBytes, TRANSFER_ORIGINS.indexOf(part.origin), signal);
+    const startTime = this.clock.getMonotonicTime();
     try {
       return await task();
     } finally {
+      queue.lastPartDurationMs = this.clock.getMonotonicTime() - startTime;
       queue.activeCount--;
       queue.activeBytes -= bufferBytes;
+      if (queue.activeCount === 0) this.endPacingDelay(queue);
       this.startWaiters();
     }
   }
@@ -114,8 +126,28 @@ export class PartScheduler {
       if (!queue || !waiter) return;
       queue.activeCount++;
       queue.activeBytes += waiter.bufferBytes;
+      this.startPacingDelay(queue, waiter.bufferBytes);
       waiter.start();
     }
+  }
+
+  /**
+   * Parts that start together also end together, which leaves the link idle while the next ones are
+   * prepared. So an account's starts are spread over the time that one part takes.
+   */
+  private startPacingDelay(queue: PartQueue, bufferBytes: number): void {
+    if (queue.lane !== 'small' || bufferBytes < MIN_PACED_BYTES) return;
+    const intervalMs = (queue.lastPartDurationMs * bufferBytes) / SMALL_BYTES_PER_ACCOUNT;
+    const delayMs = Math.min(intervalMs * PACING_FACTOR, MAX_PACING_DELAY_MS);
+    queue.pacingTimer = setTimeout(() => {
+      this.endPacingDelay(queue);
+      this.startWaiters();
+    }, delayMs);
+  }
+
+  private endPacingDelay(queue: PartQueue): void {
+    clearTimeout(queue.pacingTimer);
+    queue.pacingTimer = undefined;
   }
 
   private hasMemory({ lane, waiters }: PartQueue): boolean {
@@ -131,6 +163,7 @@ export class PartScheduler {
     if (queue.lane !== 'small')
       return this.sumLane(queue.lane, 'activeCount') < this.settings.getParallelParts();
     return (
+      queue.pacingTimer === undefined &&
       queue.activeBytes < SMALL_BYTES_PER_ACCOUNT &&
       queue.activeCount < (this.accounts.getAccount(queue.accountId)?.maxConcurrentRequests ?? 1)
     );
@@ -153,6 +186,7 @@ export class PartScheduler {
       waiters: [],
       activeCount: 0,
       activeBytes: 0,
+      lastPartDurationMs: INITIAL_PART_DURATION_MS,
     }));
   }
 }

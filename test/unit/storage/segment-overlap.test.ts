@@ -31,8 +31,8 @@ async function uploadSegments(putSegment = (_index) => sleep(800)) {
   return { status, startTimes, confirmedSizes };
 }
 
-test('a segment starts 100 ms before the previous one is expected to end', async () => {
-  expect((await uploadSegments()).startTimes).toEqual([0, 800, 1500, 2200]);
+test('a segment starts 150 ms before the previous one is expected to end', async () => {
+  expect((await uploadSegments()).startTimes).toEqual([0, 800, 1450, 2100]);
 });
 
 test('a segment that overtakes a failed one is not checkpointed', async () => {
