@@ -67,8 +67,10 @@ export async function checkInvariants(world: World) {
   if (!world.providersWithDamagedIndex.has(firstProvider))
     assert.deepEqual(describePool(newDevice), pool);
 
-  for (const provider of providers.filter((other) => other !== firstProvider))
+  for (const provider of providers.filter((other) => other !== firstProvider)) {
     await newDevice.connectAccount(provider);
+    await world.unlockDevice(newDevice);
+  }
   assert.deepEqual(listVersionIds(describePool(newDevice)), listVersionIds(pool));
 
   const versions = pool.files.flatMap((file) =>
