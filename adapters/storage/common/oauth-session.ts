@@ -1,8 +1,8 @@
 import type { Credentials } from '../../../src/ports/providers';
 import { StorageError } from '../../../src/ports/storage';
+import { raceWithAbort } from '../../../src/utils/async';
 import { sendRequest, type HttpRequest, type HttpResponse } from './http';
 import { requestTokens, type OAuthClient, type TokenReply } from './oauth-tokens';
-import { waitUnlessAborted } from './wait-unless-aborted';
 
 /** A token is replaced this long before it expires, so that it outlives a slow upload. */
 const EXPIRY_MARGIN_MS = 5 * 60 * 1000;
@@ -38,7 +38,7 @@ export class OAuthSession {
   }
 
   private async sendWithCurrentToken(request: HttpRequest): Promise<HttpResponse> {
-    const token = await waitUnlessAborted(this.getAccessToken(), request.signal);
+    const token = await raceWithAbort(this.getAccessToken(), request.signal);
     const headers = { ...request.headers, Authorization: `Bearer ${token}` };
     const response = await sendRequest(this.client.fetch, { ...request, headers });
     // A late 401 must not discard a token that another request has already refreshed.

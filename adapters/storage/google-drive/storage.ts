@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { CryptoPrimitives } from '../../../src/ports/crypto';
 import type { PutRequest, RemoteObject, StorageProvider } from '../../../src/ports/storage';
+import { raceWithAbort } from '../../../src/utils/async';
 import { parseCheckpoint } from '../common/checkpoint';
 import { catchMissing } from '../common/json-api';
 import { getBaseName, getParentPath } from '../common/paths';
 import { uploadObject } from '../common/resumable-upload';
-import { waitUnlessAborted } from '../common/wait-unless-aborted';
 import { getFilePath, type GoogleDriveApi } from './api';
 import { DriveDirectories } from './directories';
 import { FileIdPool } from './file-id-pool';
@@ -25,17 +25,14 @@ export function createGoogleDriveStorage(
 
   /** The id is saved before any byte is sent, so a repeated upload cannot create a second file. */
   async function reserveFileId({ onCheckpoint, signal }: PutRequest): Promise<Checkpoint> {
-    const checkpoint = { fileId: await waitUnlessAborted(fileIds.takeId(), signal) };
+    const checkpoint = { fileId: await raceWithAbort(fileIds.takeId(), signal) };
     await onCheckpoint?.(JSON.stringify(checkpoint), 0);
     return checkpoint;
   }
 
   async function uploadFile(request: PutRequest, { fileId, sessionUrl }: Checkpoint) {
     const { path, signal, onCheckpoint } = request;
-    const parentId = await waitUnlessAborted(
-      directories.ensureDirectory(getParentPath(path)),
-      signal,
-    );
+    const parentId = await raceWithAbort(directories.ensureDirectory(getParentPath(path)), signal);
     const metadata = { id: fileId, name: getBaseName(path), parents: [parentId] };
     return uploadObject(createUploadProtocol(api, crypto, metadata, request), {
       ...request,

@@ -1,7 +1,6 @@
 import type { ConnectionKind, mtp, tl } from '@mtcute/core';
 import { StorageError } from '../../../src/ports/storage';
-import { onAbort, throwIfAborted } from '../../../src/utils/async';
-import { waitUnlessAborted } from './abort';
+import { onAbort, raceWithAbort, throwIfAborted } from '../../../src/utils/async';
 import type { CredentialStore } from './credential-store';
 import { isTelegramError, TelegramError } from './errors';
 import type { ConnectRpcClient, RpcClient, RpcOptions, RpcResult } from './rpc-client';
@@ -82,7 +81,7 @@ export class TelegramApi {
 
     try {
       const call = this.getClient().then((client) => client.call(request, options));
-      const reply = await waitUnlessAborted(call, controller.signal);
+      const reply = await raceWithAbort(call, controller.signal);
       if (isRpcError(reply)) throw new TelegramError(reply);
       return reply;
     } catch (error) {

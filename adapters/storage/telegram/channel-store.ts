@@ -6,10 +6,9 @@ import type {
   RemoteListing,
   RemoteObject,
 } from '../../../src/ports/storage';
-import { throwIfAborted } from '../../../src/utils/async';
+import { raceWithAbort, throwIfAborted } from '../../../src/utils/async';
 import type { ObjectStore } from '../common/object-store';
 import { getBaseName } from '../common/paths';
-import { waitUnlessAborted } from './abort';
 import type { TelegramApi } from './api';
 import type { Channel, ChannelEntry } from './channel';
 import { ChannelLocator } from './channel-locator';
@@ -42,7 +41,7 @@ export class ChannelStore implements ObjectStore {
 
   async putObject(request: PutRequest): Promise<string> {
     throwIfAborted(request.signal);
-    const channel = await waitUnlessAborted(this.locator.findOrCreateChannel(), request.signal);
+    const channel = await raceWithAbort(this.locator.findOrCreateChannel(), request.signal);
     const parts = new PartUpload(this.api, this.crypto, request);
     const messageId = await this.withContext(channel, ({ directories }) =>
       uploadDocument(directories, parts, request),
@@ -96,7 +95,7 @@ export class ChannelStore implements ObjectStore {
 
   private findChannel(signal: AbortSignal | undefined): Promise<Channel | null> {
     throwIfAborted(signal);
-    return waitUnlessAborted(this.locator.findChannel(), signal);
+    return raceWithAbort(this.locator.findChannel(), signal);
   }
 
   private async withContext<T>(

@@ -1,6 +1,6 @@
 import { StorageError, type PutRequest } from '../../../src/ports/storage';
+import { raceWithAbort } from '../../../src/utils/async';
 import { getParentPath } from '../common/paths';
-import { waitUnlessAborted } from './abort';
 import type { Directories } from './directories';
 import { isTelegramError } from './errors';
 import type { PartUpload } from './part-upload';
@@ -56,7 +56,7 @@ export async function uploadDocument(
     return messageId;
   }
 
-  await waitUnlessAborted(directories.createDirectory(getParentPath(path)), signal);
+  await raceWithAbort(directories.createDirectory(getParentPath(path)), signal);
   await parts.sendRemainingParts();
   const messageId = (await sendMessageRestoringParts()) ?? (await findSentMessageIds()).at(-1);
   return messageId ?? sendReplacementMessage();

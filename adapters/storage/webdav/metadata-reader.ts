@@ -1,8 +1,7 @@
 import PQueue from 'p-queue';
 import { StorageError, type RemoteListing, type RemoteObject } from '../../../src/ports/storage';
-import { sleep } from '../../../src/utils/async';
+import { raceWithAbort, sleep } from '../../../src/utils/async';
 import { getBaseName, getParentPath, joinPath, ROOT_DIRECTORY } from '../common/paths';
-import { waitUnlessAborted } from '../common/wait-unless-aborted';
 import type { WebDavClient } from './client';
 import type { DavResource } from './multistatus';
 
@@ -49,7 +48,7 @@ export class MetadataReader {
     const directoryPath = getParentPath(paths[0] ?? '');
     const batch = this.openBatches.get(directoryPath) ?? this.openBatch(directoryPath);
     for (const path of paths) batch.paths.add(path);
-    const objectsByPath = await waitUnlessAborted(batch.result, signal);
+    const objectsByPath = await raceWithAbort(batch.result, signal);
     return paths.map((path) => objectsByPath.get(path) ?? null);
   }
 

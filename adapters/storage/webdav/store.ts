@@ -4,12 +4,12 @@ import {
   type PutRequest,
   type Quota,
 } from '../../../src/ports/storage';
+import { raceWithAbort } from '../../../src/utils/async';
 import { splitRange } from '../../../src/utils/bytes';
 import { isHtmlPage, isSuccess } from '../common/http-errors';
 import type { ObjectStore } from '../common/object-store';
 import { getBaseName, getParentPath } from '../common/paths';
 import { getRangeBytes, isRangeResponse, parseTimestamp } from '../common/replies';
-import { waitUnlessAborted } from '../common/wait-unless-aborted';
 import type { HttpResponse } from '../common/http';
 import type { WebDavClient } from './client';
 import { DirectoryCreator } from './directory-creator';
@@ -31,7 +31,7 @@ export function createWebDavStore(client: WebDavClient): ObjectStore {
    */
   async function putObject({ path, source, signal }: PutRequest): Promise<string> {
     const ensureParent = () =>
-      waitUnlessAborted(directories.ensureDirectory(getParentPath(path)), signal);
+      raceWithAbort(directories.ensureDirectory(getParentPath(path)), signal);
     const body = await source.read({ offset: 0, length: source.sizeBytes });
     const request = { method: 'PUT', url: client.getObjectUrl(path), body, signal };
 
