@@ -144,6 +144,11 @@ test('dragging an account changes the order', async ({ app, page }) => {
   await app.open({ accounts: ['webdav-1', 'webdav-2'] });
   await app.navigateTo('Accounts');
   const handle = page.getByTestId('drag-handle').first();
+  // The list ignores touches until it has measured its rows and positioned them absolutely.
+  const getRowPosition = () =>
+    handle.evaluate((element) => element.closest('[style*="position"]').style.position);
+  await expect.poll(getRowPosition).toBe('absolute');
+
   await handle.hover();
   const { x, y } = await handle.boundingBox();
   await page.mouse.down();
