@@ -4,6 +4,7 @@ import { AppLock } from './app-lock/app-lock';
 import { Backup } from './backup/backup';
 import { Cleanup } from './cleanup/cleanup';
 import { createCore } from './core';
+import { CorruptState } from './corrupt-state';
 import { Ledger } from './device-files/ledger';
 import { locateSource } from './device-files/locate-source';
 import { FileManager } from './file-manager/file-manager';
@@ -60,6 +61,7 @@ export function createEngine(ports: Ports) {
     purchase: new Purchase(core),
     encryptionMigration: new EncryptionMigration(core, localCopies),
     appLock: new AppLock(core, [localCopies, thumbnails]),
+    corruptState: new CorruptState(ports.keyValue),
   };
 
   const lifecycle = new Lifecycle(core, Object.values(features));

@@ -49,6 +49,16 @@ export class TestDevice {
     await Promise.race([startup, this.process.killed]);
   }
 
+  /** Truncates the stored values whose keys match `keyPattern` while no process is running. */
+  async restartWithCorruptValues(keyPattern: RegExp) {
+    this.process.kill();
+    const { values } = this.ports.keyValue;
+    const keys = [...values.keys()].filter((key) => keyPattern.test(key));
+    if (keys.length === 0) throw new Error(`No stored key matches ${keyPattern}`);
+    for (const key of keys) values.set(key, values.get(key).slice(0, -5));
+    await this.restart();
+  }
+
   /** Returns the account's id. */
   async connectAccount(provider: MemoryProvider, options = {}) {
     const providerIndex = String(this.providers.indexOf(provider));

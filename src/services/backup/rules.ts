@@ -14,7 +14,7 @@ import {
 const DEFAULT_INTERVAL_HOURS = 1;
 
 const savedSchema = z.object({
-  rules: z.array(ruleSchema).catch([]),
+  rules: z.array(ruleSchema).default([]),
   dismissedIds: z.array(z.string()).catch([]),
 });
 

@@ -1,6 +1,7 @@
 import type { KeyValueStore } from '../../ports/key-value';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { parseJson } from '../../utils/json';
+import { recordCorruptKeys } from './corrupt-keys';
 
 /** Group commit: everything staged while one batch is being written goes into the next. */
 export class BatchedWriter {
@@ -43,7 +44,7 @@ export class BatchedWriter {
 
 /**
  * Reads every value that this app wrote under `prefix`, by the rest of its key. A corrupt value is
- * skipped, so that it cannot keep the app from starting.
+ * recorded and removed, so that it cannot keep the app from starting.
  */
 export async function readJsonByPrefix<T>(
   keyValue: KeyValueStore,
@@ -52,9 +53,15 @@ export async function readJsonByPrefix<T>(
   const keys = (await keyValue.listKeys()).filter((key) => key.startsWith(prefix));
   const values = await keyValue.getMany(keys);
   const valuesBySuffix = new Map<string, T>();
+  const corruptKeys: string[] = [];
   keys.forEach((key, index) => {
     const value = parseJson(values[index] ?? 'null');
     if (value) valuesBySuffix.set(key.slice(prefix.length), value as T);
+    else corruptKeys.push(key);
   });
+  if (corruptKeys.length > 0) {
+    await recordCorruptKeys(keyValue, corruptKeys);
+    await keyValue.removeMany(corruptKeys);
+  }
   return valuesBySuffix;
 }

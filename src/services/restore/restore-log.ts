@@ -16,8 +16,9 @@ const jobSchema = z.object({
   id: z.string(),
   /** Null for the photo library. */
   directoryName: z.string().nullable(),
+  fileCount: z.number(),
 });
-const savedSchema = z.object({ job: jobSchema.nullable().catch(null) });
+const savedSchema = z.object({ job: jobSchema.nullable().default(null) });
 
 export type RestoreJob = z.infer<typeof jobSchema>;
 
@@ -45,7 +46,10 @@ interface RestoreTotals {
   renamedCount: number;
 }
 
-export type RestoreSummary = RestoreJob & RestoreTotals;
+export interface RestoreSummary extends RestoreJob, RestoreTotals {
+  /** True if a page of the log was corrupt, so that the outcome of its files is unknown. */
+  hasLostEntries: boolean;
+}
 
 function createEmptyTotals(): RestoreTotals {
   const counts = { pending: 0, waiting: 0, saved: 0, skipped: 0, failed: 0, cancelled: 0 };
@@ -60,6 +64,7 @@ export class RestoreLog {
   private readonly saved;
   private readonly writer: BatchedWriter;
   private readonly storeUpdate = createThrottle(() => this.updateStore(), SUMMARY_INTERVAL_MS);
+  /** Sparse where a page was corrupt, so that every other entry keeps its page. */
   private entries: RestoreEntry[] = [];
   private readonly indexesByFileId = new Map<string, number>();
   private totals = createEmptyTotals();
@@ -78,20 +83,18 @@ export class RestoreLog {
     this.clearEntries();
     if (!this.job) return;
     const pages = await readJsonByPrefix<RestoreEntry[]>(this.ports.keyValue, KEY_PREFIX);
-    for (let pageIndex = 0; pageIndex < pages.size; pageIndex++) {
-      pages.get(String(pageIndex))?.forEach((entry) => this.appendEntry(entry));
-    }
+    pages.forEach((page, pageIndex) => this.addEntries(Number(pageIndex) * PAGE_LENGTH, page));
     this.storeUpdate.flush();
   }
 
   /** Replaces any earlier restore. The job is saved last, so a crash leaves all of it or none. */
-  async beginJob(job: RestoreJob, entries: RestoreEntry[]): Promise<void> {
+  async beginJob(job: Omit<RestoreJob, 'fileCount'>, entries: RestoreEntry[]): Promise<void> {
     await this.clearJob();
     for (let start = 0; start < entries.length; start += PAGE_LENGTH) {
-      entries.slice(start, start + PAGE_LENGTH).forEach((entry) => this.appendEntry(entry));
+      this.addEntries(start, entries.slice(start, start + PAGE_LENGTH));
       await this.savePage(start);
     }
-    await this.saved.update({ job });
+    await this.saved.update({ job: { ...job, fileCount: this.indexesByFileId.size } });
     this.storeUpdate.flush();
   }
 
@@ -133,10 +136,12 @@ export class RestoreLog {
     this.totals = createEmptyTotals();
   }
 
-  private appendEntry(entry: RestoreEntry): void {
-    if (entry.type === 'file') this.indexesByFileId.set(entry.id, this.entries.length);
-    this.entries.push(entry);
-    this.addToTotals(entry, 1);
+  private addEntries(startIndex: number, entries: RestoreEntry[]): void {
+    entries.forEach((entry, offset) => {
+      if (entry.type === 'file') this.indexesByFileId.set(entry.id, startIndex + offset);
+      this.entries[startIndex + offset] = entry;
+      this.addToTotals(entry, 1);
+    });
   }
 
   private addToTotals({ type, state, savedName }: RestoreEntry, sign: 1 | -1): void {
@@ -153,8 +158,13 @@ export class RestoreLog {
   }
 
   private updateStore(): void {
-    const { counts, renamedCount } = this.totals;
-    const totals = { counts: { ...counts }, renamedCount };
-    this.store.setState({ summary: this.job && { ...this.job, ...totals } });
+    const { job, totals } = this;
+    const summary = job && {
+      ...job,
+      counts: { ...totals.counts },
+      renamedCount: totals.renamedCount,
+      hasLostEntries: this.indexesByFileId.size < job.fileCount,
+    };
+    this.store.setState({ summary });
   }
 }

@@ -24,6 +24,9 @@ const preferencesSchema = z.object({
 /** Settings that belong to this device. `PoolSettings` travel with the pool. */
 export type Preferences = z.infer<typeof preferencesSchema>;
 
+/** The lock may have been enabled, so corruption must not disable it. */
+const CORRUPTION_FALLBACK = { lockEnabled: true, onboardingCompleted: true };
+
 export function createPreferences(keyValue: KeyValueStore): PersistedStore<Preferences> {
-  return createPersistedStore(keyValue, 'preferences', preferencesSchema);
+  return createPersistedStore(keyValue, 'preferences', preferencesSchema, CORRUPTION_FALLBACK);
 }

@@ -14,7 +14,7 @@ const fileSchema = z.object({
 });
 
 const stateSchema = z.object({
-  files: z.array(fileSchema).catch([]),
+  files: z.array(fileSchema).default([]),
   /** The files that the sending app did not hand over whole. */
   failedNames: z.array(z.string()).catch([]),
 });

@@ -180,6 +180,36 @@ test('the report survives a restart, with the cause of each failure', async () =
   ]);
 });
 
+describe('a restore whose first log page is corrupt', () => {
+  const FILE_COUNT = 203;
+
+  /** The entries name no file of the pool, so each one that is processed fails at once. */
+  async function createDeviceWithCorruptPage() {
+    const { device } = await createTestPool();
+    const entries = Array.from({ length: FILE_COUNT }, (_, index) => {
+      return { type: 'file', id: `id-${index}`, name: `${index}.bin`, state: 'pending' } as const;
+    });
+    await device.engine.restore.log.beginJob({ id: 'job', directoryName: 'Restored' }, entries);
+    await device.restartWithCorruptValues(/^restore-page\/0$/);
+    return device;
+  }
+
+  test('reports that entries were lost, and keeps its total', async () => {
+    const device = await createDeviceWithCorruptPage();
+    expect(await waitForSummary(device)).toMatchObject({
+      hasLostEntries: true,
+      fileCount: FILE_COUNT,
+    });
+  });
+
+  test('keeps each entry of the later page exactly once across restarts', async () => {
+    const device = await createDeviceWithCorruptPage();
+    await waitForSummary(device);
+    await device.restart();
+    expect((await waitForSummary(device)).counts).toMatchObject({ failed: 3, pending: 0 });
+  });
+});
+
 test('a failed file can be retried', async () => {
   const { device, providers } = await createPoolWithPaths(['a.bin']);
   providers[0].fault = 'refused';
