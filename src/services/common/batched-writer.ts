@@ -5,15 +5,23 @@ import { recordCorruptKeys } from './corrupt-keys';
 
 /** Group commit: everything staged while one batch is being written goes into the next. */
 export class BatchedWriter {
-  private staged = new Map<string, () => unknown>();
+  private staged = new Map<string, () => string | null>();
   private readonly writeTask = new CoalescedTask(() => this.writeBatch());
 
   constructor(private readonly keyValue: KeyValueStore) {}
 
-  /** `getValue` is called when the batch starts. A null result removes the key. */
-  writeJson(key: string, getValue: () => unknown): Promise<void> {
-    this.staged.set(key, getValue);
+  /** `getText` is called when the batch starts. A null result removes the key. */
+  writeText(key: string, getText: () => string | null): Promise<void> {
+    this.staged.set(key, getText);
     return this.flush();
+  }
+
+  /** As `writeText`. */
+  writeJson(key: string, getValue: () => unknown): Promise<void> {
+    return this.writeText(key, () => {
+      const value = getValue();
+      return value === null ? null : JSON.stringify(value);
+    });
   }
 
   /** Resolves when everything staged so far is durable. */
@@ -27,10 +35,10 @@ export class BatchedWriter {
 
     const entries: [string, string][] = [];
     const removedKeys: string[] = [];
-    for (const [key, getValue] of batch) {
-      const value = getValue();
-      if (value === null) removedKeys.push(key);
-      else entries.push([key, JSON.stringify(value)]);
+    for (const [key, getText] of batch) {
+      const text = getText();
+      if (text === null) removedKeys.push(key);
+      else entries.push([key, text]);
     }
     try {
       if (entries.length > 0) await this.keyValue.setMany(entries);
@@ -42,23 +50,28 @@ export class BatchedWriter {
   }
 }
 
-/**
- * Reads every value that this app wrote under `prefix`, by the rest of its key. A corrupt value is
- * recorded and removed, so that it cannot keep the app from starting.
- */
+/** Reads every value under `prefix`, by the rest of its key. */
+export async function readTextByPrefix(
+  keyValue: KeyValueStore,
+  prefix: string,
+): Promise<Map<string, string>> {
+  const keys = (await keyValue.listKeys()).filter((key) => key.startsWith(prefix));
+  const texts = await keyValue.getMany(keys);
+  return new Map(keys.map((key, index) => [key.slice(prefix.length), texts[index] ?? '']));
+}
+
+/** A corrupt value is recorded and removed, so that it cannot keep the app from starting. */
 export async function readJsonByPrefix<T>(
   keyValue: KeyValueStore,
   prefix: string,
 ): Promise<Map<string, T>> {
-  const keys = (await keyValue.listKeys()).filter((key) => key.startsWith(prefix));
-  const values = await keyValue.getMany(keys);
   const valuesBySuffix = new Map<string, T>();
   const corruptKeys: string[] = [];
-  keys.forEach((key, index) => {
-    const value = parseJson(values[index] ?? 'null');
-    if (value) valuesBySuffix.set(key.slice(prefix.length), value as T);
-    else corruptKeys.push(key);
-  });
+  for (const [suffix, text] of await readTextByPrefix(keyValue, prefix)) {
+    const value = parseJson(text);
+    if (value) valuesBySuffix.set(suffix, value as T);
+    else corruptKeys.push(prefix + suffix);
+  }
   if (corruptKeys.length > 0) {
     await recordCorruptKeys(keyValue, corruptKeys);
     await keyValue.removeMany(corruptKeys);
