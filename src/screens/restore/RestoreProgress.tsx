@@ -21,8 +21,7 @@ export function RestoreProgress({ summary }: { summary: RestoreSummary }) {
   const { colors } = useTheme();
   const { restore } = useEngine();
   const navigation = useAppNavigation();
-  const { counts, directoryName } = summary;
-  const totalCount = Object.values(counts).reduce((sum, count) => sum + count, 0);
+  const { counts, directoryName, fileCount: totalCount } = summary;
   const restoredCount = counts.saved + counts.skipped;
 
   const [stopRestore, isStopping] = useAsyncAction(async () => {
@@ -69,7 +68,7 @@ export function RestoreProgress({ summary }: { summary: RestoreSummary }) {
         ringLabel={t('restore.progress.ring')}
         ringColor={restoredCount === totalCount ? colors.success : colors.accent}
       >
-        <RestoreStatus counts={counts} />
+        <RestoreStatus summary={summary} />
       </RingCard>
       {counts.waiting > 0 && <AwaitedAccountGroup />}
       <CountTileGrid>
@@ -93,7 +92,8 @@ export function RestoreProgress({ summary }: { summary: RestoreSummary }) {
   );
 }
 
-function RestoreStatus({ counts }: Pick<RestoreSummary, 'counts'>) {
+function RestoreStatus({ summary }: { summary: RestoreSummary }) {
+  const { counts, hasLostEntries } = summary;
   const { t } = useTranslation();
   const { restore } = useEngine();
   const [retryFailedFiles] = useAsyncAction(() => restore.retryFailedFiles());
@@ -103,6 +103,7 @@ function RestoreStatus({ counts }: Pick<RestoreSummary, 'counts'>) {
       <Notice tone="warning" message={t('restore.progress.waiting', { count: counts.waiting })} />
     );
   }
+  if (hasLostEntries) return <Notice tone="warning" message={t('restore.progress.entriesLost')} />;
   if (counts.failed > 0) {
     return (
       <Notice
