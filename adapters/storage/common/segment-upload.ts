@@ -22,25 +22,16 @@ const checkpointSchema = z.object({
   objectCheckpoint: z.string().nullable(),
 });
 
-/** A typical round trip, plus the delay of a timer on a busy thread. */
-const OVERLAP_MS = 150;
-/** A faster link has a short round trip, and on a slower one it is a negligible share. */
-const OVERLAP_DURATION_MS = { min: 400, max: 2000 };
-
-interface SegmentPut {
-  objectId: Promise<string>;
-  startTime: number;
-}
-
-/** One attempt to store a chunk: its segments in order, then one confirmation of their sizes. */
+/**
+ * One attempt to store a chunk: its segments, then one confirmation of their sizes. A segment starts
+ * only after the previous one is checkpointed, so a kill loses at most one.
+ */
 export class SegmentUpload {
   readonly layout: SegmentLayout;
   private readonly checkpoint: z.infer<typeof checkpointSchema> | null;
   private readonly isWhole: boolean;
   private readonly objectPaths: string[];
   private objectIds: string[] = [];
-  private earlyPut: SegmentPut | null = null;
-  private lastPutDurationMs = 0;
 
   constructor(
     private readonly store: ObjectStore,
@@ -58,14 +49,10 @@ export class SegmentUpload {
 
   async run(): Promise<RemoteObject> {
     let objectCheckpoint = await this.restoreProgress();
-    try {
-      while (this.objectIds.length < this.objectPaths.length) {
-        throwIfAborted(this.request.signal);
-        await this.storeNextSegment(objectCheckpoint);
-        objectCheckpoint = null;
-      }
-    } finally {
-      await Promise.allSettled([this.earlyPut?.objectId]);
+    while (this.objectIds.length < this.objectPaths.length) {
+      throwIfAborted(this.request.signal);
+      await this.storeNextSegment(objectCheckpoint);
+      objectCheckpoint = null;
     }
     return this.confirmSegments();
   }
@@ -88,42 +75,12 @@ export class SegmentUpload {
 
   private async storeNextSegment(checkpoint: string | null): Promise<void> {
     const index = this.objectIds.length;
-    const put = this.earlyPut ?? this.startPut(index, checkpoint);
-    this.earlyPut = null;
-    const timer = this.scheduleEarlyPut(index + 1, put.startTime);
-    this.objectIds.push(await put.objectId.finally(() => clearTimeout(timer)));
-    this.lastPutDurationMs = performance.now() - put.startTime;
-
-    const endOffset = Math.min((index + 1) * this.layout.segmentBytes, this.layout.totalBytes);
-    if (!this.isWhole) await this.reportCheckpoint(null, endOffset);
-  }
-
-  /**
-   * Starts a segment just before the previous one is expected to end, so that the link is not idle
-   * for a round trip. A store with opaque ids checkpoints inside a segment, which rules that out.
-   */
-  private scheduleEarlyPut(index: number, previousStartTime: number) {
-    const durationMs = this.lastPutDurationMs;
-    const canOverlap = this.store.addressing === 'path' && index < this.objectPaths.length;
-    if (!canOverlap || durationMs < OVERLAP_DURATION_MS.min || durationMs > OVERLAP_DURATION_MS.max)
-      return undefined;
-    return setTimeout(
-      () => {
-        this.earlyPut = this.startPut(index, null);
-        // The rejection is rethrown when the segment's turn comes.
-        this.earlyPut.objectId.catch(() => {});
-      },
-      previousStartTime + durationMs - OVERLAP_MS - performance.now(),
-    );
-  }
-
-  private startPut(index: number, checkpoint: string | null): SegmentPut {
     const { source, signal } = this.request;
     const path = this.objectPaths[index];
     if (path === undefined) throw new RangeError(`Segment index ${index} is out of range`);
     const start = index * this.layout.segmentBytes;
     const sizeBytes = getSegmentLength(this.layout, index);
-    const objectId = this.store.putObject({
+    const objectId = await this.store.putObject({
       path,
       source: {
         sizeBytes,
@@ -134,7 +91,8 @@ export class SegmentUpload {
         this.reportCheckpoint(objectCheckpoint, start + confirmedBytes),
       signal,
     });
-    return { objectId, startTime: performance.now() };
+    this.objectIds.push(objectId);
+    if (!this.isWhole) await this.reportCheckpoint(null, start + sizeBytes);
   }
 
   private async reportCheckpoint(objectCheckpoint: string | null, confirmedBytes: number) {
