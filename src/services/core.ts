@@ -12,6 +12,7 @@ import { PoolSettings } from './settings/pool-settings';
 import { createPreferences } from './settings/preferences';
 import { PartScheduler } from './transfers/part-scheduler';
 import { ProgressJournal } from './transfers/progress-journal';
+import { PendingCopies } from './transfers/replication/pending-copies';
 import { ThroughputMeter } from './transfers/throughput-meter';
 import type { TransferContext } from './transfers/transfer-context';
 import { Transfers } from './transfers/transfers';
@@ -40,6 +41,7 @@ export function createCore(ports: Ports) {
   const getSnapshotBytes = (): number => poolIndex.getSnapshotBytes();
   const accounts = new Accounts({ ports, catalog, alerts, getSnapshotBytes });
   const poolIndex = new PoolIndex({ ports, catalog, accounts, keyring });
+  const abandonedUploads = new AbandonedUploads(ports, accounts, writer);
   const transferContext: TransferContext = {
     ports,
     catalog,
@@ -48,9 +50,10 @@ export function createCore(ports: Ports) {
     accounts,
     poolIndex,
     placement: new Placement(ports, accounts, settings),
-    partScheduler: new PartScheduler(ports.clock, accounts, settings),
+    partScheduler: new PartScheduler(accounts, settings),
     progressJournal: new ProgressJournal(ports.keyValue, writer),
-    abandonedUploads: new AbandonedUploads(ports, accounts, writer),
+    abandonedUploads,
+    pendingCopies: new PendingCopies(ports, catalog, abandonedUploads, writer),
     throughput: new ThroughputMeter(ports.clock),
   };
   return {

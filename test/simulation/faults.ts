@@ -1,7 +1,8 @@
 import type { TestDevice } from '../support/test-device';
 import type { Action } from './user-actions';
 import type { World } from './world';
-import { computeSha256 } from '../support/bytes';
+
+const flippedObjects = new WeakSet();
 
 function listChunks({ engine: { catalog } }: TestDevice) {
   return catalog
@@ -19,7 +20,7 @@ function findProvider({ providers }: World, remoteId: string) {
 function hasIntactReplica(world: World, chunk) {
   return chunk.replicas.some(({ remoteId }) => {
     const object = findProvider(world, remoteId)?.objects.get(remoteId);
-    return object && computeSha256(object.bytes) === chunk.sha256;
+    return object && !flippedObjects.has(object);
   });
 }
 
@@ -32,8 +33,12 @@ function damageReplica(world: World, device: TestDevice) {
   const provider = findProvider(world, remoteId);
   if (!provider) return;
 
-  if (random.getBoolean()) provider.objects.delete(remoteId);
-  else provider.flipBit(remoteId, random.getInteger(chunk.storedBytes));
+  if (random.getBoolean()) {
+    provider.objects.delete(remoteId);
+  } else {
+    provider.flipBit(remoteId, random.getInteger(chunk.storedBytes));
+    flippedObjects.add(provider.objects.get(remoteId));
+  }
   const views = devices.flatMap(listChunks).filter(({ id }) => id === chunk.id);
   if (!views.every((view) => hasIntactReplica(world, view)))
     world.expendableHashes.add(chunk.contentHash);

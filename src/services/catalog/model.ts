@@ -56,7 +56,7 @@ export interface Chunk {
   sizeBytes: number;
   /** The length of each replica, which exceeds `sizeBytes` when encrypted. */
   storedBytes: number;
-  /** The hash of the stored bytes, so that a replica can be verified and copied without a key. */
+  /** The hash of the chunk's plaintext. */
   sha256: string;
   /** Hex. Null when the version is not encrypted. */
   nonce: string | null;

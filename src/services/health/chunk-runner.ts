@@ -1,9 +1,9 @@
-import type { Ports } from '../../ports';
 import { raceWithAbort, throwIfAborted } from '../../utils/async';
 import { forEachConcurrently } from '../../utils/concurrency';
 import type { ChunkRef } from '../catalog/model';
 import { ignoreExpectedError, isEngineError } from '../common/errors';
-import { createTimeSlicer } from '../common/time-slicer';
+import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
+import type { Core } from '../core';
 import { getChunkKey } from './chunks';
 
 const CHUNK_CONCURRENCY = 12;
@@ -14,7 +14,7 @@ const MAX_CONSECUTIVE_FAILURES = 24;
 export class ChunkRunner {
   private readonly locks = new Map<string, Promise<unknown>>();
 
-  constructor(private readonly ports: Ports) {}
+  constructor(private readonly core: Core) {}
 
   /** Resolves to the errors of the chunks that failed. Rejects only if `signal` aborts. */
   async processChunks<T extends { ref: ChunkRef }>(
@@ -22,10 +22,11 @@ export class ChunkRunner {
     signal: AbortSignal,
     processChunk: (chunk: T) => Promise<void>,
   ): Promise<unknown[]> {
-    const yieldIfDue = createTimeSlicer(this.ports.clock);
+    const yieldIfDue = createTimeSlicer(this.core.ports.clock);
     const errors: unknown[] = [];
     let consecutiveFailureCount = 0;
-    await forEachConcurrently(chunks, CHUNK_CONCURRENCY, async (chunk) => {
+    const orderedChunks = await this.moveInterruptedFirst(chunks);
+    await forEachConcurrently(orderedChunks, CHUNK_CONCURRENCY, async (chunk) => {
       await yieldIfDue();
       if (consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURES) return;
       try {
@@ -35,12 +36,23 @@ export class ChunkRunner {
         throwIfAborted(signal);
         // The catalog already records these two outcomes, and a retry would not change them.
         if (isEngineError(error, 'fileRemoved') || isEngineError(error, 'noGoodReplica')) return;
-        ignoreExpectedError(this.ports)(error);
+        ignoreExpectedError(this.core.ports)(error);
         errors.push(error);
         consecutiveFailureCount++;
       }
     });
     return errors;
+  }
+
+  /** Interrupted copies resume first, so that partial ones do not pile up. */
+  private async moveInterruptedFirst<T extends { ref: ChunkRef }>(chunks: readonly T[]) {
+    const { pendingCopies, ports } = this.core;
+    const interruptedChunks: T[] = [];
+    const otherChunks: T[] = [];
+    await forEachInSlices(ports.clock, chunks, (chunk) =>
+      (pendingCopies.findInterruptedCopy(chunk.ref) ? interruptedChunks : otherChunks).push(chunk),
+    );
+    return interruptedChunks.concat(otherChunks);
   }
 
   private async runWithLock(ref: ChunkRef, signal: AbortSignal, task: () => Promise<void>) {

@@ -32,8 +32,8 @@ export interface OrphanSearch {
 }
 
 async function collectReferencedReplicaIds(core: Core): Promise<Set<string>> {
-  const { catalog, ports, progressJournal } = core;
-  const replicaIds = new Set<string>();
+  const { catalog, pendingCopies, ports, progressJournal } = core;
+  const replicaIds = new Set(pendingCopies.listReplicaIds());
   // Uploads are read first: one that ends during the scan moves its replicas to the catalog.
   for (const transferId of progressJournal.listTransferIds()) {
     const pendingReplicas = UploadProgress.load(core, transferId)?.listReplicas() ?? [];

@@ -1,3 +1,4 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
 import type { ByteSource } from '../../ports/storage';
 import type { FileItem } from '../catalog/model';
 import { EngineError } from '../common/errors';
@@ -49,7 +50,7 @@ export async function uploadPlainCopy(
   file: FileItem,
   options: PlainCopyOptions,
 ): Promise<{ pending: PendingReplica; remoteId: string }> {
-  const { abandonedUploads, accounts, partScheduler, ports } = core;
+  const { abandonedUploads, accounts, ports } = core;
   const { accountId, signal, onProgress } = options;
   const source = await fetchSource(core, localCopies, file, options);
 
@@ -60,21 +61,22 @@ export async function uploadPlainCopy(
     onProgress?.((1 + pending.confirmedBytes / file.sizeBytes) / 2);
     return abandonedUploads.trackReplica(pending);
   };
-  // The user is waiting for the link, so the copy does not queue behind long uploads.
-  const part = {
-    accountId,
-    storedBytes: file.sizeBytes,
-    fileBytes: file.sizeBytes,
-    origin: 'preview' as const,
-  };
+  const hasher = ports.crypto.createHasher('sha256');
   const reservation = new SpaceReservation(accounts);
   reservation.reserveBytes(accountId, file.sizeBytes);
   try {
     await saveProgress();
-    const { replica, sha256 } = await partScheduler.runPart(part, signal, () =>
-      putReplica(core, { pending, source, saveProgress, signal }),
-    );
-    if (sha256 !== file.sha256) throw new EngineError('verificationFailed');
+    const { replica } = await putReplica(core, {
+      pending,
+      source,
+      fileBytes: file.sizeBytes,
+      // The user is waiting for the link, so the copy does not queue behind long uploads.
+      origin: 'preview',
+      onBytes: (bytes) => hasher.update(bytes),
+      saveProgress,
+      signal,
+    });
+    if (bytesToHex(hasher.digest()) !== file.sha256) throw new EngineError('verificationFailed');
     return { pending, remoteId: replica.remoteId };
   } catch (error) {
     await abandonedUploads.abandonReplicas([pending]);

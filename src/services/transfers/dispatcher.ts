@@ -3,6 +3,7 @@ import { createThrottle } from '../../utils/throttle';
 import { isAccountUsable } from '../accounts/account';
 import { ignoreExpectedError, isEngineError, toErrorInfo } from '../common/errors';
 import type { JobRunner } from './job-runner';
+import { getLane } from './part-scheduler';
 import { isSmallFile, needsIsolation, ReadyQueue } from './ready-queue';
 import type { Transfer } from './transfer';
 import type { JobControl, TransferContext } from './transfer-context';
@@ -10,6 +11,7 @@ import type { TransferList } from './transfer-list';
 
 /** A job that waits for a slow account holds no buffer, so many may be open at once. */
 const MAX_SMALL_JOB_COUNT = 256;
+const MAX_LARGE_JOB_COUNT = 64;
 /** Jobs start in bursts, so that each burst sees the backlog that the previous one created. */
 const MAX_STARTS_PER_TURN = 16;
 
@@ -51,6 +53,7 @@ export class Dispatcher {
     list.changes.subscribe((transfer) => {
       if (!this.jobs.has(transfer.id)) this.requeueTransfer(transfer.id);
     });
+    context.partScheduler.emptiedQueues.subscribe(this.nextTurn.schedule);
   }
 
   isBlocked(transferId: string): boolean {
@@ -139,11 +142,14 @@ export class Dispatcher {
         transfer.origin === candidate.origin && isSmallFile(transfer) === isSmallFile(candidate),
     ).length;
     if (peerCount < settings.getParallelParts()) return true;
-    if (!isSmallFile(candidate) || peerCount >= MAX_SMALL_JOB_COUNT) return false;
+    const maxJobCount = isSmallFile(candidate) ? MAX_SMALL_JOB_COUNT : MAX_LARGE_JOB_COUNT;
+    if (peerCount >= maxJobCount) return false;
+    // The open jobs may all be waiting for one account, and the next may be for another.
+    const lane = getLane({ origin: candidate.origin, fileBytes: candidate.bytesTotal });
     return accounts.store
       .getState()
       .accounts.some(
-        (account) => isAccountUsable(account) && !partScheduler.hasSmallFileBacklog(account.id),
+        (account) => isAccountUsable(account) && !partScheduler.isAccountBusy(account.id, lane),
       );
   }
 

@@ -7,6 +7,7 @@ import type { PoolIndex } from '../pool-index/pool-index';
 import type { PoolSettings } from '../settings/pool-settings';
 import type { PartScheduler } from './part-scheduler';
 import type { ProgressJournal } from './progress-journal';
+import type { PendingCopies } from './replication/pending-copies';
 import type { ThroughputMeter } from './throughput-meter';
 import type { AbandonedUploads } from './upload/abandoned-uploads';
 
@@ -22,6 +23,7 @@ export interface TransferContext {
   partScheduler: PartScheduler;
   progressJournal: ProgressJournal;
   abandonedUploads: AbandonedUploads;
+  pendingCopies: PendingCopies;
   throughput: ThroughputMeter;
 }
 

@@ -66,8 +66,15 @@ export class Transfers {
   }
 
   async load(): Promise<void> {
-    const { progressJournal, abandonedUploads, placement } = this.context;
-    const parts = [this.list, this.controls, progressJournal, abandonedUploads, placement];
+    const { progressJournal, abandonedUploads, pendingCopies, placement } = this.context;
+    const parts = [
+      this.list,
+      this.controls,
+      progressJournal,
+      abandonedUploads,
+      pendingCopies,
+      placement,
+    ];
     await Promise.all(parts.map((part) => part.load()));
   }
 

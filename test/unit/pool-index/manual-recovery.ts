@@ -84,15 +84,17 @@ function findCurrentVersion(fileId, fields) {
 
 function readContent(objects, keys, fields, version) {
   const [, sha256, , , , keyId, , chunks] = version.value;
-  const plaintexts = chunks.map(([chunkId, , , chunkHash, nonce], chunkIndex) => {
-    const { bytes } = Object.keys(fields)
+  const plaintexts = chunks.map(([chunkId, , , chunkHash, nonce], chunkIndex) =>
+    Object.keys(fields)
       .filter((key) => key.startsWith(`replica/${version.id}/${chunkIndex}/`))
       .flatMap((key) => objects.filter(({ name }) => name.includes(key.split('/')[3])))
-      .find((object) => computeHash(object.bytes) === (chunkHash ?? sha256));
-    return keyId === null
-      ? bytes
-      : decryptFrames(decodeHex(keys[keyId]), decodeHex(nonce), chunkId, bytes);
-  });
+      .map(({ bytes }) =>
+        keyId === null
+          ? bytes
+          : decryptFrames(decodeHex(keys[keyId]), decodeHex(nonce), chunkId, bytes),
+      )
+      .find((plaintext) => computeHash(plaintext) === (chunkHash ?? sha256)),
+  );
   return Buffer.concat(plaintexts);
 }
 

@@ -1,9 +1,9 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Chunk, Replica, Version } from '../../catalog/model';
 import { hashFileRange } from '../../common/hash-file';
-import { decryptFrames, FRAME_BYTES, getPlaintextSize } from '../../encryption/frames';
-import { getFrameStream } from '../frame-stream';
+import { getPlaintextSize } from '../../encryption/frames';
 import type { TransferContext } from '../transfer-context';
+import { createChunkDecoder } from './chunk-decoder';
 import { DamagedReplicaError, streamReplica } from './read-replica';
 
 export interface ChunkDownload {
@@ -26,29 +26,23 @@ async function downloadRemainder(
 ): Promise<boolean> {
   const { ports } = context;
   const { version, chunk, partialUri, fileOffset, signal } = download;
-  const frameStream = getFrameStream(context, version.keyId, chunk);
+  const decodeBytes = createChunkDecoder(context, version.keyId, chunk);
   let offset = download.getOffset();
-  // Only plaintext is kept, so the hash of an encrypted chunk cannot be resumed.
-  const hasher =
-    frameStream && offset > 0
-      ? null
-      : await hashFileRange(ports, partialUri, { offset: fileOffset, length: offset }, signal);
+  const getWrittenBytes = () => (version.keyId === null ? offset : getPlaintextSize(offset));
+  const writtenRange = { offset: fileOffset, length: getWrittenBytes() };
+  const hasher = await hashFileRange(ports, partialUri, writtenRange, signal);
 
   const range = { offset, length: chunk.storedBytes - offset };
   await streamReplica(context, { replica, range, signal }, async (bytes) => {
-    const plaintext = frameStream
-      ? decryptFrames(ports.crypto, frameStream, offset / FRAME_BYTES, bytes)
-      : bytes;
-    if (!plaintext) throw new DamagedReplicaError();
-    hasher?.update(bytes);
-    const plaintextOffset = frameStream ? getPlaintextSize(offset) : offset;
-    await ports.files.writeBytes(partialUri, fileOffset + plaintextOffset, plaintext);
+    const plaintext = decodeBytes(offset, bytes);
+    hasher.update(plaintext);
+    await ports.files.writeBytes(partialUri, fileOffset + getWrittenBytes(), plaintext);
     offset += bytes.length;
     // The final offset marks the chunk as verified, so it is saved only after the hash check.
     if (offset < chunk.storedBytes) await download.saveOffset(offset);
   });
 
-  const isIntact = !hasher || bytesToHex(hasher.digest()) === chunk.sha256;
+  const isIntact = bytesToHex(hasher.digest()) === chunk.sha256;
   await download.saveOffset(isIntact ? chunk.storedBytes : 0);
   return isIntact;
 }

@@ -1,8 +1,8 @@
 import type { FileItem } from '../../catalog/model';
-import { decryptFrames, FRAME_BYTES } from '../../encryption/frames';
-import { getFrameStream } from '../frame-stream';
+import { FRAME_BYTES } from '../../encryption/frames';
 import type { TransferContext } from '../transfer-context';
-import { DamagedReplicaError, readReplicaRange, withGoodReplica } from './read-replica';
+import { createChunkDecoder } from './chunk-decoder';
+import { readReplicaRange, withGoodReplica } from './read-replica';
 
 /**
  * Reads at most `maxBytes` from the start of the file's first chunk, outside the queue. Only for
@@ -17,13 +17,9 @@ export function downloadHead(
   const ref = { fileId: file.id, versionId: file.currentVersionId, chunkIndex: 0 };
   const keyId = context.catalog.getVersion(ref.fileId, ref.versionId)?.keyId ?? null;
   return withGoodReplica(context, ref, async (replica, chunk) => {
-    const frameStream = getFrameStream(context, keyId, chunk);
-    const length = Math.min(chunk.storedBytes, frameStream ? FRAME_BYTES : maxBytes);
+    const decodeBytes = createChunkDecoder(context, keyId, chunk);
+    const length = Math.min(chunk.storedBytes, keyId === null ? maxBytes : FRAME_BYTES);
     const bytes = await readReplicaRange(context, replica, { offset: 0, length }, signal);
-    const plaintext = frameStream
-      ? decryptFrames(context.ports.crypto, frameStream, 0, bytes)
-      : bytes;
-    if (!plaintext) throw new DamagedReplicaError();
-    return plaintext.subarray(0, maxBytes);
+    return decodeBytes(0, bytes).subarray(0, maxBytes);
   });
 }

@@ -1,4 +1,3 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { isStorageError, type ByteRange } from '../../../ports/storage';
 import { onAbort } from '../../../utils/async';
 import { MIB, splitRange } from '../../../utils/bytes';
@@ -60,19 +59,6 @@ export async function streamReplica(
   } finally {
     unsubscribe();
   }
-}
-
-/** Downloads the whole replica and returns the SHA-256 of its bytes. */
-export async function hashReplica(
-  context: TransferContext,
-  replica: Replica,
-  storedBytes: number,
-  signal: AbortSignal | undefined,
-): Promise<string> {
-  const hasher = context.ports.crypto.createHasher('sha256');
-  const range = { offset: 0, length: storedBytes };
-  await streamReplica(context, { replica, range, signal }, (bytes) => hasher.update(bytes));
-  return bytesToHex(hasher.digest());
 }
 
 /** Replicas marked missing or damaged come last: they are still tried, in case the mark is stale. */

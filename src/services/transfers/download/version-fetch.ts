@@ -19,8 +19,8 @@ export async function discardDownload(context: TransferContext, transferId: stri
 /** Downloads one version into the transfer's partial file, resuming from its journal. */
 export class VersionFetch {
   private readonly partialUri: string;
-  /** Chunks whose SHA-256 this run checked as they arrived, from their first byte to their last. */
-  private streamedChunkCount = 0;
+  /** Chunks whose SHA-256 this run has checked. */
+  private verifiedChunkCount = 0;
 
   constructor(
     private readonly context: TransferContext,
@@ -51,7 +51,7 @@ export class VersionFetch {
   private async fetchRemainingChunks(): Promise<boolean> {
     const { signal } = this.control;
     await this.assertFreeSpace();
-    this.streamedChunkCount = 0;
+    this.verifiedChunkCount = 0;
     let nextFileOffset = 0;
     const tasks = this.version.chunks.map((chunk) => {
       const fileOffset = nextFileOffset;
@@ -65,7 +65,7 @@ export class VersionFetch {
     });
     const stat = await this.context.ports.files.statFile(this.partialUri);
     if (stat?.sizeBytes !== this.version.sizeBytes) return false;
-    if (this.streamedChunkCount === this.version.chunks.length) return true;
+    if (this.verifiedChunkCount === this.version.chunks.length) return true;
     const file = { ...stat, uri: this.partialUri };
     return (await hashFile(this.context.ports, file, signal)) === this.version.sha256;
   }
@@ -78,7 +78,6 @@ export class VersionFetch {
       chunk,
       partialUri,
       fileOffset,
-      signal,
       getOffset: () => this.getOffset(chunk),
       saveOffset: (storedOffset: number) => this.saveOffset(chunk, storedOffset),
     };
@@ -89,13 +88,16 @@ export class VersionFetch {
       origin: download.origin,
     };
     await withGoodReplica(context, ref, (replica) =>
-      context.partScheduler.runPart({ ...part, accountId: replica.accountId }, signal, async () => {
-        await this.control.markRunning();
-        const isResumed = this.getOffset(chunk) > 0;
-        await downloadChunk(context, chunkDownload, replica);
-        if (!isResumed) this.streamedChunkCount++;
-      }),
+      context.partScheduler.runPart(
+        { ...part, accountId: replica.accountId },
+        signal,
+        async (partSignal) => {
+          await this.control.markRunning();
+          await downloadChunk(context, { ...chunkDownload, signal: partSignal }, replica);
+        },
+      ),
     );
+    this.verifiedChunkCount++;
   }
 
   private async assertFreeSpace(): Promise<void> {

@@ -1,10 +1,14 @@
-import type { ByteSource } from '../../../ports/storage';
+import { isStorageError } from '../../../ports/storage';
+import { isAccountWritable } from '../../accounts/account';
 import type { Chunk, ChunkRef, Replica } from '../../catalog/model';
+import { isEngineError } from '../../common/errors';
 import { SpaceReservation } from '../../placement/space-reservation';
-import { DamagedReplicaError, readReplicaRange, withGoodReplica } from '../download/read-replica';
+import { withGoodReplica } from '../download/read-replica';
 import type { TransferContext } from '../transfer-context';
 import { createPendingReplica, type ReplicaNaming } from '../upload/pending-replica';
-import { isAccountFailure, putReplica } from '../upload/put-replica';
+import { isAccountFailure, isWorthResuming, putReplica } from '../upload/put-replica';
+import type { PendingCopy } from './pending-copies';
+import { ReplicaSource, SourceReadError } from './replica-source';
 
 interface CopyOptions {
   excludedAccountIds?: readonly string[];
@@ -15,15 +19,9 @@ interface CopyRequest {
   ref: ChunkRef;
   chunk: Chunk;
   sourceReplica: Replica;
-  targetAccountId: string;
+  /** Grows by each target account that fails. */
+  excludedAccountIds: string[];
   signal: AbortSignal | undefined;
-}
-
-/** Carries a source account's failure through the upload without being charged to the target. */
-class SourceReadError extends Error {
-  constructor(readonly original: unknown) {
-    super('Reading the source replica failed');
-  }
 }
 
 function getNaming({ catalog }: TransferContext, ref: ChunkRef): ReplicaNaming {
@@ -33,77 +31,100 @@ function getNaming({ catalog }: TransferContext, ref: ChunkRef): ReplicaNaming {
   return { readableName, chunkOffset: 0 };
 }
 
-async function copyToAccount(context: TransferContext, request: CopyRequest): Promise<Replica> {
-  const { catalog, abandonedUploads, partScheduler } = context;
-  const { ref, chunk, sourceReplica, targetAccountId: accountId, signal } = request;
-  const { storedBytes } = chunk;
-  const source: ByteSource = {
-    sizeBytes: storedBytes,
-    read: (range) =>
-      readReplicaRange(context, sourceReplica, range, signal).catch((error: unknown) => {
-        throw new SourceReadError(error);
-      }),
-  };
-  const pending = createPendingReplica(context, accountId, getNaming(context, ref));
-  const saveProgress = () => abandonedUploads.trackReplica(pending);
-  const reservation = new SpaceReservation(context.accounts);
-  reservation.reserveBytes(accountId, storedBytes);
+function listIneligibleAccountIds({ chunk, sourceReplica, excludedAccountIds }: CopyRequest) {
+  const holders = [sourceReplica, ...chunk.replicas.filter(({ state }) => state === 'stored')];
+  return [...holders.map(({ accountId }) => accountId), ...excludedAccountIds];
+}
 
-  let replica: Replica;
+function canResumeCopy(context: TransferContext, request: CopyRequest, copy: PendingCopy): boolean {
+  const { accountId } = copy.replica;
+  return (
+    isAccountWritable(context.accounts.getAccount(accountId)) &&
+    !listIneligibleAccountIds(request).includes(accountId)
+  );
+}
+
+function createCopy(context: TransferContext, request: CopyRequest): PendingCopy {
+  const { placement } = context;
+  const { ref, chunk } = request;
+  const ineligibleIds = listIneligibleAccountIds(request);
+  // An account that lost or damaged this chunk is used again only if there is no other.
+  const formerHolderIds = chunk.replicas.map(({ accountId }) => accountId);
+  const accountId =
+    placement.chooseAccountId(chunk.storedBytes, [...ineligibleIds, ...formerHolderIds]) ??
+    placement.chooseAccountId(chunk.storedBytes, ineligibleIds);
+  if (!accountId) throw placement.createNoRoomError(chunk.storedBytes);
+  const replica = createPendingReplica(context, accountId, getNaming(context, ref));
+  return { ref, replica, blockDigests: [] };
+}
+
+async function sendCopy(
+  context: TransferContext,
+  { chunk, sourceReplica, signal }: CopyRequest,
+  copy: PendingCopy,
+): Promise<Replica> {
+  const { pendingCopies } = context;
+  pendingCopies.markRunning(copy);
   try {
-    const part = { accountId, storedBytes, fileBytes: storedBytes, origin: 'system' as const };
-    replica = await partScheduler.runPart(part, signal, async () => {
-      await saveProgress();
-      const result = await putReplica(context, { pending, source, saveProgress, signal });
-      if (result.sha256 !== chunk.sha256) throw new DamagedReplicaError();
-      return result.replica;
+    const source = new ReplicaSource(context, copy, chunk, sourceReplica);
+    const { replica } = await putReplica(context, {
+      pending: copy.replica,
+      source,
+      fileBytes: chunk.storedBytes,
+      origin: 'system',
+      saveProgress: () => pendingCopies.saveCopy(copy),
+      signal,
     });
-    // Untracked first: a crash here leaves an orphan, and never a recorded replica that is deleted.
-    await abandonedUploads.untrackReplica(pending);
+    source.assertIntact();
+    return replica;
   } catch (error) {
-    await abandonedUploads.abandonReplicas([pending]);
+    const isInterruption =
+      signal?.aborted || error instanceof SourceReadError || isStorageError(error, 'unreachable');
+    if (isInterruption && copy.replica.confirmedBytes > 0) pendingCopies.markInterrupted(copy);
+    else await pendingCopies.discardCopy(copy);
     throw error;
-  } finally {
-    reservation.releaseAll();
   }
-  catalog.addReplica(ref, replica);
-  await catalog.flush();
-  return replica;
+}
+
+async function copyFromReplica(context: TransferContext, request: CopyRequest): Promise<Replica> {
+  const { accounts, pendingCopies } = context;
+  for (;;) {
+    const previous = pendingCopies.findInterruptedCopy(request.ref);
+    const isResumed = previous !== undefined && canResumeCopy(context, request, previous);
+    const copy = isResumed ? previous : createCopy(context, request);
+    const reservation = new SpaceReservation(accounts);
+    reservation.reserveBytes(copy.replica.accountId, request.chunk.storedBytes);
+    try {
+      if (previous && !isResumed) await pendingCopies.discardCopy(previous);
+      const replica = await sendCopy(context, request, copy);
+      await pendingCopies.recordCopy(copy, replica);
+      return replica;
+    } catch (error) {
+      if (error instanceof SourceReadError) throw error.original;
+      // The earlier run may have sent the bad bytes, so this source gets a copy of its own.
+      if (isResumed && isEngineError(error, 'sourceChanged')) continue;
+      if (!isAccountFailure(error)) throw error;
+      if (await isWorthResuming(context, copy.replica, error, request.signal)) throw error;
+      request.excludedAccountIds.push(copy.replica.accountId);
+    } finally {
+      reservation.releaseAll();
+    }
+  }
 }
 
 /**
  * Copies a chunk's stored bytes, encrypted or not, from a replica that proves good to an eligible
- * account that has none, and records the new replica. Rejects with `poolFull` or
- * `accountUnavailable` when no account can take it.
+ * account that has none, and records the new replica. An interrupted copy resumes from its
+ * checkpoint. Rejects with `poolFull` or `accountUnavailable` when no account can take it.
  */
 export function copyChunk(
   context: TransferContext,
   ref: ChunkRef,
-  { excludedAccountIds = [], signal }: CopyOptions = {},
+  options: CopyOptions = {},
 ): Promise<Replica> {
-  const { placement } = context;
-  const failedAccountIds: string[] = [];
-  return withGoodReplica(context, ref, async (sourceReplica, chunk) => {
-    const chooseAccountWithout = (replicas: Replica[]) =>
-      placement.chooseAccountId(chunk.storedBytes, [
-        ...replicas.map((replica) => replica.accountId),
-        ...excludedAccountIds,
-        ...failedAccountIds,
-      ]);
-    for (;;) {
-      // An account that lost or damaged this chunk is used again only if there is no other.
-      const goodReplicas = chunk.replicas.filter((replica) => replica.state === 'stored');
-      const targetAccountId =
-        chooseAccountWithout(chunk.replicas) ??
-        chooseAccountWithout([sourceReplica, ...goodReplicas]);
-      if (!targetAccountId) throw placement.createNoRoomError(chunk.storedBytes);
-      try {
-        return await copyToAccount(context, { ref, chunk, sourceReplica, targetAccountId, signal });
-      } catch (error) {
-        if (error instanceof SourceReadError) throw error.original;
-        if (!isAccountFailure(error)) throw error;
-        failedAccountIds.push(targetAccountId);
-      }
-    }
-  });
+  const { signal } = options;
+  const excludedAccountIds = [...(options.excludedAccountIds ?? [])];
+  return withGoodReplica(context, ref, (sourceReplica, chunk) =>
+    copyFromReplica(context, { ref, chunk, sourceReplica, excludedAccountIds, signal }),
+  );
 }

@@ -1,7 +1,7 @@
 import { isStorageError } from '../../../ports/storage';
 import type { Chunk, ChunkRef, Replica, ReplicaState } from '../../catalog/model';
 import { EngineError } from '../../common/errors';
-import { DamagedReplicaError, hashReplica } from '../download/read-replica';
+import { hashReplica } from '../download/hash-replica';
 import { canCompareHashes, isMatchingObject } from '../replica-metadata';
 import type { TransferContext } from '../transfer-context';
 
@@ -16,33 +16,32 @@ interface VerifyOptions {
   signal?: AbortSignal;
 }
 
+interface VerificationTarget {
+  replica: Replica;
+  chunk: Chunk;
+  keyId: string | null;
+}
+
 async function readBack(
   context: TransferContext,
-  { storedBytes, sha256 }: Chunk,
-  replica: Replica,
+  target: VerificationTarget,
   signal: AbortSignal | undefined,
 ): Promise<ReplicaState> {
-  const part = { accountId: replica.accountId, storedBytes, fileBytes: storedBytes };
   try {
-    const actualHash = await context.partScheduler.runPart(
-      { ...part, origin: 'user' },
-      signal,
-      () => hashReplica(context, replica, storedBytes, signal),
-    );
-    return actualHash === sha256 ? 'stored' : 'damaged';
+    const sha256 = await hashReplica(context, { ...target, origin: 'user', signal });
+    return sha256 === target.chunk.sha256 ? 'stored' : 'damaged';
   } catch (error) {
     if (isStorageError(error, 'missing')) return 'missing';
-    if (error instanceof DamagedReplicaError) return 'damaged';
     throw error;
   }
 }
 
 async function determineState(
   context: TransferContext,
-  chunk: Chunk,
-  replica: Replica,
+  target: VerificationTarget,
   { depth, signal }: VerifyOptions,
 ): Promise<ReplicaState> {
+  const { replica, chunk } = target;
   const { accountId, remoteId, providerHash } = replica;
   // Always asked first: a provider may still serve the bytes of an object that is in its bin.
   const object = await context.accounts.withConnection(
@@ -57,7 +56,7 @@ async function determineState(
   const isMatch = isMatchingObject(object, { storedBytes: chunk.storedBytes, providerHash });
   // Only the bytes can condemn a replica, and only the bytes can clear a condemned one.
   if (isMetadataEnough && isMatch && replica.state === 'stored') return 'stored';
-  return readBack(context, chunk, replica, signal);
+  return readBack(context, target, signal);
 }
 
 /**
@@ -71,9 +70,10 @@ export async function verifyReplica(
   options: VerifyOptions,
 ): Promise<ReplicaState> {
   const { catalog, ports } = context;
-  const chunk = catalog.getChunk(ref);
-  if (!chunk) throw new EngineError('fileRemoved');
-  const state = await determineState(context, chunk, replica, options);
+  const version = catalog.getVersion(ref.fileId, ref.versionId);
+  const chunk = version?.chunks[ref.chunkIndex];
+  if (!version || !chunk) throw new EngineError('fileRemoved');
+  const state = await determineState(context, { replica, chunk, keyId: version.keyId }, options);
   if (state !== replica.state) {
     catalog.updateReplica(ref, replica.id, { state, checkedAt: ports.clock.getTime() });
   }

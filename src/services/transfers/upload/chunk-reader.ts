@@ -1,6 +1,6 @@
 import type { Ports } from '../../../ports';
 import type { FileStat } from '../../../ports/file-system';
-import type { ByteRange, ByteSource } from '../../../ports/storage';
+import type { ByteRange } from '../../../ports/storage';
 import { throwIfAborted } from '../../../utils/async';
 import { EngineError } from '../../common/errors';
 import { createTimeSlicer } from '../../common/time-slicer';
@@ -8,7 +8,8 @@ import { encryptFrame, FRAME_BYTES, FRAME_PLAINTEXT_BYTES } from '../../encrypti
 import { getChunkRange, getStoredSize } from '../../placement/plan-chunks';
 import { getFrameStream } from '../frame-stream';
 import type { TransferContext } from '../transfer-context';
-import { computeBlockDigest } from './block-digest';
+import { BlockDigests } from './block-digests';
+import type { AbortableSource } from './hashing-source';
 import type { ChunkProgress, UploadProgress } from './upload-progress';
 
 export async function statSource(ports: Ports, uri: string): Promise<FileStat> {
@@ -25,7 +26,7 @@ export function isSameStat(a: FileStat, b: FileStat): boolean {
 
 /**
  * Reads one chunk of a local file, a block at a time. The first read of a block records its digest
- * and every later read must match. So all replicas and the file hash see the same bytes, even
+ * and every later read must match. So all replicas and the hashes see the same bytes, even
  * across restarts, and a nonce never encrypts two different plaintexts.
  */
 export class ChunkReader {
@@ -34,7 +35,7 @@ export class ChunkReader {
   private readonly frameStream;
   private readonly blockBytes: number;
   private readonly yieldIfDue;
-  private savedDigestCount = 0;
+  private readonly digests: BlockDigests;
 
   constructor(
     private readonly context: TransferContext,
@@ -48,6 +49,11 @@ export class ChunkReader {
     this.frameStream = getFrameStream(context, keyId, { ...chunk, sizeBytes: this.range.length });
     this.blockBytes = keyId === null ? FRAME_BYTES : FRAME_PLAINTEXT_BYTES;
     this.yieldIfDue = createTimeSlicer(context.ports.clock);
+    this.digests = new BlockDigests(context.ports.crypto, {
+      id: chunk.id,
+      digests: chunk.blockDigests,
+      saveDigests: () => progress.saveChunk(chunk),
+    });
   }
 
   async readPlaintext(onBlock: (block: Uint8Array) => void, signal: AbortSignal): Promise<void> {
@@ -57,8 +63,8 @@ export class ChunkReader {
   }
 
   /** The chunk as it is stored: encrypted, if the upload is. */
-  createStoredSource(signal: AbortSignal): ByteSource {
-    return { sizeBytes: this.storedBytes, read: (range) => this.readStored(range, signal) };
+  createStoredSource(): AbortableSource {
+    return { sizeBytes: this.storedBytes, read: (range, signal) => this.readStored(range, signal) };
   }
 
   async assertSourceUnchanged(): Promise<void> {
@@ -80,17 +86,12 @@ export class ChunkReader {
       filledBytes += slice.length;
     }
     await this.assertSourceUnchanged();
-    // The digests must be durable before the bytes leave the device.
-    if (blockIndex > this.savedDigestCount) {
-      const digestCount = this.chunk.blockDigests.length;
-      await this.progress.saveChunk(this.chunk);
-      this.savedDigestCount = digestCount;
-    }
+    await this.digests.ensureSaved(blockIndex);
     return bytes;
   }
 
   private async readBlock(blockIndex: number, signal: AbortSignal): Promise<Uint8Array> {
-    const { files, crypto } = this.context.ports;
+    const { files } = this.context.ports;
     if (blockIndex > 0) await this.yieldIfDue();
     throwIfAborted(signal);
 
@@ -103,9 +104,7 @@ export class ChunkReader {
         throw new EngineError('sourceUnreadable');
       });
 
-    const digest = computeBlockDigest(crypto, this.chunk.id, block);
-    const expectedDigest = (this.chunk.blockDigests[blockIndex] ??= digest);
-    if (block.length !== length || digest !== expectedDigest)
+    if (block.length !== length || !this.digests.checkBlock(blockIndex, block))
       throw new EngineError('sourceChanged');
     return block;
   }

@@ -1,23 +1,23 @@
 import { isStorageError } from '../../../ports/storage';
 import { runTaskGroup, sleep } from '../../../utils/async';
-import { isAccountWritable } from '../../accounts/account';
 import { getRetryDelayMs, MAX_RETRIES } from '../../accounts/retry-policy';
 import type { Replica } from '../../catalog/model';
 import { EngineError, isEngineError } from '../../common/errors';
 import type { SpaceReservation } from '../../placement/space-reservation';
+import { hashReplica } from '../download/hash-replica';
 import { isMatchingObject } from '../replica-metadata';
 import type { Upload } from '../transfer';
 import type { TransferContext } from '../transfer-context';
 import type { ChunkReader } from './chunk-reader';
 import { createPendingReplica, type PendingReplica } from './pending-replica';
-import { isAccountFailure, putReplica } from './put-replica';
+import { isAccountFailure, isWorthResuming, putReplica } from './put-replica';
 import type { ChunkProgress, UploadProgress } from './upload-progress';
 
 export interface UploadRun {
   upload: Upload;
   progress: UploadProgress;
   reservation: SpaceReservation;
-  markRunning(): Promise<void>;
+  onPartStart(): Promise<void>;
   onProgress(): void;
 }
 
@@ -89,7 +89,8 @@ export class ChunkUpload {
     let retryCount = 0;
     for (;;) {
       try {
-        await this.storeReplica(pending, signal);
+        if (pending.stored) await this.recheckReplica(pending.stored, signal);
+        else await this.sendReplica(pending, signal);
         this.verifiedReplicas.add(pending);
         return;
       } catch (error) {
@@ -99,9 +100,7 @@ export class ChunkUpload {
           await sleep(getRetryDelayMs(retryCount++), signal);
         } else {
           this.failuresByAccountId.set(accountId, error);
-          // Moving discards the bytes already sent, for nothing if the network itself is down.
-          const isResumable = isStorageError(error, 'unreachable') && pending.confirmedBytes > 0;
-          if (isResumable && !(await this.isAnyAccountReachable(signal))) return;
+          if (await isWorthResuming(this.context, pending, error, signal)) return;
           accountId = this.chooseAccountId();
         }
         if (!accountId) return;
@@ -112,57 +111,52 @@ export class ChunkUpload {
     }
   }
 
-  private async isAnyAccountReachable(signal: AbortSignal): Promise<boolean> {
-    const { accounts } = this.context;
-    for (const { id } of accounts.listAccounts().filter(isAccountWritable)) {
-      try {
-        await accounts.withConnection(id, ({ storage }) => storage.quota(signal), { signal });
-        return true;
-      } catch (error) {
-        if (!isStorageError(error)) throw error;
-      }
-    }
-    return false;
-  }
-
-  private storeReplica(pending: PendingReplica, signal: AbortSignal): Promise<void> {
-    const part = {
-      accountId: pending.accountId,
-      storedBytes: this.reader.storedBytes,
-      fileBytes: this.run.progress.plan.stat.sizeBytes,
-      origin: this.run.upload.origin,
-    };
-    return this.context.partScheduler.runPart(part, signal, () =>
-      pending.stored
-        ? this.recheckReplica(pending.stored, signal)
-        : this.sendReplica(pending, signal),
-    );
-  }
-
   private async sendReplica(pending: PendingReplica, signal: AbortSignal): Promise<void> {
+    const { upload, progress } = this.run;
     const saveProgress = async () => {
-      await this.run.progress.saveChunk(this.chunk);
+      await progress.saveChunk(this.chunk);
       this.run.onProgress();
     };
-    await this.run.markRunning();
-    const source = this.reader.createStoredSource(signal);
+    const { replica, isHashConfirmed } = await putReplica(this.context, {
+      pending,
+      source: this.reader.createStoredSource(),
+      fileBytes: progress.plan.stat.sizeBytes,
+      origin: upload.origin,
+      onStart: this.run.onPartStart,
+      saveProgress,
+      signal,
+    });
     // The replaced version is deleted on the strength of this replica, so its size is not proof enough.
-    const requiresHashCheck = this.run.upload.replacesVersionId !== undefined;
-    const request = { pending, source, requiresHashCheck, saveProgress, signal };
-    const result = await putReplica(this.context, request);
-    pending.stored = result.replica;
+    if (upload.replacesVersionId && !isHashConfirmed) await this.readReplicaBack(replica, signal);
+    pending.stored = replica;
     pending.checkpoint = null;
-    this.chunk.sha256 = result.sha256;
     await saveProgress();
+  }
+
+  private async readReplicaBack(replica: Replica, signal: AbortSignal): Promise<void> {
+    const { range, storedBytes } = this.reader;
+    const sha256 = await hashReplica(this.context, {
+      replica,
+      chunk: { ...this.chunk, sizeBytes: range.length, storedBytes },
+      keyId: this.run.progress.plan.keyId,
+      origin: this.run.upload.origin,
+      signal,
+    });
+    if (sha256 === null || sha256 !== this.chunk.sha256)
+      throw new EngineError('verificationFailed');
   }
 
   /** A replica stored by an earlier run may have been deleted while the upload was paused. */
   private async recheckReplica(replica: Replica, signal: AbortSignal): Promise<void> {
-    const object = await this.context.accounts.withConnection(
-      replica.accountId,
-      ({ storage }) => storage.stat(replica.remoteId, signal),
-      { signal },
-    );
+    const { accounts, partScheduler } = this.context;
+    const { accountId, remoteId } = replica;
+    const part = { accountId, storedBytes: 0, fileBytes: 0, origin: this.run.upload.origin };
+    const object = await partScheduler.runPart(part, signal, async () => {
+      await this.run.onPartStart();
+      return accounts.withConnection(accountId, ({ storage }) => storage.stat(remoteId, signal), {
+        signal,
+      });
+    });
     const expected = { storedBytes: this.reader.storedBytes, providerHash: replica.providerHash };
     if (!object || !isMatchingObject(object, expected)) throw new EngineError('verificationFailed');
   }

@@ -1,15 +1,19 @@
-import type { ByteRange, ByteSource } from '../../../ports/storage';
+import type { ByteRange } from '../../../ports/storage';
 import { yieldToEventLoop } from '../../../utils/async';
 import { MIB, splitRange } from '../../../utils/bytes';
 
 const CATCH_UP_READ_BYTES = 4 * MIB;
 
+export interface AbortableSource {
+  sizeBytes: number;
+  read(range: ByteRange, signal: AbortSignal): Promise<Uint8Array>;
+}
+
 /**
  * Feeds each byte of `source` to `onBytes` exactly once and in order, even when the adapter
  * resumes in the middle or reads a range again. Reads the next piece while the current one is sent.
  */
-export class HashingSource implements ByteSource {
-  readonly sizeBytes: number;
+export class HashingSource {
   private hashedBytes = 0;
   private confirmedBytes: number | undefined;
   private currentRange: ByteRange | null = null;
@@ -17,53 +21,53 @@ export class HashingSource implements ByteSource {
   private readAhead: { range: ByteRange; bytes: Promise<Uint8Array> } | null = null;
 
   constructor(
-    private readonly source: ByteSource,
+    private readonly source: AbortableSource,
     private readonly onBytes: (bytes: Uint8Array) => void,
-  ) {
-    this.sizeBytes = source.sizeBytes;
-  }
+  ) {}
 
-  async read(range: ByteRange): Promise<Uint8Array> {
+  async read(range: ByteRange, signal: AbortSignal): Promise<Uint8Array> {
     const { readAhead } = this;
     const isHit =
       readAhead?.range.offset === range.offset && readAhead.range.length === range.length;
     this.readAhead = null;
     this.currentRange = null;
-    const bytes = await (isHit ? readAhead.bytes : this.queueRead(range));
+    const bytes = await (isHit ? readAhead.bytes : this.queueRead(range, signal));
 
     this.currentRange = range;
-    this.confirmBytes(this.confirmedBytes ?? range.offset);
+    this.confirmBytes(this.confirmedBytes ?? range.offset, signal);
     return bytes;
   }
 
   /** Reads ahead once all earlier pieces are confirmed, so that at most two are in memory. */
-  confirmBytes(confirmedBytes: number): void {
+  confirmBytes(confirmedBytes: number, signal: AbortSignal): void {
     this.confirmedBytes = confirmedBytes;
     const { currentRange } = this;
     if (!currentRange || currentRange.offset > confirmedBytes || this.readAhead) return;
 
     const offset = currentRange.offset + currentRange.length;
-    const range = { offset, length: Math.min(currentRange.length, this.sizeBytes - offset) };
+    const range = { offset, length: Math.min(currentRange.length, this.source.sizeBytes - offset) };
     if (range.length <= 0) return;
     // The adapter sends its request before this work takes the thread.
     this.lastRead = this.lastRead.then(yieldToEventLoop);
-    this.readAhead = { range, bytes: this.queueRead(range) };
+    this.readAhead = { range, bytes: this.queueRead(range, signal) };
   }
 
   /** Feeds the bytes that the adapter never asked for, because an earlier run had sent them. */
-  async hashRemainingBytes(): Promise<void> {
-    await this.waitForReads();
-    await this.hashUpTo(this.sizeBytes);
+  hashRemainingBytes(signal: AbortSignal): Promise<void> {
+    return this.hashUpTo(this.source.sizeBytes, signal);
   }
 
-  async waitForReads(): Promise<void> {
+  /** Releases the piece that was read ahead, and resolves when no read is running. */
+  async endReadAhead(): Promise<void> {
+    this.readAhead = null;
+    this.currentRange = null;
     await this.lastRead;
   }
 
-  private queueRead(range: ByteRange): Promise<Uint8Array> {
+  private queueRead(range: ByteRange, signal: AbortSignal): Promise<Uint8Array> {
     const bytes = this.lastRead.then(async () => {
-      await this.hashUpTo(range.offset);
-      return this.readAndHash(range);
+      await this.hashUpTo(range.offset, signal);
+      return this.readAndHash(range, signal);
     });
     // Drops the result, so that the chain keeps no piece alive.
     this.lastRead = bytes.then(
@@ -73,14 +77,14 @@ export class HashingSource implements ByteSource {
     return bytes;
   }
 
-  private async hashUpTo(offset: number): Promise<void> {
+  private async hashUpTo(offset: number, signal: AbortSignal): Promise<void> {
     for (const range of splitRange(this.hashedBytes, offset, CATCH_UP_READ_BYTES)) {
-      await this.readAndHash(range);
+      await this.readAndHash(range, signal);
     }
   }
 
-  private async readAndHash(range: ByteRange): Promise<Uint8Array> {
-    const bytes = await this.source.read(range);
+  private async readAndHash(range: ByteRange, signal: AbortSignal): Promise<Uint8Array> {
+    const bytes = await this.source.read(range, signal);
     const newBytes = bytes.subarray(this.hashedBytes - range.offset);
     this.onBytes(newBytes);
     this.hashedBytes += newBytes.length;

@@ -1,21 +1,23 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
 import type { ProviderHasher } from '../../../ports/providers';
-import { isStorageError, type ByteSource } from '../../../ports/storage';
+import { isStorageError, type RemoteObject } from '../../../ports/storage';
 import { isAccountWritable } from '../../accounts/account';
 import type { Replica } from '../../catalog/model';
 import { EngineError, isEngineError } from '../../common/errors';
-import { DamagedReplicaError, hashReplica } from '../download/read-replica';
+import type { Part } from '../part-scheduler';
 import { canCompareHashes, isMatchingObject } from '../replica-metadata';
 import type { TransferContext } from '../transfer-context';
-import { HashingSource } from './hashing-source';
+import { HashingSource, type AbortableSource } from './hashing-source';
 import type { PendingReplica } from './pending-replica';
 
-interface PutReplicaRequest {
+interface PutReplicaRequest extends Pick<Part, 'fileBytes' | 'origin'> {
   /** Its checkpoint and confirmed bytes are updated in place. */
   pending: PendingReplica;
-  source: ByteSource;
-  /** Reads the replica back if the provider reports no hash. */
-  requiresHashCheck?: boolean;
+  /** Read from its first byte to its last, also when the upload resumes. */
+  source: AbortableSource;
+  /** Awaited whenever the part gets a slot, before anything is read. */
+  onStart?(): Promise<void>;
+  /** Receives each byte of `source` once, in order. */
+  onBytes?(bytes: Uint8Array): void;
   saveProgress(): Promise<void>;
   signal: AbortSignal | undefined;
 }
@@ -30,75 +32,94 @@ export function isAccountFailure(error: unknown): boolean {
 }
 
 /**
- * Sends one chunk to one account, from its checkpoint if it has one, and checks the provider's
- * size and hash. Returns the replica and the SHA-256 of all of its bytes.
+ * True if `pending` failed with `error` after sending some bytes, and no account answers. Moving it
+ * would discard those bytes for nothing, since the network itself is down.
+ */
+export async function isWorthResuming(
+  { accounts }: TransferContext,
+  pending: PendingReplica,
+  error: unknown,
+  signal: AbortSignal | undefined,
+): Promise<boolean> {
+  if (!isStorageError(error, 'unreachable') || pending.confirmedBytes === 0) return false;
+  for (const { id } of accounts.listAccounts().filter(isAccountWritable)) {
+    try {
+      await accounts.withConnection(id, ({ storage }) => storage.quota(signal), { signal });
+      return false;
+    } catch (probeError) {
+      if (!isStorageError(probeError)) throw probeError;
+    }
+  }
+  return true;
+}
+
+/**
+ * Waits for a slot, sends one chunk to one account, from its checkpoint if it has one, and checks
+ * the provider's size and hash.
  */
 export async function putReplica(
-  context: TransferContext,
-  { pending, source, requiresHashCheck, saveProgress, signal }: PutReplicaRequest,
-): Promise<{ replica: Replica; sha256: string }> {
-  const { ports, accounts, throughput } = context;
+  { ports, accounts, partScheduler, throughput }: TransferContext,
+  request: PutReplicaRequest,
+): Promise<{ replica: Replica; isHashConfirmed: boolean }> {
+  const { pending, source, fileBytes, origin } = request;
   const { id, accountId, path } = pending;
-  if (!isAccountWritable(accounts.getAccount(accountId)))
-    throw new EngineError('accountUnavailable');
-
-  const sha256Hasher = ports.crypto.createHasher('sha256');
+  const storedBytes = source.sizeBytes;
   let providerHasher: ProviderHasher | undefined;
   const hashingSource = new HashingSource(source, (bytes) => {
-    sha256Hasher.update(bytes);
     providerHasher?.update(bytes);
+    request.onBytes?.(bytes);
   });
-  const recordBytes = throughput.startMeasurement(accountId);
-  const confirmBytes = (confirmedBytes: number) => {
-    recordBytes(Math.max(0, confirmedBytes - pending.confirmedBytes));
-    pending.confirmedBytes = confirmedBytes;
-  };
 
-  const object = await accounts
-    .withConnection(
+  async function sendRemainder(signal: AbortSignal): Promise<RemoteObject> {
+    const recordBytes = throughput.startMeasurement(accountId);
+    const confirmBytes = (confirmedBytes: number) => {
+      recordBytes(Math.max(0, confirmedBytes - pending.confirmedBytes));
+      pending.confirmedBytes = confirmedBytes;
+    };
+    const object = await accounts.withConnection(
       accountId,
       ({ storage, createHasher }, resetRetries) => {
         providerHasher ??= createHasher?.();
         return storage.putChunk({
           path,
           signal,
-          source: hashingSource,
+          source: { sizeBytes: storedBytes, read: (range) => hashingSource.read(range, signal) },
           checkpoint: pending.checkpoint,
           onCheckpoint(checkpoint, confirmedBytes) {
             if (confirmedBytes > pending.confirmedBytes) resetRetries();
             confirmBytes(confirmedBytes);
-            hashingSource.confirmBytes(confirmedBytes);
+            hashingSource.confirmBytes(confirmedBytes, signal);
             pending.checkpoint = checkpoint;
-            return saveProgress();
+            return request.saveProgress();
           },
         });
       },
       { signal },
-    )
-    .finally(() => hashingSource.waitForReads());
+    );
+    confirmBytes(storedBytes);
+    return object;
+  }
 
-  await hashingSource.hashRemainingBytes();
-  const expected = {
-    storedBytes: source.sizeBytes,
-    providerHash: providerHasher?.digest() ?? null,
-  };
-  if (!isMatchingObject(object, expected)) throw new EngineError('verificationFailed');
-  confirmBytes(source.sizeBytes);
+  const part = { accountId, storedBytes, fileBytes, origin };
+  const object = await partScheduler.runPart(part, request.signal, async (signal) => {
+    await request.onStart?.();
+    if (!isAccountWritable(accounts.getAccount(accountId)))
+      throw new EngineError('accountUnavailable');
+    const sentObject = await sendRemainder(signal).finally(() => hashingSource.endReadAhead());
+    await hashingSource.hashRemainingBytes(signal);
+    return sentObject;
+  });
 
+  const providerHash = providerHasher?.digest() ?? null;
+  if (!isMatchingObject(object, { storedBytes, providerHash }))
+    throw new EngineError('verificationFailed');
   const replica: Replica = {
     id,
     accountId,
     remoteId: object.remoteId,
     state: 'stored',
     checkedAt: ports.clock.getTime(),
-    providerHash: expected.providerHash ?? object.hash,
+    providerHash: providerHash ?? object.hash,
   };
-  const sha256 = bytesToHex(sha256Hasher.digest());
-  if (requiresHashCheck && !canCompareHashes(object.hash, expected.providerHash)) {
-    const storedHash = await hashReplica(context, replica, source.sizeBytes, signal).catch(
-      (error: unknown) => (error instanceof DamagedReplicaError ? null : Promise.reject(error)),
-    );
-    if (storedHash !== sha256) throw new EngineError('verificationFailed');
-  }
-  return { replica, sha256 };
+  return { replica, isHashConfirmed: canCompareHashes(object.hash, providerHash) };
 }

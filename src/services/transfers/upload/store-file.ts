@@ -24,17 +24,29 @@ function computeBytesDone(progress: UploadProgress): number {
   return Math.round(stat.sizeBytes * Math.min(1, confirmedBytes / totalBytes));
 }
 
-/** Reads the file independently of the uploads, so that a concurrent edit cannot go unseen. */
-async function hashWholeFile(
+/**
+ * Computes the SHA-256 of each chunk and of the file. Reads the source independently of the uploads,
+ * so that a concurrent edit cannot go unseen.
+ */
+async function hashSource(
   { ports }: TransferContext,
   progress: UploadProgress,
   readers: ChunkReader[],
   signal: AbortSignal,
 ): Promise<void> {
   if (progress.plan.sha256 !== null) return;
-  const hasher = ports.crypto.createHasher('sha256');
-  for (const reader of readers) await reader.readPlaintext((block) => hasher.update(block), signal);
-  await progress.savePlan({ sha256: bytesToHex(hasher.digest()) });
+  // A file of one chunk has that chunk's hash.
+  const fileHasher = readers.length === 1 ? null : ports.crypto.createHasher('sha256');
+  for (const reader of readers) {
+    const chunkHasher = ports.crypto.createHasher('sha256');
+    await reader.readPlaintext((block) => {
+      chunkHasher.update(block);
+      fileHasher?.update(block);
+    }, signal);
+    reader.chunk.sha256 = bytesToHex(chunkHasher.digest());
+  }
+  const sha256 = fileHasher ? bytesToHex(fileHasher.digest()) : readers[0]?.chunk.sha256;
+  await progress.savePlan({ sha256 });
 }
 
 async function storeChunks(
@@ -48,9 +60,11 @@ async function storeChunks(
   const readers = progress.chunks.map(
     (chunk) => new ChunkReader(context, upload.sourceUri, progress, chunk),
   );
+  let resolveFirstPartStart = () => {};
+  const firstPartStart = new Promise<void>((resolve) => (resolveFirstPartStart = resolve));
+  const onPartStart = () => control.markRunning().then(resolveFirstPartStart);
   const chunkUploads = readers.map(
-    (reader) =>
-      new ChunkUpload(context, { ...run, markRunning: control.markRunning, onProgress }, reader),
+    (reader) => new ChunkUpload(context, { ...run, onPartStart, onProgress }, reader),
   );
 
   // Every chunk gets its first replica before any gets a second, in case space runs out.
@@ -63,9 +77,19 @@ async function storeChunks(
   const tasks = chunkUploads.map(
     (chunkUpload) => (signal: AbortSignal) => chunkUpload.storeReplicas(signal),
   );
-  const hashFile = (signal: AbortSignal) => hashWholeFile(context, progress, readers, signal);
-  // A split file is hashed while it uploads, and any other afterwards, when its link is free again.
-  await runTaskGroup(control.signal, readers.length > 1 ? [...tasks, hashFile] : tasks);
+  const hashFile = (signal: AbortSignal) => hashSource(context, progress, readers, signal);
+  if (upload.replacesVersionId) {
+    // Its replicas are read back and compared with these hashes.
+    await hashFile(control.signal);
+    assertSafeReplacement(context, upload, progress);
+  } else if (readers.length > 1) {
+    // A split file is hashed while it uploads, and any other afterwards, when its link is free again.
+    tasks.push(async (signal) => {
+      await raceWithAbort(firstPartStart, signal);
+      await hashFile(signal);
+    });
+  }
+  await runTaskGroup(control.signal, tasks);
   await hashFile(control.signal);
   await readers[0]?.assertSourceUnchanged();
   for (const chunkUpload of chunkUploads) await chunkUpload.dropUnusableReplicas();

@@ -24,7 +24,7 @@ export interface ChunkProgress {
   nonce: string | null;
   /** A digest of each source block read so far. Every later read of the block must match it. */
   blockDigests: string[];
-  /** The hash of the stored bytes, once a replica is stored. */
+  /** The hash of the chunk's plaintext. It is set together with the plan's `sha256`. */
   sha256: string | null;
   replicas: PendingReplica[];
 }

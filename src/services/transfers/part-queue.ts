@@ -1,0 +1,75 @@
+/** `preview` has its own slots, so that it neither waits for a long upload nor interrupts one. */
+export type Lane = 'small' | 'large' | 'preview';
+
+export interface SlotRequest {
+  bufferBytes: number;
+  /** Lower is more urgent. */
+  priority: number;
+  /** Increases in the order of arrival. A preempted part keeps its number. */
+  sequenceNumber: number;
+  start(): void;
+  preempt(): void;
+}
+
+function compareByUrgency(a: SlotRequest, b: SlotRequest): number {
+  return a.priority - b.priority || a.sequenceNumber - b.sequenceNumber;
+}
+
+/** The parts of one lane on one account. */
+export class PartQueue {
+  /** Most urgent first. */
+  readonly waiting: SlotRequest[] = [];
+  readonly running = new Set<SlotRequest>();
+  runningBytes = 0;
+
+  constructor(
+    readonly accountId: string,
+    readonly lane: Lane,
+  ) {}
+
+  get partCount(): number {
+    return this.waiting.length + this.running.size;
+  }
+
+  addRequest(request: SlotRequest): void {
+    const previousIndex = this.waiting.findLastIndex(
+      (other) => compareByUrgency(other, request) < 0,
+    );
+    this.waiting.splice(previousIndex + 1, 0, request);
+  }
+
+  startNextRequest(): void {
+    const request = this.waiting.shift();
+    if (!request) return;
+    this.running.add(request);
+    this.runningBytes += request.bufferBytes;
+    request.start();
+  }
+
+  removeRequest(request: SlotRequest): void {
+    if (this.running.delete(request)) this.runningBytes -= request.bufferBytes;
+    else this.waiting.splice(this.waiting.indexOf(request), 1);
+  }
+}
+
+/**
+ * Chooses the parts, running or waiting, that are entitled to a lane's `slotCount` slots. Each
+ * account gets one before any gets a second, so that a slow account cannot hold them all. Next
+ * comes priority, then an even spread over the accounts. A tie leaves a running part in place.
+ */
+export function selectSlotHolders(queues: PartQueue[], slotCount: number): SlotRequest[] {
+  const candidates = queues.flatMap(({ running, waiting }) =>
+    [...running, ...waiting.slice(0, slotCount)]
+      .sort(compareByUrgency)
+      .map((request, index) => ({ request, index, isRunning: running.has(request) })),
+  );
+  candidates.sort(
+    (a, b) =>
+      Number(b.index === 0) - Number(a.index === 0) ||
+      a.request.priority - b.request.priority ||
+      a.index - b.index ||
+      Number(b.isRunning) - Number(a.isRunning) ||
+      a.request.sequenceNumber - b.request.sequenceNumber,
+  );
+  return candidates.slice(0, slotCount).map(({ request }) => request);
+}
