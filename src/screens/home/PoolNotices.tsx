@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { AccountNotice } from '../../components/accounts/AccountNotice';
+import { CorruptStateNotice } from '../../components/CorruptStateNotice';
 import { MigrationNotice } from '../../components/health/MigrationNotice';
 import { PoolStatusNotice } from '../../components/restore/PoolStatusNotice';
 import { useAccounts } from '../../hooks/useAccounts';
@@ -21,6 +22,7 @@ export function PoolNotices() {
   return (
     <>
       <PoolStatusNotice />
+      <CorruptStateNotice />
       <MigrationNotice />
       {failingAccounts.length > 1 ? (
         <Notice
