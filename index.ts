@@ -1,6 +1,7 @@
 import './adapters/phone/polyfills';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { BackHandler, RefreshControl } from 'react-native';
 import { createStoreBilling } from './adapters/billing';
 import { startCrashReports } from './adapters/crash-reports';
 import { createNativeCrypto } from './adapters/crypto/native-crypto';
@@ -75,5 +76,11 @@ defineBackgroundTask(async (signal) => {
   await fileManager?.waitForRequests(signal);
 }, reportCrash);
 
-const views = { DocumentViewer, PdfReaderHost, AdBanner: null };
+const views = {
+  DocumentViewer,
+  PdfReaderHost,
+  AdBanner: null,
+  RefreshControl,
+  backHandler: BackHandler,
+};
 registerRootComponent(() => createElement(App, { engine, views }));

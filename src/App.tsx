@@ -6,7 +6,7 @@ import { AppearanceProvider } from './components/AppearanceProvider';
 import { CrashScreen, StartupFailureScreen } from './components/FailureScreens';
 import { EngineContext } from './hooks/useEngine';
 import { useEngineStartup } from './hooks/useEngineStartup';
-import { ViewsContext } from './hooks/useViews';
+import { ViewsContext } from './ui/useViews';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Views } from './ports/views';
 import { LockGate } from './screens/security/LockGate';

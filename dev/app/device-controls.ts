@@ -2,6 +2,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { format } from 'date-fns/format';
 import type { Engine } from '../../src/services/engine';
 import { sleep } from '../../src/utils/async';
+import { pressBack } from '../device/back-handler';
 import { advanceClock, clock, deviceStore, type DeviceSettings } from '../device/device-store';
 import { openFileChooser } from '../device/file-chooser';
 import { fileManagerClient } from '../device/file-manager';
@@ -62,6 +63,7 @@ export function createDeviceControls(engine: Engine) {
     },
     setPermission,
     advanceClock,
+    pressBack,
 
     /** Sends the app to the background and brings it back as if `durationMs` had elapsed. */
     async leaveApp(durationMs: number) {

@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { navigationRef } from '../../src/navigation/navigation-ref';
 import type { Engine } from '../../src/services/engine';
 import { deviceStore } from '../device/device-store';
@@ -28,6 +29,7 @@ export function createDevHandle(engine: Engine) {
   return {
     engine,
     navigationRef,
+    i18next,
     deviceStore,
     device: createDeviceControls(engine),
     scheduleReset,

@@ -4,11 +4,13 @@ import { App } from '../../src/App';
 import { startNotifications } from '../../src/notifications/start-notifications';
 import type { Views } from '../../src/ports/views';
 import { createEngine } from '../../src/services/engine';
+import { backHandler } from '../device/back-handler';
 import { createStandardDirectories } from '../device/directories';
 import { startFileServer } from '../device/file-server';
 import { fileSystem } from '../device/file-system';
 import { AdBanner } from '../views/AdBanner';
 import { DocumentFrame } from '../views/DocumentFrame';
+import { RefreshControl } from '../views/RefreshControl';
 import { createDevHandle, HANDLE_READY_EVENT } from './handle';
 import { createBrowserPorts } from './ports';
 import { createLocalDescriptors } from './providers';
@@ -26,11 +28,12 @@ export async function startApp(): Promise<void> {
 
   const { pdfReader, ...documentViews } = createDocumentAdapters(DocumentFrame, fileSystem);
   const engine = createEngine(createBrowserPorts({ providers, pdfReader }));
-  const views: Views = { ...documentViews, AdBanner };
+  const views: Views = { ...documentViews, AdBanner, RefreshControl, backHandler };
   startNotifications(engine);
   registerRootComponent(() => <App engine={engine} views={views} />);
 
-  await engine.start();
+  // The app itself reports a failed start, and offers to retry.
+  await Promise.allSettled([engine.start()]);
   window.tarn = createDevHandle(engine);
   window.parent.dispatchEvent(new Event(HANDLE_READY_EVENT));
 

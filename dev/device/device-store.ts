@@ -17,6 +17,8 @@ export interface DeviceSettings extends DeviceState {
   /** Takes effect at the next launch. */
   platform: SystemInfo['platform'];
   freeBytes: number;
+  /** While false, reading the key-value store fails, and so does a launch. */
+  isStorageReadable: boolean;
   /** The difference between the device's clock and the computer's. */
   clockOffsetMs: number;
   permissions: Record<PermissionKind, PermissionStatus>;
@@ -48,6 +50,7 @@ const INITIAL_STATE: FakeDeviceState = {
   isForeground: true,
   platform: 'android',
   freeBytes: 24 * GIB,
+  isStorageReadable: true,
   clockOffsetMs: 0,
   permissions: {
     media: 'undetermined',

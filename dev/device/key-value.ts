@@ -1,11 +1,13 @@
 import { clear, createStore, del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 import type { KeyValueStore, SecretStore } from '../../src/ports/key-value';
+import { deviceStore } from './device-store';
 
 const valueStore = createStore('tarn-key-value', 'values');
 const secretStore = createStore('tarn-secrets', 'secrets');
 
 export const keyValue: KeyValueStore = {
   async getMany(requestedKeys) {
+    if (!deviceStore.getState().isStorageReadable) throw new Error('isStorageReadable is false');
     const values = await getMany<string | undefined>(requestedKeys, valueStore);
     return values.map((value) => value ?? null);
   },

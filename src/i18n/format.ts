@@ -3,6 +3,8 @@ import { KIB } from '../utils/bytes';
 import { isolateLeftToRight, isolateText } from './bidi';
 import { localeStore } from './locale-store';
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -138,7 +140,16 @@ export function formatList(items: string[]): string {
   return t('format.list', { others, last });
 }
 
-/** "4 MB · Jan 7". Falsy entries are left out. */
+/** Fits a line of a list row at a font scale of 200%. */
+const MAX_UNBROKEN_LENGTH = 14;
+
+function preventLineBreaks(text: string): string {
+  return text.length <= MAX_UNBROKEN_LENGTH ? text.replaceAll(' ', NO_BREAK_SPACE) : text;
+}
+
+/** "4 MB · Jan 7", which wraps between short details. Falsy entries are left out. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.flatMap((detail) => (detail ? [isolateText(detail)] : [])).join(' · ');
+  return details
+    .flatMap((detail) => (detail ? [isolateText(preventLineBreaks(detail))] : []))
+    .join(' · ');
 }

@@ -1,10 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, type PropsWithChildren } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
 import { usePreferences } from '../hooks/usePreferences';
 import { PoolPrompts } from '../screens/restore/PoolPrompts';
 import { ShareInSheet } from '../screens/sharing/ShareInSheet';
 import { TransferOverlay } from '../screens/transfers/TransferOverlay';
+import { layoutStyles } from '../ui/layout-styles';
 import { OverlayProvider } from '../ui/OverlayProvider';
 import type { Theme } from '../ui/theme';
 import { useTheme } from '../ui/useTheme';
@@ -31,6 +33,15 @@ function createNavigationTheme({ colors, isDark }: Theme) {
   };
 }
 
+/** Outlives the steps of a screen, because it would miss a keyboard that opened before it mounted. */
+function renderAboveKeyboard({ children }: PropsWithChildren) {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
 export function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
@@ -50,7 +61,12 @@ export function RootNavigator() {
         <Stack.Navigator initialRouteName={initialRouteName} screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {STACK_SCREENS.map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              layout={renderAboveKeyboard}
+            />
           ))}
         </Stack.Navigator>
         <TransferOverlay />

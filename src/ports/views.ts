@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { BackHandlerStatic, RefreshControlProps } from 'react-native';
 
 type DocumentContent = { kind: 'pdf'; uri: string } | { kind: 'text'; text: string };
 
@@ -10,7 +11,7 @@ export interface DocumentViewerProps {
   onError: () => void;
 }
 
-/** The components that an entry point provides. */
+/** The components and system controls that an entry point provides. */
 export interface Views {
   /** Runs no script from the document and loads nothing from the network. */
   DocumentViewer: ComponentType<DocumentViewerProps>;
@@ -18,4 +19,7 @@ export interface Views {
   PdfReaderHost: ComponentType | null;
   /** Null when the build has no ad vendor. */
   AdBanner: ComponentType | null;
+  RefreshControl: ComponentType<RefreshControlProps>;
+  /** Android's back button. It never fires on iOS. */
+  backHandler: BackHandlerStatic;
 }

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './Icon';
+import { layoutStyles } from './layout-styles';
 import type { OptionGroupProps } from './OptionRow';
 import { Text } from './Text';
 import { radii, sizes, spacing } from './tokens';
@@ -37,7 +38,7 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon icon={icon} size={15} color={colors[color]} />}
-        <Text variant="badge" color={color} numberOfLines={1}>
+        <Text variant="badge" color={color} isCentered style={layoutStyles.shrink}>
           {label}
         </Text>
       </View>
@@ -86,7 +87,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     minHeight: 34,
-    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,

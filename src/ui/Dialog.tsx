@@ -1,9 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Entrance } from './Entrance';
+import { FieldScrollContent, useFieldScroll } from './field-scroll';
 import { IconTile } from './IconTile';
+import { layoutStyles } from './layout-styles';
 import { Text } from './Text';
 import type { Tone } from './theme';
 import { radii, spacing } from './tokens';
@@ -27,40 +29,42 @@ export function Dialog({ title, message, icon, tone, onDismiss, children }: Dial
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingVertical = Math.max(insets.top, insets.bottom) + spacing.lg;
-  useModal(onDismiss);
+  const { scrollProps, contentProps } = useFieldScroll();
+  useModal('dialog', onDismiss);
   return (
-    <KeyboardAvoidingView
+    <View
       role="dialog"
       aria-modal
-      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onDismiss}
-      behavior="padding"
-      style={[StyleSheet.absoluteFill, styles.scrim]}
+      style={layoutStyles.fill}
     >
       <ScrollView
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.scrollContent, { paddingVertical }]}
+        contentContainerStyle={styles.scrollContent}
       >
-        <Entrance style={styles.card}>
-          {icon && <IconTile icon={icon} tone={tone} size={48} iconSize={24} />}
-          <View style={styles.text}>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {message ? <Text color="secondary">{message}</Text> : null}
-          </View>
-          {children}
-        </Entrance>
+        <FieldScrollContent {...contentProps} style={[styles.content, { paddingVertical }]}>
+          <Entrance style={styles.card}>
+            {icon && <IconTile icon={icon} tone={tone} size={48} iconSize={24} />}
+            <View style={styles.text}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {message ? <Text color="secondary">{message}</Text> : null}
+            </View>
+            {children}
+          </Entrance>
+        </FieldScrollContent>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  scrim: { backgroundColor: colors.scrim },
-  scrollContent: {
+  scrollContent: { flexGrow: 1 },
+  content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

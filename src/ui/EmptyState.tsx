@@ -7,7 +7,7 @@ import type { Tone } from './theme';
 import { radii, spacing } from './tokens';
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   tone?: Tone;
   title: string;
   message: string;
@@ -17,7 +17,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps) {
   return (
     <View style={styles.state}>
-      <IconTile icon={icon} tone={tone} size={80} radius={radii.sheet} iconSize={36} />
+      {icon && <IconTile icon={icon} tone={tone} size={80} radius={radii.sheet} iconSize={36} />}
       <View style={styles.text}>
         <Text role="heading" variant="subtitle" isCentered>
           {title}

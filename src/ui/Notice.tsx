@@ -1,6 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { layoutStyles } from './layout-styles';
@@ -10,6 +16,8 @@ import { radii, sizes, spacing } from './tokens';
 import { TONE_ICONS } from './tone-icons';
 import { Touchable } from './Touchable';
 import { useTheme } from './useTheme';
+
+const FIRST_LINE_HEIGHT = 20;
 
 interface NoticeProps {
   message: string;
@@ -29,13 +37,16 @@ export function Notice({
   style,
 }: NoticeProps) {
   const { color, wash } = useTheme().tones[tone];
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.notice, { backgroundColor: wash }, style]}
     >
-      <Icon icon={icon} color={color} />
+      <View style={[styles.icon, { height: FIRST_LINE_HEIGHT * Math.min(fontScale, 2) }]}>
+        <Icon icon={icon} color={color} />
+      </View>
       <View style={styles.body}>
         {title ? (
           <Text variant="small" weight={700} style={{ color }}>
@@ -64,6 +75,7 @@ const styles = StyleSheet.create({
     padding: 14,
     borderRadius: radii.row,
   },
+  icon: { justifyContent: 'center' },
   body: { flex: 1, gap: 2 },
   action: {
     flexDirection: 'row',
@@ -72,6 +84,7 @@ const styles = StyleSheet.create({
     gap: 2,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.md,
     marginTop: -6,
     marginBottom: -spacing.md,
   },

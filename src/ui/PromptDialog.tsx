@@ -3,6 +3,7 @@ import { translateError } from '../i18n/errors';
 import { Button } from './Button';
 import { Dialog, type DialogContent } from './Dialog';
 import { DialogActions } from './DialogActions';
+import { DiscardDialog } from './DiscardDialog';
 import { TextField, type TextFieldProps } from './TextField';
 
 export interface PromptOptions extends DialogContent {
@@ -26,7 +27,14 @@ export function PromptDialog({
   const [text, setText] = useState(initialValue);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isPending, setIsPending] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const cancelPrompt = () => onResult(null);
+
+  // The back button also closes the keyboard, so it is easily pressed once too often.
+  function dismissPrompt() {
+    if (text === initialValue) cancelPrompt();
+    else setIsConfirmingDiscard(true);
+  }
 
   function changeText(nextText: string) {
     setText(nextText);
@@ -47,11 +55,21 @@ export function PromptDialog({
     }
   }
 
+  if (isConfirmingDiscard) {
+    return (
+      <DiscardDialog
+        onResult={(shouldDiscard) =>
+          shouldDiscard ? cancelPrompt() : setIsConfirmingDiscard(false)
+        }
+      />
+    );
+  }
+
   return (
-    <Dialog {...content} onDismiss={cancelPrompt}>
+    <Dialog {...content} onDismiss={dismissPrompt}>
       <TextField
         autoFocus
-        selectTextOnFocus
+        selectTextOnFocus={text === initialValue}
         enterKeyHint="done"
         submitBehavior="submit"
         {...fieldProps}

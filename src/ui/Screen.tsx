@@ -1,12 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useId, useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   HasFooterContext,
@@ -15,6 +9,7 @@ import {
   useBottomLayout,
 } from './bottom-layout';
 import { Entrance } from './Entrance';
+import { FieldScrollContent, useFieldScroll } from './field-scroll';
 import { layoutStyles } from './layout-styles';
 import { spacing } from './tokens';
 import { useRefreshControl } from './useRefreshControl';
@@ -45,8 +40,7 @@ export function Screen({ header, footer, isScrollable = true, ...bodyProps }: Sc
   usePublishedBarsHeight(hasFooter ? footerHeight : bottomInset);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <View
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) },
@@ -65,12 +59,12 @@ export function Screen({ header, footer, isScrollable = true, ...bodyProps }: Sc
       {hasFooter && (
         <View
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={{ paddingBottom: bottomInset }}
+          style={[styles.footerBar, { paddingBottom: bottomInset }]}
         >
           <View style={[layoutStyles.column, styles.footer]}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -78,14 +72,18 @@ function ScrollBody({ children, onRefresh, isRefreshing = false, contentStyle }:
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(onRefresh, isRefreshing);
+  const { scrollProps, contentProps } = useFieldScroll();
   return (
     <ScrollView
+      {...scrollProps}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
       refreshControl={refreshControl}
     >
-      <Entrance style={[layoutStyles.column, styles.content, contentStyle]}>{children}</Entrance>
+      <FieldScrollContent {...contentProps} style={styles.scrollContent}>
+        <Entrance style={[layoutStyles.column, styles.content, contentStyle]}>{children}</Entrance>
+      </FieldScrollContent>
     </ScrollView>
   );
 }
@@ -113,5 +111,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.list,
   },
+  footerBar: { borderTopWidth: 1, borderColor: colors.line },
   footer: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.list },
 }));

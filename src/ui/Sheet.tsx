@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import {
   createContext,
   use,
+  useEffect,
   useId,
   useImperativeHandle,
   useRef,
@@ -15,6 +16,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { showDiscardDialog } from './dialogs';
+import { FieldScrollContent, useFieldScroll } from './field-scroll';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layout-styles';
 import { Text } from './Text';
@@ -46,12 +49,22 @@ const ANIMATION = { duration: motion.durationMs, easing: Easing.out(Easing.cubic
 const CLOSED_INDEX = -1;
 const LIST_SNAP_POINTS = ['88%'];
 
-const SheetContext = createContext<SheetHandle | null>(null);
+interface SheetControls extends SheetHandle {
+  setHasUnsavedInput(hasUnsavedInput: boolean): void;
+}
 
-export function useSheet(): SheetHandle {
+const SheetContext = createContext<SheetControls | null>(null);
+
+export function useSheet(): SheetControls {
   const sheet = use(SheetContext);
   if (!sheet) throw new Error('useSheet must be called inside a Sheet.');
   return sheet;
+}
+
+/** Makes the enclosing sheet ask for confirmation before the user dismisses it. */
+export function useSheetDiscardGuard(hasUnsavedInput: boolean): void {
+  const { setHasUnsavedInput } = useSheet();
+  useEffect(() => setHasUnsavedInput(hasUnsavedInput), [hasUnsavedInput, setHasUnsavedInput]);
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
@@ -77,6 +90,7 @@ function SheetLayer({ onClose, ref, ...contentProps }: SheetProps) {
   const insets = useSafeAreaInsets();
   const bottomSheetRef = useRef<BottomSheet>(null);
   const onClosedRef = useRef<() => void>(undefined);
+  const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
   const animatedIndex = useSharedValue(CLOSED_INDEX);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
@@ -96,9 +110,13 @@ function SheetLayer({ onClose, ref, ...contentProps }: SheetProps) {
       else bottomSheetRef.current?.forceClose();
     },
   };
-  const dismissSheet = () => handle.close();
+
+  async function dismissSheet() {
+    if (!hasUnsavedInput || (await showDiscardDialog())) handle.close();
+  }
+
   useImperativeHandle(ref, () => handle);
-  useModal(dismissSheet);
+  useModal('sheet', dismissSheet);
 
   return (
     <View
@@ -126,15 +144,15 @@ function SheetLayer({ onClose, ref, ...contentProps }: SheetProps) {
           animationConfigs={ANIMATION}
           backgroundComponent={SheetBackground}
           handleComponent={SheetGrip}
-          enablePanDownToClose
+          enablePanDownToClose={!hasUnsavedInput}
           enableDynamicSizing={!contentProps.hasOwnList}
           snapPoints={contentProps.hasOwnList ? LIST_SNAP_POINTS : undefined}
           keyboardBlurBehavior="restore"
           topInset={insets.top + spacing.gutter}
           onClose={handleClosed}
         >
-          <SheetContext value={handle}>
-            <SheetContent {...contentProps} />
+          <SheetContext value={{ ...handle, setHasUnsavedInput }}>
+            <SheetContent {...contentProps} onDismiss={dismissSheet} />
           </SheetContext>
         </BottomSheet>
       </View>
@@ -148,11 +166,12 @@ function SheetContent({
   leading,
   footer,
   hasOwnList,
+  onDismiss,
   children,
-}: Omit<SheetProps, 'onClose' | 'ref'>) {
+}: Omit<SheetProps, 'onClose' | 'ref'> & { onDismiss: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const sheet = useSheet();
+  const { scrollProps, contentProps } = useFieldScroll();
   const bottomPadding = useSafeAreaInsets().bottom + spacing.gutter;
   const [footerHeight, setFooterHeight] = useState(0);
   const paddingBottom = footer ? footerHeight : bottomPadding;
@@ -175,7 +194,7 @@ function SheetContent({
         iconSize={20}
         tone="neutral"
         label={t('common.close')}
-        onPress={sheet.close}
+        onPress={onDismiss}
       />
     </View>
   );
@@ -188,9 +207,11 @@ function SheetContent({
           {children}
         </View>
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          {header}
-          <View style={[styles.body, { paddingBottom }]}>{children}</View>
+        <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
+          <FieldScrollContent {...contentProps}>
+            {header}
+            <View style={[styles.body, { paddingBottom }]}>{children}</View>
+          </FieldScrollContent>
         </BottomSheetScrollView>
       )}
       {footer ? (

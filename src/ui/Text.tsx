@@ -24,6 +24,12 @@ function getLetterSpacing(variant: TextVariant): number {
   return fontSize >= DISPLAY_FONT_SIZE ? fontSize * -0.02 : 0;
 }
 
+/** Large text grows less, but a title still stays larger than the body text below it. */
+function getMaxFontScale(fontSize: number): number {
+  if (fontSize > DISPLAY_FONT_SIZE) return 1.5;
+  return fontSize > typography.subtitle.fontSize ? 1.7 : 2;
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -53,7 +59,7 @@ export function Text({
   };
   return (
     <NativeText
-      maxFontSizeMultiplier={fontSize >= DISPLAY_FONT_SIZE ? 1.5 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       style={[textStyle, style]}
       {...props}
     />

@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useScrollIntoView } from './field-scroll';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
@@ -36,9 +37,10 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const scrollTargetProps = useScrollIntoView(isFocused);
   const note = error || hint;
   return (
-    <View style={styles.field}>
+    <View {...scrollTargetProps} style={styles.field}>
       <Text aria-hidden variant="detail" weight={600} color="secondary">
         {label}
       </Text>

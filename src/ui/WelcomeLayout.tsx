@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from './BackButton';
 import { Entrance } from './Entrance';
@@ -29,12 +29,8 @@ export function WelcomeLayout({ art, title, message, step, onBack, children }: W
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
-      >
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <WelcomeArt>{art}</WelcomeArt>
         {onBack && (
           <View style={styles.backButton}>
@@ -66,7 +62,7 @@ export function WelcomeLayout({ art, title, message, step, onBack, children }: W
           <View style={styles.section}>{children}</View>
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

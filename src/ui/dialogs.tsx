@@ -1,11 +1,13 @@
 import { t } from 'i18next';
 import { Fragment, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { Button, type ButtonVariant } from './Button';
 import { Dialog, type DialogContent } from './Dialog';
 import { DialogActions } from './DialogActions';
+import { DiscardDialog } from './DiscardDialog';
 import { PromptDialog, type PromptOptions } from './PromptDialog';
+import { useTheme } from './useTheme';
 
 const useDialogQueue = create<{ dialogs: { id: number; element: ReactNode }[] }>(() => ({
   dialogs: [],
@@ -15,7 +17,20 @@ let nextDialogId = 0;
 /** Renders the oldest unanswered dialog. */
 export function DialogHost() {
   const dialog = useDialogQueue(({ dialogs }) => dialogs[0]);
-  return dialog && <Fragment key={dialog.id}>{dialog.element}</Fragment>;
+  const { colors } = useTheme();
+  // Always mounted, because it would miss a keyboard that opened before it mounted.
+  return (
+    <KeyboardAvoidingView
+      accessibilityViewIsModal={dialog !== undefined}
+      behavior="padding"
+      style={[
+        StyleSheet.absoluteFill,
+        dialog ? { backgroundColor: colors.scrim } : { pointerEvents: 'none' },
+      ]}
+    >
+      {dialog && <Fragment key={dialog.id}>{dialog.element}</Fragment>}
+    </KeyboardAvoidingView>
+  );
 }
 
 /** Drops every dialog unanswered. For use after a crash, which has unmounted their callers. */
@@ -89,6 +104,11 @@ export async function showConfirmDialog({
 
 export async function showMessageDialog(content: DialogContent): Promise<void> {
   await showChoiceDialog({ ...content, choices: [], cancelLabel: t('common.close') });
+}
+
+/** Resolves to true if the user agrees to lose their unsaved input. */
+export function showDiscardDialog(): Promise<boolean> {
+  return showDialog<boolean>((closeDialog) => <DiscardDialog onResult={closeDialog} />);
 }
 
 /** Resolves with the text as typed, or null if cancelled. */

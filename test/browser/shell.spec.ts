@@ -1,4 +1,6 @@
+import { FilesPage } from './support/files-page';
 import { expect, test } from './support/fixtures';
+import { dragPointer } from './support/media';
 
 const getPageColor = (page) =>
   page.locator('div[lang]').evaluate((root) => getComputedStyle(root).backgroundColor);
@@ -66,6 +68,35 @@ test('About shows the licence of a bundled font', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Licenses' }).click();
   await page.getByRole('button', { name: '@expo-google-fonts/inter' }).click();
   await expect(page.getByRole('dialog')).toContainText('SIL Open Font License');
+});
+
+test('a failed start can be retried', async ({ app, page, guard }) => {
+  guard.allowProblem(/isStorageReadable/);
+  await app.open({});
+  await app.device.updateSettings({ isStorageReadable: false });
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Tarn could not start' })).toBeVisible();
+
+  await app.device.updateSettings({ isStorageReadable: true });
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('pulling a folder down shows a file from another device', async ({ app, page, secondApp }) => {
+  const files = new FilesPage(page);
+  await app.open({ accounts: ['webdav-1'] });
+  await app.uploadFile({ name: 'First.txt', text: 'One' });
+  await app.syncIndex();
+  await files.openTab();
+  await secondApp.open({ accounts: ['webdav-1'] });
+  await secondApp.uploadFile({ name: 'Second.txt', text: 'Two' });
+  await secondApp.syncIndex();
+
+  await dragPointer(page, [10, 450], [10, 650]);
+  await page.mouse.up();
+
+  await files.expectItems(['First.txt', 'Second.txt']);
 });
 
 test.describe('a sheet', () => {

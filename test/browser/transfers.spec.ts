@@ -76,14 +76,14 @@ test('acceptance 10: an upload that is paused and killed resumes where it stoppe
     { name: 'trip.bin', sizeBytes: 30 * MIB },
   ]);
   await ui.getButton('Transfers, 1 active').click();
-  await expect(ui.getVisibleText(/\d MB of 30 MB/).first()).toBeVisible();
+  await expect(ui.getVisibleText(/\d\sMB\sof\s30\sMB/).first()).toBeVisible();
   await ui.getButton('Pause trip.bin').click();
   await expect(ui.getHeading('Paused (1)')).toBeVisible();
 
   await app.restart();
   await servers.setLinkSpeed(null);
   await ui.getButton('Transfers, 1 active').click();
-  const pausedText = await ui.getVisibleText(/^Paused · \d+ MB of 30 MB/).textContent();
+  const pausedText = await ui.getVisibleText(/^Paused · \d+\sMB\sof\s30\sMB/).textContent();
   const confirmedBytes = Number(/\d+/.exec(pausedText)[0]) * MIB;
   await servers.clearTraffic();
   await ui.getButton('Resume trip.bin').click();

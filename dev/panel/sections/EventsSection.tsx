@@ -29,6 +29,9 @@ export function EventsSection() {
       <Row title="Share menu" detail="With files from this computer">
         <Button label="Share into Tarn" onClick={device.shareChosenFiles} />
       </Row>
+      <Row title="Back button" detail="As on Android">
+        <Button label="Press Back" onClick={device.pressBack} />
+      </Row>
       <Row title="Another app" detail="Triggers the app lock">
         <Button label="Away for 60 s" onClick={() => device.leaveApp(millisecondsInMinute)} />
       </Row>

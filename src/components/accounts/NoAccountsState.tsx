@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { EmptyState } from '../../ui/EmptyState';
 
-export function NoAccountsState() {
+export function NoAccountsState({ hasIcon = true }: { hasIcon?: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <EmptyState
-      icon={Cloud}
+      icon={hasIcon ? Cloud : undefined}
       title={t('home.emptyTitle')}
       message={t('home.emptyMessage')}
       action={{

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBottomClearance } from '../../ui/bottom-layout';
+import { useRefreshControl } from '../../ui/useRefreshControl';
 import { ListCell, RowCountContext } from './ListCell';
 
 const SAMPLE_ROW_COUNT = 100;
@@ -18,9 +19,17 @@ interface FileListProps<T> extends FlashListProps<T> {
  * corrects only a few hundred rows in each pass, which leaves a long list blank after a jump. So it
  * gets just a sample of the last row type until it has measured one.
  */
-export function FileList<T>({ ref, data, contentContainerStyle, ...props }: FileListProps<T>) {
+export function FileList<T>({
+  ref,
+  data,
+  contentContainerStyle,
+  onRefresh,
+  refreshing,
+  ...props
+}: FileListProps<T>) {
   const { getItemType, onLoad, onCommitLayoutEffect } = props;
   const paddingBottom = useBottomClearance();
+  const refreshControl = useRefreshControl(onRefresh ?? undefined, refreshing ?? false);
   const listRef = useRef<FlashListRef<T>>(null);
   useImperativeHandle<FlashListRef<T> | null, FlashListRef<T> | null>(ref, () => listRef.current);
 
@@ -49,6 +58,7 @@ export function FileList<T>({ ref, data, contentContainerStyle, ...props }: File
         {...props}
         ref={listRef}
         data={listedRows}
+        refreshControl={refreshControl}
         CellRendererComponent={ListCell}
         contentContainerStyle={StyleSheet.flatten([{ paddingBottom }, contentContainerStyle])}
         onLoad={(info) => {

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { NO_BREAK_SPACE } from '../../i18n/format';
 import { splitExtension } from '../../services/catalog/names';
 import { Highlights } from '../../ui/Highlights';
 import { layoutStyles } from '../../ui/layout-styles';
@@ -12,8 +13,6 @@ const RIGHT_TO_LEFT_START = /^\P{L}*[\u05d0-\u065f\u066e-\u06ef\u06fa-\u08ff]/u;
 /** Often all that tells two long names apart, as in `Scan 0042` or `Lease (2)`. */
 const TRAILING_NUMBER = / ?(\(\d{1,4}\)|\d{1,4})$/;
 const RIGHT_TO_LEFT_MARK = '\u200f';
-/** Unlike a space, it keeps its width at the edge of a text. */
-const NO_BREAK_SPACE = '\u00a0';
 
 /** `head` may be truncated and `tail` may not. */
 function splitForDisplay(name: string) {
@@ -21,6 +20,7 @@ function splitForDisplay(name: string) {
   if (RIGHT_TO_LEFT_START.test(stem))
     return { head: stem, tail: extension, writingDirection: 'rtl' } as const;
   const head = stem.replace(TRAILING_NUMBER, '');
+  // A plain space would lose its width at the edge of a text.
   const tail = name.slice(head.length).replace(' ', NO_BREAK_SPACE);
   return { head, tail, writingDirection: 'ltr' } as const;
 }

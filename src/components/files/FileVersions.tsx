@@ -15,7 +15,7 @@ export function FileVersions({ file, versions }: { file: FileItem; versions: Ver
   return (
     <SettingsGroup
       title={t('files.versions.title')}
-      hint={t('files.versions.hint', { limit: MAX_VERSION_COUNT })}
+      hint={t('files.versions.hint', { count: MAX_VERSION_COUNT })}
     >
       {versions.map((version) => (
         <VersionRow key={version.id} file={file} version={version} />
@@ -46,8 +46,12 @@ function VersionRow({ file, version }: { file: FileItem; version: Version }) {
     );
   return (
     <SettingsRow
-      label={date}
-      hint={joinDetails(formatBytes(version.sizeBytes), version.keyId && t('files.encrypted'))}
+      label={formatDate(version.createdAt)}
+      hint={joinDetails(
+        formatDate(version.createdAt, 'time'),
+        formatBytes(version.sizeBytes),
+        version.keyId && t('files.encrypted'),
+      )}
       trailing={trailing}
     />
   );

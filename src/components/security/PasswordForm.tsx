@@ -8,6 +8,7 @@ import { isEngineError } from '../../services/common/errors';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/Checkbox';
 import { FormField } from '../../ui/FormField';
+import { useSheetDiscardGuard } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { createThemedStyles } from '../../ui/useTheme';
@@ -26,11 +27,12 @@ interface PasswordFormProps {
 export function PasswordForm({ isChange = false, submitLabel, onSubmit }: PasswordFormProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { control, handleSubmit, setError, setFocus } = useForm<PasswordFields>({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm<PasswordFields>({
     defaultValues: EMPTY_FIELDS,
     resolver: zodResolver(createPasswordSchema(isChange)),
   });
   const password = useWatch({ control, name: 'password' });
+  useSheetDiscardGuard(formState.isDirty);
 
   const [submitForm, isSubmitting] = useAsyncAction(async () => {
     try {

@@ -24,7 +24,7 @@ export function createPasswordSchema(isChange: boolean) {
     if (isChange && currentPassword === '') addError('currentPassword', t('errors.passwordEmpty'));
     const problem = await findPasswordProblem(password);
     if (problem === 'tooShort') {
-      addError('password', t('encryption.form.tooShort', { limit: MIN_PASSWORD_LENGTH }));
+      addError('password', t('encryption.form.tooShort', { count: MIN_PASSWORD_LENGTH }));
     } else if (problem === 'tooWeak') {
       addError('password', t('encryption.form.tooWeak'));
     } else if (isSamePassword(password, currentPassword)) {

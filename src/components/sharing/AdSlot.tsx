@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsLocked } from '../../hooks/useIsLocked';
 import { usePreferences } from '../../hooks/usePreferences';
-import { useViews } from '../../hooks/useViews';
+import { useViews } from '../../ui/useViews';
 
 /** Renders nothing, not even `style`'s margins, when there is no banner to show. */
 export function AdSlot({ style }: { style?: StyleProp<ViewStyle> }) {

@@ -67,7 +67,7 @@ export function AccountCard({ accountId }: { accountId: string }) {
               <Text
                 variant="detail"
                 color="secondary"
-                numberOfLines={2}
+                numberOfLines={1}
                 style={layoutStyles.shrink}
               >
                 {getAccountSubtitle(account)}
@@ -114,7 +114,13 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   names: { flex: 1, gap: 2 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   figures: { justifyContent: 'space-between' },
   handle: { width: 48, height: 72, alignItems: 'center', justifyContent: 'center' },
 });

@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { SwitchRow } from '../../ui/SettingsRow';
 import { radii, spacing } from '../../ui/tokens';
+import { useGridTileStyle } from '../../ui/useGridTileStyle';
 import { createThemedStyles } from '../../ui/useTheme';
 import { WelcomeLayout } from '../../ui/WelcomeLayout';
 import { BackupArt } from './BackupArt';
@@ -53,6 +54,7 @@ export function BackupSetupStep({ onDone, onBack }: { onDone: () => void; onBack
   const encryption = useStore(keyring.store);
   const copies = useStore(settings.store, (state) => state.copies);
   const [isEncryptionSheetOpen, setIsEncryptionSheetOpen] = useState(false);
+  const sourceStyle = useGridTileStyle();
   const startRules = useStartRules();
 
   const [startBackup, isStarting] = useAsyncAction(async () => {
@@ -73,7 +75,7 @@ export function BackupSetupStep({ onDone, onBack }: { onDone: () => void; onBack
     >
       <View role="group" aria-label={t('backup.rule.source')} style={styles.sources}>
         {rules.map((rule) => (
-          <View key={rule.id} style={styles.source}>
+          <View key={rule.id} style={sourceStyle}>
             <Chip
               role="checkbox"
               icon={RULE_KIND_STYLES[rule.kind].icon}
@@ -118,6 +120,5 @@ export function BackupSetupStep({ onDone, onBack }: { onDone: () => void; onBack
 
 const useStyles = createThemedStyles(({ colors }) => ({
   sources: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  source: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
   options: { borderRadius: radii.card, backgroundColor: colors.page },
 }));

@@ -53,7 +53,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     return (
       <Screen header={header}>
         <PoolCard />
-        <NoAccountsState />
+        <NoAccountsState hasIcon={!isNarrow} />
       </Screen>
     );
   }

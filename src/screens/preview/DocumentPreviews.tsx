@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFileActions } from '../../components/files/useFileActions';
 import { MediaLabel } from '../../components/media/MediaLabel';
-import { useViews } from '../../hooks/useViews';
+import { useViews } from '../../ui/useViews';
 import type { DocumentViewerProps } from '../../ports/views';
 import { MAX_TEXT_BYTES } from '../../services/preview/preview-content';
 import { Notice } from '../../ui/Notice';

@@ -59,7 +59,7 @@ export function DownloadProgress({ file, transfer, onCancel }: DownloadProgressP
 }
 
 const styles = StyleSheet.create({
-  position: { position: 'absolute', bottom: spacing.lg, paddingHorizontal: spacing.list },
+  position: { paddingBottom: spacing.lg, paddingHorizontal: spacing.list },
   card: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -22,11 +22,16 @@ export function Poster({ file, children }: { file: FileItem; children?: ReactNod
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <IconTile icon={icon} tone={tint} size={112} iconSize={48} />
+        <View style={styles.glyph}>
+          <IconTile icon={icon} tone={tint} size={112} iconSize={48} />
+        </View>
       )}
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ poster: { alignItems: 'center', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  poster: { justifyContent: 'flex-end' },
+  glyph: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

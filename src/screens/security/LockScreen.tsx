@@ -3,7 +3,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useEngine } from '../../hooks/useEngine';
@@ -15,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { radii } from '../../ui/tokens';
 import { useBackHandler } from '../../ui/useBackHandler';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
+import { useViews } from '../../ui/useViews';
 import { WelcomeLayout } from '../../ui/WelcomeLayout';
 
 function LockArt() {
@@ -35,7 +36,7 @@ export function LockScreen() {
   const { appLock } = useEngine();
   const isPromptDue = useStore(appLock.store, (state) => state.isPromptDue);
   const [hasFailed, setHasFailed] = useState(false);
-  useBackHandler(BackHandler.exitApp);
+  useBackHandler(useViews().backHandler.exitApp, true, 'lock');
 
   async function offerToDisableLock() {
     const isConfirmed = await showConfirmDialog({

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useEngine } from '../../hooks/useEngine';
 import { usePreferences } from '../../hooks/usePreferences';
-import { useViews } from '../../hooks/useViews';
+import { useViews } from '../../ui/useViews';
 import type { PurchaseResult } from '../../ports/billing';
 import type { RestoreResult } from '../../services/purchase/purchase';
 import { SettingsGroup } from '../../ui/SettingsGroup';

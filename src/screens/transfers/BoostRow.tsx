@@ -14,7 +14,7 @@ export function BoostRow() {
       icon={Zap}
       tone="warning"
       label={t('transfers.boost.label')}
-      hint={t('transfers.boost.hint', { parts: MAX_PARALLEL_PARTS })}
+      hint={t('transfers.boost.hint', { count: MAX_PARALLEL_PARTS })}
       value={isBoosted}
       onChange={(boost) => settings.update({ boost })}
     />

@@ -144,7 +144,7 @@ function BoostOffer({ onDecline }: { onDecline: () => void }) {
   if (useStore(settings.store, (state) => state.boost)) return null;
   return (
     <ScrollView aria-live="polite" contentContainerStyle={styles.offer}>
-      <Text variant="detail">{t('transfers.boost.offer', { parts: MAX_PARALLEL_PARTS })}</Text>
+      <Text variant="detail">{t('transfers.boost.offer', { count: MAX_PARALLEL_PARTS })}</Text>
       <View style={styles.offerButtons}>
         <Button
           size="small"

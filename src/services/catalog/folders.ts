@@ -20,7 +20,7 @@ export function requireWritableFolder(catalog: Catalog, folderId: string): Folde
 export function assertDepthLimit(catalog: Catalog, parentId: string, levelCount: number): void {
   const parentDepth = catalog.tree.getPath(parentId).length - 1;
   if (parentDepth + levelCount > MAX_FOLDER_DEPTH) {
-    throw new EngineError('folderTooDeep', { limit: MAX_FOLDER_DEPTH });
+    throw new EngineError('folderTooDeep', { count: MAX_FOLDER_DEPTH });
   }
 }
 

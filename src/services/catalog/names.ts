@@ -14,7 +14,7 @@ export function validateName(input: string): string {
   const name = normalizeName(input);
   if (name === '') throw new EngineError('nameEmpty');
   if (Array.from(name).length > MAX_NAME_LENGTH) {
-    throw new EngineError('nameTooLong', { limit: MAX_NAME_LENGTH });
+    throw new EngineError('nameTooLong', { count: MAX_NAME_LENGTH });
   }
   if (name !== sanitizeName(name)) throw new EngineError('nameInvalid');
   return name;

@@ -1,10 +1,10 @@
-import type { Messages } from '../../i18n/messages';
+import type { Messages, WithoutPluralSuffix } from '../../i18n/messages';
 import type { Ports } from '../../ports';
 import { isStorageError, type StorageErrorKind } from '../../ports/storage';
 import { AbortError } from '../../utils/async';
 
 /** Typed by the English messages, so that an error without a translation does not compile. */
-export type ErrorCode = keyof Messages['errors'];
+export type ErrorCode = WithoutPluralSuffix<keyof Messages['errors']>;
 
 /** A parameter whose name ends in `Bytes` is displayed as a size. */
 export type ErrorParams = Record<string, string | number>;

@@ -111,7 +111,7 @@ export class Transfers {
     const { queued } = this.list.summaryStore.getState().counts;
     const fileCount = this.context.catalog.getTotals().fileCount + queued + newFileCount;
     if (newFileCount > 0 && fileCount > MAX_FILE_COUNT) {
-      throw new EngineError('tooManyFiles', { maxCount: MAX_FILE_COUNT });
+      throw new EngineError('tooManyFiles', { count: MAX_FILE_COUNT });
     }
     const batchBytes = requests.reduce((sum, request) => sum + request.sizeBytes, 0);
     return this.enqueueRequests(requests, (request, sequenceNumber) =>

@@ -46,7 +46,7 @@ async function scanDirectoryTree(
     const files = entries.filter(({ isDirectory }) => !isDirectory);
     fileCount += files.length;
     if (fileCount > MAX_FILE_COUNT) {
-      throw new EngineError('tooManyFiles', { maxCount: MAX_FILE_COUNT });
+      throw new EngineError('tooManyFiles', { count: MAX_FILE_COUNT });
     }
     listings.push({ path, files });
     for (const entry of entries) {

@@ -2,7 +2,9 @@ import path from 'node:path';
 import type { AppDriver } from '../../browser/support/app-driver';
 import { test as browserTest, expect } from '../../browser/support/fixtures';
 import { OUTPUT_DIRECTORY } from './contact-sheets';
-import { BASE_VARIANT, getSelectedVariants, type Variant } from './variants';
+import { recordMessages, restoreOverlays, translateOverlays } from './overlay-messages';
+import { listSmallTargets } from './touch-targets';
+import { BASE_VARIANT, getSelectedVariants, subtractKeyboard, type Variant } from './variants';
 
 export { expect };
 
@@ -53,10 +55,12 @@ async function waitUntilSettled(): Promise<void> {
 
 async function applyVariant(app: AppDriver, variant: Variant): Promise<void> {
   await app.page.evaluate(scaleText, 1);
+  await app.page.evaluate(restoreOverlays);
   await app.page.setViewportSize(variant.viewport);
   await app.page.evaluate((scale) => window.tarn.setFontScale(scale), variant.textScale);
   await app.updatePreferences({ themeMode: variant.themeMode, language: variant.language });
   await app.page.evaluate(waitUntilSettled);
+  if (variant.language !== BASE_VARIANT.language) await app.page.evaluate(translateOverlays);
   // The document viewer reloads when the theme changes.
   for (const frame of await app.page.locator('iframe[title]:not([aria-hidden="true"] *)').all()) {
     await frame.contentFrame().locator('pre, canvas').first().waitFor();
@@ -67,22 +71,27 @@ async function applyVariant(app: AppDriver, variant: Variant): Promise<void> {
 }
 
 interface ScreenFixtures {
-  /** Saves the current screen in every selected variant, then checks it with axe. */
-  captureScreen: (name: string) => Promise<void>;
+  /**
+   * Saves the current screen in every selected variant, then checks its accessibility.
+   * `hasKeyboard` cuts the window to the height that a keyboard leaves.
+   */
+  captureScreen: (name: string, options?: { hasKeyboard: boolean }) => Promise<void>;
 }
 
 export const test = browserTest.extend<ScreenFixtures>({
   captureScreen: async ({ app, page }, provide, testInfo) => {
     const area = path.basename(testInfo.file, '.screens.ts');
     const variants = getSelectedVariants();
-    await provide(async (name) => {
+    await page.addInitScript(recordMessages);
+    await provide(async (name, options) => {
       for (const variant of variants) {
-        await applyVariant(app, variant);
+        await applyVariant(app, options?.hasKeyboard ? subtractKeyboard(variant) : variant);
         const file = path.join(OUTPUT_DIRECTORY, area, `${name}.${variant.name}.png`);
         await page.screenshot({ path: file });
       }
       await applyVariant(app, BASE_VARIANT);
       expect.soft(await app.listAxeViolations(), `axe violations on ${name}`).toEqual([]);
+      expect.soft(await page.evaluate(listSmallTargets), `small targets on ${name}`).toEqual([]);
     });
   },
 });

@@ -24,6 +24,14 @@ const VARIANTS: Record<string, Partial<Variant>> = {
   'large-text': { textScale: 2 },
 };
 
+const KEYBOARD_HEIGHT = 330;
+
+/** A browser shows no keyboard, so the window is cut by the height of one. */
+export function subtractKeyboard(variant: Variant): Variant {
+  const { width, height } = variant.viewport;
+  return { ...variant, viewport: { width, height: height - KEYBOARD_HEIGHT } };
+}
+
 /** `name` may combine variants, as in `de+narrow`. */
 function parseVariant(name: string): Variant {
   const overrides = name.split('+').map((part) => {

@@ -27,21 +27,21 @@ beforeEach(() => applyLocale({ language: 'en', formatTag: 'en-US' }));
 
 describe('formats', () => {
   it.each([
-    [0, '0 bytes'],
-    [1, '1 byte'],
-    [1023, '1,023 bytes'],
-    [KIB, '1 KB'],
-    [MIB - 1, '1 MB'],
-    [324.2 * MIB, '324 MB'],
-    [7.356 * GIB, '7.36 GB'],
-    [20 * GIB, '20 GB'],
-    [2048 * GIB, '2 TB'],
+    [0, '0\u00a0bytes'],
+    [1, '1\u00a0byte'],
+    [1023, '1,023\u00a0bytes'],
+    [KIB, '1\u00a0KB'],
+    [MIB - 1, '1\u00a0MB'],
+    [324.2 * MIB, '324\u00a0MB'],
+    [7.356 * GIB, '7.36\u00a0GB'],
+    [20 * GIB, '20\u00a0GB'],
+    [2048 * GIB, '2\u00a0TB'],
   ])('shows %d bytes as %s', (byteCount, expected) => {
     expect(formatBytes(byteCount)).toBe(expected);
   });
 
   it('shows a speed as a size per second', () => {
-    expect(formatSpeed(2.5 * MIB)).toBe('2.5 MB/s');
+    expect(formatSpeed(2.5 * MIB)).toBe('2.5\u00a0MB/s');
   });
 
   it.each([
@@ -65,9 +65,9 @@ describe('formats', () => {
   });
 
   it.each([
-    [200, '1 sec'],
-    [12 * MINUTE_MS, '12 min'],
-    [125 * MINUTE_MS, '2 hr 5 min'],
+    [200, '1\u00a0sec'],
+    [12 * MINUTE_MS, '12\u00a0min'],
+    [125 * MINUTE_MS, '2\u00a0hr 5\u00a0min'],
     [3 * DAY_MS, '3 days'],
   ])('shows a duration of %d ms as %s', (durationMs, expected) => {
     expect(formatDuration(durationMs)).toBe(expected);
@@ -88,7 +88,7 @@ describe('formats', () => {
   });
 
   it('omits absent details', () => {
-    expect(joinDetails('4 MB', false, null, 'Jan 7')).toBe('4 MB · Jan 7');
+    expect(joinDetails('4\u00a0MB', false, null, 'Jan 7')).toBe('4\u00a0MB · Jan\u00a07');
   });
 
   it('orders a date by the region', () => {
@@ -109,7 +109,9 @@ describe('placeholders', () => {
   });
 
   it('shows a parameter that ends in Bytes as a size', () => {
-    expect(t('common.usedOfTotal', { usedBytes: MIB, totalBytes: GIB })).toBe('1 MB of 1 GB');
+    expect(t('common.usedOfTotal', { usedBytes: MIB, totalBytes: GIB })).toBe(
+      '1\u00a0MB of 1\u00a0GB',
+    );
   });
 
   it('inserts user text literally', () => {

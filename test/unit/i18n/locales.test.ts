@@ -86,6 +86,12 @@ describe('locale en', () => {
     const keysWithCount = Object.keys(english).filter((key) => english[key].includes('{{count}}'));
     expect(keysWithCount.filter((key) => !PLURAL_SUFFIX.test(key))).toEqual([]);
   });
+
+  it('names every placeholder before a counted noun "count"', () => {
+    const countedNoun =
+      /{{(?!count)\w+}} (accounts|characters|copies|days|files|items|levels|parts|versions)\b/;
+    expect(Object.values(english).filter((text) => countedNoun.test(text))).toEqual([]);
+  });
 });
 
 describe.each(LANGUAGE_CODES.filter((code) => code !== 'en'))('locale %s', (language) => {

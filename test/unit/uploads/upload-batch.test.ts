@@ -107,7 +107,7 @@ describe('importDirectoryTree', () => {
     device.ports.files.listDirectory = async () => Array(250_001).fill({ isDirectory: false });
     await expect(
       importDirectoryTree(device.engine, DIRECTORY, ROOT_FOLDER_ID),
-    ).rejects.toMatchObject({ code: 'tooManyFiles', params: { maxCount: 250_000 } });
+    ).rejects.toMatchObject({ code: 'tooManyFiles', params: { count: 250_000 } });
   });
 
   test('names a directory that cannot be read', async () => {

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isolateLeftToRight } from '../../../i18n/bidi';
+import { NO_BREAK_SPACE } from '../../../i18n/format';
 import type { CodeSignInStep, SignInResult } from '../../../ports/providers';
 import { Button, type ButtonAction } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
@@ -15,7 +16,6 @@ import { useCodeSignIn, type CodeSignIn, type CodeSignInMethod } from './useCode
 import type { ConnectTarget } from './useConnectAccount';
 
 const EXAMPLE_COUNTRY_CODE = '+44';
-const NO_BREAK_SPACE = '\u00a0';
 
 const REJECTION_KEYS = {
   invalidPhone: 'connect.code.invalidPhone',
@@ -35,8 +35,7 @@ const DELIVERY_KEYS = {
 export function CodeFlow({ target, signIn }: { target: ConnectTarget; signIn: CodeSignInMethod }) {
   const { t } = useTranslation();
   const flow = useCodeSignIn(target, signIn);
-  const [phoneNumber, setPhoneNumber] = useState('');
-  const { step, rejectionReason } = flow;
+  const { step, phoneNumber, setPhoneNumber, rejectionReason } = flow;
   const stepProps = { flow, error: rejectionReason && t(REJECTION_KEYS[rejectionReason]) };
   switch (step.kind) {
     case 'phone':
@@ -62,13 +61,7 @@ interface PhoneStepProps extends StepProps {
 
 function PhoneStep({ flow, error, phoneNumber, onChange }: PhoneStepProps) {
   const { t } = useTranslation();
-
-  function requestCode() {
-    // Android sends the next step no keyboard event if the keyboard stays open.
-    Keyboard.dismiss();
-    return flow.submitStep((session) => session.submitPhoneNumber(phoneNumber));
-  }
-
+  const requestCode = () => flow.submitStep((session) => session.submitPhoneNumber(phoneNumber));
   return (
     <StepLayout
       flow={flow}

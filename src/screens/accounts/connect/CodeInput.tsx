@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScrollIntoView } from '../../../ui/field-scroll';
 import { Text } from '../../../ui/Text';
 import { TextInput } from '../../../ui/TextInput';
 import { radii, spacing } from '../../../ui/tokens';
@@ -18,8 +19,9 @@ interface CodeInputProps {
 export function CodeInput({ label, length, value, error, onChange }: CodeInputProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const scrollTargetProps = useScrollIntoView(isFocused);
   return (
-    <View style={styles.field}>
+    <View {...scrollTargetProps} style={styles.field}>
       <View style={styles.boxes}>
         {Array.from({ length }, (_, index) => (
           <View

@@ -15,7 +15,8 @@ export function useCodeSignIn(target: ConnectTarget, signIn: CodeSignInMethod) {
   const { ports } = useEngine();
   const [step, setStep] = useState<CurrentStep>({ kind: 'phone' });
   const [rejectionReason, setRejectionReason] = useState<Rejection['reason'] | null>(null);
-  const connector = useConnectAccount(target, { hasUnsavedInput: step.kind !== 'phone' });
+  const [phoneNumber, setPhoneNumber] = useState('');
+  const connector = useConnectAccount(target, { hasUnsavedInput: phoneNumber !== '' });
   const sessionRef = useRef<CodeSignInSession | null>(null);
   useEffect(
     () => () => void sessionRef.current?.close().catch(ignoreExpectedError(ports)),
@@ -45,7 +46,16 @@ export function useCodeSignIn(target: ConnectTarget, signIn: CodeSignInMethod) {
     setStep({ kind: 'phone' });
   }
 
-  return { connector, step, rejectionReason, isPending, submitStep, restartSignIn };
+  return {
+    connector,
+    step,
+    phoneNumber,
+    setPhoneNumber,
+    rejectionReason,
+    isPending,
+    submitStep,
+    restartSignIn,
+  };
 }
 
 export type CodeSignIn = ReturnType<typeof useCodeSignIn>;

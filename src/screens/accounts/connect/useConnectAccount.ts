@@ -51,6 +51,7 @@ export function useConnectAccount(target: ConnectTarget, { hasUnsavedInput = fal
 
   function showFailure(failure: unknown) {
     ignoreExpectedError(ports)(failure);
+    Keyboard.dismiss();
     setError(failure);
     setPhase('signIn');
   }
