@@ -9,10 +9,9 @@ export const authPrompt: AuthPrompt = async ({ authorizationEndpoint, ...config 
 
   // A redirect whose `state` differs from the request's is an error result too.
   if (result.type === 'error' && result.error?.code !== 'access_denied') {
-    throw new StorageError(
-      'refused',
-      result.error?.params.error_description ?? result.error?.code ?? '',
-    );
+    throw new StorageError('refused', 'The authorization request failed', {
+      providerMessage: result.error?.params.error_description ?? result.error?.code,
+    });
   }
   if (result.type !== 'success') return null;
 

@@ -9,21 +9,45 @@ export type StorageErrorKind =
   | 'tooLarge'
   | 'refused';
 
+/** A cause that the user can act on. Each is the key of a translated message in `errors`. */
+export type StorageErrorReason =
+  | 'certificateUntrusted'
+  | 'codeUndeliverable'
+  | 'digestUnsupported'
+  | 'keysUnavailable'
+  | 'loginRejected'
+  | 'notWebDav'
+  | 'redirectUnencrypted'
+  | 'webPageAnswered';
+
+interface StorageErrorDetails {
+  /** Its message is shown instead of the general one for the error's kind. */
+  reason?: StorageErrorReason;
+  /** The provider's own text or error code. It is shown untranslated, so it is never the app's. */
+  providerMessage?: string;
+  /** For `throttled`: the delay that the provider requested, if it gave one. */
+  retryAfterMs?: number;
+}
+
 /**
  * The only error that an adapter creates. Errors thrown by the caller's `source` or `onCheckpoint`
- * pass through unchanged. `message` may be shown to the user: it holds the provider's own text and
- * never a secret or an upload URL.
+ * pass through unchanged. `message` is for developers. No field holds a secret or an upload URL.
  */
-export class StorageError extends Error {
+export class StorageError extends Error implements StorageErrorDetails {
   override readonly name = 'StorageError';
+  readonly reason?: StorageErrorReason;
+  readonly providerMessage?: string;
+  readonly retryAfterMs?: number;
 
   constructor(
     readonly kind: StorageErrorKind,
     message: string,
-    /** For `throttled`: the delay that the provider requested, if it gave one. */
-    readonly retryAfterMs?: number,
+    details: StorageErrorDetails = {},
   ) {
     super(message);
+    this.reason = details.reason;
+    this.providerMessage = details.providerMessage;
+    this.retryAfterMs = details.retryAfterMs;
   }
 }
 

@@ -1,4 +1,8 @@
-import { StorageError, type StorageErrorKind } from '../../../src/ports/storage';
+import {
+  StorageError,
+  type StorageErrorKind,
+  type StorageErrorReason,
+} from '../../../src/ports/storage';
 import type { HttpResponse } from './http';
 
 const MAX_MESSAGE_LENGTH = 300;
@@ -30,18 +34,24 @@ export function redactUrls(text: string): string {
   return text.replace(/https?:\/\/(?:[^\s/@]*@)?([^\s/?#]*)\S*/gi, '$1').replace(/\?\S+=\S*/g, '');
 }
 
-/** The error for a failed response. `kind` defaults to the one that the status implies. */
-export function createHttpError(
-  response: HttpResponse,
-  providerMessage?: string,
-  kind: StorageErrorKind = getErrorKind(response),
-): StorageError {
-  const message = providerMessage?.trim() || `The server answered HTTP ${response.status}.`;
-  return new StorageError(
-    kind,
-    redactUrls(message.slice(0, MAX_MESSAGE_LENGTH)),
-    kind === 'throttled' ? parseRetryAfterMs(response.headers) : undefined,
-  );
+export interface HttpFailure {
+  /** Defaults to the kind that the status implies. */
+  kind?: StorageErrorKind;
+  reason?: StorageErrorReason;
+  /** The text in the response's body. */
+  providerMessage?: string;
+}
+
+export function createHttpError(response: HttpResponse, failure: HttpFailure = {}): StorageError {
+  const { kind = getErrorKind(response), reason } = failure;
+  const text = redactUrls(failure.providerMessage?.trim().slice(0, MAX_MESSAGE_LENGTH) ?? '');
+  const message = text || `HTTP ${response.status}`;
+  return new StorageError(kind, message, {
+    reason,
+    // A bare status adds nothing to a reason.
+    providerMessage: reason && !text ? undefined : message,
+    retryAfterMs: kind === 'throttled' ? parseRetryAfterMs(response.headers) : undefined,
+  });
 }
 
 export function createNotStoredError(): StorageError {

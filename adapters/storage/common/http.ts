@@ -37,6 +37,8 @@ const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const PROXY_STATUSES = [413, 429];
 /** These would sign an account out or mark a replica missing, so only its own host may report them. */
 const AUTHORITATIVE_STATUSES = [401, 403, 404, 410];
+/** `fetch` reports a TLS failure only as the system's text. */
+const CERTIFICATE_ERROR_PATTERN = /certifica|CertPath/i;
 
 /**
  * Sends one request and reads its whole response. Rejects with `AbortError` when `signal` aborts,
@@ -92,7 +94,9 @@ function resolveRedirectTarget(location: string, source: URL): URL {
     throw new StorageError('unreachable', 'The server redirected to an invalid address.');
   }
   if (target.protocol !== 'https:' && target.protocol !== source.protocol) {
-    throw new StorageError('refused', 'The server redirected to an unencrypted address.');
+    throw new StorageError('refused', 'The server redirected to an unencrypted address.', {
+      reason: 'redirectUnencrypted',
+    });
   }
   return target;
 }
@@ -114,10 +118,9 @@ function isIntercepted(
 }
 
 function createInterceptionError({ url }: HttpRequest): StorageError {
-  return new StorageError(
-    'unreachable',
-    `A web page answered in place of ${new URL(url).host}. Check the address, or sign in to the network.`,
-  );
+  return new StorageError('unreachable', `A web page answered in place of ${new URL(url).host}.`, {
+    reason: 'webPageAnswered',
+  });
 }
 
 async function fetchWithTimeout(fetch: Fetch, request: HttpRequest): Promise<HttpResponse> {
@@ -148,7 +151,9 @@ async function fetchWithTimeout(fetch: Fetch, request: HttpRequest): Promise<Htt
     throwIfAborted(signal);
     if (error instanceof StorageError) throw error;
     const cause = controller.signal.aborted ? 'timed out' : redactUrls(getMessage(error));
-    throw new StorageError('unreachable', `No response from ${new URL(url).host} (${cause}).`);
+    throw new StorageError('unreachable', `No response from ${new URL(url).host} (${cause}).`, {
+      reason: CERTIFICATE_ERROR_PATTERN.test(cause) ? 'certificateUntrusted' : undefined,
+    });
   } finally {
     timeout.cancel();
     unsubscribe();

@@ -1,19 +1,8 @@
 import type { z } from 'zod';
-import {
-  isStorageError,
-  type ByteRange,
-  type StorageError,
-  type StorageErrorKind,
-} from '../../../src/ports/storage';
+import { isStorageError, type ByteRange, type StorageError } from '../../../src/ports/storage';
 import type { HttpRequest, HttpResponse } from './http';
-import { createHttpError, isSuccess } from './http-errors';
+import { createHttpError, isSuccess, type HttpFailure } from './http-errors';
 import { createMalformedReplyError, getRangeBytes, isRangeResponse, parseJson } from './replies';
-
-export interface ProviderFailure {
-  message: string | undefined;
-  /** Undefined when the HTTP status decides. */
-  kind: StorageErrorKind | undefined;
-}
 
 export function toJsonContent(value: unknown): Pick<HttpRequest, 'headers' | 'body'> {
   return { headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(value) };
@@ -34,11 +23,11 @@ export async function catchMissing<T>(operation: Promise<T>): Promise<T | null> 
  * `parseFailure` returns null if the body is not in that provider's error format.
  */
 export function createResponseReaders(
-  parseFailure: (response: HttpResponse) => ProviderFailure | null,
+  parseFailure: (response: HttpResponse) => HttpFailure | null,
 ) {
   function createError(response: HttpResponse): StorageError {
     const failure = parseFailure(response);
-    if (failure) return createHttpError(response, failure.message, failure.kind);
+    if (failure) return createHttpError(response, failure);
     // The response may be a proxy's, so it must not sign the account out or mark it full.
     const error = createHttpError(response);
     const isProxyLimit = error.kind === 'throttled' || error.kind === 'tooLarge';

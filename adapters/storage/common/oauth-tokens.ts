@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { StorageErrorKind } from '../../../src/ports/storage';
 import { sendRequest, type Fetch } from './http';
 import { createHttpError, isSuccess } from './http-errors';
 import { createMalformedReplyError, parseJson, tryParseJson } from './replies';
@@ -22,8 +23,12 @@ const tokenReplySchema = z.object({
 
 const tokenErrorSchema = z.object({ error: z.string(), error_description: z.string().optional() });
 
-/** The errors that only a new sign-in resolves. */
-const REVOKED_GRANT_ERRORS = ['invalid_grant', 'interaction_required', 'consent_required'];
+const ERROR_KINDS: Record<string, StorageErrorKind> = {
+  invalid_grant: 'auth',
+  interaction_required: 'auth',
+  consent_required: 'auth',
+  temporarily_unavailable: 'unreachable',
+};
 
 export type TokenReply = z.infer<typeof tokenReplySchema>;
 
@@ -41,11 +46,10 @@ export async function requestTokens(
   if (isSuccess(response)) return parseJson(response, tokenReplySchema);
 
   const reply = tryParseJson(response, tokenErrorSchema);
-  const message = reply?.error_description ?? reply?.error;
-  if (response.status === 429 || response.status >= 500) throw createHttpError(response, message);
+  const providerMessage = reply?.error_description ?? reply?.error;
+  if (response.status === 429 || response.status >= 500) {
+    throw createHttpError(response, { providerMessage });
+  }
   if (!reply) throw createMalformedReplyError(response);
-  if (reply.error === 'temporarily_unavailable')
-    throw createHttpError(response, message, 'unreachable');
-  const isRevoked = REVOKED_GRANT_ERRORS.includes(reply.error);
-  throw createHttpError(response, message, isRevoked ? 'auth' : 'refused');
+  throw createHttpError(response, { providerMessage, kind: ERROR_KINDS[reply.error] ?? 'refused' });
 }

@@ -2,8 +2,8 @@ import type { auth, files, sharing } from 'dropbox';
 import { z } from 'zod';
 import type { StorageErrorKind } from '../../../src/ports/storage';
 import type { HttpResponse } from '../common/http';
-import { isSuccess } from '../common/http-errors';
-import { createResponseReaders, type ProviderFailure } from '../common/json-api';
+import { isSuccess, type HttpFailure } from '../common/http-errors';
+import { createResponseReaders } from '../common/json-api';
 import { decodeText, tryParseJson } from '../common/replies';
 
 type ErrorTag = (
@@ -46,15 +46,17 @@ export function hasErrorTag(response: HttpResponse, tag: ErrorTag): boolean {
   return !isSuccess(response) && containsTag(tryParseJson(response, errorSchema)?.error, tag);
 }
 
-function parseFailure(response: HttpResponse): ProviderFailure | null {
+function parseFailure(response: HttpResponse): HttpFailure | null {
   const reply = tryParseJson(response, errorSchema);
   if (reply) {
     const kind = ERROR_KINDS.find(([tag]) => containsTag(reply.error, tag))?.[1];
-    return { message: reply.user_message?.text ?? reply.error_summary, kind };
+    return { providerMessage: reply.user_message?.text ?? reply.error_summary, kind };
   }
   // Dropbox reports invalid input, and a scope that the app lacks, in plain text.
   const text = decodeText(response);
-  return text.startsWith('Error in call to API') ? { message: text, kind: 'refused' } : null;
+  return text.startsWith('Error in call to API')
+    ? { providerMessage: text, kind: 'refused' }
+    : null;
 }
 
 export const { readJson, readRange, assertStatus } = createResponseReaders(parseFailure);

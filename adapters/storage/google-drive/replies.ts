@@ -31,7 +31,7 @@ export const { createError, readJson, readRange, assertStatus } = createResponse
   (response) => {
     const error = tryParseJson(response, errorSchema)?.error;
     if (!error) return null;
-    return { message: error.message, kind: ERROR_KINDS[error.errors?.[0]?.reason ?? ''] };
+    return { providerMessage: error.message, kind: ERROR_KINDS[error.errors?.[0]?.reason ?? ''] };
   },
 );
 

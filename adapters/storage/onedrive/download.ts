@@ -32,7 +32,7 @@ export function createChunkReader(api: OneDriveApi): StorageProvider['getChunk']
     const response = await requestRange(await fetchDownloadUrl(itemId, signal));
     // The API has just accepted the token and found the item, so these concern only the URL.
     if (response.status === 401 || response.status === 404) {
-      throw createHttpError(response, undefined, 'unreachable');
+      throw createHttpError(response, { kind: 'unreachable' });
     }
     return readRange(response, range);
   };

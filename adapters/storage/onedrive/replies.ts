@@ -21,7 +21,8 @@ const errorSchema = z.object({
 export const { createError, readJson, readRange, assertStatus } = createResponseReaders(
   (response) => {
     const error = tryParseJson(response, errorSchema)?.error;
-    return error ? { message: error.message || error.code, kind: ERROR_KINDS[error.code] } : null;
+    if (!error) return null;
+    return { providerMessage: error.message || error.code, kind: ERROR_KINDS[error.code] };
   },
 );
 

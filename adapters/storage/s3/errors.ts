@@ -35,9 +35,9 @@ const STORAGE_CAP_PATTERN = /storage cap exceeded/i;
 class S3Error extends StorageError {
   constructor(
     readonly code: string,
-    { kind, message, retryAfterMs }: StorageError,
+    error: StorageError,
   ) {
-    super(kind, message, retryAfterMs);
+    super(error.kind, error.message, error);
   }
 }
 
@@ -50,7 +50,7 @@ export function createS3Error(response: HttpResponse): StorageError {
   }
   const { Code: code, Message: message = '' } = reply.Error;
   const kind = STORAGE_CAP_PATTERN.test(message) ? 'full' : ERROR_KINDS[code];
-  return new S3Error(code, createHttpError(response, message || code, kind));
+  return new S3Error(code, createHttpError(response, { providerMessage: message || code, kind }));
 }
 
 export function hasErrorCode(error: unknown, ...codes: string[]): boolean {

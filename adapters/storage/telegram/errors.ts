@@ -29,7 +29,10 @@ export class TelegramError extends StorageError {
     const value = Number(NUMBER_IN_NAME.exec(errorMessage)?.[1] ?? 0);
     const kind = ERROR_KINDS[type] ?? getDefaultKind(errorCode);
     const retryAfterMs = kind === 'throttled' && value > 0 ? value * 1000 : undefined;
-    super(kind, `Telegram answered ${errorMessage}.`, retryAfterMs);
+    super(kind, `Telegram answered ${errorMessage}.`, {
+      providerMessage: errorMessage,
+      retryAfterMs,
+    });
     this.type = type;
     this.value = value;
   }

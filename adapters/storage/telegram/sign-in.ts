@@ -118,10 +118,9 @@ function toCodeStep(type: tl.auth.TypeSentCodeType): CodeStep {
 }
 
 function createUndeliverableCodeError(): StorageError {
-  return new StorageError(
-    'refused',
-    'Telegram will not send a code yet. Sign in to the Telegram app with this number first.',
-  );
+  return new StorageError('refused', 'Telegram offered no supported code delivery type.', {
+    reason: 'codeUndeliverable',
+  });
 }
 
 /** Rethrows any `error` that the user cannot correct by typing something else. */

@@ -37,7 +37,8 @@ export function createDigestAuthorizer(
   if (!hashAlgorithm || !qop.split(/\s*,\s*/).includes('auth')) {
     throw new StorageError(
       'refused',
-      'This server uses a kind of Digest sign-in that Tarn does not support. Turn on Basic sign-in there.',
+      `Digest with algorithm=${algorithm} and qop=${qop} is not supported.`,
+      { reason: 'digestUnsupported' },
     );
   }
   const hashFields = (...fields: string[]) =>

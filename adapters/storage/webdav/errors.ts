@@ -10,23 +10,15 @@ const errorSchema = z.object({ error: z.object({ message: z.string() }) });
 /** 423 Locked and 425 Too Early clear by themselves. */
 const TRANSIENT_STATUSES = [423, 425];
 
-const DEFAULT_MESSAGES: Record<number, string> = {
-  401: 'The server rejected the user name or password (HTTP 401).',
-  403: 'The server denied access (HTTP 403).',
-  413: 'The server refuses uploads of this size (HTTP 413).',
-  507: 'The server has no space left (HTTP 507).',
-};
-
 export function createWebDavError(response: HttpResponse): StorageError {
   const { status, headers } = response;
   const isLoginPage = status === 401 && isHtmlPage(response) && !headers.has('www-authenticate');
   if (isLoginPage) return createNotWebDavError(response);
-  const message = tryParseXml(response, errorSchema)?.error.message || DEFAULT_MESSAGES[status];
-  return createHttpError(
-    response,
-    message,
-    TRANSIENT_STATUSES.includes(status) ? 'throttled' : undefined,
-  );
+  return createHttpError(response, {
+    kind: TRANSIENT_STATUSES.includes(status) ? 'throttled' : undefined,
+    reason: status === 401 ? 'loginRejected' : undefined,
+    providerMessage: tryParseXml(response, errorSchema)?.error.message,
+  });
 }
 
 /** The error for a failed PROPFIND of the account's own URL, which every WebDAV server answers. */
@@ -37,10 +29,5 @@ export function createBaseUrlError(response: HttpResponse): StorageError {
 }
 
 export function createNotWebDavError(response: HttpResponse): StorageError {
-  return createHttpError(
-    response,
-    `No WebDAV folder answered at this address (HTTP ${response.status}). ` +
-      'On Nextcloud the address ends in /remote.php/dav/files/ and your user name.',
-    'unreachable',
-  );
+  return createHttpError(response, { kind: 'unreachable', reason: 'notWebDav' });
 }

@@ -3,7 +3,6 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../hooks/useEngine';
 import { usePreferences, useUpdatePreferences } from '../../hooks/usePreferences';
-import { INBOX_NAME } from '../../services/file-manager/upload-inbox';
 import { showConfirmDialog } from '../../ui/dialogs';
 import { SettingsGroup } from '../../ui/SettingsGroup';
 import { SwitchRow } from '../../ui/SettingsRow';
@@ -13,6 +12,12 @@ export function FileManagerSettings() {
   const isIos = useEngine().ports.system.platform === 'ios';
   const isEnabled = usePreferences((preferences) => preferences.fileManagerEnabled);
   const isLockEnabled = usePreferences((preferences) => preferences.lockEnabled);
+  const sharedDirectoryNames = usePreferences(
+    (preferences) => preferences.sharedDirectoryNames,
+  ) ?? {
+    inbox: t('fileManager.inboxName'),
+    offline: t('fileManager.offlineName'),
+  };
   const updatePreferences = useUpdatePreferences();
 
   async function setEnabled(fileManagerEnabled: boolean) {
@@ -26,7 +31,7 @@ export function FileManagerSettings() {
       });
       if (!isConfirmed) return;
     }
-    updatePreferences({ fileManagerEnabled });
+    updatePreferences({ fileManagerEnabled, sharedDirectoryNames });
   }
 
   return (
@@ -34,7 +39,11 @@ export function FileManagerSettings() {
       <SwitchRow
         icon={FolderOpen}
         label={isIos ? t('fileManager.iosLabel') : t('fileManager.androidLabel')}
-        hint={isIos ? t('fileManager.iosHint', { name: INBOX_NAME }) : t('fileManager.androidHint')}
+        hint={
+          isIos
+            ? t('fileManager.iosHint', { name: sharedDirectoryNames.inbox })
+            : t('fileManager.androidHint')
+        }
         value={isEnabled}
         onChange={setEnabled}
       />

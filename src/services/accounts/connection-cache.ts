@@ -46,7 +46,9 @@ export class ConnectionCache {
   private async openConnection(type: ProviderType, credentialRef: string): Promise<Connection> {
     const { secrets } = this.ports;
     const json = await secrets.getSecret(credentialRef).catch(() => {
-      throw new StorageError('unreachable', 'The secure store is locked');
+      throw new StorageError('unreachable', 'The secure store is locked', {
+        reason: 'keysUnavailable',
+      });
     });
     if (json === null) throw new StorageError('auth', 'No saved credentials');
 

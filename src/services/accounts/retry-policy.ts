@@ -63,7 +63,9 @@ export class RetryPolicy {
     const waitMs = this.throttledUntil - this.ports.clock.getMonotonicTime();
     if (waitMs > 0 && !this.isThrottled) await sleep(waitMs, signal);
     throwIfAborted(signal);
-    if (this.isThrottled) throw new StorageError('throttled', 'Rate limit exceeded', waitMs);
+    if (this.isThrottled) {
+      throw new StorageError('throttled', 'Rate limit exceeded', { retryAfterMs: waitMs });
+    }
     if (this.ports.device.getState().network === 'offline') {
       throw new StorageError('unreachable', 'No network connection');
     }

@@ -44,7 +44,9 @@ const STORAGE_ERROR_CODES: Record<StorageErrorKind, ErrorCode> = {
 export function toErrorInfo(error: unknown): ErrorInfo {
   if (error instanceof EngineError) return { code: error.code, params: error.params };
   if (isStorageError(error)) {
-    return { code: STORAGE_ERROR_CODES[error.kind], params: { detail: error.message } };
+    const { kind, reason, providerMessage } = error;
+    const params = { ...(reason && { reason }), ...(providerMessage && { providerMessage }) };
+    return { code: STORAGE_ERROR_CODES[kind], params };
   }
   return { code: 'unexpected', params: {} };
 }

@@ -15,9 +15,8 @@ import type { DeviceFilesContext } from '../device-files/context';
 import type { DirectoryFile } from '../device-files/device-file';
 import { scanSource } from '../device-files/scan-source';
 import { isFinished, type Transfer } from '../transfers/transfer';
+import { getSharedDirectoryNames } from './shared-directories';
 
-/** Names both the directory in the Files app and the pool folder that receives its files. */
-export const INBOX_NAME = 'Uploads';
 const TAG_PREFIX = 'inbox/';
 const SCAN_DELAY_MS = 2000;
 
@@ -53,7 +52,7 @@ export class UploadInbox implements Service {
 
   start(): void {
     const { ports, preferences, poolIndex, transfers } = this.context;
-    const scheduleScan = () => this.isEnabled() && this.scan.schedule();
+    const scheduleScan = () => getSharedDirectoryNames(this.context) && this.scan.schedule();
     this.subscriptions = [
       this.scan.cancel,
       ports.device.subscribe(scheduleScan),
@@ -84,11 +83,6 @@ export class UploadInbox implements Service {
     return this.scanTask.requestRun().catch(ignoreExpectedError(this.context.ports));
   }
 
-  private isEnabled(): boolean {
-    const { ports, preferences } = this.context;
-    return ports.system.platform === 'ios' && preferences.getState().fileManagerEnabled;
-  }
-
   private async recordOutcome({ tag }: Transfer, fileId: string | null): Promise<void> {
     if (!tag?.startsWith(TAG_PREFIX)) return;
     const { fileIdsByTag } = this.state.getState();
@@ -102,9 +96,9 @@ export class UploadInbox implements Service {
       await this.state.update({ fileIdsByTag: Object.fromEntries(retained) });
   }
 
-  private async listFiles(): Promise<InboxFile[]> {
+  private async listFiles(inboxName: string): Promise<InboxFile[]> {
     const { ports } = this.context;
-    const uri = await ports.files.ensureDirectory(ports.files.getAppUri('shared'), INBOX_NAME);
+    const uri = await ports.files.ensureDirectory(ports.files.getAppUri('shared'), inboxName);
     const files: InboxFile[] = [];
     await scanSource(
       ports,
@@ -126,8 +120,9 @@ export class UploadInbox implements Service {
 
   private async processFiles(): Promise<void> {
     const { poolIndex, transfers } = this.context;
-    if (!this.isEnabled()) return;
-    const files = await this.listFiles();
+    const inboxName = getSharedDirectoryNames(this.context)?.inbox;
+    if (!inboxName) return;
+    const files = await this.listFiles(inboxName);
     const listedTags = new Set(files.map(({ tag }) => tag));
     await this.retainOutcomes((tag) => listedTags.has(tag));
     if (poolIndex.getWritablePoolId() === null) return;
@@ -136,15 +131,17 @@ export class UploadInbox implements Service {
     const queuedTags = new Set(unfinished.map(({ tag }) => tag));
     const idleFiles = files.filter(({ tag }) => !queuedTags.has(tag));
     const { fileIdsByTag } = this.state.getState();
-    await this.enqueueFiles(idleFiles.filter(({ tag }) => !(tag in fileIdsByTag)));
+    const newFiles = idleFiles.filter(({ tag }) => !(tag in fileIdsByTag));
+    await this.enqueueFiles(newFiles, inboxName);
     await this.deleteStoredFiles(idleFiles);
   }
 
-  private async enqueueFiles(files: InboxFile[]): Promise<void> {
+  /** The pool folder that receives `files` has the inbox's name. */
+  private async enqueueFiles(files: InboxFile[], inboxName: string): Promise<void> {
     const { catalog, transfers } = this.context;
     if (files.length === 0) return;
     const requests = files.map(({ uri, name, sizeBytes, tag, directoryNames }) => {
-      const folder = ensureFolderPath(catalog, ROOT_FOLDER_ID, [INBOX_NAME, ...directoryNames]);
+      const folder = ensureFolderPath(catalog, ROOT_FOLDER_ID, [inboxName, ...directoryNames]);
       return { sourceUri: uri, name, sizeBytes, tag, folderId: folder.id };
     });
     await catalog.flush();

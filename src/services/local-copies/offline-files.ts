@@ -7,6 +7,7 @@ import { ignoreExpectedError } from '../common/errors';
 import { createTimeSlicer } from '../common/time-slicer';
 import { createTemporaryUri } from '../common/write-file';
 import type { Core, Service } from '../core';
+import { getSharedDirectoryNames } from '../file-manager/shared-directories';
 import { isFinished, type Download, type Transfer } from '../transfers/transfer';
 import { copyVerifiedContent, getContentKey, type FileContent } from './file-content';
 import { OfflineRecords, type OfflineCopy } from './offline-records';
@@ -97,12 +98,13 @@ export class OfflineFiles implements Service {
   }
 
   private isShared(): boolean {
-    const { ports, preferences } = this.core;
-    return ports.system.platform === 'ios' && preferences.getState().fileManagerEnabled;
+    return getSharedDirectoryNames(this.core) !== null;
   }
 
-  private getDirectory(file: FileItem): OfflineCopy['directory'] {
-    return this.isShared() && this.core.catalog.isFileLive(file) ? 'shared' : 'data';
+  /** Null if the copy of `file` must be private. */
+  private getSharedDirectoryName(file: FileItem): string | null {
+    const names = getSharedDirectoryNames(this.core);
+    return names && this.core.catalog.isFileLive(file) ? names.offline : null;
   }
 
   /** Holds verified content between its download and its offline location. */
@@ -174,7 +176,7 @@ export class OfflineFiles implements Service {
     await this.cancelDownload(file.id);
     if (this.records.getCopy(file.id)?.sha256 === file.sha256) return 'stored';
     if (!(await this.stageLocalContent(file))) return 'missing';
-    await this.commitStagedContent(file, this.getDirectory(file));
+    await this.commitStagedContent(file, this.getSharedDirectoryName(file));
     return 'stored';
   }
 
@@ -185,12 +187,13 @@ export class OfflineFiles implements Service {
     if (!copy) return;
     const uri = await findIntactUri(files, copy);
     if (!uri) return this.saveCopy(file.id, null);
-    const directory = this.getDirectory(file);
+    const sharedDirectoryName = this.getSharedDirectoryName(file);
+    const directory = sharedDirectoryName ? 'shared' : 'data';
     if (copy.name === file.name && copy.directory === directory) return;
     // Going through staging also handles a rename that changes only the case of a letter.
     const content = { ...file, sha256: copy.sha256 };
     await files.moveFile(uri, this.getStagingUri(content));
-    await this.commitStagedContent(content, directory);
+    await this.commitStagedContent(content, sharedDirectoryName);
   }
 
   /** Resolves to true if the content is staged, by a finished download or from the device. */
@@ -206,10 +209,10 @@ export class OfflineFiles implements Service {
     return isCopied;
   }
 
-  private async commitStagedContent(content: FileContent, directory: OfflineCopy['directory']) {
+  private async commitStagedContent(content: FileContent, sharedDirectoryName: string | null) {
     const { files } = this.core.ports;
     await deleteCopy(files, this.records.getCopy(content.id));
-    const copy = await storeCopy(files, content, this.getStagingUri(content), directory);
+    const copy = await storeCopy(files, content, this.getStagingUri(content), sharedDirectoryName);
     await this.saveCopy(content.id, copy);
   }
 

@@ -3,7 +3,7 @@ import { toSafeLocalName } from '../transfers/download/local-names';
 import type { FileContent } from './file-content';
 import type { OfflineCopy } from './offline-records';
 
-const DIRECTORY_NAME = 'Offline';
+const PRIVATE_DIRECTORY_NAME = 'Offline';
 
 /** Null if the copy is absent, or if another app has edited it and it is therefore the user's file. */
 export async function findIntactUri(
@@ -18,25 +18,29 @@ export async function findIntactUri(
 }
 
 /** The user browses the shared directory, so it is flat and numbers the names that are taken. */
-async function findUnusedSharedName(files: FileSystem, name: string): Promise<string> {
+async function findUnusedSharedName(
+  files: FileSystem,
+  directoryName: string,
+  name: string,
+): Promise<string> {
   for (let copyNumber = 1; ; copyNumber++) {
     const candidate = toSafeLocalName(name, copyNumber);
-    const stat = await files.statFile(files.getAppUri('shared', DIRECTORY_NAME, candidate));
+    const stat = await files.statFile(files.getAppUri('shared', directoryName, candidate));
     if (!stat) return candidate;
   }
 }
 
-/** Moves the verified app file at `sourceUri` to its offline location in `directory`. */
+/** Moves the verified app file at `sourceUri` into `sharedDirectoryName`, or if null to app data. */
 export async function storeCopy(
   files: FileSystem,
   { id, name, sha256 }: FileContent,
   sourceUri: string,
-  directory: OfflineCopy['directory'],
+  sharedDirectoryName: string | null,
 ): Promise<OfflineCopy | null> {
-  const segments =
-    directory === 'shared'
-      ? [DIRECTORY_NAME, await findUnusedSharedName(files, name)]
-      : [DIRECTORY_NAME, `file-${id}`, toSafeLocalName(name)];
+  const directory = sharedDirectoryName ? 'shared' : 'data';
+  const segments = sharedDirectoryName
+    ? [sharedDirectoryName, await findUnusedSharedName(files, sharedDirectoryName, name)]
+    : [PRIVATE_DIRECTORY_NAME, `file-${id}`, toSafeLocalName(name)];
   const uri = files.getAppUri(directory, ...segments);
   await files.moveFile(sourceUri, uri);
   const stat = await files.statFile(uri);

@@ -16,6 +16,11 @@ const preferencesSchema = z.object({
   lockEnabled: z.boolean().catch(false),
   adFree: z.boolean().catch(false),
   fileManagerEnabled: z.boolean().catch(false),
+  /**
+   * The directories in the iOS Files app. They are named once, in the language then in use, because
+   * queued uploads and other apps hold paths inside them.
+   */
+  sharedDirectoryNames: z.object({ inbox: z.string(), offline: z.string() }).nullable().catch(null),
   textRecognitionEnabled: z.boolean().catch(true),
   /** Whether Android's image recogniser, which reports its use to Google, may run. */
   imageRecognitionConsent: z.enum(['unasked', 'granted', 'declined']).catch('unasked'),

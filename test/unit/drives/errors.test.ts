@@ -21,7 +21,7 @@ describe('Google Drive errors', () => {
     drive.mockApi(() => Response.json({ error: { message, errors: [{ reason }] } }, { status }));
     await expect(drive.storage.getChunk('id', FIRST_BYTES)).rejects.toMatchObject({
       kind,
-      message,
+      providerMessage: message,
     });
   });
 });
@@ -83,7 +83,7 @@ describe('Dropbox errors', () => {
   it('reports plain-text input errors as refused', async () => {
     await expect(drive.storage.stat('not-a-path')).rejects.toMatchObject({
       kind: 'refused',
-      message: expect.stringContaining('did not match pattern'),
+      providerMessage: expect.stringContaining('did not match pattern'),
     });
   });
 });

@@ -16,6 +16,7 @@ import {
   joinDetails,
 } from '../../../src/i18n/format';
 import { applyLocale } from '../../../src/i18n/i18n';
+import { StorageError } from '../../../src/ports/storage';
 import { EngineError } from '../../../src/services/common/errors';
 import { GIB, KIB, MIB } from '../../../src/utils/bytes';
 
@@ -138,8 +139,25 @@ describe('bidirectional text', () => {
 
 describe('error messages', () => {
   it('includes the parameters of an EngineError', () => {
-    const error = new EngineError('providerRefused', { detail: 'No such bucket' });
-    expect(translateError(error)).toContain('No such bucket');
+    expect(translateError(new EngineError('nameTaken', { name: 'a.jpg' }))).toContain('a.jpg');
+  });
+
+  it("follows a translated storage error with the provider's own message", () => {
+    applyLocale({ language: 'de', formatTag: 'de' });
+    const error = new StorageError('refused', 'HTTP 404', { providerMessage: 'No such bucket' });
+    expect(translateError(error)).toBe(
+      'Der Anbieter hat abgelehnt. Antwort des Anbieters: No such bucket',
+    );
+  });
+
+  it("hides an adapter's English message", () => {
+    const error = new StorageError('unreachable', 'The server redirected too many times.');
+    expect(translateError(error)).toBe(t('errors.providerUnreachable'));
+  });
+
+  it('explains a storage error by its reason', () => {
+    const error = new StorageError('unreachable', 'HTTP 405', { reason: 'notWebDav' });
+    expect(translateError(error)).toBe(t('errors.notWebDav'));
   });
 
   it('hides the message of an unexpected error', () => {

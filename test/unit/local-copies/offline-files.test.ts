@@ -34,7 +34,8 @@ async function createPoolWithOfflineFile() {
 
 async function setFileManagerEnabled(device, fileManagerEnabled, platform = 'ios') {
   device.ports.system.platform = platform;
-  await device.engine.preferences.update({ fileManagerEnabled });
+  const sharedDirectoryNames = { inbox: 'Uploads', offline: 'Offline' };
+  await device.engine.preferences.update({ fileManagerEnabled, sharedDirectoryNames });
   await waitUntilSettled();
 }
 

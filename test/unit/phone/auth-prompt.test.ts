@@ -36,6 +36,6 @@ it('refuses a code that arrives with the wrong state', async () => {
   };
   await expect(runPrompt(result)).rejects.toMatchObject({
     kind: 'refused',
-    message: 'state_mismatch',
+    providerMessage: 'state_mismatch',
   });
 });

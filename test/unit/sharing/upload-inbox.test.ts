@@ -1,16 +1,20 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { expect, it } from 'vitest';
 import { listLiveFiles } from '../../../src/services/catalog/queries';
-import { INBOX_NAME } from '../../../src/services/file-manager/upload-inbox';
 import { sleep } from '../../../src/utils/async';
 import { createTestPool } from '../../support/test-pool';
 import { CONTENT } from './link-harness';
+
+const INBOX_NAME = 'Subidas';
 
 async function createInbox(accounts = [{}], settings = {}) {
   const { device, providers } = await createTestPool(accounts, settings);
   const { files, system } = device.ports;
   system.platform = 'ios';
-  await device.engine.preferences.update({ fileManagerEnabled: true });
+  await device.engine.preferences.update({
+    fileManagerEnabled: true,
+    sharedDirectoryNames: { inbox: INBOX_NAME, offline: 'Sin conexión' },
+  });
   const returnToApp = async () => {
     device.ports.device.setState({ isForeground: false });
     device.ports.device.setState({ isForeground: true });
@@ -37,8 +41,16 @@ async function createInbox(accounts = [{}], settings = {}) {
 it('moves a saved file into the same path in the pool', async () => {
   const inbox = await createInbox();
   await inbox.saveFile('Scans', 'lease.txt');
-  expect(inbox.listPoolPaths()).toEqual(['/Uploads/Scans/lease.txt']);
+  expect(inbox.listPoolPaths()).toEqual(['/Subidas/Scans/lease.txt']);
   expect(inbox.countInboxFiles()).toBe(0);
+});
+
+it('keeps the same inbox and pool folder after the language changes', async () => {
+  const inbox = await createInbox();
+  await inbox.device.engine.preferences.update({ language: 'fr' });
+  await inbox.device.restart();
+  await inbox.saveFile('lease.txt');
+  expect(inbox.listPoolPaths()).toEqual(['/Subidas/lease.txt']);
 });
 
 it.each([
@@ -49,7 +61,7 @@ it.each([
   await inbox.saveFile('lease.txt');
   await inbox.device.restart();
   await inbox.returnToApp();
-  expect(inbox.listPoolPaths()).toEqual(['/Uploads/lease.txt']);
+  expect(inbox.listPoolPaths()).toEqual(['/Subidas/lease.txt']);
   expect(inbox.countInboxFiles()).toBe(1);
 });
 

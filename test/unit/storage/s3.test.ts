@@ -46,7 +46,7 @@ describe('errors', () => {
     const { storage } = openConnection(undefined, { bucket: 'typo' });
     await expect(storage.stat('a.jpg')).rejects.toMatchObject({
       kind: 'refused',
-      message: 'The specified bucket does not exist.',
+      providerMessage: 'The specified bucket does not exist.',
     });
   });
 
@@ -73,7 +73,7 @@ describe('errors', () => {
     });
     await expect(putObject('a.mp4', MULTIPART_BYTES)).rejects.toMatchObject({
       kind: 'unreachable',
-      message: 'InternalError',
+      providerMessage: 'InternalError',
     });
   });
 });

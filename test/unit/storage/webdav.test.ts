@@ -159,7 +159,7 @@ describe('connection errors', () => {
     const { storage, requests } = openConnection(undefined, { password: 'wrong' });
     await expect(storage.quota()).rejects.toMatchObject({
       kind: 'auth',
-      message: 'The user name or password is incorrect.',
+      providerMessage: 'The user name or password is incorrect.',
     });
     expect(requests).toHaveLength(1);
   });
@@ -168,7 +168,7 @@ describe('connection errors', () => {
     const { putObject } = openConnection(undefined, {
       url: `${openConnection().server.origin}/typo`,
     });
-    await expect(putObject('a.jpg')).rejects.toThrow('No WebDAV folder answered');
+    await expect(putObject('a.jpg')).rejects.toMatchObject({ reason: 'notWebDav' });
   });
 
   it('names an unsupported Digest variant', async () => {

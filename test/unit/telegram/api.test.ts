@@ -29,7 +29,7 @@ describe('Telegram errors', () => {
     fixture.intercept('users.getUsers', () => createRpcError(code, text));
     await expect(fixture.openStorage().quota()).rejects.toMatchObject({
       ...expected,
-      message: expect.stringContaining(text),
+      providerMessage: text,
     });
   });
 

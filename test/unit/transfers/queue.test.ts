@@ -113,7 +113,7 @@ test('repeated rate-limit waits use none of the retries', async () => {
   let waitCount = 0;
   providers[0].beforeRequest = ({ path }) => {
     if (path.includes('/data/') && waitCount++ < 4)
-      throw new StorageError('throttled', 'FLOOD_PREMIUM_WAIT_15', 15_000);
+      throw new StorageError('throttled', 'FLOOD_PREMIUM_WAIT_15', { retryAfterMs: 15_000 });
   };
   expect((await device.uploadFile('a.bin', createBytes(KIB))).sizeBytes).toBe(KIB);
 });
