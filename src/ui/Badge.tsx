@@ -26,7 +26,12 @@ export function Badge({ label, tone = 'neutral', icon, accessibilityLabel, style
       style={[styles.badge, { backgroundColor: wash }, style]}
     >
       {icon && <Icon icon={icon} size={12} strokeWidth={2.5} color={color} />}
-      <Text variant="badge" numberOfLines={1} style={[layoutStyles.shrink, { color }]}>
+      <Text
+        variant="badge"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={[layoutStyles.shrink, { color }]}
+      >
         {label}
       </Text>
     </View>

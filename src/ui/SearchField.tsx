@@ -21,7 +21,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, inputProps.value === '' && styles.emptyFrame, style]}>
       <Icon icon={Search} size={18} color={colors.secondary} />
       <TextInput
         role="searchbox"
@@ -57,4 +57,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  emptyFrame: { paddingEnd: spacing.sm },
 }));

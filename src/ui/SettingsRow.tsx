@@ -13,6 +13,7 @@ import type { Tint, Tone } from './theme';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
 import { useHasLargeText } from './useHasLargeText';
+import { useIsNarrow } from './useIsNarrow';
 import { useTheme } from './useTheme';
 
 interface RowLabelProps {
@@ -97,17 +98,22 @@ interface SwitchRowProps extends RowLabelProps {
   disabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...labelProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, disabled, hint, ...labelProps }: SwitchRowProps) {
+  // Between an icon and a switch, a narrow screen fits only a word or two on a line.
+  const isHintBelow = useIsNarrow() && labelProps.icon !== undefined;
   return (
     <Touchable
       role="switch"
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={[styles.row, styles.switchRow]}
     >
-      <RowLabel {...labelProps} />
-      <SwitchIndicator isOn={value} />
+      <View style={styles.switchLine}>
+        <RowLabel {...labelProps} hint={isHintBelow ? undefined : hint} />
+        <SwitchIndicator isOn={value} />
+      </View>
+      {isHintBelow && <Hint text={hint} />}
     </Touchable>
   );
 }
@@ -130,6 +136,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  switchRow: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  switchLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrappingRow: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
   label: { flexGrow: 1, flexShrink: 1, gap: 2 },
   // A value that does not fit beside the label wraps below it.

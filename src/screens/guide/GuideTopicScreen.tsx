@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatNumber } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
 import { Header } from '../../ui/Header';
+import { layoutStyles } from '../../ui/layout-styles';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { SettingsGroup } from '../../ui/SettingsGroup';
@@ -13,6 +14,8 @@ import { radii, spacing } from '../../ui/tokens';
 import { createThemedStyles } from '../../ui/useTheme';
 import { GuideIllustration } from './GuideIllustration';
 import { GUIDE_TOPIC_NAMES, GUIDE_TOPICS } from './topics';
+
+const NUMBER_SIZE = 28;
 
 export function GuideTopicScreen({ route, navigation }: ScreenProps<'GuideTopic'>) {
   const { t } = useTranslation();
@@ -25,17 +28,19 @@ export function GuideTopicScreen({ route, navigation }: ScreenProps<'GuideTopic'
       <GuideIllustration topic={topic} height={200} radius={radii.hero} />
       {sections.map((section, index) => (
         <View key={section.titleKey} style={styles.section}>
-          <View aria-hidden style={styles.number}>
-            <Text variant="detail" weight={700} color="accent">
-              {formatNumber(index + 1)}
-            </Text>
-          </View>
-          <View style={styles.text}>
-            <Text role="heading" variant="subtitle">
+          <View style={styles.heading}>
+            <View aria-hidden style={styles.number}>
+              <Text variant="detail" weight={700} color="accent" maxFontSizeMultiplier={1.4}>
+                {formatNumber(index + 1)}
+              </Text>
+            </View>
+            <Text role="heading" variant="subtitle" style={layoutStyles.fill}>
               {t(section.titleKey)}
             </Text>
-            <Text color="secondary">{t(section.bodyKey)}</Text>
           </View>
+          <Text color="secondary" style={styles.body}>
+            {t(section.bodyKey)}
+          </Text>
         </View>
       ))}
       <Notice icon={Lightbulb} title={t('guide.goodToKnow')} message={t(tipKey)} />
@@ -54,14 +59,15 @@ export function GuideTopicScreen({ route, navigation }: ScreenProps<'GuideTopic'
 
 const useStyles = createThemedStyles(({ tones }) => ({
   content: { gap: spacing.gutter },
-  section: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
+  section: { gap: 2 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   number: {
-    minWidth: 28,
-    minHeight: 28,
+    minWidth: NUMBER_SIZE,
+    minHeight: NUMBER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: tones.accent.wash,
   },
-  text: { flex: 1, gap: spacing.xs, paddingTop: 3 },
+  body: { marginStart: NUMBER_SIZE + spacing.md },
 }));

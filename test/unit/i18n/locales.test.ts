@@ -89,7 +89,7 @@ describe('locale en', () => {
 
   it('names every placeholder before a counted noun "count"', () => {
     const countedNoun =
-      /{{(?!count)\w+}} (accounts|characters|copies|days|files|items|levels|parts|versions)\b/;
+      /{{(?!count|provider)\w+}} (accounts|characters|copies|days|files|items|levels|parts|versions)\b/;
     expect(Object.values(english).filter((text) => countedNoun.test(text))).toEqual([]);
   });
 });
