@@ -2,7 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import type { Ports } from '../../ports';
 import { Emitter } from '../../utils/emitter';
 import { createThrottle } from '../../utils/throttle';
-import { readJsonByPrefix, type BatchedWriter } from '../common/batched-writer';
+import { readTextByPrefix, type BatchedWriter } from '../common/batched-writer';
+import { recordCorruptKeys } from '../common/corrupt-keys';
+import { createTimeSlicer } from '../common/time-slicer';
 import { StateIndex } from './state-index';
 import {
   isFinished,
@@ -12,6 +14,7 @@ import {
   type TransferState,
   type Upload,
 } from './transfer';
+import { parsePage, serializePage } from './transfer-page';
 
 const KEY_PREFIX = 'transfer-page/';
 const PAGE_LENGTH = 20;
@@ -60,16 +63,36 @@ export class TransferList {
     private readonly writer: BatchedWriter,
   ) {}
 
-  async load(): Promise<void> {
-    const pages = await readJsonByPrefix<Transfer[]>(this.ports.keyValue, KEY_PREFIX);
-    const transfers = [...pages.values()]
-      .flat()
-      .sort((a, b) => a.sequenceNumber - b.sequenceNumber);
+  /**
+   * A corrupt page keeps its readable transfers and is reported. Any of `startedUploads` that is
+   * then absent is queued again.
+   */
+  async load(startedUploads: Upload[]): Promise<void> {
+    const { keyValue, clock } = this.ports;
+    const yieldIfDue = createTimeSlicer(clock);
+    const transfers: Transfer[] = [];
+    const corruptPageIndexes: number[] = [];
+    for (const [suffix, text] of await readTextByPrefix(keyValue, KEY_PREFIX)) {
+      await yieldIfDue();
+      const page = parsePage(text);
+      transfers.push(...page.transfers);
+      if (page.isCorrupt) corruptPageIndexes.push(Number(suffix));
+    }
+    transfers.sort((a, b) => a.sequenceNumber - b.sequenceNumber);
     for (const transfer of transfers) {
       this.setInMemory(transfer);
       this.changes.emit(transfer);
     }
     this.lastSequenceNumber = transfers.at(-1)?.sequenceNumber ?? -1;
+
+    if (corruptPageIndexes.length > 0) {
+      const corruptKeys = corruptPageIndexes.map((pageIndex) => KEY_PREFIX + pageIndex);
+      await recordCorruptKeys(keyValue, corruptKeys);
+      for (const upload of startedUploads.filter(({ id }) => !this.transfers.has(id))) {
+        this.saveTransfer({ ...upload, sequenceNumber: this.allocateSequenceNumber() });
+      }
+      corruptPageIndexes.forEach((pageIndex) => this.savePage(pageIndex));
+    }
     this.summaryUpdate.flush();
   }
 
@@ -98,10 +121,7 @@ export class TransferList {
   /** Adds or replaces the transfer. It is durable after the next `flush`. */
   saveTransfer(transfer: Transfer): void {
     this.setInMemory(transfer);
-    const pageIndex = Math.floor(transfer.sequenceNumber / PAGE_LENGTH);
-    this.writer
-      .writeJson(KEY_PREFIX + pageIndex, () => this.readPage(pageIndex))
-      .catch(this.ports.reportCrash);
+    this.savePage(Math.floor(transfer.sequenceNumber / PAGE_LENGTH));
     this.changes.emit(transfer);
   }
 
@@ -120,11 +140,19 @@ export class TransferList {
     this.summaryUpdate.flush();
   }
 
-  private readPage(pageIndex: number): Transfer[] | null {
-    const page = Array.from({ length: PAGE_LENGTH }).flatMap(
-      (_, index) => this.unfinishedBySequenceNumber.get(pageIndex * PAGE_LENGTH + index) ?? [],
-    );
-    return page.length > 0 ? page : null;
+  private savePage(pageIndex: number): void {
+    this.writer
+      .writeText(KEY_PREFIX + pageIndex, () => this.getPageText(pageIndex))
+      .catch(this.ports.reportCrash);
+  }
+
+  private getPageText(pageIndex: number): string | null {
+    const transfers: Transfer[] = [];
+    for (let index = 0; index < PAGE_LENGTH; index++) {
+      const transfer = this.unfinishedBySequenceNumber.get(pageIndex * PAGE_LENGTH + index);
+      if (transfer) transfers.push(transfer);
+    }
+    return transfers.length > 0 ? serializePage(transfers) : null;
   }
 
   private setInMemory(transfer: Transfer): void {

@@ -21,6 +21,7 @@ import {
 import type { TransferContext } from './transfer-context';
 import { TransferList } from './transfer-list';
 import type { UploadHook } from './upload/run-upload';
+import { UploadProgress } from './upload/upload-progress';
 import { findUnmetCondition } from './wait-reason';
 
 /** A transfer that was running at this many crashes in a row, the last ones alone, is failed. */
@@ -67,15 +68,12 @@ export class Transfers {
 
   async load(): Promise<void> {
     const { progressJournal, abandonedUploads, pendingCopies, placement } = this.context;
-    const parts = [
-      this.list,
-      this.controls,
-      progressJournal,
-      abandonedUploads,
-      pendingCopies,
-      placement,
-    ];
+    const parts = [this.controls, progressJournal, abandonedUploads, pendingCopies, placement];
     await Promise.all(parts.map((part) => part.load()));
+    const startedUploads = progressJournal
+      .listTransferIds()
+      .flatMap((id) => UploadProgress.load(this.context, id)?.plan.upload ?? []);
+    await this.list.load(startedUploads);
   }
 
   start(): void {

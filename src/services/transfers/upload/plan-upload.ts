@@ -65,6 +65,7 @@ export function planUpload(
   if (chunkCount === null)
     throw context.placement.createNoRoomError(getStoredSize(sizeBytes, isEncrypted));
   const plan = {
+    upload,
     versionId: createId(crypto),
     poolId,
     keyId,

@@ -1,10 +1,13 @@
 import type { FileStat } from '../../../ports/file-system';
+import type { Upload } from '../transfer';
 import type { TransferContext } from '../transfer-context';
 import type { PendingReplica } from './pending-replica';
 
 const PLAN_ENTRY = 'plan';
 
 export interface UploadPlan {
+  /** The transfer as it was queued, which restores it if its page of the queue is corrupt. */
+  upload: Upload;
   versionId: string;
   poolId: string;
   keyId: string | null;
