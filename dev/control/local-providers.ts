@@ -110,6 +110,12 @@ export async function startLocalProviders(options: LocalProvidersOptions): Promi
       await server.setExternalUsage(accountId, usedBytes);
     },
 
+    async backdateObject(accountId, objectPath, ageMs) {
+      const server = findServer(accountId);
+      if (!server.backdateObject) throw new Error(`Account ${accountId} cannot backdate objects`);
+      await server.backdateObject(accountId, objectPath, ageMs);
+    },
+
     requireOneDriveScope: (accountId, scope) => oneDrive.server.requireScope(accountId, scope),
     setQuota: (accountId, quotaBytes) => findServer(accountId).setQuota(accountId, quotaBytes),
     listObjects: (accountId) => findServer(accountId).listObjects(accountId),

@@ -41,6 +41,8 @@ export interface LocalServer {
   deleteObject(accountId: string, path: string): Promise<void>;
   /** Flips one bit. A provider that reports hashes then reports the new one. */
   corruptObject(accountId: string, path: string): Promise<void>;
+  /** Sets the modification time to `ageMs` ago. Only the S3 and WebDAV servers can. */
+  backdateObject?(accountId: string, path: string, ageMs: number): Promise<void>;
   /** Deletes every object and clears faults and quota overrides. */
   reset(): Promise<void>;
   close(): Promise<void>;

@@ -1,15 +1,10 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
+import { RecoveryPage } from './support/recovery-page';
 import { SharingPage } from './support/sharing-page';
 
 const ACCOUNT_IDS = ['s3-1', 'dropbox-1', 'webdav-1', 'telegram-1'];
 const SECRET_FIELDS = ['accessKeyId', 'secretAccessKey', 'password', 'refreshToken', 'authKey'];
-
-function readExport(page): Promise<string> {
-  return page.waitForEvent('download').then(async (download) => {
-    const chunks = await (await download.createReadStream()).toArray();
-    return Buffer.concat(chunks).toString();
-  });
-}
 
 async function readStoredObjects(servers): Promise<string> {
   let text = '';
@@ -53,9 +48,8 @@ test('a full run contacts only the connected accounts and discloses no secret', 
   await app.device.fireSchedule();
   await app.navigateTo('Settings');
   await page.getByRole('button', { name: 'Remove ads' }).click();
-  const exportedText = readExport(page);
-  await page.getByRole('button', { name: /^Export/ }).click();
-  const outputs = [await exportedText, await readStoredObjects(servers)];
+  const exportPath = await new RecoveryPage(app).exportIndex();
+  const outputs = [await readFile(exportPath, 'utf8'), await readStoredObjects(servers)];
   for (const output of outputs) expect(output).toContain('table/links');
 
   await servers.setFault('s3-1', 'auth');

@@ -65,8 +65,7 @@ test('a new device asks for the password of an encrypted pool during onboarding'
   const ui = new RecoveryPage(secondApp);
   await secondApp.open();
   await ui.signInDuringOnboarding(servers, 'webdav-1');
-  await ui.getField('Password').fill(POOL_PASSWORD);
-  await ui.answerDialog('Enter your password', 'Unlock');
+  await ui.submitPassword(POOL_PASSWORD, 'Unlock');
   await expect(ui.getDialog('Pool found')).toContainText('1 file (14 bytes)');
 });
 
@@ -90,23 +89,14 @@ test('a pool that was kept separate can be merged later from Settings', async ({
   await expect(ui.getButton(/^(bill|notes)\.txt/)).toHaveCount(2);
 });
 
-test('an exported index is imported on an empty device', async ({ app, page, secondApp }) => {
+test('an exported index is imported on an empty device', async ({ app, secondApp }) => {
   await app.open({ accounts: ['webdav-1'] });
   await app.uploadFile(NOTES);
-  await app.navigateTo('Settings');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: /^Export file list/ }).click(),
-  ]);
+  const exportPath = await new RecoveryPage(app).exportIndex();
 
   const ui = new RecoveryPage(secondApp);
   await secondApp.open({});
-  await secondApp.navigateTo('Settings');
-  const [chooser] = await Promise.all([
-    secondApp.page.waitForEvent('filechooser'),
-    ui.getButton(/^Import file list/).click(),
-  ]);
-  await chooser.setFiles(await download.path());
+  await ui.importIndex(exportPath);
   await expect(ui.getVisibleText('Imported a list of 1 file')).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, utimes, writeFile } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import type { Request, Response } from 'express';
 import type { AccountFault, LocalServer, StoredObject } from '../local-server';
@@ -97,6 +97,11 @@ export class DiskAccount {
     if (hashSuffix) await rm(this.getFilePath(key, hashSuffix), { force: true });
   }
 
+  async backdateObject(path: string, ageMs: number): Promise<void> {
+    const time = new Date(Date.now() - ageMs);
+    await utimes(this.getFilePath(ROOT_PREFIX + path), time, time);
+  }
+
   async reset(): Promise<void> {
     this.fault = null;
     this.quotaBytes = this.defaultQuotaBytes;
@@ -142,6 +147,7 @@ export function createDiskControls(
     readObject: (accountId, path) => getAccount(accountId).readObject(path),
     deleteObject: (accountId, path) => getAccount(accountId).deleteObject(path),
     corruptObject: (accountId, path) => getAccount(accountId).corruptObject(path),
+    backdateObject: (accountId, path, ageMs) => getAccount(accountId).backdateObject(path, ageMs),
     async reset() {
       await Promise.all(accounts.map((account) => account.reset()));
     },

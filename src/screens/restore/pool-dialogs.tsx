@@ -11,7 +11,7 @@ import type { OtherPool } from '../../services/pool-index/pool-selection';
 import { Button } from '../../ui/Button';
 import { Dialog, type DialogContent } from '../../ui/Dialog';
 import { DialogActions } from '../../ui/DialogActions';
-import { showConfirmDialog, showDialog, showMessageDialog } from '../../ui/dialogs';
+import { showConfirmDialog, showDialog } from '../../ui/dialogs';
 import { Hint } from '../../ui/Hint';
 import { showToast } from '../../ui/toast';
 import { promptForPassword } from '../security/password-prompts';
@@ -44,26 +44,40 @@ export async function promptPoolFound({ catalog, poolIndex }: Engine): Promise<b
   return true;
 }
 
+interface UnreadablePoolContent extends DialogContent {
+  /** True if another account of the pool may hold what this one lacks. */
+  suggestsAccount?: boolean;
+}
+
 /** Explains why the pool cannot be opened. A device that holds no files may start a new one. */
-async function offerNewPool({ catalog, poolIndex }: Engine, content: DialogContent) {
-  if (catalog.hasFiles()) {
-    await showMessageDialog(content);
-    return false;
-  }
-  const isConfirmed = await showDialog<boolean>((closeDialog) => (
-    <Dialog {...content} tone="warning" onDismiss={() => closeDialog(false)}>
-      <Hint text={t('poolPrompts.startNewHint')} />
-      <DialogActions cancelLabel={t('common.notNow')} onCancel={() => closeDialog(false)}>
-        <Button
-          variant="secondary"
-          label={t('poolPrompts.startNew')}
-          onPress={() => closeDialog(true)}
-        />
+async function promptUnreadablePool(
+  { catalog, poolIndex }: Engine,
+  { suggestsAccount, ...content }: UnreadablePoolContent,
+): Promise<boolean> {
+  const canStartNewPool = !catalog.hasFiles();
+  const choice = await showDialog<'addAccount' | 'newPool' | null>((closeDialog) => (
+    <Dialog {...content} tone="warning" onDismiss={() => closeDialog(null)}>
+      {canStartNewPool && <Hint text={t('poolPrompts.startNewHint')} />}
+      <DialogActions
+        cancelLabel={suggestsAccount || canStartNewPool ? t('common.notNow') : t('common.close')}
+        onCancel={() => closeDialog(null)}
+      >
+        {suggestsAccount && (
+          <Button label={t('common.addAccount')} onPress={() => closeDialog('addAccount')} />
+        )}
+        {canStartNewPool && (
+          <Button
+            variant="secondary"
+            label={t('poolPrompts.startNew')}
+            onPress={() => closeDialog('newPool')}
+          />
+        )}
       </DialogActions>
     </Dialog>
   ));
-  if (isConfirmed) await poolIndex.startNewPool();
-  return isConfirmed;
+  if (choice === 'addAccount') navigationRef.navigate('AddAccount');
+  if (choice === 'newPool') await poolIndex.startNewPool();
+  return choice === 'newPool';
 }
 
 export async function promptPasswordNeeded(engine: Engine): Promise<boolean> {
@@ -77,7 +91,7 @@ export async function promptPasswordNeeded(engine: Engine): Promise<boolean> {
     },
   });
   if (isAccepted || engine.catalog.hasFiles()) return isAccepted;
-  return offerNewPool(engine, {
+  return promptUnreadablePool(engine, {
     icon: KeyRound,
     title: t('poolPrompts.password.forgotTitle'),
     message: t('poolPrompts.password.forgotMessage'),
@@ -85,18 +99,19 @@ export async function promptPasswordNeeded(engine: Engine): Promise<boolean> {
 }
 
 export function promptKeysMissing(engine: Engine): Promise<boolean> {
-  return offerNewPool(engine, {
+  return promptUnreadablePool(engine, {
     icon: KeyRound,
     title: t('poolPrompts.keysMissingTitle'),
     message: t('errors.keysMissing'),
+    suggestsAccount: true,
   });
 }
 
 export function promptUpdateNeeded(engine: Engine): Promise<boolean> {
-  return offerNewPool(engine, {
+  return promptUnreadablePool(engine, {
     icon: CircleArrowUp,
     title: t('poolPrompts.updateTitle'),
-    message: t('errors.updateNeeded'),
+    message: t('poolPrompts.updateMessage'),
   });
 }
 

@@ -36,8 +36,12 @@ export class RecoveryPage extends AccountsPage {
   }
 
   async signInDuringOnboarding(servers: ServerControl, webDavAccountId: string) {
-    const { url, username, password } = await getCredentials(servers, webDavAccountId);
     await this.getButton(/^Connect/).click();
+    await this.signInToWebDav(servers, webDavAccountId);
+  }
+
+  async signInToWebDav(servers: ServerControl, webDavAccountId: string) {
+    const { url, username, password } = await getCredentials(servers, webDavAccountId);
     await this.getButton(/^WebDAV/).click();
     await this.fillFields({
       'Server address': url,
@@ -45,6 +49,30 @@ export class RecoveryPage extends AccountsPage {
       'App password': password,
     });
     await this.submitHttpForm();
+  }
+
+  async submitPassword(password: string, buttonName: string) {
+    await this.getField('Password').fill(password);
+    await this.answerDialog('Enter your password', buttonName);
+  }
+
+  /** Returns the path of the exported file. */
+  async exportIndex() {
+    await this.app.navigateTo('Settings');
+    const [download] = await Promise.all([
+      this.app.page.waitForEvent('download'),
+      this.getButton(/^Export file list/).click(),
+    ]);
+    return download.path();
+  }
+
+  async importIndex(filePath: string) {
+    await this.app.navigateTo('Settings');
+    const [chooser] = await Promise.all([
+      this.app.page.waitForEvent('filechooser'),
+      this.getButton(/^Import file list/).click(),
+    ]);
+    await chooser.setFiles(filePath);
   }
 
   async encryptPool() {
