@@ -34,6 +34,7 @@ export function checkIosProject(projectRoot: string, appId: string): void {
     { 'com.apple.security.application-groups': [`group.${appId}`] },
   );
   assert.equal(readPlist('expo-sharing-extension/Info.plist').MainTargetUrlScheme, 'tarn');
+  assertFileContains(directory, 'Tarn/AppDelegate.swift', ['httpMaximumConnectionsPerHost']);
   assertFileContains(directory, 'document-page.html', ["default-src 'none'"]);
   assertFileContains(directory, 'Tarn.xcodeproj/project.pbxproj', [
     'document-page.html in Resources',

@@ -1,8 +1,6 @@
 import { StorageError, type ByteRange } from '../../../src/ports/storage';
-import { onAbort, throwIfAborted } from '../../../src/utils/async';
-import { KIB, MIB } from '../../../src/utils/bytes';
-import { isHtmlPage, redactUrls } from './http-errors';
-import { joinBytes } from './join-bytes';
+import { fetchWithTimeout } from './fetch-with-timeout';
+import { isHtmlPage } from './http-errors';
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
@@ -27,18 +25,12 @@ export interface HttpResponse {
   receivedBytes: number;
 }
 
-const MAX_REPLY_BYTES = 32 * MIB;
 const MAX_REDIRECT_COUNT = 5;
-const BASE_TIMEOUT_MS = 30_000;
-/** The slowest transfer that still finishes. Concurrent requests share a link, so it is low. */
-const MIN_BYTES_PER_SECOND = 8 * KIB;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 /** A proxy reports these as HTML on the provider's behalf. */
 const PROXY_STATUSES = [413, 429];
 /** These would sign an account out or mark a replica missing, so only its own host may report them. */
 const AUTHORITATIVE_STATUSES = [401, 403, 404, 410];
-/** `fetch` reports a TLS failure only as the system's text. */
-const CERTIFICATE_ERROR_PATTERN = /certifica|CertPath/i;
 
 /**
  * Sends one request and reads its whole response. Rejects with `AbortError` when `signal` aborts,
@@ -121,98 +113,4 @@ function createInterceptionError({ url }: HttpRequest): StorageError {
   return new StorageError('unreachable', `A web page answered in place of ${new URL(url).host}.`, {
     reason: 'webPageAnswered',
   });
-}
-
-async function fetchWithTimeout(fetch: Fetch, request: HttpRequest): Promise<HttpResponse> {
-  const { method, url, headers, body, range, signal } = request;
-  throwIfAborted(signal);
-  const controller = new AbortController();
-  const unsubscribe = onAbort(signal, () => controller.abort());
-  const timeout = startTimeout(() => controller.abort());
-  timeout.extend(body?.length ?? 0);
-
-  try {
-    const response = await fetch(url, {
-      method,
-      headers,
-      body: body as BodyInit | undefined,
-      signal: controller.signal,
-      // The device's cookie jar is shared, so a session cookie could override another account's login.
-      credentials: 'omit',
-      cache: 'no-store',
-      redirect: 'manual',
-    });
-    // A server that ignores `Range` sends the whole object with status 200.
-    const slice = response.status === 200 ? range : undefined;
-    const maxBytes = Math.max(MAX_REPLY_BYTES, range?.length ?? 0);
-    const content = await readBody(response, { slice, maxBytes, onBytes: timeout.extend });
-    return { status: response.status, headers: response.headers, ...content };
-  } catch (error) {
-    throwIfAborted(signal);
-    if (error instanceof StorageError) throw error;
-    const cause = controller.signal.aborted ? 'timed out' : redactUrls(getMessage(error));
-    throw new StorageError('unreachable', `No response from ${new URL(url).host} (${cause}).`, {
-      reason: CERTIFICATE_ERROR_PATTERN.test(cause) ? 'certificateUntrusted' : undefined,
-    });
-  } finally {
-    timeout.cancel();
-    unsubscribe();
-  }
-}
-
-function getMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
-
-/** Expires after `BASE_TIMEOUT_MS`, plus the transfer time of every byte passed to `extend`. */
-function startTimeout(onExpire: () => void) {
-  let extensionMs = 0;
-  let timer = setTimeout(checkExpiry, BASE_TIMEOUT_MS);
-  function checkExpiry() {
-    if (extensionMs === 0) return onExpire();
-    timer = setTimeout(checkExpiry, extensionMs);
-    extensionMs = 0;
-  }
-  return {
-    extend(byteCount: number) {
-      extensionMs += (byteCount / MIN_BYTES_PER_SECOND) * 1000;
-    },
-    cancel: () => clearTimeout(timer),
-  };
-}
-
-interface BodyOptions {
-  /** Keeps only this range of the body, and stops reading at its end. */
-  slice: ByteRange | undefined;
-  maxBytes: number;
-  onBytes: (byteCount: number) => void;
-}
-
-async function readBody(response: Response, options: BodyOptions) {
-  const { slice = { offset: 0, length: Infinity }, maxBytes, onBytes } = options;
-  const sliceEnd = slice.offset + slice.length;
-  const reader = response.body?.getReader();
-  const blocks: Uint8Array[] = [];
-  let receivedBytes = 0;
-
-  while (reader) {
-    const { done, value } = await reader.read();
-    if (done) break;
-    const block = value.subarray(
-      Math.max(0, slice.offset - receivedBytes),
-      sliceEnd - receivedBytes,
-    );
-    if (block.length > 0) blocks.push(block);
-    receivedBytes += value.length;
-    onBytes(value.length);
-    if (receivedBytes > sliceEnd) {
-      await reader.cancel();
-      break;
-    }
-    if (receivedBytes - slice.offset > maxBytes) {
-      await reader.cancel();
-      throw new StorageError('refused', `The server's reply exceeds ${maxBytes / MIB} MB.`);
-    }
-  }
-  return { body: joinBytes(blocks), receivedBytes };
 }

@@ -45,6 +45,25 @@ describe('sendRequest', () => {
     });
   });
 
+  it('gives an untrusted certificate as the reason', async () => {
+    const fetch = () => Promise.reject(new Error('Trust anchor for certification path not found.'));
+    await expect(sendRequest(fetch, REQUEST)).rejects.toMatchObject({
+      reason: 'certificateUntrusted',
+    });
+  });
+
+  it('reports a body that ends before its Content-Length as unreachable', async () => {
+    const response = receiveResponse(new Uint8Array(4), { headers: { 'content-length': '10' } });
+    await expect(response).rejects.toMatchObject({ kind: 'unreachable' });
+  });
+
+  it('aborts the request once a server that ignores Range has sent the range', async () => {
+    const init = { headers: { 'content-length': '1000' } };
+    const fetch = createFetchMock(new Response(new Uint8Array(10), init));
+    await sendRequest(fetch, { ...REQUEST, range: { offset: 0, length: 5 } });
+    expect(fetch.mock.calls[0][1].signal.aborted).toBe(true);
+  });
+
   it('refuses a reply above 32 MB', async () => {
     const endlessBody = new ReadableStream({
       pull: (controller) => controller.enqueue(new Uint8Array(MIB)),
@@ -79,17 +98,24 @@ describe('timeout', () => {
     expect(await settleRequest(createSlowFetch(120_000), request)).toMatchObject({ status: 200 });
   });
 
-  it('fails a response whose body stalls', async () => {
-    const fetch = async (_url, { signal }) =>
-      new Response(
-        new ReadableStream({
-          start(controller) {
-            controller.enqueue(new Uint8Array(10));
-            signal.addEventListener('abort', () => controller.error(signal.reason));
-          },
-        }),
-      );
+  function createStreamingFetch(blocks, intervalMs) {
+    async function* streamBlocks(signal) {
+      for (const block of blocks) {
+        yield block;
+        await sleep(intervalMs, signal);
+      }
+    }
+    return async (_url, { signal }) => new Response(ReadableStream.from(streamBlocks(signal)));
+  }
+
+  it('fails a response whose body stalls for two minutes, however much has arrived', async () => {
+    const fetch = createStreamingFetch([new Uint8Array(4 * MIB)], 120_000);
     expect(await settleRequest(fetch, REQUEST)).toMatchObject({ kind: 'unreachable' });
+  });
+
+  it('lets a slow body take five minutes while it keeps arriving', async () => {
+    const fetch = createStreamingFetch(Array(15).fill(new Uint8Array(100)), 20_000);
+    expect(await settleRequest(fetch, REQUEST)).toMatchObject({ receivedBytes: 1500 });
   });
 });
 
