@@ -1,4 +1,5 @@
 import type { drive_v3 } from '@googleapis/drive';
+import type { ByteRange } from '../../../src/ports/storage';
 import type { HttpRequest, HttpResponse } from '../common/http';
 import { catchMissing } from '../common/json-api';
 import type { OAuthSession } from '../common/oauth-session';
@@ -9,7 +10,9 @@ import {
   FILE_FIELDS,
   fileListSchema,
   fileSchema,
+  isFlaggedAsAbusive,
   readJson,
+  readRange,
   type DriveFile,
 } from './replies';
 
@@ -19,6 +22,7 @@ export interface GoogleDriveEndpoints extends OAuthEndpoints {
 }
 
 type QueryParamName = keyof (drive_v3.Params$Resource$Files$List &
+  drive_v3.Params$Resource$Files$Get &
   drive_v3.Params$Resource$Files$Generateids);
 type QueryParams = { [Name in QueryParamName]?: string };
 
@@ -60,6 +64,15 @@ export class GoogleDriveApi {
     const request = this.sendRequest('GET', getFilePath(fileId), { query, signal });
     const file = await catchMissing(request.then((response) => readJson(response, fileSchema)));
     return file?.trashed ? null : file;
+  }
+
+  /** A flagged file may be the user's only replica. Drive rejects the acknowledgement for any other. */
+  async downloadRange(fileId: string, range: ByteRange, signal?: AbortSignal): Promise<Uint8Array> {
+    const requestRange = (query: QueryParams) =>
+      this.sendRequest('GET', getFilePath(fileId), { query, range, signal });
+    const response = await requestRange({ alt: 'media' });
+    if (!isFlaggedAsAbusive(response)) return readRange(response, range);
+    return readRange(await requestRange({ alt: 'media', acknowledgeAbuse: 'true' }), range);
   }
 
   /** Returns every untrashed file that matches `condition`, oldest first. */

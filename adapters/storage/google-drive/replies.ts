@@ -1,6 +1,7 @@
 import type { drive_v3 } from '@googleapis/drive';
 import { z } from 'zod';
 import type { RemoteObject, StorageErrorKind } from '../../../src/ports/storage';
+import type { HttpResponse } from '../common/http';
 import { createResponseReaders } from '../common/json-api';
 import { parseTimestamp, tryParseJson } from '../common/replies';
 import type { VendorShape } from '../common/vendor-shape';
@@ -27,13 +28,22 @@ const errorSchema = z.object({
   }),
 });
 
+function parseError(response: HttpResponse) {
+  const error = tryParseJson(response, errorSchema)?.error;
+  return error && { message: error.message, reason: error.errors?.[0]?.reason ?? '' };
+}
+
 export const { createError, readJson, readRange, assertStatus } = createResponseReaders(
   (response) => {
-    const error = tryParseJson(response, errorSchema)?.error;
-    if (!error) return null;
-    return { providerMessage: error.message, kind: ERROR_KINDS[error.errors?.[0]?.reason ?? ''] };
+    const error = parseError(response);
+    return error ? { providerMessage: error.message, kind: ERROR_KINDS[error.reason] } : null;
   },
 );
+
+/** True if Drive refused a download because it classifies the file as malware or spam. */
+export function isFlaggedAsAbusive(response: HttpResponse): boolean {
+  return response.status === 403 && parseError(response)?.reason === 'cannotDownloadAbusiveFile';
+}
 
 const integerStringSchema = z.string().regex(/^\d+$/);
 

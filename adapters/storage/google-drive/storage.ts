@@ -9,7 +9,7 @@ import { uploadObject } from '../common/resumable-upload';
 import { getFilePath, type GoogleDriveApi } from './api';
 import { DriveDirectories } from './directories';
 import { FileIdPool } from './file-id-pool';
-import { DIRECTORY_MIME_TYPE, readRange, toRemoteObject } from './replies';
+import { DIRECTORY_MIME_TYPE, toRemoteObject } from './replies';
 import { createUploadProtocol } from './upload-protocol';
 
 const checkpointSchema = z.object({ fileId: z.string(), sessionUrl: z.string().optional() });
@@ -76,10 +76,7 @@ export function createGoogleDriveStorage(
       return object;
     },
 
-    async getChunk(remoteId, range, signal) {
-      const request = { query: { alt: 'media' }, range, signal };
-      return readRange(await api.sendRequest('GET', getFilePath(remoteId), request), range);
-    },
+    getChunk: (remoteId, range, signal) => api.downloadRange(remoteId, range, signal),
 
     async stat(remoteId, signal) {
       const file = await api.findFile(remoteId, signal);

@@ -46,6 +46,11 @@ export class OneDriveApi {
     return item && !item.folder && !item.deleted ? toRemoteObject(item) : null;
   }
 
+  /** Ignores the status, since a session that is not cancelled expires by itself. */
+  async cancelUploadSession(url: string, signal?: AbortSignal): Promise<void> {
+    await this.session.sendPreauthorized({ method: 'DELETE', url, signal });
+  }
+
   /** Succeeds if the item or permission at `address` is already absent. */
   async deleteResource(address: string, signal?: AbortSignal): Promise<void> {
     const request = this.sendRequest('DELETE', address, { signal });

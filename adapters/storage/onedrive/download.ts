@@ -1,4 +1,4 @@
-import type { StorageProvider } from '../../../src/ports/storage';
+import { StorageError, type StorageProvider } from '../../../src/ports/storage';
 import { createHttpError } from '../common/http-errors';
 import { isRangeResponse } from '../common/replies';
 import { getItemAddress, type OneDriveApi } from './api';
@@ -13,6 +13,7 @@ export function createChunkReader(api: OneDriveApi): StorageProvider['getChunk']
   async function fetchDownloadUrl(itemId: string, signal?: AbortSignal): Promise<string> {
     const response = await api.sendRequest('GET', getItemAddress(itemId), { signal });
     const url = readJson(response, downloadUrlSchema);
+    if (!url) throw new StorageError('refused', 'The item has no download URL.');
     if (urlsByItemId.size >= MAX_CACHED_URL_COUNT) urlsByItemId.clear();
     urlsByItemId.set(itemId, url);
     return url;

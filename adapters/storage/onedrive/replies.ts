@@ -40,8 +40,9 @@ export const itemSchema = z.object({
   deleted: z.object({}).nullish(),
 } satisfies VendorShape<graph.DriveItem>);
 
+/** The URL is absent for an item that is blocked, for example as malware. */
 export const downloadUrlSchema = z
-  .object({ '@microsoft.graph.downloadUrl': z.url() })
+  .object({ id: z.string(), '@microsoft.graph.downloadUrl': z.url().optional() })
   .transform((item) => item['@microsoft.graph.downloadUrl']);
 
 export const itemPageSchema = z.object({

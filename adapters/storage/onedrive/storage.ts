@@ -30,10 +30,7 @@ export function createOneDriveStorage(api: OneDriveApi): StorageProvider {
 
     async delete(target, signal) {
       if ('remoteId' in target) return deleteItem(target.remoteId, signal);
-      if (target.checkpoint) {
-        // The status is ignored: a session that is not cancelled expires by itself.
-        await api.session.sendPreauthorized({ method: 'DELETE', url: target.checkpoint, signal });
-      }
+      if (target.checkpoint) await api.cancelUploadSession(target.checkpoint, signal);
       const object = await api.findObject(getPathAddress(target.path), signal);
       if (object) await deleteItem(object.remoteId, signal);
     },

@@ -1,12 +1,12 @@
 import type { PutRequest } from '../../../src/ports/storage';
-import type { HttpResponse } from '../common/http';
+import type { HttpRequest, HttpResponse } from '../common/http';
 import { toJsonContent } from '../common/json-api';
 import {
   formatContentRange,
   type SessionState,
   type UploadProtocol,
 } from '../common/resumable-upload';
-import { getPathAddress, type OneDriveApi } from './api';
+import { getItemAddress, getPathAddress, type OneDriveApi } from './api';
 import {
   itemSchema,
   newSessionSchema,
@@ -19,6 +19,8 @@ import {
 const EXPIRED_SESSION_STATUSES = [401, 404, 410];
 const REPEATED_PIECE_STATUS = 416;
 const INCOMPLETE_STATUS = 202;
+const CONFLICT_STATUS = 409;
+const ABSENT_APP_FOLDER_STATUSES = [403, 404];
 
 function readSessionState(response: HttpResponse): SessionState {
   const [nextRange] = readJson(response, sessionStatusSchema).nextExpectedRanges;
@@ -33,23 +35,48 @@ export function createUploadProtocol(
 ): UploadProtocol {
   const address = getPathAddress(path);
 
+  /** Sends the first request of an upload. Resends it once after removing a known obstacle. */
+  async function sendToTarget(
+    method: string,
+    action: string,
+    content: Pick<HttpRequest, 'headers' | 'body'>,
+  ): Promise<HttpResponse> {
+    const sendRequest = () =>
+      api.sendRequest(method, `${address}/${action}`, { ...content, signal });
+    const response = await sendRequest();
+    if (ABSENT_APP_FOLDER_STATUSES.includes(response.status)) {
+      // Only a GET reliably creates the app folder.
+      await api.sendRequest('GET', getPathAddress(''), { signal });
+      return sendRequest();
+    }
+    if (response.status === CONFLICT_STATUS) {
+      // A session whose URL was lost holds the name with an empty file.
+      const object = await api.findObject(address, signal);
+      if (object?.sizeBytes === 0)
+        await api.deleteResource(getItemAddress(object.remoteId), signal);
+      return sendRequest();
+    }
+    return response;
+  }
+
   async function fetchState(url: string): Promise<SessionState> {
     const response = await api.session.sendPreauthorized({ method: 'GET', url, signal });
-    const isExpired = EXPIRED_SESSION_STATUSES.includes(response.status);
-    return isExpired ? { kind: 'expired' } : readSessionState(response);
+    if (EXPIRED_SESSION_STATUSES.includes(response.status)) return { kind: 'expired' };
+    const state = readSessionState(response);
+    // An open session would block the name for its replacement.
+    if (state.kind === 'expired') await api.cancelUploadSession(url, signal);
+    return state;
   }
 
   return {
     async uploadWhole(bytes) {
-      const response = await api.sendRequest('PUT', `${address}/content`, { body: bytes, signal });
+      const response = await sendToTarget('PUT', 'content', { body: bytes });
       return toRemoteObject(readJson(response, itemSchema));
     },
 
     async startSession() {
-      const response = await api.sendRequest('POST', `${address}/createUploadSession`, {
-        ...toJsonContent({ item: { '@microsoft.graph.conflictBehavior': 'replace' } }),
-        signal,
-      });
+      const content = toJsonContent({ item: { '@microsoft.graph.conflictBehavior': 'replace' } });
+      const response = await sendToTarget('POST', 'createUploadSession', content);
       return readJson(response, newSessionSchema).uploadUrl;
     },
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { MIB } from '../../../src/utils/bytes';
 import { createFormPrompt, GOOGLE_DRIVE } from '../../contract/drive-fixture';
 import { createResumableRequest } from '../../contract/resumable-request';
-import { setUpDrive, TWO_PIECE_BYTES } from './drive-harness';
+import { FIRST_BYTES, setUpDrive, TWO_PIECE_BYTES } from './drive-harness';
 
 const isMultipartUpload = ({ url }) => url.includes('uploadType=multipart');
 const isSearch = ({ url }) => url.includes('files?q=');
@@ -20,6 +20,14 @@ describe('Google Drive', () => {
       .storage.putChunk(createResumableRequest('pool/index/second.bin', 100));
     drive.intercept = null;
   }
+
+  it('downloads a file that Drive has flagged as malware', async () => {
+    const { remoteId } = await drive.putObject('app.apk');
+    const error = { message: 'Malware', errors: [{ reason: 'cannotDownloadAbusiveFile' }] };
+    drive.intercept = ({ url }, forward) =>
+      url.includes('acknowledgeAbuse=true') ? forward() : Response.json({ error }, { status: 403 });
+    expect(await drive.storage.getChunk(remoteId, FIRST_BYTES)).toHaveLength(FIRST_BYTES.length);
+  });
 
   it('keeps two accounts apart', async () => {
     const descriptor = drive.createDescriptor(createFormPrompt('google-2'));

@@ -4,6 +4,7 @@ import { createResumableRequest } from '../../contract/resumable-request';
 import { FIRST_BYTES, isLastPiece, setUpDrive, TWO_PIECE_BYTES } from './drive-harness';
 
 const isDownload = ({ url }) => url.includes('/download/');
+const isSessionStart = ({ url }) => url.endsWith('createUploadSession');
 const createErrorResponse = (status, code) => Response.json({ error: { code } }, { status });
 
 afterEach(() => vi.useRealTimers());
@@ -66,7 +67,61 @@ describe('OneDrive', () => {
       kind: 'unreachable',
     });
     await drive.storage.putChunk({ ...request });
-    expect(drive.requests.filter(({ url }) => url.endsWith('createUploadSession'))).toHaveLength(1);
+    expect(drive.requests.filter(isSessionStart)).toHaveLength(1);
+  });
+
+  it('reports an item without a download URL as refused', async () => {
+    drive.mockApi(() => Response.json({ id: 'id', name: 'app.apk', malware: {} }));
+    await expect(drive.storage.getChunk('id', FIRST_BYTES)).rejects.toMatchObject({
+      kind: 'refused',
+    });
+  });
+
+  it.each([
+    [403, 'accessDenied'],
+    [404, 'itemNotFound'],
+  ])('creates an absent app folder that an upload reports as %i', async (status, code) => {
+    drive.intercept = (request, forward) => {
+      const hasAppFolder = drive.requests.some(({ url }) => url.endsWith('/approot'));
+      return request.method === 'PUT' && !hasAppFolder
+        ? createErrorResponse(status, code)
+        : forward();
+    };
+    expect(await drive.putObject('data.bin', 100)).toMatchObject({ sizeBytes: 100 });
+  });
+
+  it('deletes the empty file with which a lost session blocks the name', async () => {
+    const { remoteId } = await drive.putObject('large.bin', 0);
+    drive.intercept = async (request, forward) =>
+      isSessionStart(request) && (await drive.storage.stat(remoteId))
+        ? createErrorResponse(409, 'nameAlreadyExists')
+        : forward();
+    expect(await drive.putObject('large.bin', TWO_PIECE_BYTES)).toMatchObject({
+      sizeBytes: TWO_PIECE_BYTES,
+    });
+  });
+
+  it('keeps a stored file when a new session conflicts with it', async () => {
+    const { remoteId } = await drive.putObject('large.bin', 100);
+    drive.intercept = (request, forward) =>
+      isSessionStart(request) ? createErrorResponse(409, 'nameAlreadyExists') : forward();
+    await expect(drive.putObject('large.bin', TWO_PIECE_BYTES)).rejects.toMatchObject({
+      kind: 'refused',
+    });
+    expect(await drive.storage.stat(remoteId)).toMatchObject({ sizeBytes: 100 });
+  });
+
+  it('cancels a session whose commit failed before it starts another', async () => {
+    const checkpoint = `${drive.server.origin}/failed-session`;
+    drive.intercept = ({ url }, forward) =>
+      url === checkpoint ? Response.json({ nextExpectedRanges: [] }) : forward();
+    await drive.storage.putChunk({
+      ...createResumableRequest('large.bin', TWO_PIECE_BYTES),
+      checkpoint,
+    });
+    expect(drive.requests).toContainEqual(
+      expect.objectContaining({ method: 'DELETE', url: checkpoint }),
+    );
   });
 
   it('deletes to the recycle bin where permanentDelete is unsupported', async () => {
