@@ -10,9 +10,9 @@ const BASE_TIMEOUT_MS = 60_000;
 /** Added for each request in flight of the same kind, because they queue on a slow link. */
 const TRANSFER_ALLOWANCE_MS: Record<ConnectionKind, number> = {
   main: 0,
-  upload: 180_000,
-  download: 15_000,
-  downloadSmall: 15_000,
+  upload: 45_000,
+  download: 8_000,
+  downloadSmall: 8_000,
 };
 const IDLE_TIMEOUT_MS = 120_000;
 

@@ -9,7 +9,7 @@ import { SharedLogin } from './login';
 import type { ApiRegistration, ConnectRpcClient } from './rpc-client';
 import { TelegramSignIn } from './sign-in';
 
-/** Below the limit of an account without Premium: 4,000 parts of 512 KiB, or 2,000 MiB. */
+/** Below the 2,000 MiB file limit of an account without Premium. */
 const DEFAULT_MAX_CHUNK_BYTES = 1920 * MIB;
 /** Parts expire until their message is sent, so this is the most that a long pause can cost. */
 const DEFAULT_SEGMENT_BYTES = 64 * MIB;

@@ -10,8 +10,8 @@ import type { Channel } from './channel';
 import { createUnexpectedReplyError, isTelegramError } from './errors';
 
 /** Must divide 1 MiB. It is small because decrypting a reply occupies the JavaScript thread. */
-const BLOCK_BYTES = 128 * KIB;
-const MAX_BLOCKS_IN_FLIGHT = 16;
+const BLOCK_BYTES = 64 * KIB;
+const MAX_BLOCKS_IN_FLIGHT = 32;
 const MAX_CACHED_DOCUMENT_COUNT = 100;
 const MAX_THROTTLED_READ_COUNT = 6;
 

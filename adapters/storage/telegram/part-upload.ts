@@ -10,9 +10,10 @@ import { getBaseName } from '../common/paths';
 import type { TelegramApi } from './api';
 import type { UploadedFile } from './channel';
 
-const PART_BYTES = 512 * KIB;
-const MAX_PARTS_IN_FLIGHT = 8;
-const PARTS_PER_CHECKPOINT = 10;
+/** Must divide 512 KiB. It is small because React Native's WebSocket encodes it in JavaScript. */
+const PART_BYTES = 128 * KIB;
+const MAX_PARTS_IN_FLIGHT = 32;
+const PARTS_PER_CHECKPOINT = 40;
 const MAX_SMALL_FILE_BYTES = 10 * MIB;
 const ID_BYTES = 8;
 

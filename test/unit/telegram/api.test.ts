@@ -50,13 +50,13 @@ describe('Telegram errors', () => {
     const fixture = createFixture();
     const partsSent = new Promise((resolve) => {
       fixture.intercept('upload.saveFilePart', (forwardRequest, { filePart }) => {
-        if (filePart === 7) resolve();
-        return sleep((filePart + 1) * 64_000).then(forwardRequest);
+        if (filePart === 31) resolve();
+        return sleep((filePart + 1) * 16_000).then(forwardRequest);
       });
     });
     const upload = fixture.openStorage().putChunk(createResumableRequest('a.bin', 4 * MIB));
     await partsSent;
-    await vi.advanceTimersByTimeAsync(8 * 64_000);
+    await vi.advanceTimersByTimeAsync(32 * 16_000);
     expect(await upload).toMatchObject({ sizeBytes: 4 * MIB });
   });
 });

@@ -2,8 +2,11 @@ import * as nodeCrypto from 'node:crypto';
 import schema from '@mtcute/core/tl/api-schema.json';
 import { serializeObject } from '@mtcute/core/utils.js';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { CredentialStore } from '../../../adapters/storage/telegram/credential-store';
+import { connectMtprotoClient } from '../../../adapters/storage/telegram/mtproto/client';
 import { createMtprotoDescriptor } from '../../../adapters/storage/telegram/mtproto/descriptor';
 import { TELEGRAM_TEST_REGISTRATION } from '../../../dev/telegram/test-logins';
+import { KIB } from '../../../src/utils/bytes';
 import { nativeCrypto } from '../../contract/storage-fixture';
 import { createRpcError, openConnection } from './fixture';
 import { createInMemorySocketClass } from './in-memory-socket';
@@ -19,6 +22,11 @@ const CREDENTIALS = {
   homeDcId: '4',
   authKey2: ENCODED_KEY,
   authKey4: ENCODED_KEY,
+};
+const CLIENT_OPTIONS = {
+  registration: TELEGRAM_TEST_REGISTRATION,
+  nativeCrypto: nodeCrypto,
+  device: { deviceModel: 'Test', systemVersion: '1', appVersion: '1' },
 };
 
 const GET_SELF = serializeObject({ _: 'users.getUsers', id: [{ _: 'inputUserSelf' }] });
@@ -45,11 +53,9 @@ function createDescriptor(getSelfReply = () => USER) {
     return body.includes(GET_CONFIG) ? createConfig() : null;
   });
   const descriptor = createMtprotoDescriptor({
-    registration: TELEGRAM_TEST_REGISTRATION,
-    crypto: nativeCrypto,
-    nativeCrypto: nodeCrypto,
+    ...CLIENT_OPTIONS,
     WebSocket,
-    device: { deviceModel: 'Test', systemVersion: '1', appVersion: '1' },
+    crypto: nativeCrypto,
   });
   return { descriptor, sockets: WebSocket.instances };
 }
@@ -93,4 +99,35 @@ describe('the mtcute client on an in-memory socket', () => {
     const getFirstConstructorId = () => sockets[0]?.unencryptedBodies[0]?.readUInt32LE();
     await expect.poll(getFirstConstructorId, { timeout: 30_000 }).toBe(REQ_PQ_MULTI_ID);
   });
+});
+
+it.each([
+  ['download', 64 * KIB],
+  ['upload', 0],
+])('lets a timer run between concurrent %s parts', async (kind, replyBytes) => {
+  const partCount = 8;
+  const bytes = new Uint8Array(replyBytes);
+  const reply = { _: 'upload.file', type: { _: 'storage.filePartial' }, mtime: 0, bytes };
+  const WebSocket = createInMemorySocketClass(AUTH_KEY, (_url, body) =>
+    body.includes(GET_SELF) ? reply : null,
+  );
+  const client = await connectMtprotoClient(
+    { ...CLIENT_OPTIONS, WebSocket },
+    new CredentialStore(CREDENTIALS),
+  );
+  let tickCount = 0;
+  const timer = setInterval(() => tickCount++);
+  onTestFinished(() => {
+    clearInterval(timer);
+    return client.close();
+  });
+  async function transferPart() {
+    await client.call({ _: 'users.getUsers', id: [{ _: 'inputUserSelf' }] }, { kind });
+    return tickCount;
+  }
+  const transferParts = () => Promise.all(Array.from({ length: partCount }, transferPart));
+  // The first batch opens the sockets.
+  await transferParts();
+
+  expect(new Set(await transferParts()).size).toBe(partCount);
 });

@@ -26,7 +26,7 @@ async function prepareUploadWithLostReply() {
 describe('Telegram uploads', () => {
   it('stores a file above 10 MiB as a big file', async () => {
     const { fixture, storage, source, object } = await prepareDownload(10 * MIB + 1);
-    expect(fixture.listRequests('upload.saveBigFilePart')).toHaveLength(21);
+    expect(fixture.listRequests('upload.saveBigFilePart')).toHaveLength(81);
     await expectStoredBytes(storage, object, source);
   });
 
@@ -35,7 +35,7 @@ describe('Telegram uploads', () => {
     const controller = new AbortController();
     fixture.intercept('upload.saveFilePart', () => new Promise(() => {}));
     const upload = storage.putChunk({ ...request, signal: controller.signal });
-    await expect.poll(() => fixture.listRequests('upload.saveFilePart').length).toBe(8);
+    await expect.poll(() => fixture.listRequests('upload.saveFilePart').length).toBe(32);
     await yieldToEventLoop();
     expect(request.source.readRanges.at(-1)).toEqual({ offset: 4 * MIB, length: MIB });
     controller.abort();
@@ -57,7 +57,7 @@ describe('Telegram uploads', () => {
   });
 
   it('advances between flood waits that come more often than checkpoints', async () => {
-    const { fixture, storage, request } = prepareUpload(2 * MIB + 5);
+    const { fixture, storage, request } = prepareUpload(512 * KIB + 5);
     const { result, waitCount } = await fixture.runThroughFloodWaits('upload.saveFilePart', 1, () =>
       storage.putChunk(request),
     );
@@ -66,7 +66,7 @@ describe('Telegram uploads', () => {
   });
 
   it('resends only the part that Telegram lost', async () => {
-    const { fixture, storage, request } = prepareUpload(2 * MIB);
+    const { fixture, storage, request } = prepareUpload(512 * KIB);
     fixture.interceptOnce('messages.sendMedia', (forwardRequest) => {
       fixture.telegram.files.expireUploads(2);
       return forwardRequest();
@@ -148,7 +148,7 @@ describe('Telegram downloads', () => {
   });
 
   it('advances between flood waits within one read', async () => {
-    const { fixture, storage, source, object } = await prepareDownload(MIB);
+    const { fixture, storage, source, object } = await prepareDownload(512 * KIB);
     const { waitCount } = await fixture.runThroughFloodWaits('upload.getFile', 2, () =>
       expectStoredBytes(storage, object, source),
     );

@@ -12,6 +12,7 @@ import { base64 } from '@scure/base';
 import type { CredentialStore } from '../credential-store';
 import type { ApiRegistration, RpcClient } from '../rpc-client';
 import { MtprotoCryptoProvider, type MtprotoCryptoModule } from './crypto-provider';
+import { createPacer } from './pacer';
 import { createWebSocketTransport } from './transport';
 
 export interface MtprotoOptions {
@@ -81,9 +82,11 @@ export async function connectMtprotoClient(
     onError: () => undefined,
   });
   await client.connect();
+  const waitForUploadTurn = createPacer();
 
   return {
     async call(request, options) {
+      if (options.kind === 'upload') await waitForUploadTurn();
       const reply = await client.network.call(request, options);
       // mtcute follows PHONE_MIGRATE and USER_MIGRATE to the user's home data centre.
       const homeDcId = String(client.network.getPrimaryDcId());

@@ -4,9 +4,23 @@ import {
   ObfuscatedPacketCodec,
   type TelegramTransport,
 } from '@mtcute/core';
+import { KIB } from '../../../../src/utils/bytes';
+import { createPacer } from './pacer';
 
 /** The subdomains of data centres 1 to 5. */
 const DC_SUBDOMAINS = ['pluto', 'venus', 'aurora', 'vesta', 'flora'];
+const MIN_PACED_PACKET_BYTES = 16 * KIB;
+
+const waitForDownloadTurn = createPacer();
+
+/** mtcute decrypts a packet synchronously as soon as `decode` returns it. */
+class PacedPacketCodec extends ObfuscatedPacketCodec {
+  override async decode(...args: Parameters<ObfuscatedPacketCodec['decode']>) {
+    const packet = await super.decode(...args);
+    if (packet && packet.length >= MIN_PACED_PACKET_BYTES) await waitForDownloadTurn();
+    return packet;
+  }
+}
 
 /** MTProto over secure WebSockets, since React Native has no TCP sockets. */
 export function createWebSocketTransport(implementation: WebSocketConstructor): TelegramTransport {
@@ -17,6 +31,6 @@ export function createWebSocketTransport(implementation: WebSocketConstructor): 
       const url = `wss://${subdomain}.web.telegram.org/apiws`;
       return connectWs({ url, implementation, protocols: 'binary' }, signal);
     },
-    packetCodec: () => new ObfuscatedPacketCodec(new IntermediatePacketCodec()),
+    packetCodec: () => new PacedPacketCodec(new IntermediatePacketCodec()),
   };
 }
