@@ -18,6 +18,14 @@
       #root {
         display: flex;
       }
+      /*
+       * A covered screen keeps its layout, as it does on a phone. Under the navigator's
+       * `display: none` each list row would measure 0 px, and the list would render all of them.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
