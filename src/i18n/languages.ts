@@ -1,7 +1,7 @@
 export type Direction = 'ltr' | 'rtl';
 
-/** Selects the bundled font. `latin` also covers Cyrillic, and falls back to the system for CJK. */
-export type Script = 'latin' | 'arabic' | 'hebrew' | 'devanagari';
+/** Selects the font. `latin` also covers Cyrillic, and `cjk` uses the system's font. */
+export type Script = 'latin' | 'arabic' | 'hebrew' | 'devanagari' | 'cjk';
 
 export const LANGUAGES = {
   en: { name: 'English', direction: 'ltr', script: 'latin' },
@@ -14,9 +14,9 @@ export const LANGUAGES = {
   id: { name: 'Bahasa Indonesia', direction: 'ltr', script: 'latin' },
   vi: { name: 'Tiếng Việt', direction: 'ltr', script: 'latin' },
   hi: { name: 'हिन्दी', direction: 'ltr', script: 'devanagari' },
-  zh: { name: '简体中文', direction: 'ltr', script: 'latin' },
-  ja: { name: '日本語', direction: 'ltr', script: 'latin' },
-  ko: { name: '한국어', direction: 'ltr', script: 'latin' },
+  zh: { name: '简体中文', direction: 'ltr', script: 'cjk' },
+  ja: { name: '日本語', direction: 'ltr', script: 'cjk' },
+  ko: { name: '한국어', direction: 'ltr', script: 'cjk' },
   ar: { name: 'العربية', direction: 'rtl', script: 'arabic' },
   fa: { name: 'فارسی', direction: 'rtl', script: 'arabic' },
   he: { name: 'עברית', direction: 'rtl', script: 'hebrew' },

@@ -65,7 +65,7 @@ export function ChipStrip<T>({
       >
         {options.map((option) => (
           <Chip
-            key={String(option.value)}
+            key={option.label}
             role="radio"
             label={option.label}
             icon={option.icon}

@@ -60,7 +60,7 @@ export function OptionList<T>({ label, options, value, onChange }: OptionGroupPr
     <View role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <OptionRow
-          key={String(option.value)}
+          key={option.label}
           {...option}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}

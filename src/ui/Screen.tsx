@@ -15,6 +15,9 @@ import { spacing } from './tokens';
 import { useRefreshControl } from './useRefreshControl';
 import { createThemedStyles } from './useTheme';
 
+/** On a shorter screen, such as above a keyboard in landscape, the footer would hide the fields. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 260;
+
 interface ScrollBodyProps {
   children?: ReactNode;
   /** Enables pull to refresh. */
@@ -36,11 +39,16 @@ export function Screen({ header, footer, isScrollable = true, ...bodyProps }: Sc
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
-  const hasFooter = Boolean(footer);
+  const [isShort, setIsShort] = useState(false);
+  const isFooterScrolled = isShort && isScrollable;
+  const hasFooter = Boolean(footer) && !isFooterScrolled;
   usePublishedBarsHeight(hasFooter ? footerHeight : bottomInset);
 
   return (
     <View
+      onLayout={(event) =>
+        setIsShort(event.nativeEvent.layout.height < MIN_HEIGHT_FOR_FIXED_FOOTER)
+      }
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) },
@@ -49,7 +57,10 @@ export function Screen({ header, footer, isScrollable = true, ...bodyProps }: Sc
       <View style={layoutStyles.column}>{header}</View>
       <HasFooterContext value={hasFooter}>
         {isScrollable ? (
-          <ScrollBody {...bodyProps} />
+          <ScrollBody {...bodyProps}>
+            {bodyProps.children}
+            {isFooterScrolled && footer}
+          </ScrollBody>
         ) : (
           <View style={[layoutStyles.fill, layoutStyles.column, bodyProps.contentStyle]}>
             {bodyProps.children}

@@ -57,7 +57,7 @@ export function LegendItem({ color, label, textColor = 'secondary' }: LegendItem
   return (
     <View style={styles.legendItem}>
       <View style={[styles.dot, { backgroundColor: color }]} />
-      <Text variant="badge" color={textColor} numberOfLines={1} style={layoutStyles.shrink}>
+      <Text variant="badge" color={textColor} numberOfLines={2} style={layoutStyles.shrink}>
         {label}
       </Text>
     </View>

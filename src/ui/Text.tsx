@@ -3,7 +3,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
-import { getFontFamily, LINE_HEIGHT_RATIOS } from './fonts';
+import { getFontStyle, LINE_HEIGHT_RATIOS } from './fonts';
 import type { ColorName } from './theme';
 import { typography, type FontWeight, type TextVariant } from './tokens';
 import { useTheme } from './useTheme';
@@ -47,7 +47,7 @@ export function Text({
   );
   const textStyle: TextStyle = {
     color: colors[color],
-    fontFamily: getFontFamily(script, weight ?? defaultWeight),
+    ...getFontStyle(script, weight ?? defaultWeight),
     fontSize,
     lineHeight: Math.round(fontSize * lineHeightRatio),
     // Letter spacing breaks the joins of Arabic and Devanagari.

@@ -4,7 +4,7 @@ import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
-import { getFontFamily } from './fonts';
+import { getFontStyle } from './fonts';
 import { InertContext } from './InertView';
 import { createThemedStyles, useTheme } from './useTheme';
 
@@ -50,7 +50,7 @@ const useStyles = createThemedStyles(({ colors, direction, script }) => ({
     alignSelf: 'stretch',
     padding: 0,
     color: colors.text,
-    fontFamily: getFontFamily(script, 400),
+    ...getFontStyle(script, 400),
     fontSize: 16,
     // Unlike Text, an input is aligned by physical side.
     textAlign: direction === 'rtl' ? 'right' : 'left',

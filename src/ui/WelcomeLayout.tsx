@@ -7,6 +7,7 @@ import { layoutStyles } from './layout-styles';
 import { StepDots, type Step } from './StepDots';
 import { Text } from './Text';
 import { radii, spacing } from './tokens';
+import { useIsNarrow } from './useIsNarrow';
 import { createThemedStyles } from './useTheme';
 import { WelcomeArt } from './WelcomeArt';
 
@@ -28,6 +29,7 @@ interface WelcomeLayoutProps {
 export function WelcomeLayout({ art, title, message, step, onBack, children }: WelcomeLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const titleVariant = useIsNarrow() ? 'page' : 'headline';
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
@@ -46,9 +48,9 @@ export function WelcomeLayout({ art, title, message, step, onBack, children }: W
         >
           {step && <StepDots {...step} />}
           <Entrance key={title} style={styles.section}>
-            <Text role="heading" variant="headline" isCentered>
+            <Text role="heading" variant={titleVariant} isCentered>
               {title.split(/<\/?b>/).map((text, index) => (
-                <Text key={index} variant="headline" weight={index % 2 === 0 ? 400 : 700}>
+                <Text key={index} variant={titleVariant} weight={index % 2 === 0 ? 400 : 700}>
                   {text}
                 </Text>
               ))}

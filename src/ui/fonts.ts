@@ -15,10 +15,11 @@ import { NotoSansDevanagari_500Medium } from '@expo-google-fonts/noto-sans-devan
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import { NotoSansDevanagari_700Bold } from '@expo-google-fonts/noto-sans-devanagari/700Bold';
 import { loadAsync, type FontSource } from 'expo-font';
+import type { TextStyle } from 'react-native';
 import type { Script } from '../i18n/languages';
 import type { FontWeight } from './tokens';
 
-const FONT_ASSETS: Record<Script, Record<FontWeight, FontSource>> = {
+const FONT_ASSETS: Record<Exclude<Script, 'cjk'>, Record<FontWeight, FontSource>> = {
   latin: {
     400: Inter_400Regular,
     500: Inter_500Medium,
@@ -51,15 +52,22 @@ export const LINE_HEIGHT_RATIOS: Record<Script, number> = {
   arabic: 1.65,
   hebrew: 1.35,
   devanagari: 1.5,
+  cjk: 1.4,
 };
 
-export function getFontFamily(script: Script, weight: FontWeight): string {
+function getFontFamily(script: Script, weight: FontWeight): string {
   return `tarn-${script}-${weight}`;
 }
 
-export function loadFonts(script: Script): Promise<void> {
+/** A bundled font has one family for each weight. */
+export function getFontStyle(script: Script, weight: FontWeight): TextStyle {
+  return script === 'cjk' ? { fontWeight: weight } : { fontFamily: getFontFamily(script, weight) };
+}
+
+export async function loadFonts(script: Script): Promise<void> {
+  if (script === 'cjk') return;
   const weights: FontWeight[] = [400, 500, 600, 700];
-  return loadAsync(
+  await loadAsync(
     Object.fromEntries(
       weights.map((weight) => [getFontFamily(script, weight), FONT_ASSETS[script][weight]]),
     ),

@@ -58,8 +58,7 @@ export const FolderTile = memo(function FolderTile({
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   tile: {
     flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: spacing.md,
+    gap: spacing.lg,
     minHeight: 140,
     padding: spacing.list,
     paddingEnd: spacing.md,

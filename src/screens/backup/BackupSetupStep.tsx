@@ -12,6 +12,7 @@ import { Chip } from '../../ui/Chip';
 import { SwitchRow } from '../../ui/SettingsRow';
 import { radii, spacing } from '../../ui/tokens';
 import { useGridTileStyle } from '../../ui/useGridTileStyle';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { createThemedStyles } from '../../ui/useTheme';
 import { WelcomeLayout } from '../../ui/WelcomeLayout';
 import { BackupArt } from './BackupArt';
@@ -55,6 +56,7 @@ export function BackupSetupStep({ onDone, onBack }: { onDone: () => void; onBack
   const copies = useStore(settings.store, (state) => state.copies);
   const [isEncryptionSheetOpen, setIsEncryptionSheetOpen] = useState(false);
   const sourceStyle = useGridTileStyle();
+  const isNarrow = useIsNarrow();
   const startRules = useStartRules();
 
   const [startBackup, isStarting] = useAsyncAction(async () => {
@@ -78,7 +80,7 @@ export function BackupSetupStep({ onDone, onBack }: { onDone: () => void; onBack
           <View key={rule.id} style={sourceStyle}>
             <Chip
               role="checkbox"
-              icon={RULE_KIND_STYLES[rule.kind].icon}
+              icon={isNarrow ? undefined : RULE_KIND_STYLES[rule.kind].icon}
               label={getRuleName(rule)}
               isSelected={isSelected(rule)}
               onPress={() => toggleRule(rule)}

@@ -9,6 +9,7 @@ import { LegendItem, StackedBar } from '../../ui/StackedBar';
 import { Text } from '../../ui/Text';
 import { radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useGridTileStyle } from '../../ui/useGridTileStyle';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
 
 export const FILE_STATUS_STYLES = [
@@ -23,6 +24,7 @@ export function RuleCounts({ rule, counts }: { rule: BackupRule; counts: FileCou
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const tileStyle = useGridTileStyle();
   const navigation = useAppNavigation();
 
   function openFiles(status: FileStatus) {
@@ -44,7 +46,11 @@ export function RuleCounts({ rule, counts }: { rule: BackupRule; counts: FileCou
       />
       <View style={styles.grid}>
         {FILE_STATUS_STYLES.map(({ status, color, labelKey }) => (
-          <Touchable key={status} onPress={() => openFiles(status)} style={styles.cell}>
+          <Touchable
+            key={status}
+            onPress={() => openFiles(status)}
+            style={[styles.cell, tileStyle]}
+          >
             <View style={layoutStyles.shrink}>
               <LegendItem color={colors[color]} label={t(labelKey)} />
             </View>
@@ -61,15 +67,14 @@ export function RuleCounts({ rule, counts }: { rule: BackupRule; counts: FileCou
 const useStyles = createThemedStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: {
-    flexGrow: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xs,
-    minWidth: '48%',
-    maxWidth: '100%',
+    columnGap: spacing.xs,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.control,
     backgroundColor: colors.inset,
   },

@@ -12,6 +12,7 @@ import { LegendItem } from '../../ui/StackedBar';
 import { Text } from '../../ui/Text';
 import type { Tint } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useIsNarrow } from '../../ui/useIsNarrow';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
 
@@ -84,6 +85,7 @@ export function SpaceChart({ deviceSegments, poolSegments, searchProgress }: Spa
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const segments = [...deviceSegments, ...poolSegments].filter(({ sizeBytes }) => sizeBytes > 0);
   const locations = [
     { title: t('cleanup.onDevice'), locationSegments: deviceSegments },
@@ -93,22 +95,24 @@ export function SpaceChart({ deviceSegments, poolSegments, searchProgress }: Spa
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <View accessible style={styles.total}>
+        <View accessible style={[styles.total, { flexBasis: hasLargeText ? '100%' : 0 }]}>
           <Hint text={t('cleanup.canBeFreed')} />
-          <Text variant={isNarrow ? 'page' : 'figure'}>{formatBytes(sumSizes(segments))}</Text>
+          <Text variant={isNarrow ? 'heading' : 'figure'}>{formatBytes(sumSizes(segments))}</Text>
         </View>
         <SegmentRing segments={segments} />
       </View>
       <View style={styles.locations}>
         {locations.map(({ title, locationSegments }) => (
-          <View key={title} style={styles.location}>
+          <View key={title} style={[styles.location, { flexBasis: isNarrow ? '100%' : '40%' }]}>
             <View accessible>
               <Hint text={title} />
               <Text variant="bar">{formatBytes(sumSizes(locationSegments))}</Text>
             </View>
-            {locationSegments.map(({ label, tone }) => (
-              <LegendItem key={label} color={tone.color} label={label} />
-            ))}
+            <View style={styles.legend}>
+              {locationSegments.map(({ label, tone }) => (
+                <LegendItem key={label} color={tone.color} label={label} />
+              ))}
+            </View>
           </View>
         ))}
       </View>
@@ -131,18 +135,17 @@ const useStyles = createThemedStyles(({ colors, direction }) => ({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  total: { flexGrow: 1, maxWidth: '100%' },
+  total: { flexGrow: 1 },
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   arcs: { transform: [{ scaleX: direction === 'rtl' ? -1 : 1 }, { rotate: '-90deg' }] },
   locations: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   location: {
     flexGrow: 1,
     gap: 6,
-    minWidth: '48%',
-    maxWidth: '100%',
     padding: spacing.md,
     borderRadius: radii.row,
     backgroundColor: colors.inset,
   },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 6 },
   search: { gap: spacing.sm },
 }));

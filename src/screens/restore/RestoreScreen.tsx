@@ -1,6 +1,8 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { reopenPrompt } from '../../components/restore/dismissed-prompts';
 import { PoolStatusNotice } from '../../components/restore/PoolStatusNotice';
 import { useAccounts } from '../../hooks/useAccounts';
 import { useCatalogQuery } from '../../hooks/useCatalogQuery';
@@ -48,6 +50,16 @@ function NoFilesState() {
         title={t('restore.emptyTitle')}
         message={t('restore.emptyMessage')}
         action={{ label: t('common.addAccount'), onPress: () => navigation.navigate('AddAccount') }}
+      />
+    );
+  }
+  if (status === 'passwordNeeded') {
+    return (
+      <EmptyState
+        icon={KeyRound}
+        title={t('poolPrompts.password.title')}
+        message={t('poolPrompts.password.message')}
+        action={{ label: t('poolPrompts.password.action'), onPress: () => reopenPrompt(status) }}
       />
     );
   }

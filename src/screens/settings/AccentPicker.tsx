@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePreferences, useUpdatePreferences } from '../../hooks/usePreferences';
 import { Gradient } from '../../ui/Gradient';
 import { Icon } from '../../ui/Icon';
-import { getAccentGradient } from '../../ui/theme';
+import { ACCENTS } from '../../ui/palette';
 import { radii, spacing } from '../../ui/tokens';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
 import { RadioTile } from './RadioTile';
@@ -38,7 +38,10 @@ export function AccentPicker() {
           >
             <View style={[styles.ring, isSelected && styles.selectedRing]}>
               <View style={styles.swatch}>
-                <Gradient colors={getAccentGradient(accent)} radius={radii.pill} />
+                <Gradient
+                  colors={[ACCENTS[accent].dark, ACCENTS[accent].light]}
+                  radius={radii.pill}
+                />
                 {isSelected && <Icon icon={Check} strokeWidth={3} color={colors.onGradient} />}
               </View>
             </View>

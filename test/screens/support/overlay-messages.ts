@@ -36,7 +36,9 @@ export function translateOverlays(): void {
     while (walker.nextNode()) {
       const node = walker.currentNode as Text;
       const message = window.messagesByEnglishText.get(node.data);
-      if (!message) continue;
+      // A folder can have the same name as a message, such as "Photos".
+      const isItemName = node.parentElement.parentElement.ariaLabel === node.data;
+      if (!message || isItemName) continue;
       const translation = i18next.t(message.key, { ...message.options, lng: i18next.language });
       window.replacedTexts.push({ node, englishText: node.data, translation });
       node.data = translation;

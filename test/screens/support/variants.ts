@@ -21,15 +21,17 @@ const VARIANTS: Record<string, Partial<Variant>> = {
   ja: { language: 'ja' },
   narrow: { viewport: { width: 320, height: 640 } },
   tablet: { viewport: { width: 820, height: 1180 } },
+  landscape: { viewport: { width: 844, height: 390 } },
   'large-text': { textScale: 2 },
 };
 
-const KEYBOARD_HEIGHT = 330;
+const KEYBOARD_HEIGHTS = { portrait: 330, landscape: 200 };
 
 /** A browser shows no keyboard, so the window is cut by the height of one. */
 export function subtractKeyboard(variant: Variant): Variant {
   const { width, height } = variant.viewport;
-  return { ...variant, viewport: { width, height: height - KEYBOARD_HEIGHT } };
+  const keyboardHeight = width > height ? KEYBOARD_HEIGHTS.landscape : KEYBOARD_HEIGHTS.portrait;
+  return { ...variant, viewport: { width, height: height - keyboardHeight } };
 }
 
 /** `name` may combine variants, as in `de+narrow`. */
