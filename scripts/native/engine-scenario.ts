@@ -122,7 +122,7 @@ async function assertDownloadMatches({ engine, ports }: Device, expected: typeof
 async function assertTextSearchable({ engine }: Device): Promise<void> {
   await engine.textRecognition.recognizePendingFiles();
   await engine.search.updateIndex();
-  const { textMatches } = engine.search.findItems({ terms: parseTerms('BRULEE') });
+  const { textMatches } = await engine.search.findItems({ terms: parseTerms('BRULEE') });
   assert(textMatches.length === 1, `A search of the text found ${textMatches.length} files`);
 }
 

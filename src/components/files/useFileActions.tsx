@@ -59,7 +59,7 @@ export function useFileActions(onApplied?: () => void) {
 
   async function moveToFolder(items: Item[], folderId: string) {
     const refs = items.map(toItemRef);
-    const clashes = listNameClashes(catalog, refs, folderId);
+    const clashes = await listNameClashes(catalog, refs, folderId);
     const names = clashes.flatMap((ref) => catalog.getItem(ref)?.name ?? []);
     const canReplace = clashes.some(({ type }) => type === 'file');
     const policy = names.length > 0 ? await showClashDialog(names, canReplace) : 'keepBoth';

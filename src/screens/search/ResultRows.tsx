@@ -8,7 +8,7 @@ import { useEngine } from '../../hooks/useEngine';
 import type { Selection } from '../../hooks/useSelection';
 import { formatShortDate, joinDetails } from '../../i18n/format';
 import { ROOT_FOLDER_ID, type FileItem, type Folder } from '../../services/catalog/model';
-import { getFileTime } from '../../services/search/file-entries';
+import { getFileTime } from '../../services/catalog/file-time';
 import { findMatchRanges } from '../../services/search/snippets';
 import { Highlights } from '../../ui/Highlights';
 import { Text } from '../../ui/Text';

@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useEngine } from '../../hooks/useEngine';
 import { useShowError } from '../../hooks/useShowError';
 import type { SearchQuery } from '../../services/search/match-files';
+import type { SearchResults } from '../../services/search/search';
 
 /** Scans the texts that do not fit the index in memory. Most pools have none. */
 function useOverflowScan(terms: readonly string[], areTextsLoaded: boolean) {
@@ -24,6 +25,25 @@ function useOverflowScan(terms: readonly string[], areTextsLoaded: boolean) {
   return { overflowWords: isCurrent ? scan.words : undefined, isScanning: isNeeded && !isCurrent };
 }
 
+/** The previous results stay until the next ones arrive. `query` is null if there is none to run. */
+function useResults(query: SearchQuery | null, overflowWords: Map<string, string> | undefined) {
+  const { ports, search } = useEngine();
+  const { revision } = useStore(search.store);
+  const [results, setResults] = useState<SearchResults | null>(null);
+  if (!query && results) setResults(null);
+  useEffect(() => {
+    if (!query || revision === 0) return;
+    let isCurrent = true;
+    search
+      .findItems(query, overflowWords)
+      .then((nextResults) => isCurrent && setResults(nextResults), ports.reportCrash);
+    return () => {
+      isCurrent = false;
+    };
+  }, [ports, search, query, overflowWords, revision]);
+  return results;
+}
+
 /** `results` is null for an empty query, and until names are indexed. */
 export function useSearch(query: SearchQuery) {
   const { search } = useEngine();
@@ -33,16 +53,11 @@ export function useSearch(query: SearchQuery) {
       return () => search.stopUpdates();
     }, [search]),
   );
-  const { revision } = useStore(search.store);
   const { status } = useStore(search.textIndex.store);
   const { overflowWords, isScanning } = useOverflowScan(query.terms, status !== 'loading');
   const hasTerms = query.terms.length > 0;
   const hasFilters = query.kinds !== undefined || query.timeRange !== undefined;
-  const results = useMemo(
-    () =>
-      revision > 0 && (hasTerms || hasFilters) ? search.findItems(query, overflowWords) : null,
-    [search, query, overflowWords, revision, hasTerms, hasFilters],
-  );
+  const results = useResults(hasTerms || hasFilters ? query : null, overflowWords);
   return {
     results,
     hasTerms,

@@ -1,10 +1,11 @@
 import type { ZodType } from 'zod';
 import type { Ports } from '../../ports';
-import { forEachBatch } from '../../utils/batches';
 import { Emitter } from '../../utils/emitter';
 import { getOrCreate } from '../../utils/maps';
+import { createTimeSlicer } from '../common/time-slicer';
 import { createFlag, createReplicaFields, encodeReplica, getReplicaPath } from './file-fields';
 import { FileLookup } from './file-lookup';
+import { EMPTY_SUMMARY, type FileSummary, type RecordTag } from './file-summary';
 import { FolderContents, type FolderStats, type UpperBounds } from './folder-contents';
 import { FolderTree } from './folder-tree';
 import {
@@ -18,6 +19,7 @@ import {
   type Version,
 } from './model';
 import { createUniqueName, sanitizeName } from './names';
+import { PurgedHashes } from './purged-hashes';
 import { FILE_KIND, FOLDER_KIND, type Field } from './record';
 import type { RecordEntry } from './record-entry';
 import { RecordStore } from './record-store';
@@ -26,6 +28,8 @@ import { recordVersion, type AddVersionRequest } from './versions';
 
 const FLUSH_DELAY_MS = 200;
 const MAX_PARSED_FILE_COUNT = 1000;
+/** Rewriting as many records takes under 10 ms on Hermes. */
+const MUTATIONS_PER_CHANGE = 25;
 
 export interface CatalogChange {
   fileIds: string[];
@@ -49,13 +53,9 @@ export class Catalog {
     (file) => file.sha256,
     () => this.listStoredFiles(),
   );
-  private readonly filesBySize = new FileLookup(
-    (file) => file.sizeBytes,
-    () => this.listStoredFiles(),
-  );
   private lookupBuild: Promise<void> | undefined;
   private readonly versionsByFile = new Map<string, Version[]>();
-  private purgedHashes: Set<string> | null = null;
+  private readonly purgedHashes: PurgedHashes;
   private readonly tables = new Map<string, Table<object>>();
   private pendingChange: { fileIds: Set<string>; folderIds: Set<string> } | null = null;
   private flushTimer: ReturnType<typeof setTimeout> | undefined;
@@ -64,6 +64,7 @@ export class Catalog {
     this.records = new RecordStore(ports);
     this.tree = new FolderTree(this.records);
     this.contents = new FolderContents(this.records, this.tree);
+    this.purgedHashes = new PurgedHashes(this.records);
     this.records.changes.subscribe(({ entry, previousFile }) =>
       this.handleRecordChange(entry, previousFile),
     );
@@ -72,6 +73,8 @@ export class Catalog {
   /** Must finish before any file or folder is read and before anything is changed. */
   async load(): Promise<void> {
     await this.records.load();
+    await this.tree.load();
+    await this.contents.load();
     this.revision++;
     this.tables.forEach((table) => table.handleLoad());
   }
@@ -94,6 +97,19 @@ export class Catalog {
 
   getItem({ type, id }: ItemRef): FileItem | Folder | undefined {
     return type === 'file' ? this.getFile(id) : this.getFolder(id);
+  }
+
+  getSummary(fileId: string): FileSummary {
+    return this.records.getEntries(FILE_KIND).get(fileId)?.summary ?? EMPTY_SUMMARY;
+  }
+
+  /** Includes trashed and system files. */
+  listTaggedFiles(tag: RecordTag): FileItem[] {
+    const files: FileItem[] = [];
+    this.records.getTaggedEntries(tag).forEach(({ file }) => {
+      if (file) files.push(this.contents.resolveFile(file));
+    });
+    return files;
   }
 
   /** The most recently changed last, and without the files that were themselves trashed. */
@@ -152,7 +168,7 @@ export class Catalog {
 
   /** A live file is not trashed, is under no trashed folder and is not a system file. */
   isFileLive(file: FileItem): boolean {
-    return !this.isFileTrashed(file) && this.tree.getPath(file.folderId)[0]?.id === ROOT_FOLDER_ID;
+    return file.trashedAt === null && this.tree.isLive(file.folderId);
   }
 
   isPurged(fileId: string): boolean {
@@ -160,12 +176,7 @@ export class Catalog {
   }
 
   hasPurgedContent(sha256: string): boolean {
-    this.purgedHashes ??= new Set(
-      Array.from(this.records.getTaggedEntries('purged')).flatMap(
-        ({ id }) => this.records.readFile(id).purgedHashes,
-      ),
-    );
-    return this.purgedHashes.has(sha256);
+    return this.purgedHashes.hasHash(sha256);
   }
 
   findFileByName(folderId: string, name: string): FileItem | undefined {
@@ -176,15 +187,15 @@ export class Catalog {
     return this.tree.findSubfolder(parentId, sanitizeName(name));
   }
 
-  /** Await this before a lookup by hash or size, the first of which otherwise indexes the whole pool. */
+  /** Await this before a lookup by hash, the first of which otherwise indexes the whole pool. */
   prepareLookups(): Promise<void> {
     this.lookupBuild ??= this.buildLookups();
     return this.lookupBuild;
   }
 
-  /** The files of each content that more than one has, including trashed and system files. */
-  listSameHashGroups(): FileItem[][] {
-    return this.filesByHash.listGroups().map((files) => files.map(this.contents.resolveFile));
+  /** The hash of each content that more than one file has, including trashed and system files. */
+  listSharedHashes(): string[] {
+    return this.filesByHash.listSharedKeys();
   }
 
   /** Matches current versions, including those of trashed and system files. */
@@ -192,18 +203,16 @@ export class Catalog {
     return this.filesByHash.findFiles(sha256).map(this.contents.resolveFile);
   }
 
-  /** Matches current versions, including those of trashed and system files. */
-  findFilesBySize(sizeBytes: number): FileItem[] {
-    return this.filesBySize.findFiles(sizeBytes).map(this.contents.resolveFile);
+  /** True if a file or folder in `folderId` has exactly `name`. */
+  isNameTaken(folderId: string, name: string): boolean {
+    return Boolean(
+      this.contents.findFile(folderId, name) ?? this.tree.findSubfolder(folderId, name),
+    );
   }
 
-  /** Numbers `name` if a file or folder in `folderId` already has it. */
+  /** Numbers `name` if it is taken. */
   getUniqueName(folderId: string, name: string, type: 'file' | 'folder'): string {
-    return createUniqueName(name, type, (candidate) =>
-      Boolean(
-        this.contents.findFile(folderId, candidate) ?? this.tree.findSubfolder(folderId, candidate),
-      ),
-    );
+    return createUniqueName(name, type, (candidate) => this.isNameTaken(folderId, candidate));
   }
 
   /** The current version first. */
@@ -302,15 +311,18 @@ export class Catalog {
     }
   }
 
-  /** Applies `mutate` to any number of items without blocking the event loop. */
-  mutateEach<T>(items: readonly T[], mutate: (item: T) => void): Promise<void> {
-    return forEachBatch(items, (batch) => this.batchChanges(() => batch.forEach(mutate)));
+  /** Applies `mutate` to any number of items without blocking. The first few are applied at once. */
+  async mutateEach<T>(items: readonly T[], mutate: (item: T) => void): Promise<void> {
+    const yieldIfDue = createTimeSlicer(this.ports.clock);
+    for (let start = 0; start < items.length; start += MUTATIONS_PER_CHANGE) {
+      if (start > 0) await yieldIfDue();
+      this.batchChanges(() => items.slice(start, start + MUTATIONS_PER_CHANGE).forEach(mutate));
+    }
   }
 
   private async buildLookups(): Promise<void> {
-    for (const lookup of [this.filesByHash, this.filesBySize]) {
-      await lookup.buildInSlices((visitFile) => this.forEachFileInSlices(visitFile));
-    }
+    await this.filesByHash.buildInSlices((visitFile) => this.forEachFileInSlices(visitFile));
+    await this.purgedHashes.buildInSlices(this.ports.clock);
   }
 
   private listStoredFiles(): FileItem[] {
@@ -331,15 +343,10 @@ export class Catalog {
       this.revision++;
     } else if (entry.page.kind === FILE_KIND) {
       this.contents.handleFileChange(previousFile, entry.file);
-      for (const lookup of [this.filesByHash, this.filesBySize]) {
-        if (previousFile) lookup.removeFile(previousFile);
-        if (entry.file) lookup.addFile(entry.file);
-      }
+      if (previousFile) this.filesByHash.removeFile(previousFile);
+      if (entry.file) this.filesByHash.addFile(entry.file);
       this.versionsByFile.delete(entry.id);
-      if (this.purgedHashes && this.records.getTaggedEntries('purged').has(entry)) {
-        for (const hash of this.records.readFile(entry.id).purgedHashes)
-          this.purgedHashes.add(hash);
-      }
+      this.purgedHashes.handleFileChange(entry);
       this.pendingChange?.fileIds.add(entry.id);
       this.revision++;
     }

@@ -4,6 +4,7 @@ import type { FileItem } from './model';
 export class FileLookup<Key> {
   /** A key with one file, which is the usual case, needs no set. */
   private readonly filesByKey = new Map<Key, FileItem | Set<FileItem>>();
+  private readonly sharedKeys = new Set<Key>();
   private state: 'unused' | 'building' | 'built' = 'unused';
 
   constructor(
@@ -21,19 +22,24 @@ export class FileLookup<Key> {
     this.state = 'built';
   }
 
+  /** Does nothing once the index is built. */
+  buildAtOnce(): void {
+    if (this.state === 'built') return;
+    this.state = 'built';
+    this.listFiles().forEach((file) => this.addFile(file));
+  }
+
   findFiles(key: Key): FileItem[] {
-    const match = this.getIndex().get(key);
+    this.buildAtOnce();
+    const match = this.filesByKey.get(key);
     if (!match) return [];
     return match instanceof Set ? Array.from(match) : [match];
   }
 
-  /** The files of each key that has more than one. */
-  listGroups(): FileItem[][] {
-    const groups: FileItem[][] = [];
-    this.getIndex().forEach((match) => {
-      if (match instanceof Set && match.size > 1) groups.push(Array.from(match));
-    });
-    return groups;
+  /** The keys that more than one file has. */
+  listSharedKeys(): Key[] {
+    this.buildAtOnce();
+    return Array.from(this.sharedKeys);
   }
 
   /** Idempotent. */
@@ -41,23 +47,21 @@ export class FileLookup<Key> {
     if (this.state === 'unused') return;
     const key = this.getKey(file);
     const match = this.filesByKey.get(key);
-    if (!match) this.filesByKey.set(key, file);
-    else if (match instanceof Set) match.add(file);
-    else if (match !== file) this.filesByKey.set(key, new Set([match, file]));
+    if (!match) {
+      this.filesByKey.set(key, file);
+      return;
+    }
+    const files = (match instanceof Set ? match : new Set([match])).add(file);
+    this.filesByKey.set(key, files);
+    if (files.size > 1) this.sharedKeys.add(key);
   }
 
   removeFile(file: FileItem): void {
     const key = this.getKey(file);
     const match = this.filesByKey.get(key);
-    if (match instanceof Set) match.delete(file);
-    else if (match === file) this.filesByKey.delete(key);
-  }
-
-  private getIndex(): Map<Key, FileItem | Set<FileItem>> {
-    if (this.state !== 'built') {
-      this.state = 'built';
-      this.listFiles().forEach((file) => this.addFile(file));
-    }
-    return this.filesByKey;
+    if (match === file) this.filesByKey.delete(key);
+    if (!(match instanceof Set)) return;
+    match.delete(file);
+    if (match.size <= 1) this.sharedKeys.delete(key);
   }
 }

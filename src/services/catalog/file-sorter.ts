@@ -1,6 +1,7 @@
 import type { Clock } from '../../ports/device';
+import { concatArrays, removeItems } from '../../utils/arrays';
 import type { FileItem } from './model';
-import { getFileSortKey, sortFiles, sortFilesInSlices, type SortOrder } from './sorting';
+import { isFileBefore, sortFiles, sortFilesInSlices, type SortOrder } from './sorting';
 
 /** With more new files than this, one full sort is faster than a search for each. */
 const MAX_INSERTED_FRACTION = 0.25;
@@ -25,14 +26,12 @@ export class FileSorter {
   sortFiles(files: readonly FileItem[]): FileItem[] {
     let keptCount = 0;
     const removedFiles = new Set<FileItem>();
-    this.previousFiles.forEach((file) => {
+    for (const file of this.previousFiles) {
       if (files[keptCount] === file) keptCount++;
       else removedFiles.add(file);
-    });
-    this.previousFiles = files;
-    if (removedFiles.size > 0) {
-      this.sortedFiles = this.sortedFiles.filter((file) => !removedFiles.has(file));
     }
+    this.previousFiles = files;
+    if (removedFiles.size > 0) this.sortedFiles = removeItems(this.sortedFiles, removedFiles);
     if (keptCount < files.length) this.sortedFiles = this.insertFiles(files.slice(keptCount));
     return this.sortedFiles;
   }
@@ -41,28 +40,23 @@ export class FileSorter {
     if (newFiles.length > this.sortedFiles.length * MAX_INSERTED_FRACTION) {
       return sortFiles(this.sortedFiles.concat(newFiles), this.order);
     }
-    const merged: FileItem[] = [];
+    const runs: FileItem[][] = [];
     let start = 0;
     for (const file of sortFiles(newFiles, this.order)) {
       const end = this.findInsertIndex(file, start);
-      this.sortedFiles.slice(start, end).forEach((keptFile) => merged.push(keptFile));
-      merged.push(file);
+      runs.push(this.sortedFiles.slice(start, end), [file]);
       start = end;
     }
-    return merged.concat(this.sortedFiles.slice(start));
+    return concatArrays([...runs, this.sortedFiles.slice(start)]);
   }
 
   /** The index in `sortedFiles`, from `start` on, before which `file` belongs. */
   private findInsertIndex(file: FileItem, start: number): number {
-    const { sortField, sortDescending } = this.order;
-    const key = getFileSortKey(file, sortField);
     let low = start;
     let high = this.sortedFiles.length;
     while (low < high) {
       const middle = Math.floor((low + high) / 2);
-      const middleFile = this.sortedFiles[middle] as FileItem;
-      const isLower = key < getFileSortKey(middleFile, sortField);
-      if (isLower === sortDescending) low = middle + 1;
+      if (isFileBefore(this.sortedFiles[middle] as FileItem, file, this.order)) low = middle + 1;
       else high = middle;
     }
     return low;

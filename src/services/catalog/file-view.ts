@@ -116,8 +116,8 @@ export function decodeFile(fileId: string, fields: Field[]): FileView {
 
   for (const field of fields) {
     const [key, , value] = field;
-    const [prefix, versionId] = key.split('/');
-    if (versionId === undefined || value === null) continue;
+    if (value === null || !key.includes('/')) continue;
+    const [prefix, versionId = ''] = key.split('/', 2);
     if (prefix === 'purged') purgedHashes.push(value as string);
     if (prefix === 'owner') ownerIds.set(versionId, value as string);
     if (reader.getValue(`owner/${versionId}`, fileId) !== fileId) continue;

@@ -1,9 +1,13 @@
+import { concatArrays, removeItems } from '../../utils/arrays';
 import { getOrCreate } from '../../utils/maps';
 import { FileLookup } from './file-lookup';
 import type { FolderTree } from './folder-tree';
 import { ROOT_FOLDER_ID, type FileItem } from './model';
 import { FILE_KIND } from './record';
 import type { RecordStore } from './record-store';
+
+/** A larger group indexes its names as it grows, since doing so on first use would block. */
+const MAX_UNINDEXED_FILE_COUNT = 12_000;
 
 /** Recursive totals that leave out whatever was trashed inside the folder. */
 export interface FolderStats {
@@ -30,10 +34,10 @@ class FileGroup {
   /** Still in `files`, until that is next read. */
   private readonly removedFiles = new Set<FileItem>();
 
-  /** In the order in which they were added. */
-  listFiles(): FileItem[] {
+  /** In the order in which they were added. Later additions change the returned array. */
+  listFiles(): readonly FileItem[] {
     if (this.removedFiles.size > 0) this.compactFiles();
-    return this.files.slice();
+    return this.files;
   }
 
   addFile(file: FileItem): void {
@@ -44,6 +48,7 @@ class FileGroup {
     this.byName.addFile(file);
     this.fileCount++;
     this.sizeBytes += file.sizeBytes;
+    if (this.fileCount === MAX_UNINDEXED_FILE_COUNT) this.byName.buildAtOnce();
   }
 
   removeFile(file: FileItem): void {
@@ -55,7 +60,7 @@ class FileGroup {
   }
 
   private compactFiles(): void {
-    this.files = this.files.filter((file) => !this.removedFiles.has(file));
+    this.files = removeItems(this.files, this.removedFiles);
     this.removedFiles.clear();
   }
 }
@@ -64,7 +69,7 @@ const createGroup = () => new FileGroup();
 
 /** Indexes files by folder. A file whose folder is purged or unknown appears in the root. */
 export class FolderContents {
-  private groupsByFolder: Map<string, FileGroup> | null = null;
+  private readonly groupsByFolder = new Map<string, FileGroup>();
   private rootGroups: FileGroup[] | null = null;
   private readonly statsByFolder = new Map<string, FolderStats>();
   private readonly rootedFiles = new WeakMap<FileItem, FileItem>();
@@ -73,6 +78,22 @@ export class FolderContents {
     private readonly records: RecordStore,
     private readonly tree: FolderTree,
   ) {}
+
+  /** Groups the loaded records. None may change until it resolves. */
+  async load(): Promise<void> {
+    this.groupsByFolder.clear();
+    // Consecutive files usually share a folder, which saves most lookups.
+    let last: { folderId: string; group: FileGroup } | undefined;
+    await this.records.forEachEntryInSlices(FILE_KIND, ({ file }) => {
+      if (file?.trashedAt !== null) return;
+      const { folderId } = file;
+      if (last?.folderId !== folderId) {
+        last = { folderId, group: getOrCreate(this.groupsByFolder, folderId, createGroup) };
+      }
+      last.group.addFile(file);
+    });
+    this.handleFolderChange();
+  }
 
   /** Returns `file` with a `folderId` that exists. */
   resolveFile = (file: FileItem): FileItem => {
@@ -84,8 +105,12 @@ export class FolderContents {
 
   listFiles(folderId: string): FileItem[] {
     const groups = this.listGroups(folderId);
-    if (folderId !== ROOT_FOLDER_ID) return groups[0]?.listFiles() ?? [];
-    return groups.flatMap((group) => group.listFiles()).map(this.resolveFile);
+    const ownGroup = this.groupsByFolder.get(folderId);
+    return concatArrays(
+      groups.map((group) =>
+        group === ownGroup ? group.listFiles() : group.listFiles().map(this.resolveFile),
+      ),
+    );
   }
 
   mayHaveFileAbove(folderId: string, field: keyof UpperBounds, value: number): boolean {
@@ -116,7 +141,6 @@ export class FolderContents {
   }
 
   handleFileChange(previous: FileItem | null, next: FileItem | null): void {
-    if (!this.groupsByFolder) return;
     if (previous?.trashedAt === null) this.getGroupForEdit(previous).removeFile(previous);
     if (next?.trashedAt === null) this.getGroupForEdit(next).addFile(next);
   }
@@ -131,35 +155,18 @@ export class FolderContents {
       const path = this.tree.getPath(this.resolveFile(file).folderId);
       for (const folder of path) this.statsByFolder.delete(folder.id);
     }
-    if (!this.getGroups().has(file.folderId)) this.rootGroups = null;
-    return getOrCreate(this.getGroups(), file.folderId, createGroup);
+    if (!this.groupsByFolder.has(file.folderId)) this.rootGroups = null;
+    return getOrCreate(this.groupsByFolder, file.folderId, createGroup);
   }
 
   private listGroups(folderId: string): FileGroup[] {
     if (folderId !== ROOT_FOLDER_ID) {
-      const group = this.getGroups().get(folderId);
+      const group = this.groupsByFolder.get(folderId);
       return group && this.tree.getFolder(folderId) ? [group] : [];
     }
-    this.rootGroups ??= Array.from(this.getGroups())
+    this.rootGroups ??= Array.from(this.groupsByFolder)
       .filter(([id]) => id === ROOT_FOLDER_ID || !this.tree.getFolder(id))
       .map(([, group]) => group);
     return this.rootGroups;
-  }
-
-  private getGroups(): Map<string, FileGroup> {
-    if (this.groupsByFolder) return this.groupsByFolder;
-    const groups = new Map<string, FileGroup>();
-    // Consecutive files usually share a folder, which saves most lookups.
-    let last: { folderId: string; group: FileGroup } | undefined;
-    this.records.forEachEntry(FILE_KIND, ({ file }) => {
-      if (file?.trashedAt !== null) return;
-      const { folderId } = file;
-      if (last?.folderId !== folderId) {
-        last = { folderId, group: getOrCreate(groups, folderId, createGroup) };
-      }
-      last.group.addFile(file);
-    });
-    this.groupsByFolder = groups;
-    return groups;
   }
 }

@@ -61,8 +61,14 @@ export class FolderTree {
   /** Null for a purged folder. */
   private readonly storedFolders = new Map<string, StoredFolder | null>();
   private resolvedTree: ResolvedTree | null = null;
+  private readonly livenessByFolder = new Map<string, boolean>();
 
   constructor(private readonly records: RecordStore) {}
+
+  /** Parses the folder records without blocking, which the first read would otherwise do. */
+  load(): Promise<void> {
+    return this.records.forEachEntryInSlices(FOLDER_KIND, ({ id }) => this.readFolder(id));
+  }
 
   getFolder(folderId: string): Folder | undefined {
     return this.getTree().foldersById.get(folderId);
@@ -99,12 +105,21 @@ export class FolderTree {
     return path.reverse();
   }
 
+  /** True if the folder is the root or below it, and neither it nor an ancestor is trashed. */
+  isLive(folderId: string): boolean {
+    return getOrCreate(this.livenessByFolder, folderId, () => {
+      const path = this.getPath(folderId);
+      return path[0]?.id === ROOT_FOLDER_ID && path.every(({ trashedAt }) => trashedAt === null);
+    });
+  }
+
   listCycleBreakerIds(): string[] {
     return this.getTree().cycleBreakerIds;
   }
 
   handleFolderChange(folderId: string): void {
     this.storedFolders.delete(folderId);
+    this.livenessByFolder.clear();
     const tree = this.resolvedTree;
     if (!tree) return;
     const folder = this.readFolder(folderId)?.folder;

@@ -1,4 +1,5 @@
 import { EngineError } from '../common/errors';
+import { forEachInSlices } from '../common/time-slicer';
 import type { Catalog } from './catalog';
 import { assertDepthLimit, getParentId, listFolderTree, requireWritableFolder } from './folders';
 import { ROOT_FOLDER_ID, type ItemRef } from './model';
@@ -14,12 +15,18 @@ export interface MoveResult {
 }
 
 /** The items whose names are already taken in `folderId`, for which the user chooses a policy. */
-export function listNameClashes(catalog: Catalog, refs: ItemRef[], folderId: string): ItemRef[] {
-  return refs.filter((ref) => {
+export async function listNameClashes(
+  catalog: Catalog,
+  refs: ItemRef[],
+  folderId: string,
+): Promise<ItemRef[]> {
+  const clashes: ItemRef[] = [];
+  await forEachInSlices(catalog.ports.clock, refs, (ref) => {
     const item = catalog.getItem(ref);
-    if (!item || getParentId(item) === folderId) return false;
-    return catalog.getUniqueName(folderId, item.name, ref.type) !== item.name;
+    if (!item || getParentId(item) === folderId) return;
+    if (catalog.isNameTaken(folderId, item.name)) clashes.push(ref);
   });
+  return clashes;
 }
 
 function assertFolderCanMove(catalog: Catalog, folderId: string, targetId: string): void {
@@ -42,6 +49,7 @@ export async function moveItems(
   folderId: string,
   policy: ClashPolicy = 'keepBoth',
 ): Promise<MoveResult> {
+  const clashes = new Set(await listNameClashes(catalog, refs, folderId));
   requireWritableFolder(catalog, folderId);
   for (const { type, id } of refs) {
     if (type === 'folder') assertFolderCanMove(catalog, id, folderId);
@@ -51,7 +59,6 @@ export async function moveItems(
     catalog.writeValues(FOLDER_KIND, id, { parent: ROOT_FOLDER_ID });
   }
 
-  const clashes = new Set(listNameClashes(catalog, refs, folderId));
   let movedCount = 0;
   await catalog.mutateEach(refs, (ref) => {
     const item = catalog.getItem(ref);

@@ -6,7 +6,9 @@ const ROOT_KEY = 'catalog.root';
 const PAGE_KEY_PREFIX = 'catalog.page.';
 /** In UTF-16 code units, each of which takes at most 3 bytes of UTF-8. */
 const MAX_PART_LENGTH = 250_000;
-const PAGES_PER_REQUEST = 8;
+/** Serialising as many pages, which is slower than parsing them, stays within one time slice. */
+const PAGES_PER_WRITE = 4;
+const PAGES_PER_READ = 8;
 
 const sectionSchema = z.tuple([z.int().max(10_000), z.int()]);
 const locationSchema = z.tuple([z.int(), z.array(sectionSchema)]);
@@ -16,6 +18,7 @@ const rootSchema = z.object({
   metadata: z.unknown(),
 });
 
+export type PageContent = [index: number, serialize: () => string[]];
 type PageLocation = [generation: number, sections: [partCount: number, textLength: number][]];
 
 function listPartKeys(pageIndex: number, [generation, sections]: PageLocation): string[] {
@@ -56,8 +59,8 @@ export class PageCache {
     this.locations = root?.locations ?? [];
 
     const keysByPage = this.locations.map((location, index) => listPartKeys(index, location));
-    for (let start = 0; start < keysByPage.length; start += PAGES_PER_REQUEST) {
-      const end = start + PAGES_PER_REQUEST;
+    for (let start = 0; start < keysByPage.length; start += PAGES_PER_READ) {
+      const end = start + PAGES_PER_READ;
       const parts = await this.keyValue.getMany(keysByPage.slice(start, end).flat());
       for (const [, sections] of this.locations.slice(start, end)) {
         // Unlike `join`, concatenation does not copy a section that has a single part.
@@ -73,17 +76,14 @@ export class PageCache {
   }
 
   /** Serialises a few pages at a time. Calls must not overlap. */
-  async savePages(
-    pages: [index: number, serialize: () => string[]][],
-    metadata: unknown,
-  ): Promise<void> {
+  async savePages(pages: PageContent[], metadata: unknown): Promise<void> {
     // Never reused, even after a failed save, whose root may have been written all the same.
     const generation = ++this.generation;
     const locations = [...this.locations];
     const replacedKeys: string[] = [];
-    for (let start = 0; start < pages.length; start += PAGES_PER_REQUEST) {
+    for (let start = 0; start < pages.length; start += PAGES_PER_WRITE) {
       const entries: [string, string][] = [];
-      for (const [index, serialize] of pages.slice(start, start + PAGES_PER_REQUEST)) {
+      for (const [index, serialize] of pages.slice(start, start + PAGES_PER_WRITE)) {
         const location: PageLocation = [generation, []];
         const parts = serialize().flatMap((text) => {
           const sectionParts = splitText(text);

@@ -1,6 +1,8 @@
-import { forEachInSlices } from '../common/time-slicer';
+import { concatArrays } from '../../utils/arrays';
+import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Catalog } from './catalog';
 import { listFolderTree } from './folders';
+import { sortByKeyInSlices } from './key-sort';
 import { ROOT_FOLDER_ID, type FileItem } from './model';
 
 export interface DuplicateGroup {
@@ -13,11 +15,7 @@ export interface DuplicateGroup {
 
 /** The files below `folderId` that are not trashed and are under no trashed subfolder. */
 export function listLiveFiles(catalog: Catalog, folderId = ROOT_FOLDER_ID): FileItem[] {
-  const files: FileItem[] = [];
-  for (const folder of listFolderTree(catalog, folderId)) {
-    catalog.listFiles(folder.id).forEach((file) => files.push(file));
-  }
-  return files;
+  return concatArrays(listFolderTree(catalog, folderId).map(({ id }) => catalog.listFiles(id)));
 }
 
 /** Sorts only the files that beat the lowest value kept so far, instead of the whole pool. */
@@ -32,8 +30,10 @@ function listTopFiles(
   let threshold = -Infinity;
   for (const { id } of listFolderTree(catalog, ROOT_FOLDER_ID)) {
     if (!catalog.mayHaveFileAbove(id, field, threshold)) continue;
+    const files = catalog.listFiles(id);
     // Files are listed roughly oldest first, so the reverse order raises the threshold early.
-    for (const file of catalog.listFiles(id).reverse()) {
+    for (let index = files.length - 1; index >= 0; index--) {
+      const file = files[index] as FileItem;
       if (file[field] <= threshold || candidates.push(file) < 2 * limit) continue;
       candidates = selectTop(candidates);
       threshold = candidates[limit - 1]?.[field] ?? threshold;
@@ -52,23 +52,30 @@ export function listLargestFiles(catalog: Catalog, limit: number): FileItem[] {
 }
 
 export function listStarredFiles(catalog: Catalog): FileItem[] {
-  return listFolderTree(catalog, ROOT_FOLDER_ID).flatMap(({ id }) =>
-    catalog.listFiles(id).filter((file) => file.starred),
-  );
+  return catalog.listTaggedFiles('starred').filter((file) => catalog.isFileLive(file));
+}
+
+/** The sizes of current versions, including those of trashed and system files. */
+export async function collectFileSizes(catalog: Catalog): Promise<Set<number>> {
+  const sizes = new Set<number>();
+  await catalog.forEachFileInSlices(({ sizeBytes }) => sizes.add(sizeBytes));
+  return sizes;
 }
 
 /** Groups of live, non-empty files with one content, the most reclaimable first. */
 export async function listDuplicateGroups(catalog: Catalog): Promise<DuplicateGroup[]> {
   await catalog.prepareLookups();
   const groups: DuplicateGroup[] = [];
-  await forEachInSlices(catalog.ports.clock, catalog.listSameHashGroups(), (sameHashFiles) => {
-    const files = sameHashFiles
+  await forEachInSlices(catalog.ports.clock, catalog.listSharedHashes(), (sha256) => {
+    const files = catalog
+      .findFilesByHash(sha256)
       .filter((file) => file.sizeBytes > 0 && catalog.isFileLive(file))
       .sort((left, right) => left.createdAt - right.createdAt);
     const [, duplicate] = files;
     if (!duplicate) return;
     const reclaimableBytes = (files.length - 1) * duplicate.sizeBytes;
-    groups.push({ sha256: duplicate.sha256, files, reclaimableBytes });
+    groups.push({ sha256, files, reclaimableBytes });
   });
-  return groups.sort((left, right) => right.reclaimableBytes - left.reclaimableBytes);
+  const getKey = ({ reclaimableBytes }: DuplicateGroup) => -reclaimableBytes;
+  return sortByKeyInSlices(groups, { getKey }, createTimeSlicer(catalog.ports.clock));
 }

@@ -1,22 +1,16 @@
-/** Text searches of a file's record that spare a whole-pool loop from parsing it. False is definite. */
+/** Checks of a file's summary that spare a whole-pool loop from parsing its record. */
 import type { Catalog } from './catalog';
-import { FILE_KIND } from './record';
+import { mayLackReplicas } from './file-summary';
 
-function getRecordJson(catalog: Catalog, fileId: string): string {
-  return catalog.records.getEntries(FILE_KIND).get(fileId)?.json ?? '';
-}
-
-/** A replica is lost if it is missing, damaged or on one of `removedAccountIds`. */
+/** A replica is lost if it is missing, damaged or on one of `removedAccountIds`. False is definite. */
 export function mayHaveLostReplicas(
   catalog: Catalog,
   fileId: string,
   removedAccountIds: readonly string[],
 ): boolean {
-  const json = getRecordJson(catalog, fileId);
-  return json.includes('"state/') || removedAccountIds.some((id) => json.includes(id));
+  return mayLackReplicas(catalog.getSummary(fileId), removedAccountIds);
 }
 
 export function mayHaveOldVersions(catalog: Catalog, fileId: string): boolean {
-  const json = getRecordJson(catalog, fileId);
-  return json.indexOf('"version/') !== json.lastIndexOf('"version/');
+  return catalog.getSummary(fileId).tags.includes('oldVersions');
 }

@@ -66,12 +66,17 @@ const SHARED_FIELD_SCHEMAS: [string, z.ZodType][] = [
   ['retention', z.tuple([count, time])],
 ];
 
+/** A new device validates every record, and on Hermes a compiled schema is many times faster. */
+function compileSchemas(schemas: [string, z.ZodType][]): Map<string, z.ZodType> {
+  return new Map(schemas.map(([key, schema]) => [key, z.compile(schema)]));
+}
+
 /** By record kind, then by the part of the field's key that precedes the first slash. */
 const FIELD_SCHEMAS = new Map([
-  [FOLDER_KIND, new Map(SHARED_FIELD_SCHEMAS)],
+  [FOLDER_KIND, compileSchemas(SHARED_FIELD_SCHEMAS)],
   [
     FILE_KIND,
-    new Map<string, z.ZodType>([
+    compileSchemas([
       ...SHARED_FIELD_SCHEMAS,
       ['starred', z.boolean()],
       ['media', z.tuple([optionalNumber, optionalNumber, optionalNumber])],
@@ -88,16 +93,16 @@ const FIELD_SCHEMAS = new Map([
 ]);
 
 const stamp = count.refine((value) => value <= MAX_STAMP || value === FINAL_STAMP);
-const recordSchema = z.tuple([id, id, z.array(z.tuple([id, stamp, z.unknown()]))]);
+const recordSchema = z.compile(z.tuple([id, id, z.array(z.tuple([id, stamp, z.unknown()]))]));
 
 /** Unknown kinds and fields are valid, so that a later build's additions pass through this one. */
 export function isValidRecord(value: unknown): value is IndexRecord {
-  const result = recordSchema.safeParse(value);
-  if (!result.success) return false;
-  const [kind, , fields] = result.data;
+  if (!z.validate(recordSchema, value)) return false;
+  const [kind, , fields] = value;
   const schemas = FIELD_SCHEMAS.get(kind);
   return fields.every(([key, , fieldValue]) => {
     const [prefix = ''] = key.split('/', 1);
-    return schemas?.get(prefix)?.safeParse(fieldValue).success ?? true;
+    const schema = schemas?.get(prefix);
+    return !schema || z.validate(schema, fieldValue);
   });
 }

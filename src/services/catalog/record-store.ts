@@ -1,25 +1,24 @@
 import { z } from 'zod';
 import type { Ports } from '../../ports';
+import { concatArrays } from '../../utils/arrays';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { Emitter } from '../../utils/emitter';
-import { parseJson } from '../../utils/json';
 import { getOrCreate } from '../../utils/maps';
 import { createId } from '../common/ids';
-import { createTimeSlicer } from '../common/time-slicer';
+import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
+import { EMPTY_SUMMARY, summarizeFile, type FileSummary, type RecordTag } from './file-summary';
 import { decodeFile, type FileView } from './file-view';
 import { LogicalClock } from './logical-clock';
 import type { FileItem } from './model';
-import { PageCache } from './page-cache';
+import { PageCache, type PageContent } from './page-cache';
+import { capturePage, parsePage } from './page-format';
 import { FILE_KIND, mergeFields, serializeRecord, type Field, type IndexRecord } from './record';
 import {
-  decodeFileRow,
-  encodeEntryRow,
-  listTags,
-  RECORD_TAGS,
-  type EntryRow,
+  getEntryJson,
+  setEntryJson,
+  type PageText,
   type RecordEntry,
   type RecordPage,
-  type RecordTag,
 } from './record-entry';
 
 const RECORDS_PER_PAGE = 200;
@@ -30,9 +29,6 @@ const metadataSchema = z.object({
   lastStamp: z.int(),
   storedBytes: z.array(z.tuple([z.string(), z.number()])),
 });
-
-// Validating each row would take longer than the rest of opening the pool.
-const pageSchema = z.tuple([z.string(), z.custom<EntryRow[]>(Array.isArray)]);
 
 /** Holds every record in memory, numbers each change, and saves changed pages to the cache. */
 export class RecordStore {
@@ -48,7 +44,8 @@ export class RecordStore {
 
   private readonly entriesByKind = new Map<string, Map<string, RecordEntry>>();
   private readonly entriesByTag = new Map<RecordTag, Set<RecordEntry>>();
-  private readonly tagsByFileId = new Map<string, RecordTag[]>();
+  /** A pool has few distinct summaries, so files with equal ones share one object. */
+  private readonly summariesByJson = new Map<string, FileSummary>();
   /** The entry of each change since `load`; the last element has the current `sequence`. */
   private readonly changeLog: RecordEntry[] = [];
   private readonly lastPageByKind = new Map<string, RecordPage>();
@@ -72,7 +69,6 @@ export class RecordStore {
     if (this.cacheId !== '') return;
     for (const map of [this.entriesByKind, this.entriesByTag, this.lastPageByKind, this.dirtyPages])
       map.clear();
-    this.tagsByFileId.clear();
     this.pages = [];
     this.totalLength = 0;
 
@@ -85,11 +81,14 @@ export class RecordStore {
       this.storedBytesByAccount = new Map(metadata.storedBytes);
       return;
     }
-    this.cacheId = createId(this.ports.crypto);
-    for (const { id, page, sequence } of this.listEntries()) {
-      this.sequence = Math.max(this.sequence, sequence);
-      if (page.kind === FILE_KIND) this.countStoredBytes(this.readFile(id), 1);
+    this.storedBytesByAccount.clear();
+    for (const kind of this.entriesByKind.keys()) {
+      await this.forEachEntryInSlices(kind, ({ id, sequence }) => {
+        this.sequence = Math.max(this.sequence, sequence);
+        if (kind === FILE_KIND) this.countStoredBytes(this.readFile(id), 1);
+      });
     }
+    this.cacheId = createId(this.ports.crypto);
   }
 
   flush(): Promise<void> {
@@ -100,11 +99,9 @@ export class RecordStore {
     return getOrCreate(this.entriesByKind, kind, () => new Map());
   }
 
-  listEntries(): RecordEntry[] {
-    const all: RecordEntry[] = [];
-    for (const kind of this.entriesByKind.keys())
-      this.forEachEntry(kind, (entry) => all.push(entry));
-    return all;
+  /** Every record as it is now, without copying any. */
+  captureTexts(): PageText[] {
+    return this.pages.map(({ text }) => text);
   }
 
   /** On Hermes, faster than iterating over `getEntries`. */
@@ -127,22 +124,28 @@ export class RecordStore {
     return getOrCreate(this.entriesByTag, tag, () => new Set());
   }
 
-  /** The entries that changed after `sequence`, the least recently changed first. */
+  /** The entry of each change after `sequence`, which must be at least `loadedSequence`. */
   listEntriesSince(sequence: number): RecordEntry[] {
-    const logIndex = sequence - this.loadedSequence;
-    if (logIndex >= 0) {
-      const isLatestChange = (entry: RecordEntry, index: number) =>
-        entry.sequence === sequence + index + 1;
-      return this.changeLog.slice(logIndex).filter(isLatestChange);
-    }
-    return this.listEntries()
-      .filter((entry) => entry.sequence > sequence)
-      .sort((left, right) => left.sequence - right.sequence);
+    return this.changeLog.slice(sequence - this.loadedSequence);
+  }
+
+  /** Visits each entry that has changed after `sequence` once, without blocking the event loop. */
+  forEachEntrySince(sequence: number, visitEntry: (entry: RecordEntry) => void): Promise<void> {
+    const candidates =
+      sequence >= this.loadedSequence
+        ? this.listEntriesSince(sequence)
+        : concatArrays(this.pages.map(({ entries }) => entries));
+    const visitedEntries = new Set<RecordEntry>();
+    return forEachInSlices(this.ports.clock, candidates, (entry) => {
+      if (entry.sequence <= sequence || visitedEntries.has(entry)) return;
+      visitedEntries.add(entry);
+      visitEntry(entry);
+    });
   }
 
   readFields(kind: string, id: string): Field[] {
     const entry = this.getEntries(kind).get(id);
-    return entry ? (JSON.parse(entry.json) as IndexRecord)[2] : [];
+    return entry ? (JSON.parse(getEntryJson(entry)) as IndexRecord)[2] : [];
   }
 
   readFile(fileId: string): FileView {
@@ -156,18 +159,19 @@ export class RecordStore {
     const fields = mergeFields(previousFields, incomingFields);
     const json = serializeRecord([kind, id, fields]);
     const entry = getOrCreate(this.getEntries(kind), id, () => this.createEntry(kind, id));
-    if (entry.json === json) return entry;
+    const previousJson = getEntryJson(entry);
+    if (previousJson === json) return entry;
 
     const previousFile = entry.file;
     const view = kind === FILE_KIND ? decodeFile(id, fields) : null;
-    this.totalLength += json.length - entry.json.length;
-    entry.json = json;
+    this.totalLength += json.length - previousJson.length;
+    setEntryJson(entry, json);
     entry.sequence = ++this.sequence;
     this.changeLog.push(entry);
     this.dirtyPages.add(entry.page);
     if (view) {
       entry.file = view.file;
-      this.setTags(entry, listTags(view));
+      this.setSummary(entry, summarizeFile(view));
       if (previousFile) this.countStoredBytes(decodeFile(id, previousFields), -1);
       this.countStoredBytes(view, 1);
     }
@@ -181,17 +185,16 @@ export class RecordStore {
     return entry;
   }
 
-  private setTags(entry: RecordEntry, tags: RecordTag[]): void {
-    for (const tag of RECORD_TAGS) {
-      if (tags.includes(tag)) this.getTaggedEntries(tag).add(entry);
-      else this.getTaggedEntries(tag).delete(entry);
+  private setSummary(entry: RecordEntry, summary: FileSummary): void {
+    for (const tag of entry.summary.tags) {
+      if (!summary.tags.includes(tag)) this.getTaggedEntries(tag).delete(entry);
     }
-    if (tags.length > 0) this.tagsByFileId.set(entry.id, tags);
-    else this.tagsByFileId.delete(entry.id);
+    entry.summary = getOrCreate(this.summariesByJson, JSON.stringify(summary), () => summary);
+    for (const tag of summary.tags) this.getTaggedEntries(tag).add(entry);
   }
 
   private countStoredBytes(view: FileView, sign: 1 | -1): void {
-    for (const chunk of view.versions.flatMap(({ version }) => version.chunks)) {
+    for (const chunk of concatArrays(view.versions.map(({ version }) => version.chunks))) {
       for (const { accountId } of chunk.replicas) {
         const storedBytes = this.storedBytesByAccount.get(accountId) ?? 0;
         this.storedBytesByAccount.set(accountId, storedBytes + sign * chunk.storedBytes);
@@ -204,62 +207,42 @@ export class RecordStore {
     const lastPage = this.lastPageByKind.get(kind);
     const hasRoom = lastPage !== undefined && lastPage.entries.length < RECORDS_PER_PAGE;
     const page = hasRoom ? lastPage : this.createPage(kind);
-    const entry = { id, json: '', sequence: 0, file: null, page };
+    const index = page.entries.length;
+    const entry = { id, page, index, sequence: 0, file: null, summary: EMPTY_SUMMARY };
     page.entries.push(entry);
     return entry;
   }
 
   private createPage(kind: string): RecordPage {
-    const page = { index: this.pages.length, kind, entries: [] };
+    return this.addPage({ index: this.pages.length, kind, entries: [], text: [] });
+  }
+
+  private addPage(page: RecordPage): RecordPage {
     this.pages.push(page);
-    this.lastPageByKind.set(kind, page);
+    this.lastPageByKind.set(page.kind, page);
     return page;
   }
 
-  /** The records follow one another in `recordsText`, since slicing is much faster than parsing. */
-  private loadPage([rowsJson = '', recordsText = '']: string[]): void {
-    const parsed = pageSchema.safeParse(parseJson(rowsJson));
-    if (!parsed.success) {
+  private loadPage([entriesJson = '', joinedText = '']: string[]): void {
+    const page = parsePage(this.pages.length, entriesJson, joinedText);
+    if (!page) {
       this.dirtyPages.add(this.createPage(FILE_KIND));
       return;
     }
-    const [kind, rows] = parsed.data;
-    const page = this.createPage(kind);
-    const entries = this.getEntries(kind);
-    let file: FileItem | null = null;
-    let offset = 0;
-    rows.forEach((row) => {
-      file = row[3] && decodeFileRow(row[0], row[3], file);
-      const json = recordsText.slice(offset, offset + row[1]);
-      offset += json.length;
-      const entry = { id: row[0], json, sequence: row[2], file, page };
+    this.addPage(page);
+    this.totalLength += joinedText.length;
+    const entries = this.getEntries(page.kind);
+    for (const entry of page.entries) {
       entries.set(entry.id, entry);
-      page.entries.push(entry);
-      if (row[4]) this.setTags(entry, row[4]);
-    });
-    this.totalLength += offset;
-  }
-
-  /** All pages are captured at one instant, so the slow part is left to the returned function. */
-  private capturePage({ index, kind, entries }: RecordPage): [number, () => string[]] {
-    const hasTags = kind === FILE_KIND && this.tagsByFileId.size > 0;
-    const captured = entries.map(({ id, json, sequence, file }) => {
-      const tags = hasTags ? this.tagsByFileId.get(id) : undefined;
-      return { id, json, sequence, file, tags };
-    });
-    const serialize = () => [
-      JSON.stringify([kind, captured.map((entry) => encodeEntryRow(entry, entry.tags))]),
-      // On Hermes, `join` would give a UTF-16 string of twice the size.
-      captured.reduce((text, { json }) => text + json, ''),
-    ];
-    return [index, serialize];
+      for (const tag of entry.summary.tags) this.getTaggedEntries(tag).add(entry);
+    }
   }
 
   private async saveDirtyPages(): Promise<void> {
     const pages = this.dirtyPages;
     if (pages.size === 0) return;
     this.dirtyPages = new Set();
-    const contents = Array.from(pages, (page) => this.capturePage(page));
+    const contents = Array.from(pages, (page): PageContent => [page.index, capturePage(page)]);
     try {
       await this.cache.savePages(contents, {
         cacheId: this.cacheId,

@@ -1,9 +1,10 @@
 import type { Clock } from '../../ports/device';
 import { MAX_FILE_COUNT } from '../common/limits';
-import { sortInSlices } from '../common/sliced-sort';
-import { createTimeSlicer, mapInSlices } from '../common/time-slicer';
+import { createTimeSlicer } from '../common/time-slicer';
 import type { Catalog } from './catalog';
 import { getFileKind } from './file-kind';
+import type { Item } from './items';
+import { sortByKey, sortByKeyInSlices, type KeyOrder, type SortKey } from './key-sort';
 import type { FileItem, Folder } from './model';
 
 export interface SortOrder {
@@ -14,6 +15,7 @@ export interface SortOrder {
 const NON_ASCII = /[^ -~]/;
 /** Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel marks. */
 const COMBINING_MARKS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
+const LETTERS_AND_DIGITS = /[ßæœøłđı\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g;
 /** Letters that Unicode does not decompose. */
 const BASE_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -24,37 +26,42 @@ const BASE_LETTERS: Record<string, string> = {
   đ: 'd',
   ı: 'i',
 };
+const ZERO_CODE = 0x30;
+const NINE_CODE = 0x39;
 /** Arabic, Persian and Devanagari. */
-const ZERO_CODES = [0x0966, 0x06f0, 0x0660];
+const NON_ASCII_ZERO_CODES = [0x0966, 0x06f0, 0x0660];
 
 function toAsciiDigit(digit: string): string {
   const code = digit.charCodeAt(0);
-  return String(code - (ZERO_CODES.find((zeroCode) => zeroCode <= code) ?? code));
+  return String(code - (NON_ASCII_ZERO_CODES.find((zeroCode) => zeroCode <= code) ?? code));
+}
+
+export function isAsciiText(text: string): boolean {
+  return !NON_ASCII.test(text);
 }
 
 /** Removes the differences of case, accents and digit script, for sorting and searching. */
 export function foldText(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  if (isAsciiText(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_MARKS, '')
-    .replace(/[ßæœøłđı]/g, (letter) => BASE_LETTERS[letter] ?? letter)
-    .replace(/[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f]/g, toAsciiDigit);
+    .replace(LETTERS_AND_DIGITS, (character) => BASE_LETTERS[character] ?? toAsciiDigit(character));
 }
-
-const isDigit = (code: number) => code >= 0x30 && code <= 0x39;
 
 /** Puts each number's length before its digits. A regular expression is slower on Hermes. */
 function encodeNumbers(text: string): string {
+  const { length } = text;
   let encoded = '';
   let start = 0;
-  for (let index = 0; index < text.length; index++) {
-    if (!isDigit(text.charCodeAt(index))) continue;
+  for (let index = 0; index < length; index++) {
+    let code = text.charCodeAt(index);
+    if (code > NINE_CODE || code < ZERO_CODE) continue;
     encoded += text.slice(start, index);
-    while (text[index] === '0') index++;
+    while (code === ZERO_CODE) code = text.charCodeAt(++index);
     start = index;
-    while (isDigit(text.charCodeAt(index))) index++;
+    while (code >= ZERO_CODE && code <= NINE_CODE) code = text.charCodeAt(++index);
     encoded += '0' + String.fromCharCode(1 + index - start);
   }
   return encoded + text.slice(start);
@@ -76,76 +83,60 @@ function getNameKey(name: string): string {
   return key;
 }
 
-/** The id gives namesakes a fixed order. */
-function getItemKey({ name, id }: FileItem | Folder): string {
-  return getNameKey(name) + '\0\0' + id;
+/** Breaks every tie. The id gives namesakes a fixed order. */
+function isNameBefore(left: Item, right: Item): boolean {
+  const leftKey = getNameKey(left.name);
+  const rightKey = getNameKey(right.name);
+  return leftKey === rightKey ? left.id < right.id : leftKey < rightKey;
 }
 
-/** Gives every time and size, also a negative one, the same number of digits. */
-const NUMBER_KEY_OFFSET = 2 ** 52 + 2 ** 51;
-const KEY_RADIX = 32;
-
-function getNumberKey(value: number): string {
-  return (value + NUMBER_KEY_OFFSET).toString(KEY_RADIX);
-}
-
-/** Ties are ordered by name. */
-export function getFileSortKey(file: FileItem, sortField: SortOrder['sortField']): string {
-  if (sortField === 'date') return getNumberKey(file.modifiedAt) + getItemKey(file);
-  if (sortField === 'size') return getNumberKey(file.sizeBytes) + getItemKey(file);
-  if (sortField === 'type') return getFileKind(file.mime) + file.mime + '\0' + getItemKey(file);
-  return getItemKey(file);
-}
-
-/** Hermes sorts plain strings without calling back, so each key ends in its item's index. */
-function appendIndex(key: string, index: number): string {
-  return key + '\0' + index.toString(KEY_RADIX);
-}
-
-function findItemByKey<T>(items: readonly T[], key: string): T {
-  return items[parseInt(key.slice(key.lastIndexOf('\0') + 1), KEY_RADIX)] as T;
-}
-
-const KEY_ORDER = {
-  sortRun: (keys: string[]) => keys.sort(),
-  isBefore: (left: string, right: string) => left < right,
+const FILE_KEY_GETTERS: Record<SortOrder['sortField'], (file: FileItem) => SortKey> = {
+  name: (file) => getNameKey(file.name),
+  date: (file) => file.modifiedAt,
+  size: (file) => file.sizeBytes,
+  type: (file) => getFileKind(file.mime) + file.mime + '\0' + getNameKey(file.name),
 };
 
-function sortByKey<T>(items: readonly T[], order: SortOrder, getKey: (item: T) => string): T[] {
-  const keys = items.map((item, index) => appendIndex(getKey(item), index));
-  const sorted = keys.sort().map((key) => findItemByKey(items, key));
-  return order.sortDescending ? sorted.reverse() : sorted;
+/** The comparison that `sortFiles` makes, for two different files. */
+export function isFileBefore(left: FileItem, right: FileItem, order: SortOrder): boolean {
+  const getKey = FILE_KEY_GETTERS[order.sortField];
+  const leftKey = getKey(left);
+  const rightKey = getKey(right);
+  const isLower = leftKey === rightKey ? isNameBefore(left, right) : leftKey < rightKey;
+  return isLower !== order.sortDescending;
+}
+
+function getFileOrder({ sortField, sortDescending }: SortOrder): KeyOrder<FileItem> {
+  const getKey = FILE_KEY_GETTERS[sortField];
+  return { getKey, isTieBefore: isNameBefore, isDescending: sortDescending };
 }
 
 /** Returns a new array. */
 export function sortFiles(files: readonly FileItem[], order: SortOrder): FileItem[] {
-  return sortByKey(files, order, (file) => getFileSortKey(file, order.sortField));
+  return sortByKey(files, getFileOrder(order));
 }
 
 /** Like `sortFiles`, but does not block the event loop. */
-export async function sortFilesInSlices(
+export function sortFilesInSlices(
   clock: Clock,
   files: readonly FileItem[],
   order: SortOrder,
 ): Promise<FileItem[]> {
-  const yieldIfDue = createTimeSlicer(clock);
-  const createKey = (file: FileItem, index: number) =>
-    appendIndex(getFileSortKey(file, order.sortField), index);
-  const keys = await mapInSlices(files, createKey, yieldIfDue);
-  const sortedKeys = await sortInSlices(keys, KEY_ORDER, yieldIfDue);
-  const sorted = await mapInSlices(sortedKeys, (key) => findItemByKey(files, key), yieldIfDue);
-  return order.sortDescending ? sorted.reverse() : sorted;
+  return sortByKeyInSlices(files, getFileOrder(order), createTimeSlicer(clock));
 }
 
 export function listSortedSubfolders(
   catalog: Catalog,
   folderId: string,
-  order: SortOrder,
+  { sortField, sortDescending }: SortOrder,
 ): Folder[] {
-  return sortByKey(catalog.tree.listSubfolders(folderId), order, (folder) => {
-    if (order.sortField === 'date') return getNumberKey(folder.createdAt) + getItemKey(folder);
-    if (order.sortField !== 'size') return getItemKey(folder);
-    return getNumberKey(catalog.getFolderStats(folder.id).sizeBytes) + getItemKey(folder);
+  return sortByKey<Folder>(catalog.tree.listSubfolders(folderId), {
+    getKey({ id, name, createdAt }) {
+      if (sortField === 'date') return createdAt;
+      return sortField === 'size' ? catalog.getFolderStats(id).sizeBytes : getNameKey(name);
+    },
+    isTieBefore: isNameBefore,
+    isDescending: sortDescending,
   });
 }
 

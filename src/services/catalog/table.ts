@@ -40,6 +40,11 @@ export class Table<T extends object> {
     return row ?? undefined;
   }
 
+  /** For a large table: parses the rows without blocking, which `listRows` would otherwise do. */
+  loadRows(): Promise<void> {
+    return this.records.forEachEntryInSlices(this.kind, ({ id }) => this.getRow(id));
+  }
+
   /** Sorted by id, so that every device lists the same order. */
   listRows(): Row<T>[] {
     this.rows ??= Array.from(this.records.getEntries(this.kind).keys())

@@ -1,6 +1,7 @@
 import type { Catalog } from './catalog';
 import { createTombstone } from './file-fields';
 import { getParentId, listFolderTree } from './folders';
+import { sortByKey } from './key-sort';
 import { ROOT_FOLDER_ID, type FileItem, type Folder, type ItemRef } from './model';
 import { FILE_KIND, FOLDER_KIND, INITIAL_STAMP, type Field } from './record';
 
@@ -19,12 +20,10 @@ export function listTrash(catalog: Catalog): TrashItem[] {
     const { sizeBytes } = catalog.getFolderStats(id);
     items.push({ type: 'folder', id, name, trashedAt, sizeBytes });
   });
-  catalog.records.forEachEntry(FILE_KIND, ({ file }) => {
-    if (!file || file.trashedAt === null) return;
-    const { id, name, trashedAt, sizeBytes } = file;
-    items.push({ type: 'file', id, name, trashedAt, sizeBytes });
-  });
-  return items.sort((left, right) => right.trashedAt - left.trashedAt);
+  for (const { id, name, trashedAt, sizeBytes } of catalog.listTaggedFiles('trashed')) {
+    if (trashedAt !== null) items.push({ type: 'file', id, name, trashedAt, sizeBytes });
+  }
+  return sortByKey(items, { getKey: ({ trashedAt }) => -trashedAt });
 }
 
 export function trashItems(catalog: Catalog, refs: ItemRef[]): Promise<void> {

@@ -1,4 +1,5 @@
 import { throwIfAborted } from '../../utils/async';
+import { collectFileSizes } from '../catalog/queries';
 import { ignoreExpectedError } from '../common/errors';
 import { createTimeSlicer } from '../common/time-slicer';
 import type { DeviceFilesContext } from '../device-files/context';
@@ -15,18 +16,18 @@ interface SearchOptions {
 
 /** Hashes the file into the ledger, unless it is there already or no pool file has its size. */
 async function hashIfPossibleMatch(
-  { ports, catalog, ledger }: DeviceFilesContext,
+  { ports, ledger }: DeviceFilesContext,
   file: DeviceFile,
+  poolSizes: ReadonlySet<number>,
   signal: AbortSignal,
 ): Promise<void> {
-  const hasSizeMatch = (sizeBytes: number) => catalog.findFilesBySize(sizeBytes).length > 0;
   const entry = ledger.getCurrentEntry(file);
   const knownSize = file.type === 'file' ? file.sizeBytes : (entry?.sizeBytes ?? null);
-  if (entry?.contents.length || (knownSize !== null && !hasSizeMatch(knownSize))) return;
+  if (entry?.contents.length || (knownSize !== null && !poolSizes.has(knownSize))) return;
 
   await withOpenFile(ports, file, async ({ resources, incompleteReason }) => {
     const sizeBytes = resources[0]?.sizeBytes ?? 0;
-    const contents = hasSizeMatch(sizeBytes) ? await hashResources(ports, resources, signal) : [];
+    const contents = poolSizes.has(sizeBytes) ? await hashResources(ports, resources, signal) : [];
     ledger.recordFile(file, {
       sizeBytes,
       contents,
@@ -63,6 +64,7 @@ export async function findLocalCopies(
   if (catalog.getTotals().fileCount === 0) return [];
   await ledger.ensureLoaded();
   await catalog.prepareLookups();
+  const poolSizes = await collectFileSizes(catalog);
   const sources: DeviceSource[] = [
     { type: 'media', collection: 'all' },
     ...directoryUris.map((uri) => ({ type: 'directory' as const, uri })),
@@ -76,7 +78,7 @@ export async function findLocalCopies(
   for (const [index, file] of files.entries()) {
     await yieldIfDue();
     throwIfAborted(signal);
-    await hashIfPossibleMatch(context, file, signal).catch(ignoreExpectedError(ports));
+    await hashIfPossibleMatch(context, file, poolSizes, signal).catch(ignoreExpectedError(ports));
     const copy = matchLocalCopy(context, file);
     if (copy) {
       const identity = `${copy.poolFiles[0]?.sha256}/${file.name}`;

@@ -3,11 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../../ports/device';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { createThrottle } from '../../utils/throttle';
-import { FileScan, mentionsAnyAccount, type FileGroup } from '../catalog/file-scan';
+import { FileScan, groupLiveFilesBySummary, type FileGroup } from '../catalog/file-scan';
+import { mayLackReplicas, type FileSummary } from '../catalog/file-summary';
 import type { FileItem } from '../catalog/model';
 import { createPersistedStore } from '../common/persisted-store';
 import type { Core, Service } from '../core';
-import { listHolderIds, listRemovedAccountIds } from './chunks';
+import { listRemovedAccountIds } from './chunks';
 import { assessFile, type FileAssessment, type FileCondition } from './file-condition';
 
 const MIN_REFRESH_DELAY_MS = 250;
@@ -35,6 +36,14 @@ interface RedundancyState {
   filesByCondition: Map<FileCondition, FileGroup>;
 }
 
+/** The accounts that are the only holder of some chunk of the current version. */
+function listSoleHolderIds({ holderGroups }: FileSummary, removedAccountIds: string[]): string[] {
+  const accountIds = holderGroups
+    .map((holderIds) => holderIds.filter((id) => !removedAccountIds.includes(id)))
+    .flatMap((holderIds) => (holderIds.length === 1 ? holderIds : []));
+  return [...new Set(accountIds)];
+}
+
 /** Knows, from the catalog alone, which files lack replicas and which depend on one account. */
 export class RedundancyMonitor implements Service {
   readonly store = createStore<RedundancyState>(() => ({
@@ -43,7 +52,6 @@ export class RedundancyMonitor implements Service {
   }));
   readonly assessments: FileScan<FileAssessment>;
 
-  private readonly soleHolderIds: FileScan<string[]>;
   private readonly saved;
   private readonly refreshTask = new CoalescedTask(() => this.updateStore());
   private readonly alertThrottle = createThrottle(() => this.alertIfWorse(), ALERT_DELAY_MS);
@@ -52,24 +60,11 @@ export class RedundancyMonitor implements Service {
 
   constructor(private readonly core: Core) {
     const { catalog, accounts, ports } = core;
-    const listAccountIds = () => listRemovedAccountIds(accounts);
     this.saved = createPersistedStore(ports.keyValue, 'redundancy', savedSchema);
     this.assessments = new FileScan(catalog, {
-      listAccountIds,
-      isCandidate: (entry, removedIds) =>
-        catalog.records.getTaggedEntries('degraded').has(entry) ||
-        mentionsAnyAccount(entry, removedIds),
+      listAccountIds: () => listRemovedAccountIds(accounts),
+      isCandidate: mayLackReplicas,
       deriveValue: assessFile,
-    });
-    this.soleHolderIds = new FileScan(catalog, {
-      listAccountIds,
-      isCandidate: () => true,
-      deriveValue: (_fileId, [{ chunks }], removedIds) => {
-        const accountIds = chunks
-          .map((chunk) => listHolderIds(chunk, removedIds))
-          .flatMap((holderIds) => (holderIds.length === 1 ? holderIds : []));
-        return accountIds.length > 0 ? [...new Set(accountIds)] : null;
-      },
     });
   }
 
@@ -105,7 +100,10 @@ export class RedundancyMonitor implements Service {
 
   /** By account id. An account on which no file depends has no entry. */
   async computeExposure(): Promise<Map<string, Exposure>> {
-    const groups = await this.soleHolderIds.groupLiveFiles((accountIds) => accountIds);
+    const removedAccountIds = listRemovedAccountIds(this.core.accounts);
+    const groups = await groupLiveFilesBySummary(this.core.catalog, (summary) =>
+      listSoleHolderIds(summary, removedAccountIds),
+    );
     await this.assessments.refreshValues();
     const lacksReplicas = ({ id }: FileItem) =>
       (this.assessments.values.get(id)?.condition ?? 'healthy') !== 'healthy';

@@ -11,7 +11,7 @@ import { listHolderIds, listRemovedAccountIds } from './chunks';
 export async function findFilesBelowCopies({ catalog, ports }: Core, copies: number) {
   const group: FileGroup = { files: [], sizeBytes: 0 };
   await forEachInSlices(ports.clock, listLiveFiles(catalog), (file) => {
-    const addedCount = copies - (catalog.getVersions(file.id)[0]?.requiredCopies ?? copies);
+    const addedCount = copies - catalog.getSummary(file.id).requiredCopies;
     if (addedCount <= 0) return;
     group.files.push(file);
     group.sizeBytes += addedCount * file.sizeBytes;

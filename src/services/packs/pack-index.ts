@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { CoalescedTask } from '../../utils/coalesced-task';
 import type { Catalog } from '../catalog/catalog';
 import { purgeItems } from '../catalog/trash-bin';
 import { createTimeSlicer } from '../common/time-slicer';
+import { PackNumbers } from './pack-numbers';
 
 /** 64 bits keep the index small and make a collision among 250,000 files negligible. */
 const KEY_LENGTH = 16;
@@ -11,7 +13,7 @@ const packRowSchema = z.object({ generation: z.number(), keys: z.string() });
 interface PackList {
   /** The index of each pack in `listPackIds`. */
   ranksByPackId: Map<string, number>;
-  /** The packs whose keys are not in `packIdsByKey` yet, the latest last. */
+  /** The packs whose keys are not in `packNumbers` yet, the latest first. */
   unreadPackIds: string[];
 }
 
@@ -27,8 +29,10 @@ export class PackIndex {
   readonly changes;
   private readonly table;
   /** A pack never changes, so its keys are read once. Lookups skip the packs that were removed. */
-  private readonly packIdsByKey = new Map<string, readonly string[]>();
-  private readonly readPackIds = new Set<string>();
+  private readonly packNumbers = new PackNumbers();
+  /** By pack number. */
+  private readonly readPackIds: string[] = [];
+  private readonly readTask = new CoalescedTask(() => this.readPacksInSlices());
   /** Null after a change. */
   private packList: PackList | null = null;
 
@@ -43,6 +47,10 @@ export class PackIndex {
     catalog.changes.subscribe(({ fileIds }) => {
       if (fileIds.some((id) => id.startsWith(`${kind}-`) && this.hasPack(id))) this.changes.emit();
     });
+  }
+
+  load(): Promise<void> {
+    return this.table.loadRows();
   }
 
   hasPack(packId: string): boolean {
@@ -71,24 +79,25 @@ export class PackIndex {
     return keys;
   }
 
-  /** Await this before a lookup, which otherwise reads the keys of every new pack in one pass. */
-  async prepareLookups(): Promise<void> {
-    const yieldIfDue = createTimeSlicer(this.catalog.ports.clock);
-    while (this.readNextPack()) await yieldIfDue();
+  /** Await this before many lookups, each of which otherwise scans the keys of every unread pack. */
+  prepareLookups(): Promise<void> {
+    return this.readTask.requestRun();
   }
 
-  /** Reads the latest packs first, so that a recent value is found without `prepareLookups`. */
   hasKey(key: string): boolean {
-    while (this.findReadPackId(key) === undefined) {
-      if (!this.readNextPack()) return false;
-    }
-    return true;
+    return this.findPackId(key) !== undefined;
   }
 
   /** Of several packs that hold `key`, the last one supersedes the others. */
   findPackId(key: string): string | undefined {
-    for (const packId of this.getPackList().unreadPackIds.splice(0)) this.readPack(packId);
-    return this.findReadPackId(key);
+    const { ranksByPackId } = this.getPackList();
+    let lastPackId = this.findUnreadPackId(key);
+    const getRank = (packId = '') => ranksByPackId.get(packId) ?? -1;
+    for (const packNumber of this.packNumbers.findNumbers(key)) {
+      const packId = this.readPackIds[packNumber];
+      if (getRank(packId) > getRank(lastPackId)) lastPackId = packId;
+    }
+    return lastPackId;
   }
 
   /** Idempotent. The new pack supersedes every pack that this device knows. */
@@ -110,39 +119,36 @@ export class PackIndex {
   private getPackList(): PackList {
     if (this.packList) return this.packList;
     const packIds = this.listPackIds();
+    const readPackIds = new Set(this.readPackIds);
     this.packList = {
       ranksByPackId: new Map(packIds.map((id, rank) => [id, rank])),
-      unreadPackIds: packIds.filter((id) => !this.readPackIds.has(id)),
+      unreadPackIds: packIds.filter((id) => !readPackIds.has(id)).reverse(),
     };
     return this.packList;
+  }
+
+  /** Also starts to read the unread packs, so that later lookups need no scan. */
+  private findUnreadPackId(key: string): string | undefined {
+    const { unreadPackIds } = this.getPackList();
+    if (unreadPackIds.length === 0) return undefined;
+    const packId = unreadPackIds.find(
+      (id) => this.table.getRow(id)?.keys.includes(key) && this.listKeys(id).includes(key),
+    );
+    this.prepareLookups().catch(this.catalog.ports.reportCrash);
+    return packId;
+  }
+
+  private async readPacksInSlices(): Promise<void> {
+    const yieldIfDue = createTimeSlicer(this.catalog.ports.clock);
+    while (this.readNextPack()) await yieldIfDue();
   }
 
   /** Returns false if every pack has been read. */
   private readNextPack(): boolean {
     const packId = this.getPackList().unreadPackIds.pop();
-    if (packId !== undefined) this.readPack(packId);
-    return packId !== undefined;
-  }
-
-  private readPack(packId: string): void {
-    // The keys that no other pack holds share this array.
-    const packIds = [packId];
-    for (const key of this.listKeys(packId)) {
-      this.packIdsByKey.set(key, this.packIdsByKey.get(key)?.concat(packId) ?? packIds);
-    }
-    this.readPackIds.add(packId);
-  }
-
-  private findReadPackId(key: string): string | undefined {
-    const { ranksByPackId } = this.getPackList();
-    let lastPackId: string | undefined;
-    let lastRank = -1;
-    for (const packId of this.packIdsByKey.get(key) ?? []) {
-      const rank = ranksByPackId.get(packId) ?? -1;
-      if (rank <= lastRank) continue;
-      lastPackId = packId;
-      lastRank = rank;
-    }
-    return lastPackId;
+    if (packId === undefined) return false;
+    const packNumber = this.readPackIds.push(packId) - 1;
+    for (const key of this.listKeys(packId)) this.packNumbers.addKey(key, packNumber);
+    return true;
   }
 }

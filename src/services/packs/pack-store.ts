@@ -76,6 +76,7 @@ export class PackStore implements Service {
     await Promise.all([this.pendingValues.load(), this.cache.load()]).catch(
       this.core.ports.reportCrash,
     );
+    await this.index.load();
     this.resumedUploadIds = this.packTransfers.listUploadIds();
   }
 
@@ -111,7 +112,7 @@ export class PackStore implements Service {
     await Promise.race([this.flush(), sleep(BACKGROUND_FLUSH_TIMEOUT_MS, signal)]);
   }
 
-  /** Without this, the first `hasValue` that finds nothing reads every pack's keys in one pass. */
+  /** Await this before calling `hasValue` for many files. */
   prepareLookups(): Promise<void> {
     return this.index.prepareLookups();
   }

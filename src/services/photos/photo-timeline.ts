@@ -2,8 +2,10 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { getOrCreate } from '../../utils/maps';
-import { listFolderTree } from '../catalog/folders';
-import { ROOT_FOLDER_ID, type FileItem } from '../catalog/model';
+import { getFileTime } from '../catalog/file-time';
+import { sortByKeyInSlices, type KeyOrder } from '../catalog/key-sort';
+import type { FileItem } from '../catalog/model';
+import { listLiveFiles } from '../catalog/queries';
 import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Core, Service } from '../core';
 import { getMediaKind } from './media-kind';
@@ -16,10 +18,6 @@ export interface PhotoDay {
   videoCount: number;
 }
 
-function getTimelineTime(file: FileItem): number {
-  return file.capturedAt ?? file.modifiedAt;
-}
-
 /** The calendar day of `time` as a `PhotoDay.date`. The offset defaults to this device's. */
 export function getCalendarDate(time: number, offsetMinutes: number | null = null): number {
   const offsetMs = (offsetMinutes ?? -new Date(time).getTimezoneOffset()) * millisecondsInMinute;
@@ -28,15 +26,16 @@ export function getCalendarDate(time: number, offsetMinutes: number | null = nul
 
 /** The day at the place of capture, whatever the time zone of the device that shows it. */
 export function getCaptureDate(file: FileItem): number {
-  return getCalendarDate(getTimelineTime(file), file.captureOffsetMinutes);
+  return getCalendarDate(getFileTime(file), file.captureOffsetMinutes);
 }
 
-function createDay(date: number, files: FileItem[]): PhotoDay {
+const LATEST_FIRST: KeyOrder<FileItem> = {
+  getKey: (file) => -getFileTime(file),
   // The shots of a burst share their second, and their names are numbered.
-  files.sort(
-    (left, right) =>
-      getTimelineTime(right) - getTimelineTime(left) || (left.name < right.name ? 1 : -1),
-  );
+  isTieBefore: (left, right) => left.name > right.name,
+};
+
+function createDay(date: number, files: FileItem[]): PhotoDay {
   return { date, files, videoCount: files.filter((file) => getMediaKind(file) === 'video').length };
 }
 
@@ -91,20 +90,22 @@ export class PhotoTimeline implements Service {
     } else {
       this.daysByDate.clear();
       this.datesByFileId.clear();
-      for (const folder of listFolderTree(catalog, ROOT_FOLDER_ID)) {
-        await yieldIfDue();
-        await forEachInSlices(ports.clock, catalog.listFiles(folder.id), addFile);
-      }
+      await forEachInSlices(ports.clock, listLiveFiles(catalog), addFile);
     }
 
     for (const [date, addedFiles] of addedFilesByDate) {
       await yieldIfDue();
       const previousFiles = this.daysByDate.get(date)?.files ?? [];
-      const files = previousFiles.filter(({ id }) => !changedFileIds?.has(id)).concat(addedFiles);
+      const keptFiles = previousFiles.filter(({ id }) => !changedFileIds?.has(id));
+      const files = await sortByKeyInSlices(keptFiles.concat(addedFiles), LATEST_FIRST, yieldIfDue);
       if (files.length > 0) this.daysByDate.set(date, createDay(date, files));
       else this.daysByDate.delete(date);
     }
-    const days = [...this.daysByDate.values()].sort((left, right) => right.date - left.date);
+    const days = await sortByKeyInSlices(
+      [...this.daysByDate.values()],
+      { getKey: ({ date }) => -date },
+      yieldIfDue,
+    );
     this.store.setState({ days });
   }
 }

@@ -132,11 +132,11 @@ export class AccountIndex {
 
   async writeFile(
     type: IndexFileType,
-    text: string,
+    body: Uint8Array,
     { shouldReadBack = false, ...content }: FileContent & { shouldReadBack?: boolean } = {},
   ): Promise<RemoteObject> {
     if (type !== 'keys' && !this.hasWriteKey()) throw new EngineError('poolNotReady');
-    const { name, bytes } = this.directory.encodeFile(type, text);
+    const { name, bytes } = this.directory.encodeFile(type, body);
     this.pendingNames.add(name);
     try {
       const object = await this.directory.writeBytes(name, bytes);

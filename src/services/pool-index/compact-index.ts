@@ -1,3 +1,4 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { RemoteObject } from '../../ports/storage';
 import { KIB, MIB } from '../../utils/bytes';
 import { forEachConcurrently } from '../../utils/concurrency';
@@ -6,12 +7,12 @@ import { MAX_INDEX_PAGE_BYTES } from '../common/limits';
 import type { AccountIndex } from './account-index';
 import { INDEX_REQUEST_CONCURRENCY, QUARANTINE_PREFIX } from './index-directory';
 import { getFileType, isPlaintextName } from './index-file';
-import { joinLines, splitIntoPages } from './record-pages';
+import { encodeLines, iterateLines, splitIntoPages } from './record-pages';
 
 /** A file that reads as damaged for less time than this may be another device's running upload. */
 export const DAMAGE_GRACE_PERIOD_MS = 2 * 60_000;
 const MIN_FOLD_FILE_COUNT = 64;
-const MAX_FOLD_FILE_COUNT = 600;
+export const MAX_FOLD_FILE_COUNT = 600;
 /** A larger snapshot is written only on Wi-Fi and in the foreground, where it has time to finish. */
 const SMALL_SNAPSHOT_BYTES = 2 * MIB;
 
@@ -27,7 +28,7 @@ function deleteObjects(index: AccountIndex, objects: RemoteObject[]): Promise<vo
 
 /** Replaces damaged files that cannot be kept, so that the orphan sweep still knows of the damage. */
 async function writeDamageMarker({ directory }: AccountIndex): Promise<void> {
-  const { name, bytes } = directory.encodeFile('changes', '');
+  const { name, bytes } = directory.encodeFile('changes', new Uint8Array());
   await directory.writeBytes(QUARANTINE_PREFIX + name, bytes);
 }
 
@@ -74,21 +75,24 @@ async function writeSnapshot(
   absorbedFiles: RemoteObject[],
   shouldReadBack: boolean,
 ): Promise<void> {
+  const { catalog, ports } = index.deps;
   const pageFiles: RemoteObject[] = [];
   try {
-    for (const { lines } of splitIntoPages(index.deps.catalog.records.listEntries())) {
-      pageFiles.push(await index.writeFile('page', joinLines(lines), { shouldReadBack }));
+    for (const lines of splitIntoPages(iterateLines(catalog.records.captureTexts()))) {
+      const body = await encodeLines(ports.clock, lines);
+      pageFiles.push(await index.writeFile('page', body, { shouldReadBack }));
     }
   } catch (error) {
     for (const { name } of pageFiles) index.mergedFiles.delete(name);
-    await deleteObjects(index, pageFiles).catch(ignoreExpectedError(index.deps.ports));
+    await deleteObjects(index, pageFiles).catch(ignoreExpectedError(ports));
     throw error;
   }
   const snapshot = {
     pages: pageFiles.map(({ name }) => name),
     absorbed: absorbedFiles.map(({ name }) => name),
   };
-  await index.writeFile('snapshot', JSON.stringify(snapshot), { snapshot, shouldReadBack });
+  const body = utf8ToBytes(JSON.stringify(snapshot));
+  await index.writeFile('snapshot', body, { snapshot, shouldReadBack });
   await index.save();
 }
 

@@ -1,15 +1,15 @@
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { base64 } from '@scure/base';
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { lightFormat } from 'date-fns/lightFormat';
-import { yieldToEventLoop } from '../../utils/async';
 import { KIB } from '../../utils/bytes';
 import { EngineError } from '../common/errors';
 import { createId } from '../common/ids';
+import { createTimeSlicer } from '../common/time-slicer';
 import { encryptMessage } from '../encryption/frames';
 import type { IndexDependencies } from './index-dependencies';
 import { FORMAT_VERSION } from './index-file';
 import type { PoolIndex } from './pool-index';
-import { joinLines, splitIntoPages } from './record-pages';
+import { encodeLines, iterateLines, splitIntoPages } from './record-pages';
 
 export const EXPORT_FORMAT = 'tarn-export';
 const EXPORT_DIRECTORY = 'export';
@@ -29,8 +29,14 @@ export async function exportIndex({
   const key = keyring.getIndexKey();
   if (poolId === null) throw new EngineError('poolNotReady');
   const { keyFile } = keyring.store.getState();
-  const pages = splitIntoPages(catalog.records.listEntries(), PAGE_LENGTH);
-  const lineCount = key ? pages.length : pages.reduce((sum, page) => sum + page.lines.length, 0);
+  const texts = catalog.records.captureTexts();
+  const iteratePages = () => splitIntoPages(iterateLines(texts), PAGE_LENGTH);
+  const yieldIfDue = createTimeSlicer(ports.clock);
+  let lineCount = 0;
+  for (const lines of iteratePages()) {
+    await yieldIfDue();
+    lineCount += key ? 1 : lines.length;
+  }
   const exportId = createId(ports.crypto);
   const headerLine = JSON.stringify({
     format: EXPORT_FORMAT,
@@ -48,24 +54,20 @@ export async function exportIndex({
   const hasher = ports.crypto.createHasher('sha256');
   let offset = 0;
   const appendLines = async (lines: string[]) => {
-    const bytes = utf8ToBytes(joinLines(lines));
+    const bytes = await encodeLines(ports.clock, lines);
     await ports.files.writeBytes(uri, offset, bytes);
     offset += bytes.length;
     return bytes;
   };
 
   hasher.update(await appendLines([headerLine]));
-  for (const [lineIndex, { lines }] of pages.entries()) {
-    if (lineIndex > 0) await yieldToEventLoop();
+  let pageIndex = 0;
+  for (const lines of iteratePages()) {
+    await yieldIfDue();
+    const context = getLineContext(headerLine, pageIndex++);
     const message =
-      key &&
-      encryptMessage(
-        ports.crypto,
-        key.key,
-        getLineContext(headerLine, lineIndex),
-        utf8ToBytes(joinLines(lines)),
-      );
-    hasher.update(await appendLines(message ? [base64.encode(message)] : lines));
+      key && encryptMessage(ports.crypto, key.key, context, await encodeLines(ports.clock, lines));
+    hasher.update(await appendLines(message ? [toBase64(message)] : lines));
   }
   await appendLines([createTrailerLine(hasher.digest())]);
   return { uri, name, mime: 'text/plain' };

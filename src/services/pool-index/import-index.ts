@@ -1,6 +1,6 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { bytesToUtf8 } from '@noble/ciphers/utils.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { base64 } from '@scure/base';
 import { z } from 'zod';
 import type { Ports } from '../../ports';
 import { MIB } from '../../utils/bytes';
@@ -9,6 +9,7 @@ import { FILE_KIND, type IndexRecord } from '../catalog/record';
 import { isValidRecord } from '../catalog/record-schema';
 import { EngineError } from '../common/errors';
 import { MAX_FILE_COUNT } from '../common/limits';
+import { createTimeSlicer } from '../common/time-slicer';
 import { decryptMessage } from '../encryption/frames';
 import { keyFileSchema } from '../encryption/keyring-file';
 import {
@@ -20,11 +21,11 @@ import {
 import { assertSupportedFormat, FORMAT_VERSION } from './index-file';
 import { LineReader } from './line-reader';
 import { POOL_ID_PATTERN } from './pool-discovery';
-import { parseRecords } from './record-pages';
+import { parseLines } from './record-pages';
 
 const MAX_EXPORT_BYTES = 512 * MIB;
 const SIGNATURE = `{"format":"${EXPORT_FORMAT}"`;
-const RECORDS_PER_MERGE = 100;
+const RECORDS_PER_MERGE = 25;
 
 const headerSchema = z.object({
   version: z.literal(FORMAT_VERSION),
@@ -67,12 +68,13 @@ async function parseLine(
   }
   const message = decodeBase64(line);
   const plaintext = message && decryptMessage(ports.crypto, key, context, message);
-  return plaintext && parseRecords(plaintext);
+  const lines = plaintext && (await parseLines(ports.clock, plaintext));
+  return lines && lines.map(({ record }) => record);
 }
 
 function decodeBase64(text: string): Uint8Array | null {
   try {
-    return base64.decode(text);
+    return fromBase64(text, { padding: true });
   } catch {
     return null;
   }
@@ -87,6 +89,7 @@ async function readRecords(
 ): Promise<void> {
   const { reader, header, headerLine } = await openExport(ports, uri);
   const hasher = ports.crypto.createHasher('sha256').update(utf8ToBytes(`${headerLine}\n`));
+  const yieldIfDue = createTimeSlicer(ports.clock);
   let batch: IndexRecord[] = [];
   for (let lineIndex = 0; lineIndex < header.lineCount; lineIndex++) {
     const line = (await reader.readLine()) ?? '';
@@ -94,7 +97,9 @@ async function readRecords(
     if (!records) throw await createLineError(reader);
     hasher.update(utf8ToBytes(`${line}\n`));
     batch = batch.concat(records);
-    if (batch.length >= RECORDS_PER_MERGE) onRecords(batch.splice(0));
+    if (batch.length < RECORDS_PER_MERGE) continue;
+    await yieldIfDue();
+    onRecords(batch.splice(0));
   }
   const trailerLine = (await reader.readLine()) ?? '';
   const expectedLine = createTrailerLine(hasher.digest());

@@ -68,14 +68,14 @@ export class IndexDirectory {
     return file && decryptBody(this.deps.ports.crypto, this.deps.keyring, file);
   }
 
-  /** Encrypts `text` if the pool has a password. Throws while that password is needed. */
-  encodeFile(type: IndexFileType, text: string): { name: string; bytes: Uint8Array } {
+  /** Encrypts `body` if the pool has a password. Throws while that password is needed. */
+  encodeFile(type: IndexFileType, body: Uint8Array): { name: string; bytes: Uint8Array } {
     const { ports, catalog, keyring } = this.deps;
     const key = type === 'keys' ? null : keyring.getIndexKey();
     const name = createFileName(ports.crypto, type, key);
     return {
       name,
-      bytes: encodeIndexFile(ports.crypto, { name, hasFiles: catalog.hasFiles(), key }, text),
+      bytes: encodeIndexFile(ports.crypto, { name, hasFiles: catalog.hasFiles(), key }, body),
     };
   }
 

@@ -71,7 +71,7 @@ function splitFirstLine(bytes: Uint8Array): [line: string, rest: Uint8Array] {
 export function encodeIndexFile(
   crypto: CryptoPrimitives,
   { name, hasFiles, key }: { name: string; hasFiles: boolean; key: PoolKey | null },
-  text: string,
+  plaintext: Uint8Array,
 ): Uint8Array {
   const headerLine = JSON.stringify({
     version: FORMAT_VERSION,
@@ -79,7 +79,6 @@ export function encodeIndexFile(
     hasFiles,
     keyId: key?.id ?? null,
   });
-  const plaintext = utf8ToBytes(text);
   const body = key ? encryptMessage(crypto, key.key, headerLine, plaintext) : plaintext;
   const content = concatBytes(utf8ToBytes(`${headerLine}\n`), body);
   return concatBytes(utf8ToBytes(`${createChecksumLine(crypto, content)}\n`), content);

@@ -1,4 +1,4 @@
-import { bytesToUtf8 } from '@noble/ciphers/utils.js';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { FileSystem } from '../../ports/file-system';
 import { yieldToEventLoop } from '../../utils/async';
@@ -23,7 +23,7 @@ export class LineReader {
   /** The next non-blank line, trimmed of any byte order mark and carriage return, or null at the end. */
   async readLine(): Promise<string | null> {
     while (this.block.length > 0 || this.offset < this.sizeBytes) {
-      const line = bytesToUtf8(await this.readLineBytes()).trim();
+      const line = utf8toStringLoose(await this.readLineBytes()).trim();
       if (line !== '') return line;
     }
     return null;

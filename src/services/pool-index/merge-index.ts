@@ -3,7 +3,7 @@ import type { RemoteObject } from '../../ports/storage';
 import { throwIfAborted } from '../../utils/async';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { parseJson } from '../../utils/json';
-import { serializeRecord, type IndexRecord } from '../catalog/record';
+import { getEntryJson } from '../catalog/record-entry';
 import { EngineError } from '../common/errors';
 import { keyFileSchema, type KeyFile } from '../encryption/keyring-file';
 import {
@@ -14,19 +14,19 @@ import {
 } from './account-index';
 import { INDEX_REQUEST_CONCURRENCY } from './index-directory';
 import { getFileType, isEncryptedName, isPlaintextName, type IndexFileType } from './index-file';
-import { parseRecords } from './record-pages';
+import { parseLines, type ParsedLine } from './record-pages';
 
 export function parseKeyFile(body: Uint8Array): KeyFile | undefined {
   return keyFileSchema.safeParse(parseJson(bytesToUtf8(body))).data;
 }
 
-function mergeRecord(index: AccountIndex, record: IndexRecord): void {
+function mergeRecord(index: AccountIndex, { json, record }: ParsedLine): void {
   throwIfAborted(index.signal);
   const { records } = index.deps.catalog;
-  const json = serializeRecord(record);
   const existing = records.getEntries(record[0]).get(record[1]);
-  const entry = existing?.json === json ? existing : records.mergeRecord(record);
-  if (entry.json === json && entry.sequence > index.publishedSequence) {
+  const entry =
+    existing && getEntryJson(existing) === json ? existing : records.mergeRecord(record);
+  if (getEntryJson(entry) === json && entry.sequence > index.publishedSequence) {
     index.receivedSequences.set(entry, entry.sequence);
   }
 }
@@ -45,9 +45,9 @@ async function mergeBody(
     const snapshot = snapshotSchema.safeParse(parseJson(bytesToUtf8(body))).data;
     return snapshot && { snapshot };
   }
-  const records = await parseRecords(body);
-  if (!records) return undefined;
-  await index.deps.catalog.mutateEach(records, (record) => mergeRecord(index, record));
+  const lines = await parseLines(index.deps.ports.clock, body);
+  if (!lines) return undefined;
+  await index.deps.catalog.mutateEach(lines, (line) => mergeRecord(index, line));
   return {};
 }
 

@@ -1,10 +1,21 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { isStorageError } from '../../ports/storage';
+import { sortByKeyInSlices } from '../catalog/key-sort';
+import { readJson, type PageText } from '../catalog/record-entry';
+import { createTimeSlicer } from '../common/time-slicer';
 import type { AccountIndex } from './account-index';
-import { joinLines, splitIntoPages } from './record-pages';
+import { encodeLines, splitIntoPages } from './record-pages';
 
 /** Without its key file an account is unreadable, so one damaged object must not be enough. */
 const KEY_FILE_REPLICA_COUNT = 2;
 const FULL_ACCOUNT_RETRY_DELAY_MS = 60_000;
+
+/** A record as it was when it had `sequence`. */
+interface CapturedRecord {
+  pageText: PageText;
+  indexInPage: number;
+  sequence: number;
+}
 
 async function publishKeyFile(index: AccountIndex): Promise<void> {
   const { keyring } = index.deps;
@@ -15,7 +26,8 @@ async function publishKeyFile(index: AccountIndex): Promise<void> {
     ([, file]) => JSON.stringify(file.keyFile) === JSON.stringify(keyFile),
   );
   for (let count = current.length; count < KEY_FILE_REPLICA_COUNT; count++) {
-    await index.writeFile('keys', JSON.stringify(keyFile), { keyFile, shouldReadBack: true });
+    const body = utf8ToBytes(JSON.stringify(keyFile));
+    await index.writeFile('keys', body, { keyFile, shouldReadBack: true });
   }
   for (const [name, file] of files.filter((entry) => !current.includes(entry))) {
     if (!file.keyFile || !keyring.findKey(file.keyFile.keyId)) continue;
@@ -24,17 +36,38 @@ async function publishKeyFile(index: AccountIndex): Promise<void> {
   }
 }
 
+/** The records that the account lacks, the least recently changed first. */
+async function captureUnpublishedRecords(index: AccountIndex): Promise<CapturedRecord[]> {
+  const { catalog, ports } = index.deps;
+  const records: CapturedRecord[] = [];
+  await catalog.records.forEachEntrySince(index.publishedSequence, (entry) => {
+    if (index.receivedSequences.get(entry) === entry.sequence) return;
+    records.push({ pageText: entry.page.text, indexInPage: entry.index, sequence: entry.sequence });
+  });
+  return sortByKeyInSlices(
+    records,
+    { getKey: ({ sequence }) => sequence },
+    createTimeSlicer(ports.clock),
+  );
+}
+
+function* iterateCapturedLines(records: CapturedRecord[]): Generator<string> {
+  for (const { pageText, indexInPage } of records) yield readJson(pageText, indexInPage);
+}
+
 async function publishRecords(index: AccountIndex): Promise<void> {
-  const { records } = index.deps.catalog;
-  const { sequence } = records;
-  const entries = records
-    .listEntriesSince(index.publishedSequence)
-    .filter((entry) => index.receivedSequences.get(entry) !== entry.sequence);
-  for (const page of splitIntoPages(entries)) {
+  const { catalog, ports } = index.deps;
+  const { sequence } = catalog.records;
+  const records = await captureUnpublishedRecords(index);
+  let publishedCount = 0;
+  for (const lines of splitIntoPages(iterateCapturedLines(records))) {
+    const body = await encodeLines(ports.clock, lines);
     // The password may change between two pages, and a key must arrive before what it encrypts.
     await publishKeyFile(index);
-    await index.writeFile('changes', joinLines(page.lines));
-    index.publishedSequence = page.lastSequence;
+    await index.writeFile('changes', body);
+    publishedCount += lines.length;
+    // Of the changes after `sequence`, the capture may have met some and missed others.
+    index.publishedSequence = Math.min(records[publishedCount - 1]?.sequence ?? 0, sequence);
   }
   index.publishedSequence = sequence;
   index.receivedSequences.clear();

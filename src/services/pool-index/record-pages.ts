@@ -1,40 +1,50 @@
-import { bytesToUtf8 } from '@noble/ciphers/utils.js';
-import { forEachBatch } from '../../utils/batches';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import type { Clock } from '../../ports/device';
 import { KIB } from '../../utils/bytes';
 import { parseJson } from '../../utils/json';
 import type { IndexRecord } from '../catalog/record';
-import type { RecordEntry } from '../catalog/record-entry';
+import { splitPageText, type PageText } from '../catalog/record-entry';
 import { isValidRecord } from '../catalog/record-schema';
+import { forEachInSlices } from '../common/time-slicer';
 import { LINE_FEED } from './index-file';
 
 const PAGE_LENGTH = 512 * KIB;
 
-export interface SerializedPage {
-  lines: string[];
-  /** The sequence number of the last line's record. */
-  lastSequence: number;
+export interface ParsedLine {
+  json: string;
+  record: IndexRecord;
 }
 
-/** Captures `entries` as they are now, without copying their text. A longer record gets its own page. */
-export function splitIntoPages(entries: RecordEntry[], maxLength = PAGE_LENGTH): SerializedPage[] {
-  const pages: SerializedPage[] = [];
-  let page: SerializedPage | undefined;
+/** The JSON of each record of `texts`. Lazy, so that the index is never in memory twice. */
+export function* iterateLines(texts: PageText[]): Generator<string> {
+  for (const text of texts) yield* splitPageText(text);
+}
+
+/** Reads `lines` one page at a time. A record longer than `maxLength` gets its own page. */
+export function* splitIntoPages(
+  lines: Iterable<string>,
+  maxLength = PAGE_LENGTH,
+): Generator<string[]> {
+  let page: string[] = [];
   let pageLength = 0;
-  entries.forEach(({ json, sequence }) => {
-    if (!page || pageLength + json.length > maxLength) {
-      page = { lines: [], lastSequence: 0 };
-      pages.push(page);
+  for (const line of lines) {
+    if (page.length > 0 && pageLength + line.length > maxLength) {
+      yield page;
+      page = [];
       pageLength = 0;
     }
-    page.lines.push(json);
-    page.lastSequence = sequence;
-    pageLength += json.length;
-  });
-  return pages;
+    page.push(line);
+    pageLength += line.length;
+  }
+  if (page.length > 0) yield page;
 }
 
-export function joinLines(lines: string[]): string {
-  return `${lines.join('\n')}\n`;
+/** Ends each line with a line feed. */
+export async function encodeLines(clock: Clock, lines: string[]): Promise<Uint8Array> {
+  const encodedLines: Uint8Array[] = [];
+  await forEachInSlices(clock, lines, (line) => encodedLines.push(utf8ToBytes(`${line}\n`)));
+  return concatBytes(...encodedLines);
 }
 
 /** The last element is whatever follows the last line feed, and may be empty. */
@@ -50,11 +60,13 @@ function splitLines(bytes: Uint8Array): Uint8Array[] {
 }
 
 /** Returns null unless every line is a valid record. */
-export async function parseRecords(bytes: Uint8Array): Promise<IndexRecord[] | null> {
+export async function parseLines(clock: Clock, bytes: Uint8Array): Promise<ParsedLine[] | null> {
   const lines = splitLines(bytes).filter((line) => line.length > 0);
-  const records: IndexRecord[] = [];
-  await forEachBatch(lines, (batch) => {
-    records.push(...batch.map((line) => parseJson(bytesToUtf8(line))).filter(isValidRecord));
+  const parsedLines: ParsedLine[] = [];
+  await forEachInSlices(clock, lines, (line) => {
+    const json = utf8toStringLoose(line);
+    const record = parseJson(json);
+    if (isValidRecord(record)) parsedLines.push({ json, record });
   });
-  return records.length === lines.length ? records : null;
+  return parsedLines.length === lines.length ? parsedLines : null;
 }

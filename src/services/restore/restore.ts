@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../../ports/device';
 import { throwIfAborted } from '../../utils/async';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import type { Account } from '../accounts/account';
+import { groupLiveFilesBySummary } from '../catalog/file-scan';
 import type { Item } from '../catalog/items';
 import { EngineError, ignoreExpectedError, isEngineError } from '../common/errors';
 import { createId } from '../common/ids';
@@ -10,11 +11,7 @@ import type { Core, Service } from '../core';
 import { LibraryContents } from '../transfers/download/library-contents';
 import { getLocalNameKey } from '../transfers/download/local-names';
 import { isFinished, type Download, type Transfer } from '../transfers/transfer';
-import {
-  createAwaitedAccountScan,
-  listAwaitedAccountIds,
-  listSignedOutAccountIds,
-} from './awaited-accounts';
+import { listAwaitedAccountIds, listSignedOutAccountIds } from './awaited-accounts';
 import type { PlannedDownload } from './directory-tree';
 import { planRestore, type RestoreDestination } from './plan-restore';
 import { RestoreLog, type RestoreEntry } from './restore-log';
@@ -30,14 +27,12 @@ function isOutstanding({ state }: RestoreEntry): boolean {
 export class Restore implements Service {
   readonly log: RestoreLog;
 
-  private readonly awaitedAccountIds;
   private readonly enqueueTask = new CoalescedTask(() => this.enqueueOutstandingFiles());
   private controller = new AbortController();
   private subscriptions: Unsubscribe[] = [];
 
   constructor(private readonly core: Core) {
     this.log = new RestoreLog(core.ports);
-    this.awaitedAccountIds = createAwaitedAccountScan(core);
   }
 
   private get transferTag(): string {
@@ -73,8 +68,12 @@ export class Restore implements Service {
 
   /** The accounts to sign in to, each with the number of live files that wait on it. */
   async listAwaitedAccounts(): Promise<{ account: Account; fileCount: number }[]> {
-    const groups = await this.awaitedAccountIds.groupLiveFiles((accountIds) => accountIds);
-    return this.core.accounts
+    const { accounts, catalog } = this.core;
+    const signedOutIds = listSignedOutAccountIds(accounts);
+    const groups = await groupLiveFilesBySummary(catalog, (summary) =>
+      listAwaitedAccountIds(summary, signedOutIds),
+    );
+    return accounts
       .listAccounts({ includeRemoved: true })
       .filter(({ id, isSignedIn, status }) => (status === 'removed' ? groups.has(id) : !isSignedIn))
       .map((account) => ({ account, fileCount: groups.get(account.id)?.files.length ?? 0 }));
@@ -153,16 +152,14 @@ export class Restore implements Service {
 
   private isWaitingForAccount(fileId: string): boolean {
     const { accounts, catalog } = this.core;
-    const [current] = catalog.getVersions(fileId);
     const signedOutIds = listSignedOutAccountIds(accounts);
-    return current !== undefined && listAwaitedAccountIds(current, signedOutIds).length > 0;
+    return listAwaitedAccountIds(catalog.getSummary(fileId), signedOutIds).length > 0;
   }
 
   private async enqueueOutstandingFiles(): Promise<void> {
     const { catalog, ports, transfers } = this.core;
     const { signal } = this.controller;
     if (this.log.listEntries(isOutstanding).length === 0) return;
-    await this.awaitedAccountIds.refreshValues();
 
     const downloads = new Map(this.listUnfinishedDownloads().map((item) => [item.fileId, item]));
     const newDownloads: PlannedDownload[] = [];
@@ -177,7 +174,7 @@ export class Restore implements Service {
         const file = catalog.getFile(id);
         if (!file || !destination) {
           this.log.setOutcome(id, { state: 'failed', error: { code: 'fileRemoved', params: {} } });
-        } else if (this.awaitedAccountIds.values.has(id)) {
+        } else if (this.isWaitingForAccount(id)) {
           this.log.setOutcome(id, { state: 'waiting' });
         } else {
           this.log.setOutcome(id, { state: 'pending' });

@@ -1,7 +1,10 @@
+import type { Clock } from '../../ports/device';
 import type { FileKind } from '../catalog/file-kind';
+import { getFileTime } from '../catalog/file-time';
 import type { FileItem } from '../catalog/model';
+import { forEachInSlices } from '../common/time-slicer';
 import type { TimeRange } from './date-filter';
-import type { EntryBlock, FileEntry } from './file-entries';
+import type { FileBlock } from './file-blocks';
 
 /** Lets a search for a common word stop early. */
 export const MAX_MATCH_COUNT = 2000;
@@ -21,30 +24,31 @@ export interface FileMatches {
   textMatches: FileItem[];
 }
 
-function passesFilters({ time, kind }: FileEntry, { timeRange, kinds }: SearchQuery): boolean {
-  if (timeRange && (time < timeRange.start || time >= timeRange.end)) return false;
-  return !kinds || kinds.includes(kind);
-}
-
-function containsAllTerms(text: string, terms: readonly string[]): boolean {
-  return terms.every((term) => text.includes(term));
+/** The file at `fileIndex`, if it passes the filters of `query`. */
+function getFilteredFile(block: FileBlock, fileIndex: number, { kinds, timeRange }: SearchQuery) {
+  if (kinds && !kinds.includes(block.kinds[fileIndex] as FileKind)) return undefined;
+  const file = block.files[fileIndex];
+  if (!file || !timeRange) return file;
+  const time = getFileTime(file);
+  return time >= timeRange.start && time < timeRange.end ? file : undefined;
 }
 
 /**
- * The entries whose name has every term. No name that ends before the next occurrence of some term
+ * The files whose name has every term. No name that ends before the next occurrence of some term
  * can match, so the scan jumps to the last of those. Hermes is too slow to test each name.
  */
-function matchNames({ entries, foldedNames }: EntryBlock, query: SearchQuery): FileEntry[] {
-  const { terms } = query;
-  const matches: FileEntry[] = [];
-  let nextNameOffset = 0;
-  let candidateOffset = findCandidateOffset(foldedNames, terms, 0);
-  for (const entry of entries) {
-    if (candidateOffset < 0) break;
-    nextNameOffset += entry.foldedName.length + 1;
-    if (nextNameOffset <= candidateOffset || !passesFilters(entry, query)) continue;
-    if (containsAllTerms(entry.foldedName, terms)) matches.push(entry);
-    candidateOffset = findCandidateOffset(foldedNames, terms, nextNameOffset);
+function matchNames(block: FileBlock, query: SearchQuery): FileItem[] {
+  const { foldedNames, nameOffsets } = block;
+  const fileCount = block.files.length;
+  const matches: FileItem[] = [];
+  let candidateOffset = findCandidateOffset(foldedNames, query.terms, 0);
+  for (let fileIndex = 0; fileIndex < fileCount && candidateOffset >= 0; fileIndex++) {
+    const nextNameOffset = nameOffsets[fileIndex + 1] ?? 0;
+    const file = candidateOffset < nextNameOffset && getFilteredFile(block, fileIndex, query);
+    if (!file) continue;
+    candidateOffset = findCandidateOffset(foldedNames, query.terms, nameOffsets[fileIndex] ?? 0);
+    // A term that starts in this name also ends there, since a term has no space.
+    if (candidateOffset >= 0 && candidateOffset < nextNameOffset) matches.push(file);
   }
   return matches;
 }
@@ -60,33 +64,47 @@ function findCandidateOffset(text: string, terms: readonly string[], start: numb
   return candidateOffset;
 }
 
-function isTextMatch(foldedName: string, words: string, terms: readonly string[]): boolean {
-  for (const term of terms) {
-    if (words.indexOf(term) < 0 && foldedName.indexOf(term) < 0) return false;
+/** The files that have every term in their name or their text, but not all in their name. */
+function matchTexts(block: FileBlock, query: SearchQuery): FileItem[] {
+  const { foldedNames, nameOffsets } = block;
+  const { terms } = query;
+  // A term that no name of the block has rules out most texts with one scan.
+  const textOnlyTerm = terms.find((term) => !foldedNames.includes(term)) ?? '';
+  const matches: FileItem[] = [];
+  for (const { fileIndex, words } of block.texts) {
+    const file = words.includes(textOnlyTerm) && getFilteredFile(block, fileIndex, query);
+    if (!file) continue;
+    const foldedName = foldedNames.slice(nameOffsets[fileIndex], nameOffsets[fileIndex + 1]);
+    if (isTextMatch(foldedName, words, terms)) matches.push(file);
   }
-  return !containsAllTerms(foldedName, terms);
+  return matches;
+}
+
+function isTextMatch(foldedName: string, words: string, terms: readonly string[]): boolean {
+  let needsText = false;
+  for (const term of terms) {
+    if (foldedName.includes(term)) continue;
+    if (!words.includes(term)) return false;
+    needsText = true;
+  }
+  return needsText;
 }
 
 /** Runs for each keystroke. Returns up to `MAX_MATCH_COUNT` files, preferring matches by name. */
-export function matchFiles(
-  blocks: readonly EntryBlock[],
+export async function matchFiles(
+  clock: Clock,
+  blocks: readonly FileBlock[],
   query: SearchQuery,
-  overflowWords?: ReadonlyMap<string, string>,
-): FileMatches {
-  const { terms } = query;
+): Promise<FileMatches> {
   const nameMatches: FileItem[] = [];
   const textMatches: FileItem[] = [];
-  for (const block of blocks) {
-    if (nameMatches.length >= MAX_MATCH_COUNT) break;
-    for (const entry of matchNames(block, query)) nameMatches.push(entry.file);
-
-    if (nameMatches.length + textMatches.length >= MAX_MATCH_COUNT) continue;
-    for (const entry of overflowWords ? block.entries : block.entriesWithText) {
-      const words = overflowWords?.get(entry.file.sha256) ?? entry.words;
-      if (words === '' || !passesFilters(entry, query)) continue;
-      if (isTextMatch(entry.foldedName, words, terms)) textMatches.push(entry.file);
-    }
-  }
+  await forEachInSlices(clock, blocks, (block) => {
+    if (nameMatches.length >= MAX_MATCH_COUNT) return;
+    nameMatches.push(...matchNames(block, query));
+    if (query.terms.length === 0 || nameMatches.length + textMatches.length >= MAX_MATCH_COUNT)
+      return;
+    textMatches.push(...matchTexts(block, query));
+  });
   nameMatches.splice(MAX_MATCH_COUNT);
   textMatches.splice(MAX_MATCH_COUNT - nameMatches.length);
   return { nameMatches, textMatches };

@@ -1,4 +1,4 @@
-import { foldText } from '../catalog/sorting';
+import { foldText, isAsciiText } from '../catalog/sorting';
 
 /** Each term costs one scan of the index. */
 const MAX_TERM_COUNT = 8;
@@ -28,6 +28,7 @@ const VARIANT_PATTERN = new RegExp(
 
 /** Folds each character independently of its neighbours, which `findMatchRanges` relies on. */
 export function foldSearchText(text: string): string {
+  if (isAsciiText(text)) return text.toLowerCase();
   return foldText(text).replace(VARIANT_PATTERN, (variant) => CANONICAL_CHARACTERS[variant] ?? '');
 }
 

@@ -5,11 +5,12 @@ import { createThrottle } from '../../utils/throttle';
 import type { CatalogChange } from '../catalog/catalog';
 import { listFolderTree } from '../catalog/folders';
 import { ROOT_FOLDER_ID, type FileItem, type Folder } from '../catalog/model';
+import { listLiveFiles } from '../catalog/queries';
 import { ignoreExpectedError } from '../common/errors';
 import { forEachInSlices } from '../common/time-slicer';
 import type { Core, Service } from '../core';
 import type { PackStore } from '../packs/pack-store';
-import { EntryListBuilder, type EntryBlock, type FileEntry } from './file-entries';
+import { BlockBuilder, type FileBlock } from './file-blocks';
 import { matchFiles, type FileMatches, type SearchQuery } from './match-files';
 import { foldSearchText } from './search-terms';
 import { createSnippet, type Snippet } from './snippets';
@@ -35,11 +36,11 @@ export class Search implements Service {
   readonly store = createStore(() => ({ revision: 0 }));
   readonly textIndex: TextIndex;
 
-  private fileEntries: FileEntry[] = [];
-  private blocks: EntryBlock[] = [];
+  private blocks: FileBlock[] = [];
   private folderEntries: FolderEntry[] = [];
   /** Null when every entry must be rebuilt. */
   private changedFileIds: Set<string> | null = null;
+  private hasChangedTexts = false;
   /** Set while the index follows changes. */
   private session: AbortController | null = null;
   private readonly entriesTask = new CoalescedTask(() => this.updateEntries());
@@ -56,7 +57,10 @@ export class Search implements Service {
   ) {
     this.textIndex = new TextIndex(core.ports, packs);
     core.catalog.changes.subscribe((change) => this.handleCatalogChange(change));
-    this.textIndex.changes.subscribe(() => this.session && this.entriesTimer.schedule());
+    this.textIndex.changes.subscribe(() => {
+      this.hasChangedTexts = true;
+      if (this.session) this.entriesTimer.schedule();
+    });
     packs.changes.subscribe(() => this.session && this.textsTimer.schedule());
     recognizedTexts.subscribe((sha256) => {
       if (this.session) this.textIndex.loadText(sha256).catch(ignoreExpectedError(core.ports));
@@ -88,12 +92,18 @@ export class Search implements Service {
   }
 
   /** `overflowWords` is the result of `textIndex.scanOverflow` for the same terms. */
-  findItems(query: SearchQuery, overflowWords?: ReadonlyMap<string, string>): SearchResults {
+  async findItems(
+    query: SearchQuery,
+    overflowWords?: ReadonlyMap<string, string>,
+  ): Promise<SearchResults> {
     const { terms, kinds, timeRange } = query;
     const folders = (kinds || timeRange ? [] : this.folderEntries)
       .filter(({ foldedName }) => terms.every((term) => foldedName.includes(term)))
       .map(({ folder }) => folder);
-    return { folders, ...matchFiles(this.blocks, query, overflowWords) };
+    const blocks = overflowWords
+      ? await this.createBuilder(overflowWords).replaceTexts(this.blocks)
+      : this.blocks;
+    return { folders, ...(await matchFiles(this.core.ports.clock, blocks, query)) };
   }
 
   /** Shows a term that the file's name lacks, since that explains why the file was found. */
@@ -123,42 +133,43 @@ export class Search implements Service {
     if (this.session) this.entriesTimer.schedule();
   }
 
+  private createBuilder(overflowWords?: ReadonlyMap<string, string>): BlockBuilder {
+    return new BlockBuilder(
+      this.core.ports.clock,
+      (sha256) => overflowWords?.get(sha256) ?? this.textIndex.getWords(sha256),
+    );
+  }
+
   private async updateEntries(): Promise<void> {
-    const builder = new EntryListBuilder(this.core.ports.clock);
-    const { changedFileIds } = this;
+    const { changedFileIds, hasChangedTexts } = this;
     this.changedFileIds = new Set();
-    const entries = await (changedFileIds
-      ? this.replaceEntries(builder, changedFileIds)
-      : this.rebuildEntries(builder));
-    this.blocks = await builder.createBlocks(entries, (sha256) => this.textIndex.getWords(sha256));
-    this.fileEntries = entries;
+    this.hasChangedTexts = false;
+    if (!changedFileIds || changedFileIds.size > MAX_REPLACED_COUNT) {
+      await this.rebuildEntries();
+    } else {
+      if (changedFileIds.size > 0) await this.replaceFiles(changedFileIds);
+      if (hasChangedTexts) this.blocks = await this.createBuilder().replaceTexts(this.blocks);
+    }
     this.store.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 
-  private async rebuildEntries(builder: EntryListBuilder): Promise<FileEntry[]> {
+  private async rebuildEntries(): Promise<void> {
     const { catalog, ports } = this.core;
-    const files: FileItem[] = [];
+    const builder = this.createBuilder();
     const folderEntries: FolderEntry[] = [];
     await forEachInSlices(ports.clock, listFolderTree(catalog, ROOT_FOLDER_ID), (folder) => {
-      catalog.listFiles(folder.id).forEach((file) => files.push(file));
       if (folder.id === ROOT_FOLDER_ID) return;
       folderEntries.push({ folder, foldedName: foldSearchText(folder.name) });
     });
+    this.blocks = await builder.createBlocks(listLiveFiles(catalog));
     this.folderEntries = folderEntries;
-    return builder.createEntries(files);
   }
 
-  private async replaceEntries(builder: EntryListBuilder, fileIds: Set<string>) {
+  private async replaceFiles(fileIds: Set<string>): Promise<void> {
     const { catalog } = this.core;
-    if (fileIds.size === 0) return this.fileEntries;
-    if (fileIds.size > MAX_REPLACED_COUNT) return this.rebuildEntries(builder);
-    const changedFiles = [...fileIds]
+    const liveFiles = [...fileIds]
       .flatMap((fileId) => catalog.getFile(fileId) ?? [])
       .filter((file) => catalog.isFileLive(file));
-    const keptEntries = await builder.filterEntries(
-      this.fileEntries,
-      ({ file }) => !fileIds.has(file.id),
-    );
-    return builder.mergeEntries(keptEntries, await builder.createEntries(changedFiles));
+    this.blocks = await this.createBuilder().replaceFiles(this.blocks, fileIds, liveFiles);
   }
 }

@@ -13,17 +13,23 @@ import { decodeTextValue } from './text-value';
 /** Bounds both the memory, at two bytes a character at most, and the time of one scan. */
 const MAX_INDEX_LENGTH = 12_000_000;
 const PACK_CONCURRENCY = 3;
+/** A text this short repeats too few words for their removal to be worth its time. */
+const MAX_SHORT_TEXT_LENGTH = 300;
 
 /** `incomplete` means that some pack could not be read. */
 type TextIndexStatus = 'loading' | 'ready' | 'incomplete';
 
 /** A term has no space in it, so it occurs in a text only if it occurs in one of its words. */
 function extractWords(value: Uint8Array): string {
-  return foldSearchText([...new Set(decodeTextValue(value).split(' '))].join(' '));
+  const text = decodeTextValue(value);
+  if (text.length <= MAX_SHORT_TEXT_LENGTH) return foldSearchText(text);
+  const seenWords = new Set<string>();
+  const words = text.split(' ').filter((word) => !seenWords.has(word) && seenWords.add(word));
+  return foldSearchText(words.join(' '));
 }
 
 /**
- * The folded, distinct words of each recognised text, by content hash. The texts that exceed
+ * The folded words of each recognised text, by content hash. The texts that exceed
  * `maxLength` in total are the overflow, which each search reads from storage again.
  */
 export class TextIndex {

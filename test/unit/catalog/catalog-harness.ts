@@ -1,5 +1,6 @@
 import { Catalog } from '../../../src/services/catalog/catalog';
 import { ROOT_FOLDER_ID } from '../../../src/services/catalog/model';
+import { splitPageText } from '../../../src/services/catalog/record-entry';
 import { listLiveFiles } from '../../../src/services/catalog/queries';
 import { createId } from '../../../src/services/common/ids';
 import { createFakePorts } from '../../fakes/fake-ports';
@@ -89,10 +90,7 @@ export function listPaths(catalog) {
 }
 
 export function listRecordLines(catalog) {
-  return catalog.records
-    .listEntries()
-    .map((entry) => entry.json)
-    .sort();
+  return catalog.records.captureTexts().flatMap(splitPageText).sort();
 }
 
 export function mergeRecordLines(catalog, lines) {

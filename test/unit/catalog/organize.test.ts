@@ -118,7 +118,7 @@ describe('move', () => {
     const folderId = ensurePath('A').id;
     addFile(catalog, 'a.txt', { folderId });
     const refs = [toFileRef(addFile(catalog, 'a.txt'))];
-    expect(listNameClashes(catalog, refs, folderId)).toEqual(refs);
+    expect(await listNameClashes(catalog, refs, folderId)).toEqual(refs);
     await moveItems(catalog, refs, folderId, policy);
     expect(listPaths(catalog)).toEqual(expectedPaths);
   });

@@ -94,16 +94,12 @@ test('duplicate groups count only live files with content', async () => {
   ]);
 });
 
-test('lookups by hash and size follow a new version', () => {
+test('a lookup by hash follows a new version', () => {
   const file = addFile(catalog, 'a', { version: createVersion('old') });
-  const findFiles = (content) =>
-    getNames([
-      ...catalog.findFilesByHash(hashText(content)),
-      ...catalog.findFilesBySize(content.length),
-    ]);
-  expect(findFiles('old')).toEqual(['a', 'a']);
+  const findFiles = (content) => getNames(catalog.findFilesByHash(hashText(content)));
+  expect(findFiles('old')).toEqual(['a']);
   addVersion(catalog, file, createVersion('newer'));
-  expect([findFiles('old'), findFiles('newer')]).toEqual([[], ['a', 'a']]);
+  expect([findFiles('old'), findFiles('newer')]).toEqual([[], ['a']]);
 });
 
 test.each([

@@ -26,7 +26,7 @@ async function createHarness(device: TestDevice, preferences = {}) {
     async searchNames(text) {
       const { search } = device.engine;
       await search.updateIndex();
-      const { nameMatches, textMatches } = search.findItems({ terms: parseTerms(text) });
+      const { nameMatches, textMatches } = await search.findItems({ terms: parseTerms(text) });
       return [...nameMatches, ...textMatches].map(({ name }) => name);
     },
   };

@@ -24,7 +24,7 @@ async function createIndexedPool() {
     },
     async findNames(text, filters = {}) {
       await search.updateIndex();
-      const results = search.findItems({ terms: parseTerms(text), ...filters });
+      const results = await search.findItems({ terms: parseTerms(text), ...filters });
       return Object.values(results).flatMap((items) => items.map(({ name }) => name));
     },
   };

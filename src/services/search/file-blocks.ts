@@ -1,0 +1,104 @@
+import type { Clock } from '../../ports/device';
+import { splitRange } from '../../utils/bytes';
+import { getFileKind, type FileKind } from '../catalog/file-kind';
+import { getFileTime } from '../catalog/file-time';
+import { sortByKeyInSlices } from '../catalog/key-sort';
+import type { FileItem } from '../catalog/model';
+import { createTimeSlicer } from '../common/time-slicer';
+import { foldSearchText } from './search-terms';
+
+const MAX_BLOCK_LENGTH = 128;
+const NEWEST_FIRST = { getKey: (file: FileItem) => -getFileTime(file) };
+
+/** What a search compares for some consecutive live files, newest first. */
+export interface FileBlock {
+  files: FileItem[];
+  /** One for each file. */
+  kinds: FileKind[];
+  /** Joined by single spaces, so that one scan covers them all. */
+  foldedNames: string;
+  /** The offset of each name in `foldedNames`, and then the offset that a further one would have. */
+  nameOffsets: number[];
+  /** From `TextIndex`, for the files that have any. Kept here to spare a lookup for each file. */
+  texts: { fileIndex: number; words: string }[];
+}
+
+/** Builds lists of blocks, newest first, without blocking the event loop. */
+export class BlockBuilder {
+  private readonly yieldIfDue;
+
+  constructor(
+    clock: Clock,
+    private readonly getWords: (sha256: string) => string,
+  ) {
+    this.yieldIfDue = createTimeSlicer(clock);
+  }
+
+  async createBlocks(files: readonly FileItem[]): Promise<FileBlock[]> {
+    const sortedFiles = await sortByKeyInSlices(files, NEWEST_FIRST, this.yieldIfDue);
+    // Equal lengths, so that a block that overflows again and again leaves no tiny ones behind.
+    const blockLength = Math.ceil(files.length / Math.ceil(files.length / MAX_BLOCK_LENGTH));
+    const blocks: FileBlock[] = [];
+    for (const { offset, length } of splitRange(0, files.length, blockLength)) {
+      await this.yieldIfDue();
+      blocks.push(this.createBlock(sortedFiles.slice(offset, offset + length)));
+    }
+    return blocks;
+  }
+
+  /** Rebuilds only the blocks that lose one of `removedIds` or gain one of `addedFiles`. */
+  async replaceFiles(
+    blocks: readonly FileBlock[],
+    removedIds: ReadonlySet<string>,
+    addedFiles: readonly FileItem[],
+  ): Promise<FileBlock[]> {
+    if (blocks.length === 0) return this.createBlocks(addedFiles);
+    const unplacedFiles = await sortByKeyInSlices(addedFiles, NEWEST_FIRST, this.yieldIfDue);
+    const newBlocks: FileBlock[] = [];
+    for (const [index, block] of blocks.entries()) {
+      await this.yieldIfDue();
+      const nextFile = blocks[index + 1]?.files[0];
+      const minTime = nextFile ? getFileTime(nextFile) : -Infinity;
+      const olderIndex = unplacedFiles.findIndex((file) => getFileTime(file) < minTime);
+      const gainedFiles = unplacedFiles.splice(0, olderIndex === -1 ? Infinity : olderIndex);
+      const keptFiles = block.files.filter(({ id }) => !removedIds.has(id));
+      if (gainedFiles.length === 0 && keptFiles.length === block.files.length)
+        newBlocks.push(block);
+      else newBlocks.push(...(await this.createBlocks(keptFiles.concat(gainedFiles))));
+    }
+    return newBlocks;
+  }
+
+  /** Returns `blocks` with the words that `getWords` gives now. */
+  async replaceTexts(blocks: readonly FileBlock[]): Promise<FileBlock[]> {
+    const newBlocks: FileBlock[] = [];
+    for (const block of blocks) {
+      await this.yieldIfDue();
+      newBlocks.push({ ...block, texts: this.listTexts(block.files) });
+    }
+    return newBlocks;
+  }
+
+  private createBlock(files: FileItem[]): FileBlock {
+    const names = files.map(({ name }) => foldSearchText(name));
+    let offset = 0;
+    const nameOffsets = [0].concat(names.map(({ length }) => (offset += length + 1)));
+    const kinds = files.map(({ mime }) => getFileKind(mime));
+    return {
+      files,
+      kinds,
+      foldedNames: names.join(' '),
+      nameOffsets,
+      texts: this.listTexts(files),
+    };
+  }
+
+  private listTexts(files: FileItem[]): FileBlock['texts'] {
+    const texts: FileBlock['texts'] = [];
+    files.forEach(({ sha256 }, fileIndex) => {
+      const words = this.getWords(sha256);
+      if (words !== '') texts.push({ fileIndex, words });
+    });
+    return texts;
+  }
+}
