@@ -47,3 +47,7 @@ export interface FileSystem {
   ensureDirectory(parentUri: string, name: string): Promise<string>;
   getFreeBytes(): Promise<number>;
 }
+
+export function isSameStat(a: FileStat, b: FileStat): boolean {
+  return a.sizeBytes === b.sizeBytes && a.modifiedAt === b.modifiedAt;
+}

@@ -17,3 +17,7 @@ export function createByteSource(bytes: Uint8Array): ByteSource {
     read: async ({ offset, length }) => bytes.subarray(offset, offset + length),
   };
 }
+
+export function sumSizes(items: readonly { sizeBytes: number }[]): number {
+  return items.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+}

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { getPlainFileStats } from '../../services/encryption/plain-files';
+import { getPlainFileStats } from '../../services/encryption-migration/plain-files';
 import type { Engine } from '../../services/engine';
 import { showConfirmDialog } from '../../ui/dialogs';
 

@@ -17,7 +17,6 @@ import { chooseDuplicates, listDuplicateSets } from '../../services/cleanup/dupl
 import { listOldVersions } from '../../services/cleanup/old-versions';
 import { sumStoredBytes } from '../../services/cleanup/stored-bytes';
 import { listSizedTrash } from '../../services/cleanup/trashed-items';
-import { sumSizes } from '../../services/device-files/open-file';
 import { Header } from '../../ui/Header';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -26,6 +25,7 @@ import { SettingsRow } from '../../ui/SettingsRow';
 import { selectTint } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { useTheme } from '../../ui/useTheme';
+import { sumSizes } from '../../utils/bytes';
 import { confirmCleanup } from './cleanup-dialogs';
 import { SpaceChart, type SpaceSegment } from './SpaceChart';
 import { useLocalCopies } from './useLocalCopies';

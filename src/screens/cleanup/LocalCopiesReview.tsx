@@ -8,10 +8,10 @@ import { formatBytes, formatShortDate, joinDetails } from '../../i18n/format';
 import { deleteLocalCopies, type DeletionResult } from '../../services/cleanup/delete-local-copies';
 import { hasSingleCopy, isOnlyOnTelegram, type LocalCopy } from '../../services/cleanup/local-copy';
 import { getCreationTime } from '../../services/device-files/device-file';
-import { sumSizes } from '../../services/device-files/open-file';
 import type { Engine } from '../../services/engine';
 import { showChoiceDialog } from '../../ui/dialogs';
 import { forEachBatch } from '../../utils/batches';
+import { sumSizes } from '../../utils/bytes';
 import {
   confirmCleanup,
   createMobileDataWarning,

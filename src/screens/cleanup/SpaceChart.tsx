@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { formatBytes, formatList, joinDetails } from '../../i18n/format';
-import { sumSizes } from '../../services/device-files/open-file';
 import { Card } from '../../ui/Card';
 import { Hint } from '../../ui/Hint';
 import { IconTile } from '../../ui/IconTile';
@@ -15,6 +14,7 @@ import { radii, spacing } from '../../ui/tokens';
 import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useIsNarrow } from '../../ui/useIsNarrow';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
+import { sumSizes } from '../../utils/bytes';
 
 const RING_SIZE = 120;
 const RING_THICKNESS = 16;

@@ -6,11 +6,12 @@ import { useAccounts } from '../../hooks/useAccounts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useEngine } from '../../hooks/useEngine';
 import type { Engine } from '../../services/engine';
-import { deleteOrphans, findOrphans, sumOrphanBytes } from '../../services/health/orphans';
+import { deleteOrphans, findOrphans } from '../../services/health/orphans';
 import { showConfirmDialog, showMessageDialog } from '../../ui/dialogs';
 import { SettingsGroup } from '../../ui/SettingsGroup';
 import { SettingsRow } from '../../ui/SettingsRow';
 import { showToast } from '../../ui/toast';
+import { sumSizes } from '../../utils/bytes';
 
 function confirmCellularCheck(sizeBytes: number): Promise<boolean> {
   return showConfirmDialog({
@@ -42,7 +43,7 @@ async function sweepOrphans(engine: Engine): Promise<void> {
   const isConfirmed = await showConfirmDialog({
     icon: Eraser,
     title: t('health.orphans.title', { count: orphans.length }),
-    message: t('health.orphans.message', { sizeBytes: sumOrphanBytes(orphans) }),
+    message: t('health.orphans.message', { sizeBytes: sumSizes(orphans) }),
     confirmLabel: t('common.remove'),
     isDestructive: true,
   });

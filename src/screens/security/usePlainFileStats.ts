@@ -1,5 +1,5 @@
 import { useCatalogQuery } from '../../hooks/useCatalogQuery';
-import { getPlainFileStats } from '../../services/encryption/plain-files';
+import { getPlainFileStats } from '../../services/encryption-migration/plain-files';
 
 export function usePlainFileStats() {
   return useCatalogQuery(getPlainFileStats, []);

@@ -15,12 +15,12 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCurrentRoute } from '../../navigation/useCurrentRoute';
 import type { PickedFile } from '../../ports/sharing';
 import { ROOT_FOLDER_ID } from '../../services/catalog/model';
-import { sumSizes } from '../../services/device-files/open-file';
 import { Button } from '../../ui/Button';
 import { showConfirmDialog } from '../../ui/dialogs';
 import { Logo } from '../../ui/Logo';
 import { Notice } from '../../ui/Notice';
 import { Sheet, type SheetHandle } from '../../ui/Sheet';
+import { sumSizes } from '../../utils/bytes';
 import { ShareDestination } from './ShareDestination';
 import { SharedFileList } from './SharedFileList';
 

@@ -1,4 +1,5 @@
 import { AbortError, throwIfAborted } from '../../utils/async';
+import { sumSizes } from '../../utils/bytes';
 import { ignoreExpectedError, toErrorInfo, type ErrorCode, type ErrorInfo } from '../common/errors';
 import type { DeviceFile } from '../device-files/device-file';
 import type { LocalSeen } from '../device-files/ledger';
@@ -6,7 +7,6 @@ import {
   deleteTemporaryResources,
   hashResources,
   openDeviceFile,
-  sumSizes,
   type OpenResource,
 } from '../device-files/open-file';
 import type { Upload } from '../transfers/transfer';

@@ -1,7 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { sumSizes } from '../../utils/bytes';
 import type { LocalCopy } from '../cleanup/local-copy';
 import { EngineError, ignoreExpectedError, isEngineError } from '../common/errors';
-import { sumSizes } from '../device-files/open-file';
 import type { WaitReason } from '../transfers/transfer';
 import { findUnmetCondition } from '../transfers/wait-reason';
 import type { BackupContext } from './context';

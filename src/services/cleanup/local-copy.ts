@@ -1,8 +1,8 @@
+import { sumSizes } from '../../utils/bytes';
 import type { FileItem } from '../catalog/model';
 import type { Core } from '../core';
 import type { DeviceFilesContext } from '../device-files/context';
 import type { DeviceFile } from '../device-files/device-file';
-import { sumSizes } from '../device-files/open-file';
 import { isChunkHeldBy } from '../placement/replica-status';
 import { getFileReplicaStatus } from './verify-file';
 

@@ -1,13 +1,12 @@
 import { lookup as lookUpMime } from 'mime-types';
 import type { Ports } from '../../ports';
-import type { FileStat } from '../../ports/file-system';
+import { isSameStat, type FileStat } from '../../ports/file-system';
 import type { AssetResource, IncompleteReason } from '../../ports/media-library';
 import { MIB } from '../../utils/bytes';
 import { getFileKind, type FileKind } from '../catalog/file-kind';
 import { EngineError } from '../common/errors';
 import { hashFile } from '../common/hash-file';
 import { throwIfAborted } from '../../utils/async';
-import { isSameStat } from '../transfers/upload/chunk-reader';
 import type { DeviceFile } from './device-file';
 
 /** Below this much free space, a failed export of an asset is attributed to the lack of space. */
@@ -124,8 +123,4 @@ export async function hashResources(
     contents.push({ sha256, sizeBytes: resource.sizeBytes });
   }
   return contents;
-}
-
-export function sumSizes(items: readonly { sizeBytes: number }[]): number {
-  return items.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 }

@@ -1,5 +1,6 @@
 import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 import { isStorageError } from '../../ports/storage';
+import { sumSizes } from '../../utils/bytes';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { runTestWrite } from '../accounts/probe';
 import { FILE_KIND } from '../catalog/record';
@@ -128,9 +129,5 @@ export async function deleteOrphans(core: Core, orphans: readonly Orphan[]): Pro
     accounts.withConnection(accountId, ({ storage }) => storage.delete({ remoteId })),
   );
   await accountMonitor.refreshAccounts();
-  return sumOrphanBytes(confirmed);
-}
-
-export function sumOrphanBytes(orphans: readonly Orphan[]): number {
-  return orphans.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  return sumSizes(confirmed);
 }

@@ -1,3 +1,4 @@
+import { sumSizes } from '../../utils/bytes';
 import type { Catalog } from '../catalog/catalog';
 import type { FolderStats } from '../catalog/folder-contents';
 import type { Item } from '../catalog/items';
@@ -22,8 +23,7 @@ export function listRestoreSources(catalog: Catalog): RestoreSource[] {
   }));
   const root = catalog.getFolder(ROOT_FOLDER_ID);
   if (root && files.length > 0) {
-    const sizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
-    const stats = { fileCount: files.length, folderCount: 0, sizeBytes };
+    const stats = { fileCount: files.length, folderCount: 0, sizeBytes: sumSizes(files) };
     sources.push({ folder: root, items: files, stats });
   }
   return sources;

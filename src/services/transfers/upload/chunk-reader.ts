@@ -1,5 +1,5 @@
 import type { Ports } from '../../../ports';
-import type { FileStat } from '../../../ports/file-system';
+import { isSameStat, type FileStat } from '../../../ports/file-system';
 import type { ByteRange } from '../../../ports/storage';
 import { throwIfAborted } from '../../../utils/async';
 import { EngineError } from '../../common/errors';
@@ -18,10 +18,6 @@ export async function statSource(ports: Ports, uri: string): Promise<FileStat> {
   });
   if (!stat) throw new EngineError('sourceMissing');
   return stat;
-}
-
-export function isSameStat(a: FileStat, b: FileStat): boolean {
-  return a.sizeBytes === b.sizeBytes && a.modifiedAt === b.modifiedAt;
 }
 
 /**

@@ -1,4 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { isSameStat } from '../../../ports/file-system';
 import { raceWithAbort, runTaskGroup, sleep } from '../../../utils/async';
 import { MAX_RETRIES } from '../../accounts/retry-policy';
 import { isEngineError } from '../../common/errors';
@@ -6,7 +7,7 @@ import { getStoredSize } from '../../placement/plan-chunks';
 import { SpaceReservation } from '../../placement/space-reservation';
 import type { Upload } from '../transfer';
 import type { JobControl, TransferContext } from '../transfer-context';
-import { ChunkReader, isSameStat, statSource } from './chunk-reader';
+import { ChunkReader, statSource } from './chunk-reader';
 import { ChunkUpload } from './chunk-upload';
 import { fitsInSmallerChunks, isPlanObsolete, planUpload } from './plan-upload';
 import { assertSafeReplacement } from './replacement';

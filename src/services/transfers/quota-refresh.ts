@@ -1,8 +1,8 @@
 import type { Unsubscribe } from '../../ports/device';
 import { createThrottle } from '../../utils/throttle';
+import type { Account } from '../accounts/account';
 import type { Core, Service } from '../core';
-import { isListed, type Transfer } from '../transfers/transfer';
-import type { Account } from './account';
+import { isListed, type Transfer } from './transfer';
 
 /** Uploads that follow each other within this delay share one refresh. */
 const IDLE_DELAY_MS = 3000;
