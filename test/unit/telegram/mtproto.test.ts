@@ -6,6 +6,7 @@ import { CredentialStore } from '../../../adapters/storage/telegram/credential-s
 import { connectMtprotoClient } from '../../../adapters/storage/telegram/mtproto/client';
 import { createMtprotoDescriptor } from '../../../adapters/storage/telegram/mtproto/descriptor';
 import { TELEGRAM_TEST_REGISTRATION } from '../../../dev/telegram/test-logins';
+import { yieldToEventLoop } from '../../../src/utils/async';
 import { KIB } from '../../../src/utils/bytes';
 import { nativeCrypto } from '../../contract/storage-fixture';
 import { createRpcError, openConnection } from './fixture';
@@ -101,33 +102,76 @@ describe('the mtcute client on an in-memory socket', () => {
   });
 });
 
-it.each([
-  ['download', 64 * KIB],
-  ['upload', 0],
-])('lets a timer run between concurrent %s parts', async (kind, replyBytes) => {
-  const partCount = 8;
-  const bytes = new Uint8Array(replyBytes);
-  const reply = { _: 'upload.file', type: { _: 'storage.filePartial' }, mtime: 0, bytes };
-  const WebSocket = createInMemorySocketClass(AUTH_KEY, (_url, body) =>
-    body.includes(GET_SELF) ? reply : null,
-  );
-  const client = await connectMtprotoClient(
-    { ...CLIENT_OPTIONS, WebSocket },
-    new CredentialStore(CREDENTIALS),
-  );
-  let tickCount = 0;
-  const timer = setInterval(() => tickCount++);
-  onTestFinished(() => {
-    clearInterval(timer);
-    return client.close();
-  });
-  async function transferPart() {
-    await client.call({ _: 'users.getUsers', id: [{ _: 'inputUserSelf' }] }, { kind });
-    return tickCount;
-  }
-  const transferParts = () => Promise.all(Array.from({ length: partCount }, transferPart));
-  // The first batch opens the sockets.
-  await transferParts();
+describe('concurrent file parts', () => {
+  const PART_COUNT = 8;
+  const REQUEST = { _: 'users.getUsers', id: [{ _: 'inputUserSelf' }] };
 
-  expect(new Set(await transferParts()).size).toBe(partCount);
+  async function connectClient(WebSocket) {
+    const credentials = new CredentialStore(CREDENTIALS);
+    const client = await connectMtprotoClient({ ...CLIENT_OPTIONS, WebSocket }, credentials);
+    onTestFinished(() => client.close());
+    return client;
+  }
+
+  function startTicker() {
+    const ticker = { tickCount: 0 };
+    const timer = setInterval(() => ticker.tickCount++);
+    onTestFinished(() => clearInterval(timer));
+    return ticker;
+  }
+
+  const transferParts = (transferPart) =>
+    Promise.all(Array.from({ length: PART_COUNT }, transferPart));
+
+  it('are decrypted in separate turns of the event loop', async () => {
+    const bytes = new Uint8Array(64 * KIB);
+    const reply = { _: 'upload.file', type: { _: 'storage.filePartial' }, mtime: 0, bytes };
+    const client = await connectClient(
+      createInMemorySocketClass(AUTH_KEY, (_url, body) => (body.includes(GET_SELF) ? reply : null)),
+    );
+    const ticker = startTicker();
+
+    const replyTicks = await transferParts(() =>
+      client.call(REQUEST, { kind: 'download' }).then(() => ticker.tickCount),
+    );
+
+    expect(new Set(replyTicks).size).toBe(PART_COUNT);
+  });
+
+  it('are sent in separate turns of the event loop', async () => {
+    const ticker = startTicker();
+    const sendTicks = new Set();
+    const client = await connectClient(
+      createInMemorySocketClass(AUTH_KEY, (_url, body) => {
+        if (!body.includes(GET_SELF)) return null;
+        sendTicks.add(ticker.tickCount);
+        return USER;
+      }),
+    );
+    const uploadPart = () => client.call(REQUEST, { kind: 'upload' });
+    // The first part opens the socket.
+    await uploadPart();
+    sendTicks.clear();
+
+    await transferParts(uploadPart);
+
+    expect(sendTicks.size).toBe(PART_COUNT);
+  });
+
+  it('share a slow link between two upload sockets', async () => {
+    let socketCount = 0;
+    class PendingSocket extends EventTarget {
+      id = socketCount++;
+      close() {}
+    }
+    const client = await connectClient(PendingSocket);
+
+    for (let partIndex = 0; partIndex < PART_COUNT; partIndex++) {
+      client.call(REQUEST, { kind: 'upload' }).catch(() => {});
+      await yieldToEventLoop();
+    }
+
+    const mainSocketCount = 1;
+    await expect.poll(() => socketCount - mainSocketCount, { timeout: 30_000 }).toBe(2);
+  });
 });

@@ -15,6 +15,12 @@ import { MtprotoCryptoProvider, type MtprotoCryptoModule } from './crypto-provid
 import { createPacer } from './pacer';
 import { createWebSocketTransport } from './transport';
 
+/**
+ * mtcute resets a busy socket that receives nothing for 7 seconds, so each must finish a part in that
+ * time. Its default of up to 8 upload sockets would never finish one on a slow link.
+ */
+const TRANSFER_SOCKET_COUNT = 2;
+
 export interface MtprotoOptions {
   registration: ApiRegistration;
   nativeCrypto: MtprotoCryptoModule;
@@ -76,8 +82,12 @@ export async function connectMtprotoClient(
     defaultDcs: { main: homeDc, media: homeDc },
     initConnectionOptions: device,
     disableUpdates: true,
-    // The default middlewares retry and sleep through flood waits, which is the engine's job.
-    network: { middlewares: [] },
+    network: {
+      // The default middlewares retry and sleep through flood waits, which is the engine's job.
+      middlewares: [],
+      // 0 lets mtcute choose.
+      connectionCount: (kind) => (kind === 'main' ? 0 : TRANSFER_SOCKET_COUNT),
+    },
     // mtcute reconnects after a socket error. If it cannot, the pending requests time out.
     onError: () => undefined,
   });
