@@ -35,10 +35,15 @@ export interface FileSystem {
   /** Both URIs are in app directories. Creates the parents and replaces an existing file. */
   moveFile(sourceUri: string, targetUri: string): Promise<void>;
   /**
-   * Moves an app file into a granted directory in which `name` is unused. Returns its new URI. A
-   * crash can leave the target truncated, and then leaves the source too.
+   * Moves an app file into a granted directory in which both names are unused, and returns its new
+   * URI. The file has `partialName` until it is complete, so a crash never truncates `name`.
    */
-  exportFile(sourceUri: string, directoryUri: string, name: string, mime: string): Promise<string>;
+  exportFile(
+    sourceUri: string,
+    directoryUri: string,
+    name: string,
+    partialName: string,
+  ): Promise<string>;
   /** Deletes a file or a directory tree. Succeeds when it is already absent. */
   deleteEntry(uri: string): Promise<void>;
   /** An absent app directory is empty. Rejects when a granted directory is no longer accessible. */

@@ -4,7 +4,7 @@ import type { DirectoryEntry } from '../../../src/ports/file-system';
 import { yieldToEventLoop } from '../../../src/utils/async';
 import { MIB, splitRange } from '../../../src/utils/bytes';
 import { resolveUri } from './bookmarks';
-import { createDirectory, readRange } from './operations';
+import { createDirectory, deleteEntry, readRange } from './operations';
 import { isAppUri, isContentUri, joinUri } from './uris';
 
 /** Each entry costs several synchronous system calls. */
@@ -60,44 +60,41 @@ export async function ensureDirectory(parentUri: string, name: string): Promise<
 }
 
 /** `File.move` cannot name a SAF target, and it queries every document in the directory. */
-async function exportToDocumentTree(
-  source: File,
-  directory: Directory,
-  name: string,
-): Promise<string> {
-  const target = directory.createFile(name, GENERIC_MIME);
-  try {
-    for (const range of splitRange(0, source.size, EXPORT_BYTES_PER_TURN)) {
-      target.write(readRange(source.uri, range), { append: true });
-      await yieldToEventLoop();
-    }
-    if (target.size !== source.size) {
-      throw new Error(`The exported document has ${target.size} of ${source.size} bytes`);
-    }
-  } catch (error) {
-    target.delete();
-    throw error;
+async function copyToDocument(source: File, document: File): Promise<void> {
+  for (const range of splitRange(0, source.size, EXPORT_BYTES_PER_TURN)) {
+    document.write(readRange(source.uri, range), { append: true });
+    await yieldToEventLoop();
   }
-  source.delete();
-  return target.uri;
+  if (document.size !== source.size) {
+    throw new Error(`The exported document has ${document.size} of ${source.size} bytes`);
+  }
 }
 
 export async function exportFile(
   sourceUri: string,
   directoryUri: string,
   name: string,
+  partialName: string,
 ): Promise<string> {
   const source = new File(await resolveUri(sourceUri));
   const directory = new Directory(await resolveUri(directoryUri));
   if (!source.exists) throw new Error('The source of the export does not exist');
-  if (isContentUri(directoryUri)) return exportToDocumentTree(source, directory, name);
 
-  const target = new File(joinUri(directory.uri, name));
-  if (target.exists || new Directory(target.uri).exists) {
-    throw new Error('The target of the export already exists');
+  // Outside the app's directories, Android writes only to a file that exists.
+  const partialFile = directory.createFile(partialName, GENERIC_MIME);
+  try {
+    if (isContentUri(directoryUri)) {
+      await copyToDocument(source, partialFile);
+      const uri = await getAndroidModule().renameDocument(partialFile.uri, name);
+      deleteEntry(source.uri);
+      return uri;
+    }
+    await source.move(partialFile, { overwrite: true });
+    // Throws if `name` is in use.
+    partialFile.rename(name);
+    return joinUri(directoryUri, name);
+  } catch (error) {
+    if (partialFile.exists) partialFile.delete();
+    throw error;
   }
-  // Outside the app's directories, Android moves only onto a file that exists.
-  directory.createFile(name, GENERIC_MIME);
-  await source.move(target, { overwrite: true });
-  return joinUri(directoryUri, name);
 }

@@ -8,7 +8,8 @@ import { listRemovedAccountIds } from '../health/chunks';
 import { BACKED_UP, WAITING, type FileOutcome, type SkipReason } from './report';
 
 /** Trashed and unfinished files, and the markers and caches that systems keep beside real ones. */
-const SYSTEM_FILE_NAME = /^\.(trashed|pending)-\d+-|^\.(nomedia|DS_Store)$|\.crdownload$/;
+const SYSTEM_FILE_NAME =
+  /^\.(trashed|pending)-\d+-|^\.(nomedia|DS_Store)$|\.(crdownload|tarn-partial)$/;
 const SYSTEM_DIRECTORY_NAME = /^\.(thumbnails|Trash)$|^\.trashed-\d+-/;
 const ICLOUD_PLACEHOLDER_NAME = /^\..+\.icloud$/;
 

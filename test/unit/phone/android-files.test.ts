@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import {
   legacyFileSystemModule,
   listFileKeys,
@@ -109,6 +109,14 @@ describe('content URIs', () => {
 describe('granted directories', () => {
   const sourceUri = files.getAppUri('cache', 'download');
 
+  beforeEach(() => {
+    nativeModule.renameDocument.mockImplementation(async (uri, name) => {
+      writeText(`${TREE_URI}/${name}`, readText(uri));
+      new File(uri).delete();
+      return `${TREE_URI}/${name}`;
+    });
+  });
+
   it('rejects the listing of an inaccessible directory', async () => {
     await expect(files.listDirectory('file:///sdcard/Download')).rejects.toThrow('accessible');
   });
@@ -123,15 +131,36 @@ describe('granted directories', () => {
   it('moves a file of several pieces into a document tree', async () => {
     const text = '0123456'.repeat(400_000);
     writeText(sourceUri, text);
-    const exportedUri = await files.exportFile(sourceUri, TREE_URI, 'a.txt', 'text/plain');
+    const exportedUri = await files.exportFile(sourceUri, TREE_URI, 'a.txt', '.partial');
     expect(readText(exportedUri)).toBe(text);
     expect(await files.statFile(sourceUri)).toBeNull();
+  });
+
+  it('writes a document under its partial name only', async () => {
+    writeText(sourceUri, 'abc');
+    const write = vi.spyOn(File.prototype, 'write');
+    await files.exportFile(sourceUri, TREE_URI, 'a.txt', '.partial');
+    expect(write.mock.contexts.map(({ name }) => name)).toEqual(['.partial']);
+  });
+
+  it('has no file under the final name while it moves one to another volume', async () => {
+    writeText(sourceUri, 'abc');
+    const move = vi.spyOn(File.prototype, 'move').mockReturnValueOnce(new Promise(() => {}));
+    void files.exportFile(sourceUri, 'file:///sdcard/Download', 'a.txt', '.partial');
+    await expect.poll(() => move).toHaveBeenCalled();
+    expect(listFileKeys('/sdcard')).toEqual(['/sdcard/Download/.partial']);
+  });
+
+  it('gives a moved file its final name', async () => {
+    writeText(sourceUri, 'abc');
+    await files.exportFile(sourceUri, 'file:///sdcard/Download', 'a.txt', '.partial');
+    expect(listFileKeys('')).toEqual(['/sdcard/Download/a.txt']);
   });
 
   it('keeps the source and no partial document when an export fails', async () => {
     writeText(sourceUri, 'abc');
     vi.spyOn(File.prototype, 'write').mockReturnValue(undefined);
-    await expect(files.exportFile(sourceUri, TREE_URI, 'a.txt', 'text/plain')).rejects.toThrow(
+    await expect(files.exportFile(sourceUri, TREE_URI, 'a.txt', '.partial')).rejects.toThrow(
       '0 of 3',
     );
     expect(listFileKeys('')).toEqual(['/app/cache/Tarn/download']);
@@ -141,7 +170,7 @@ describe('granted directories', () => {
     writeText(sourceUri, 'new');
     writeText('file:///sdcard/Download/a.txt', 'existing');
     await expect(
-      files.exportFile(sourceUri, 'file:///sdcard/Download', 'a.txt', 'text/plain'),
+      files.exportFile(sourceUri, 'file:///sdcard/Download', 'a.txt', '.partial'),
     ).rejects.toThrow();
     expect(readText('file:///sdcard/Download/a.txt')).toBe('existing');
   });

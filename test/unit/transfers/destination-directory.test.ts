@@ -14,20 +14,22 @@ async function enqueueDownload(device, fileId) {
   return transferId;
 }
 
-/** Android copies into a granted directory piece by piece, under the final name. */
+/** Android copies into a granted directory piece by piece. */
 async function killDuringExport() {
   const { device } = await createTestPool();
   const file = await device.uploadFile('a.bin', bytes);
-  vi.spyOn(device.ports.files, 'exportFile').mockImplementationOnce(async () => {
-    device.ports.files.setFile(SAVED_URI, bytes.subarray(0, KIB));
-    device.process.kill();
-  });
+  vi.spyOn(device.ports.files, 'exportFile').mockImplementationOnce(
+    async (_sourceUri, directoryUri, _name, partialName) => {
+      device.ports.files.setFile(`${directoryUri}/${partialName}`, bytes.subarray(0, KIB));
+      device.process.kill();
+    },
+  );
   const transferId = await enqueueDownload(device, file.id);
   await device.process.killed;
   return { device, transferId };
 }
 
-describe('the truncated file of a killed export', () => {
+describe('the partial file of a killed export', () => {
   test('is replaced by the whole file after a restart', async () => {
     const { device } = await killDuringExport();
 
@@ -48,7 +50,7 @@ describe('the truncated file of a killed export', () => {
     expect(device.ports.files.listUris(DIRECTORY_URI)).toEqual([]);
   });
 
-  test('is not confused with a file that the user has since saved under its name', async () => {
+  test('is not confused with a file that the user has since saved under the final name', async () => {
     const { device } = await killDuringExport();
     const userBytes = createBytes(KIB, 'user');
     device.ports.files.setFile(SAVED_URI, userBytes);

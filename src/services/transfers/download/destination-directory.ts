@@ -4,6 +4,10 @@ import { hashFile } from '../../common/hash-file';
 import type { Download, DownloadResult } from '../transfer';
 import { getLocalNameKey, toSafeLocalName } from './local-names';
 
+function getPartialName(transferId: string): string {
+  return `.${transferId}.tarn-partial`;
+}
+
 /** A granted directory that downloads are saved into. It is listed once for a whole batch. */
 export class DestinationDirectory {
   private readonly entriesByNameKey: Map<string, DirectoryEntry>;
@@ -34,35 +38,27 @@ export class DestinationDirectory {
     }
   }
 
-  /** Deletes the file `name` only if it holds a proper prefix of the file at `completeUri`. */
-  async deleteTruncatedFile(name: string, completeUri: string): Promise<void> {
-    const { ports } = this;
-    const nameKey = getLocalNameKey(name);
-    const entry = this.entriesByNameKey.get(nameKey);
-    if (!entry || entry.isDirectory) return;
-    const stat = await ports.files.statFile(entry.uri);
-    const completeStat = await ports.files.statFile(completeUri);
-    if (!stat || !completeStat || stat.sizeBytes >= completeStat.sizeBytes) return;
-    const hashPrefix = (uri: string) => hashFile(ports, { uri, sizeBytes: stat.sizeBytes });
-    if ((await hashPrefix(entry.uri)) !== (await hashPrefix(completeUri))) return;
-    await ports.files.deleteEntry(entry.uri);
-    this.entriesByNameKey.delete(nameKey);
+  /** Deletes what a killed `saveFile` of the transfer left behind. */
+  async deletePartialFile(transferId: string): Promise<void> {
+    const entry = this.entriesByNameKey.get(getLocalNameKey(getPartialName(transferId)));
+    if (entry) await this.ports.files.deleteEntry(entry.uri);
   }
 
-  /** `name` comes from `claimUnusedName`. */
-  async saveFile(download: Download, verifiedUri: string, name: string): Promise<DownloadResult> {
+  async saveFile(download: Download, verifiedUri: string): Promise<DownloadResult> {
+    const name = this.claimUnusedName(download.name);
+    const partialName = getPartialName(download.id);
     const uri = await this.ports.files.exportFile(
       verifiedUri,
       this.directoryUri,
       name,
-      download.mime,
+      partialName,
     );
     const entry = { uri, name, isDirectory: false, sizeBytes: download.bytesTotal, modifiedAt: 0 };
     this.entriesByNameKey.set(getLocalNameKey(name), entry);
     return { uri, savedName: name, wasAlreadyPresent: false };
   }
 
-  claimUnusedName(fileName: string): string {
+  private claimUnusedName(fileName: string): string {
     for (let copyNumber = 1; ; copyNumber++) {
       const name = toSafeLocalName(fileName, copyNumber);
       const nameKey = getLocalNameKey(name);

@@ -12,7 +12,6 @@ const LIBRARY_SAVE_ENTRY = 'library-save';
 
 interface ExportTarget {
   directoryUri: string;
-  name: string;
 }
 
 export function throwDestinationError(): never {
@@ -87,21 +86,20 @@ export class Downloader {
     verifiedUri: string,
     directoryUri: string,
   ): Promise<DownloadResult> {
+    const { progressJournal } = this.context;
     const directory = await this.openDirectory(directoryUri);
-    const target: ExportTarget = { directoryUri, name: directory.claimUnusedName(download.name) };
-    await this.context.progressJournal.saveEntry(download.id, EXPORT_ENTRY, target);
-    return directory.saveFile(download, verifiedUri, target.name);
+    const target: ExportTarget = { directoryUri };
+    await progressJournal.saveEntry(download.id, EXPORT_ENTRY, target);
+    const result = await directory.saveFile(download, verifiedUri);
+    await progressJournal.removeEntry(download.id, EXPORT_ENTRY);
+    return result;
   }
 
-  /** An export is not atomic on Android, so a crash can leave a truncated file under its name. */
   private async deleteInterruptedExport(transferId: string): Promise<void> {
-    const { ports, progressJournal } = this.context;
-    const target = progressJournal.getEntry<ExportTarget>(transferId, EXPORT_ENTRY);
-    const verifiedUri = getPartialUri(this.context, transferId);
-    // A complete export has deleted its source.
-    if (!target || !(await ports.files.statFile(verifiedUri))) return;
+    const target = this.context.progressJournal.getEntry<ExportTarget>(transferId, EXPORT_ENTRY);
+    if (!target) return;
     const directory = await this.openDirectory(target.directoryUri);
-    await directory.deleteTruncatedFile(target.name, verifiedUri);
+    await directory.deletePartialFile(transferId);
   }
 
   /** True if an earlier run saved the asset and ended before it could record that. */

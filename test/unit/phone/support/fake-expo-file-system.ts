@@ -97,6 +97,17 @@ class File extends Entry {
     entries.set(this.key, Buffer.concat([entries.get(this.key), bytes]));
   }
 
+  bytesSync() {
+    return new Uint8Array(entries.get(this.key));
+  }
+
+  rename(name) {
+    const targetKey = path.join(path.dirname(this.key), name);
+    if (entries.has(targetKey)) throw new Error('The destination already exists');
+    entries.set(targetKey, entries.get(this.key));
+    this.delete();
+  }
+
   async copy(target) {
     if (!entries.has(path.dirname(target.key))) throw new Error('The destination does not exist');
     target.delete();

@@ -20,6 +20,7 @@ const APP_DIRECTORIES = {
 export const nativeModule = {
   completeRequest: vi.fn(),
   listDocuments: vi.fn(),
+  renameDocument: vi.fn(),
   saveBookmark: vi.fn(),
   openBookmark: vi.fn(),
   inspectAsset: vi.fn(),
