@@ -5,10 +5,10 @@
 import * as SecureStore from 'expo-secure-store';
 import type { SecretStore } from '../../src/ports/key-value';
 import { splitRange } from '../../src/utils/bytes';
+import { decryptWithInstallKey, encryptWithInstallKey } from './install-key';
 import { createMutex } from './mutex';
 
-/** A code point takes at most 4 bytes in UTF-8. */
-const MAX_PART_CODE_POINTS = 500;
+const MAX_PART_LENGTH = 2000;
 
 /** The default, `WHEN_UNLOCKED`, would stop background backup on a locked device. */
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -43,23 +43,23 @@ async function clearSlot(key: string, slot: Slot): Promise<void> {
 async function readSecret(key: string): Promise<string | null> {
   const header = await readHeader(key);
   if (!header) return null;
-  let value = '';
+  let ciphertext = '';
   for (let index = 0; index < header.partCount; index++) {
     const part = await SecureStore.getItemAsync(getPartKey(key, header.slot, index), OPTIONS);
     // Android deletes an entry that it can no longer decrypt.
     if (part === null) return null;
-    value += part;
+    ciphertext += part;
   }
-  return value;
+  return decryptWithInstallKey(ciphertext);
 }
 
 async function writeSecret(key: string, value: string): Promise<void> {
   const previousSlot = (await readHeader(key))?.slot;
   const slot = previousSlot === 'a' ? 'b' : 'a';
-  const codePoints = Array.from(value);
+  const ciphertext = encryptWithInstallKey(value);
   let partCount = 0;
-  for (const { offset, length } of splitRange(0, codePoints.length, MAX_PART_CODE_POINTS)) {
-    const part = codePoints.slice(offset, offset + length).join('');
+  for (const { offset, length } of splitRange(0, ciphertext.length, MAX_PART_LENGTH)) {
+    const part = ciphertext.slice(offset, offset + length);
     await SecureStore.setItemAsync(getPartKey(key, slot, partCount++), part, OPTIONS);
   }
   await SecureStore.setItemAsync(key, JSON.stringify({ slot, partCount }), OPTIONS);

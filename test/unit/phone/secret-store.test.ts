@@ -1,6 +1,7 @@
 import { setItemAsync } from 'expo-secure-store';
-import { beforeEach, expect, it, vi } from 'vitest';
-import { secretStore } from '../../../adapters/phone/secret-store';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { entries } from './support/fake-expo-file-system';
+import { mockPlatform } from './support/mock-platform';
 
 const keychain = vi.hoisted(() => ({ items: new Map(), remainingWrites: Infinity }));
 
@@ -14,6 +15,10 @@ vi.mock('expo-secure-store', () => ({
     keychain.items.set(key, Buffer.from(value));
   }),
 }));
+
+mockPlatform('ios');
+const { File, Paths } = await import('expo-file-system');
+const { secretStore } = await import('../../../adapters/phone/secret-store');
 
 const LONG_VALUE = `a${'🏔'.repeat(1200)}`;
 
@@ -31,7 +36,7 @@ it.each([
   expect(await secretStore.getSecret('account')).toBe(value);
 });
 
-it.each([0, 1, 2, 3])(
+it.each([0, 1, 2, 3, 4])(
   'keeps the previous value when a write fails after %i items',
   async (writeCount) => {
     await secretStore.setSecret('account', 'previous');
@@ -58,4 +63,35 @@ it('writes items that stay readable while the device is locked', async () => {
   await secretStore.setSecret('account', LONG_VALUE);
   const accessLevels = setItemAsync.mock.calls.map(([, , options]) => options.keychainAccessible);
   expect(new Set(accessLevels)).toEqual(new Set(['afterFirstUnlock']));
+});
+
+describe('after a reinstall, which deletes the files and keeps the keychain', () => {
+  beforeEach(async () => {
+    await secretStore.setSecret('account', 'stale');
+    entries.clear();
+  });
+
+  it('has none of the earlier secrets', async () => {
+    expect(await secretStore.getSecret('account')).toBeNull();
+  });
+
+  it('stores a new secret under an earlier key', async () => {
+    await secretStore.setSecret('account', 'token');
+    expect(await secretStore.getSecret('account')).toBe('token');
+  });
+});
+
+it('keeps its secrets when the system clears the cache', async () => {
+  await secretStore.setSecret('account', 'token');
+  Paths.cache.delete();
+  expect(await secretStore.getSecret('account')).toBe('token');
+});
+
+it('rejects while the install key is unreadable, and loses nothing', async () => {
+  await secretStore.setSecret('account', 'token');
+  vi.spyOn(File.prototype, 'bytesSync').mockImplementationOnce(() => {
+    throw new Error('The device is locked');
+  });
+  await expect(secretStore.getSecret('account')).rejects.toThrow('locked');
+  expect(await secretStore.getSecret('account')).toBe('token');
 });
