@@ -25,6 +25,11 @@ async function openAndroidAsset(asset: Asset): Promise<OpenAssetResult> {
   };
 }
 
+/** expo-media-library writes paired and slow-motion videos to `tmp` and never deletes them. */
+function isTemporaryExport(uri: string): boolean {
+  return uri.includes('/tmp/');
+}
+
 /** Access to a file inside the photo library ends with the process, so the app takes a copy. */
 async function exportResource(
   role: AssetResource['role'],
@@ -34,8 +39,7 @@ async function exportResource(
   // An edited HEIC photo is a JPEG file, and a paired video is a MOV file.
   const name = assetName.replace(/\.[^.]*$/, '') + Paths.extname(sourceUri);
   const uri = createTemporaryUri(name);
-  // expo-media-library writes paired and slow-motion videos to `tmp` and never deletes them.
-  await (sourceUri.includes('/tmp/') ? moveFile(sourceUri, uri) : copyFile(sourceUri, uri));
+  await (isTemporaryExport(sourceUri) ? moveFile(sourceUri, uri) : copyFile(sourceUri, uri));
   return { role, uri, name, isTemporary: true };
 }
 
@@ -67,8 +71,12 @@ async function openIosAsset(asset: Asset, allowNetwork: boolean): Promise<OpenAs
   // `getUri` downloads the original from iCloud.
   if (!allowNetwork && (await asset.getIsInCloud())) return { status: 'inCloud' };
   const name = await asset.getFilename();
-  const incompleteReason = await getIncompleteReason(asset.id);
-  const primary = await exportResource('primary', await asset.getUri(), name);
+  const sourceUri = await asset.getUri();
+  // An exported slow-motion video has been re-encoded, so it is not the original.
+  const incompleteReason = isTemporaryExport(sourceUri)
+    ? 'unexportableResource'
+    : await getIncompleteReason(asset.id);
+  const primary = await exportResource('primary', sourceUri, name);
   try {
     const resources = [primary, ...(await exportPairedVideo(asset, name))];
     return { status: 'opened', resources, incompleteReason };

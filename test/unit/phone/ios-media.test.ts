@@ -57,6 +57,13 @@ it.each([
   expect(await openPhoto()).toMatchObject({ status: 'opened', incompleteReason });
 });
 
+it('opens a video that the library has re-encoded as incomplete', async () => {
+  const uri = 'file:///var/tmp/slowMoVideo.mov';
+  writeText(uri, 'video');
+  nativeModule.inspectAsset.mockResolvedValue({ resourceCount: 1, isEdited: false });
+  expect(await openPhoto({ uri })).toMatchObject({ incompleteReason: 'unexportableResource' });
+});
+
 it('opens an asset as incomplete when the native module fails', async () => {
   nativeModule.inspectAsset.mockRejectedValue(new Error('Cannot find native module'));
   expect(await openPhoto()).toMatchObject({
