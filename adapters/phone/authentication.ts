@@ -1,5 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
+import { t } from 'i18next';
 import type { DeviceAuthentication } from '../../src/ports/device';
 import { IS_ANDROID } from './system';
 import { createWindowFlagSetter } from './window-flag';
@@ -20,6 +21,10 @@ const iosPrivacyFlag = {
 export const authentication: DeviceAuthentication = {
   // `isEnrolledAsync` would not count a passcode.
   isAvailable: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
-  authenticateUser: async (promptMessage) => (await authenticateAsync({ promptMessage })).success,
+  async authenticateUser(promptMessage) {
+    // The library's default `cancelLabel` is English in every language.
+    const { success } = await authenticateAsync({ promptMessage, cancelLabel: t('common.cancel') });
+    return success;
+  },
   setScreenPrivacy: createWindowFlagSetter(IS_ANDROID ? androidPrivacyFlag : iosPrivacyFlag),
 };
