@@ -15,6 +15,7 @@ import { createDevHandle, HANDLE_READY_EVENT } from './handle';
 import { createBrowserPorts } from './ports';
 import { createLocalDescriptors } from './providers';
 import { runScheduledReset } from './reset';
+import { showSampleProgress } from './sample-progress';
 import { acquireTabLock } from './tab-lock';
 
 export async function startApp(): Promise<void> {
@@ -30,15 +31,21 @@ export async function startApp(): Promise<void> {
   const engine = createEngine(createBrowserPorts({ providers, pdfReader }));
   const views: Views = { ...documentViews, AdBanner, RefreshControl, backHandler };
   startNotifications(engine);
-  registerRootComponent(() => <App engine={engine} views={views} />);
+  const mountApp = () => registerRootComponent(() => <App engine={engine} views={views} />);
+  const isSampleRequested = new URLSearchParams(location.search).has('sample');
+  // In React's development build, re-rendering Home would double the sample's loading time.
+  if (!isSampleRequested) mountApp();
 
   // The app itself reports a failed start, and offers to retry.
   await Promise.allSettled([engine.start()]);
   window.tarn = createDevHandle(engine);
   window.parent.dispatchEvent(new Event(HANDLE_READY_EVENT));
 
-  if (new URLSearchParams(location.search).has('sample')) {
-    await window.tarn.loadSample();
+  if (isSampleRequested) {
+    const sampleLoad = window.tarn.loadSample();
+    await showSampleProgress(engine, sampleLoad);
+    mountApp();
+    await sampleLoad;
     // Otherwise a reload would bring back the sample files that the user has since renamed.
     for (const { history } of [window, window.parent]) history.replaceState(null, '', '/');
   }

@@ -29,7 +29,9 @@ test('loading the sample twice adds nothing', async ({ app, page }) => {
       totals: window.tarn.engine.catalog.getFolderStats('root'),
       deviceFiles: await window.tarn.device.listFiles(),
     }));
-  await app.open({ sample: true });
+  await page.goto('/?sample');
+  await page.waitForURL('/', { timeout: 150_000 });
+  await expect(page.getByRole('group', { name: 'Your pool' })).toContainText('5 accounts');
   const contents = await getContents();
 
   await app.loadSample();

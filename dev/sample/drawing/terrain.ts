@@ -13,7 +13,7 @@ import {
 
 /** Midpoint displacement: subdivides a polyline until its segments are a few units long. */
 export function roughenLine(scene: Scene, points: Point[], roughness: number): Point[] {
-  function subdivide(start: Point, end: Point): Point[] {
+  function subdivideSegment(start: Point, end: Point): Point[] {
     const [deltaX, deltaY] = [end[0] - start[0], end[1] - start[1]];
     if (Math.hypot(deltaX, deltaY) < 7) return [end];
     const shift = scene.getRandom(-roughness, roughness);
@@ -21,9 +21,9 @@ export function roughenLine(scene: Scene, points: Point[], roughness: number): P
       start[0] + deltaX / 2 - deltaY * shift,
       start[1] + deltaY / 2 + deltaX * shift,
     ];
-    return [...subdivide(start, middle), ...subdivide(middle, end)];
+    return [...subdivideSegment(start, middle), ...subdivideSegment(middle, end)];
   }
-  return points.flatMap((point, index) => subdivide(points[index - 1] ?? point, point));
+  return points.flatMap((point, index) => subdivideSegment(points[index - 1] ?? point, point));
 }
 
 /** A smooth line across the scene that undulates around `baseY`. */

@@ -13,7 +13,7 @@ const PACKING_LIST = [
 ];
 
 /** A file with versions, two duplicates and a trash that is not empty. */
-export function addHistory(engine: Engine): Promise<void> {
+export async function addHistory(engine: Engine): Promise<void> {
   const captureTime = formatCaptureTime(230, '20:15', '+00:00');
   const wallpaper = {
     media: parseCaptureTime(captureTime),
@@ -26,9 +26,8 @@ export function addHistory(engine: Engine): Promise<void> {
         captureTime,
       }),
   };
-  return addSampleFiles(engine, [
+  await addSampleFiles(engine, [
     { ...wallpaper, folderPath: 'Photos', name: 'Wallpaper.jpg' },
-    { ...wallpaper, folderPath: '', name: 'Wallpaper (1).jpg' },
     {
       folderPath: '',
       name: 'Packing list.txt',
@@ -51,4 +50,6 @@ export function addHistory(engine: Engine): Promise<void> {
       createContent: () => 'From,To,Departs\nVerona,Bolzano,09:50\nBolzano,Verona,17:31\n',
     },
   ]);
+  // Added last, so that cleanup suggests keeping the original.
+  await addSampleFiles(engine, [{ ...wallpaper, folderPath: '', name: 'Wallpaper (1).jpg' }]);
 }
