@@ -16,17 +16,11 @@ export class LinkProxy {
   bytesPerSecond: number | null = null;
   traffic: Traffic = { bytesReceived: 0, bytesSent: 0, requests: [] };
 
-  private isDown = false;
   private readonly activeSockets = new Set<Socket>();
   private readonly busyUntil: Record<Direction, number> = { bytesReceived: 0, bytesSent: 0 };
   private readonly agent = new Agent({ keepAlive: true });
 
   constructor(private readonly provider: ProviderType) {}
-
-  setOutage(isDown: boolean): void {
-    this.isDown = isDown;
-    if (isDown) this.dropActiveRequests();
-  }
 
   dropActiveRequests(): void {
     for (const socket of this.activeSockets) socket.destroy();
@@ -38,7 +32,7 @@ export class LinkProxy {
 
   handleRequest: RequestListener = (request, response) => {
     const { socket, headers, method = 'GET', url = '/' } = request;
-    if (this.isDown || this.targetOrigin === null) {
+    if (this.targetOrigin === null) {
       socket.destroy();
       return;
     }

@@ -18,10 +18,10 @@ interface LocalProvidersOptions {
   firstPort?: number;
 }
 
-type Overrides = Omit<ServerStatus, 'origins' | 'accounts'>;
+type Overrides = Omit<ServerStatus, 'origins' | 'accounts' | 'faults'>;
 
 function createOverrides(): Overrides {
-  return { faults: {}, linkBytesPerSecond: null, telegramFileLimitBytes: null };
+  return { linkBytesPerSecond: null, telegramFileLimitBytes: null };
 }
 
 async function startBehindProxy<Server extends LocalServer>(
@@ -68,16 +68,15 @@ export async function startLocalProviders(options: LocalProvidersOptions): Promi
     async getStatus() {
       const origins = Object.fromEntries(providers.map(({ type, origin }) => [type, origin]));
       const accounts = providers.flatMap(({ server }) => server.accounts);
-      return { origins: origins as ServerStatus['origins'], accounts, ...overrides };
+      const faults = Object.fromEntries(
+        accounts.map(({ id }) => [id, findServer(id).getFault(id)]),
+      );
+      return { origins: origins as ServerStatus['origins'], accounts, faults, ...overrides };
     },
 
     async setLinkSpeed(bytesPerSecond, type) {
       for (const proxy of selectProxies(type)) proxy.bytesPerSecond = bytesPerSecond;
       if (!type) overrides.linkBytesPerSecond = bytesPerSecond;
-    },
-
-    async setOutage(isDown, type) {
-      for (const proxy of selectProxies(type)) proxy.setOutage(isDown);
     },
 
     async getTraffic(type) {
@@ -99,11 +98,6 @@ export async function startLocalProviders(options: LocalProvidersOptions): Promi
       overrides.telegramFileLimitBytes = sizeBytes;
     },
 
-    async setFault(accountId, fault) {
-      await findServer(accountId).setFault(accountId, fault);
-      overrides.faults[accountId] = fault;
-    },
-
     async setExternalUsage(accountId, usedBytes) {
       const server = findServer(accountId);
       if (!server.setExternalUsage) throw new Error(`Account ${accountId} reports no usage`);
@@ -117,6 +111,7 @@ export async function startLocalProviders(options: LocalProvidersOptions): Promi
     },
 
     requireOneDriveScope: (accountId, scope) => oneDrive.server.requireScope(accountId, scope),
+    setFault: (accountId, fault) => findServer(accountId).setFault(accountId, fault),
     setQuota: (accountId, quotaBytes) => findServer(accountId).setQuota(accountId, quotaBytes),
     listObjects: (accountId) => findServer(accountId).listObjects(accountId),
     readObject: (accountId, objectPath) => findServer(accountId).readObject(accountId, objectPath),
@@ -128,7 +123,6 @@ export async function startLocalProviders(options: LocalProvidersOptions): Promi
     async reset() {
       for (const proxy of selectProxies()) {
         proxy.dropActiveRequests();
-        proxy.setOutage(false);
         proxy.clearTraffic();
         proxy.bytesPerSecond = null;
       }

@@ -32,13 +32,11 @@ export interface ServerStatus {
 /** What the panel and tests can do to the local servers. An omitted `provider` means all. */
 export interface ServerControl extends Omit<
   Required<LocalServer>,
-  'origin' | 'accounts' | 'close'
+  'origin' | 'accounts' | 'getFault' | 'close'
 > {
   getStatus(): Promise<ServerStatus>;
   /** Each provider has one link in each direction, which its accounts share. */
   setLinkSpeed(bytesPerSecond: number | null, provider?: ProviderType): Promise<void>;
-  /** Drops the open connections and every new one. */
-  setOutage(isDown: boolean, provider?: ProviderType): Promise<void>;
   getTraffic(provider?: ProviderType): Promise<Traffic>;
   clearTraffic(): Promise<void>;
   setTelegramFileLimit(sizeBytes: number): Promise<void>;

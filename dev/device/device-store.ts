@@ -23,7 +23,6 @@ export interface DeviceSettings extends DeviceState {
   clockOffsetMs: number;
   permissions: Record<PermissionKind, PermissionStatus>;
   isAuthenticationEnrolled: boolean;
-  deletionNeedsPrompt: boolean;
   purchaseResult: PurchaseResult;
   /** True when the store account owns the ad-free upgrade. */
   ownsUpgrade: boolean;
@@ -33,13 +32,10 @@ export interface DeviceSettings extends DeviceState {
 interface DeviceActivity {
   notifications: (NotificationText & { id: string })[];
   progressNotification: (NotificationText & { progress: number }) | null;
-  isScheduleEnabled: boolean;
   isKeepAwakeEnabled: boolean;
   isScreenPrivacyEnabled: boolean;
   isFileManagerRootVisible: boolean;
-  fileManagerRevision: number;
   clipboardText: string | null;
-  sharedText: string | null;
 }
 
 export type FakeDeviceState = DeviceSettings & DeviceActivity;
@@ -61,18 +57,14 @@ const INITIAL_STATE: FakeDeviceState = {
     allFiles: 'undetermined',
   },
   isAuthenticationEnrolled: true,
-  deletionNeedsPrompt: true,
   purchaseResult: 'purchased',
   ownsUpgrade: false,
   notifications: [],
   progressNotification: null,
-  isScheduleEnabled: false,
   isKeepAwakeEnabled: false,
   isScreenPrivacyEnabled: false,
   isFileManagerRootVisible: false,
-  fileManagerRevision: 0,
   clipboardText: null,
-  sharedText: null,
 };
 
 /** Survives a reload, except for the values that end with the app's process. */

@@ -19,9 +19,8 @@ export const fileManagerBridge: FileManagerBridge = {
   setHandler(handler) {
     registeredHandler = handler;
   },
-  notifyChanged() {
-    deviceStore.setState((state) => ({ fileManagerRevision: state.fileManagerRevision + 1 }));
-  },
+  // The panel polls instead.
+  notifyChanged: () => undefined,
 };
 
 /** The system file manager's side of the bridge. */

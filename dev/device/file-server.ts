@@ -1,3 +1,4 @@
+import { MIB } from '../../src/utils/bytes';
 import { getEntry, readBlob } from './file-store';
 
 interface FileRequest {
@@ -12,7 +13,7 @@ interface FileResponse {
 }
 
 /** A media element asks for the whole remainder of a file, and accepts a shorter range. */
-const MAX_RANGE_BYTES = 8 * 1024 * 1024;
+const MAX_RANGE_BYTES = 8 * MIB;
 
 async function buildResponse({ uri, rangeHeader }: FileRequest): Promise<FileResponse> {
   const entry = await getEntry(uri);

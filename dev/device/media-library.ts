@@ -69,9 +69,7 @@ export async function addAsset(file: File, metadata: Partial<AssetMetadata> = {}
 export const mediaLibrary: MediaLibrary = {
   collections: ['all', 'camera', 'videos', 'screenshots', 'messagingMedia'],
 
-  get deletionNeedsPrompt() {
-    return deviceStore.getState().deletionNeedsPrompt;
-  },
+  deletionNeedsPrompt: true,
 
   get deletionReachesCloud() {
     return deviceStore.getState().platform === 'ios';
@@ -102,13 +100,11 @@ export const mediaLibrary: MediaLibrary = {
   },
 
   async deleteAssets(assetIds) {
-    const isAllowed =
-      !mediaLibrary.deletionNeedsPrompt ||
-      (await showSystemDialog({
-        title: 'Allow Tarn to delete from your library?',
-        message: `Selected: ${assetIds.length}`,
-        choices: { Allow: true, Deny: false },
-      }));
+    const isAllowed = await showSystemDialog({
+      title: 'Allow Tarn to delete from your library?',
+      message: `Selected: ${assetIds.length}`,
+      choices: { Allow: true, Deny: false },
+    });
     if (!isAllowed) return false;
     for (const { uri, asset } of await listAccessibleAssets()) {
       if (assetIds.includes(asset.id)) await deleteTree(uri);

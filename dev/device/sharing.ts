@@ -17,9 +17,8 @@ export const sharing: Sharing = {
   shareFile: (uri) => downloadFile(uri),
   openFileWith: (uri) => downloadFile(uri),
 
-  async shareText(sharedText) {
-    deviceStore.setState({ sharedText });
-    await showSystemDialog({ title: 'Share', message: sharedText, choices: { Done: true } });
+  async shareText(text) {
+    await showSystemDialog({ title: 'Share', message: text, choices: { Done: true } });
   },
 
   async copyText(clipboardText) {

@@ -17,9 +17,8 @@ export const notifications: Notifications = {
 };
 
 export const background: BackgroundExecution = {
-  async setScheduleEnabled(isScheduleEnabled) {
-    deviceStore.setState({ isScheduleEnabled });
-  },
+  // Only the panel and tests run the background task.
+  setScheduleEnabled: async () => undefined,
   async setKeepAwake(isKeepAwakeEnabled) {
     deviceStore.setState({ isKeepAwakeEnabled });
   },

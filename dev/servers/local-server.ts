@@ -32,6 +32,7 @@ export type AccountFault = 'unreachable' | 'auth' | 'full' | 'throttled';
 export interface LocalServer {
   origin: string;
   accounts: TestAccount[];
+  getFault(accountId: string): AccountFault | null;
   setFault(accountId: string, fault: AccountFault | null): Promise<void>;
   setQuota(accountId: string, quotaBytes: number | null): Promise<void>;
   /** The space that other apps use. Absent if the provider reports no usage. */

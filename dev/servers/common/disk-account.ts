@@ -1,8 +1,9 @@
-import { existsSync, mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, statSync } from 'node:fs';
 import { mkdir, readFile, rm, utimes, writeFile } from 'node:fs/promises';
 import { join, sep } from 'node:path';
 import type { Request, Response } from 'express';
 import type { AccountFault, LocalServer, StoredObject } from '../local-server';
+import { ExternalUsage } from './external-usage';
 
 const ROOT_PREFIX = 'Tarn/';
 
@@ -18,8 +19,7 @@ interface DiskLayout {
 export class DiskAccount {
   fault: AccountFault | null = null;
   quotaBytes: number | null;
-  private externalBytes = 0;
-  private readonly externalUsagePath: string;
+  readonly externalUsage: ExternalUsage;
   /** By key. Includes uploads in progress, so that concurrent ones cannot exceed the quota. */
   private readonly objectSizes = new Map<string, number>();
 
@@ -30,10 +30,7 @@ export class DiskAccount {
   ) {
     this.quotaBytes = defaultQuotaBytes;
     mkdirSync(layout.directory, { recursive: true });
-    this.externalUsagePath = `${layout.directory}.external-usage`;
-    if (existsSync(this.externalUsagePath)) {
-      this.externalBytes = Number(readFileSync(this.externalUsagePath, 'utf8'));
-    }
+    this.externalUsage = new ExternalUsage(`${layout.directory}.external-usage`);
     for (const { path, sizeBytes } of this.listObjects()) {
       this.objectSizes.set(ROOT_PREFIX + path, sizeBytes);
     }
@@ -42,13 +39,8 @@ export class DiskAccount {
   getUsedBytes(): number {
     return [...this.objectSizes.values()].reduce(
       (sum, sizeBytes) => sum + sizeBytes,
-      this.externalBytes,
+      this.externalUsage.getBytes(),
     );
-  }
-
-  async setExternalUsage(usedBytes: number): Promise<void> {
-    this.externalBytes = usedBytes;
-    await writeFile(this.externalUsagePath, String(usedBytes));
   }
 
   /** Returns the fault with which to reject a request for `key`, or else tracks its effect on usage. */
@@ -108,11 +100,14 @@ export class DiskAccount {
     await rm(this.layout.directory, { recursive: true, force: true, maxRetries: 3 });
     await mkdir(this.layout.directory, { recursive: true });
     this.objectSizes.clear();
-    await this.setExternalUsage(0);
+    this.externalUsage.setBytes(0);
   }
 
   private getFilePath(key: string, suffix = this.layout.contentSuffix ?? ''): string {
-    return join(this.layout.directory, key + suffix);
+    const { directory } = this.layout;
+    const filePath = join(directory, key + suffix);
+    if (!filePath.startsWith(directory + sep)) throw new Error(`Key ${key} is outside the account`);
+    return filePath;
   }
 
   /** Null unless `key` names a file. */
@@ -136,13 +131,15 @@ export function createDiskControls(
   }
 
   return {
+    getFault: (accountId) => getAccount(accountId).fault,
     async setFault(accountId, fault) {
       getAccount(accountId).fault = fault;
     },
     async setQuota(accountId, quotaBytes) {
       getAccount(accountId).quotaBytes = quotaBytes;
     },
-    setExternalUsage: (accountId, usedBytes) => getAccount(accountId).setExternalUsage(usedBytes),
+    setExternalUsage: async (accountId, usedBytes) =>
+      getAccount(accountId).externalUsage.setBytes(usedBytes),
     listObjects: async (accountId) => getAccount(accountId).listObjects(),
     readObject: (accountId, path) => getAccount(accountId).readObject(path),
     deleteObject: (accountId, path) => getAccount(accountId).deleteObject(path),

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { ExternalUsage } from '../common/external-usage';
 import type { AccountFault } from '../local-server';
 import { FileTree } from './file-tree';
 import { UploadStore, type HashContent } from './upload-store';
@@ -16,12 +17,11 @@ export interface AccountProfile {
 export class DriveAccount {
   readonly tree: FileTree;
   readonly uploads: UploadStore;
+  readonly externalUsage: ExternalUsage;
   quotaBytes: number | null;
   fault: AccountFault | null = null;
   /** If set, the API denies access tokens that lack this scope. */
   requiredScope: string | null = null;
-  private externalUsedBytes: number;
-  private readonly externalUsagePath: string;
 
   constructor(
     readonly profile: AccountProfile,
@@ -31,20 +31,12 @@ export class DriveAccount {
     this.tree = new FileTree(join(directory, 'files'));
     this.uploads = new UploadStore(join(directory, 'uploads'), hashContent);
     this.quotaBytes = profile.quotaBytes;
-    this.externalUsagePath = join(directory, 'external-usage.txt');
-    const savedUsage = fs.readFileSync(this.externalUsagePath, { encoding: 'utf8', flag: 'a+' });
-    this.externalUsedBytes = Number(savedUsage);
-  }
-
-  /** Sets the space that other apps use. */
-  setExternalUsage(usedBytes: number): void {
-    this.externalUsedBytes = usedBytes;
-    fs.writeFileSync(this.externalUsagePath, String(usedBytes));
+    this.externalUsage = new ExternalUsage(join(directory, 'external-usage.txt'));
   }
 
   getUsedBytes(): number {
     if (this.fault === 'full' && this.quotaBytes !== null) return this.quotaBytes;
-    return this.tree.usedBytes + this.externalUsedBytes;
+    return this.tree.usedBytes + this.externalUsage.getBytes();
   }
 
   hasSpaceFor(sizeBytes: number): boolean {

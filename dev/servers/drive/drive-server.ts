@@ -126,6 +126,7 @@ export async function startDriveServer(
       displayName: email,
       credentials: { refreshToken: getSeededRefreshToken(profile.id) },
     })),
+    getFault: (accountId) => getAccount(accountId).fault,
     async setFault(accountId, fault) {
       getAccount(accountId).fault = fault;
     },
@@ -133,7 +134,7 @@ export async function startDriveServer(
       getAccount(accountId).quotaBytes = quotaBytes;
     },
     setExternalUsage: async (accountId, usedBytes) =>
-      getAccount(accountId).setExternalUsage(usedBytes),
+      getAccount(accountId).externalUsage.setBytes(usedBytes),
     async requireScope(accountId, scope) {
       getAccount(accountId).requiredScope = scope;
     },

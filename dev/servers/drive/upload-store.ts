@@ -1,3 +1,4 @@
+import { millisecondsInWeek } from 'date-fns/constants';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { MIB } from '../../../src/utils/bytes';
@@ -13,7 +14,7 @@ export interface UploadSession<Metadata> {
   expiresAt: number;
 }
 
-const SESSION_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+const SESSION_LIFETIME_MS = millisecondsInWeek;
 
 /** One account's upload sessions and staged content, all on disk. */
 export class UploadStore {

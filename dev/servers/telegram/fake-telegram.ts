@@ -40,6 +40,10 @@ export class FakeTelegram {
     };
   }
 
+  getFault(): AccountFault | null {
+    return this.fault;
+  }
+
   setFault(fault: AccountFault | null): void {
     if (fault === 'full') throw new Error("Telegram has no quota, so fault cannot be 'full'.");
     this.fault = fault;

@@ -55,6 +55,7 @@ export async function startTelegramServer(options: LocalServerOptions): Promise<
   return {
     ...(await listenOnLoopback(app)),
     accounts: [TELEGRAM_TEST_ACCOUNT],
+    getFault: () => telegram.getFault(),
     setFault: async (_accountId, fault) => telegram.setFault(fault),
     async setQuota(_accountId, quotaBytes) {
       if (quotaBytes !== null)
