@@ -13,7 +13,7 @@ const NO_DEV_CODE = forbidDirectories(['dev', 'test'], 'The release contains no 
 const NO_ADAPTERS = forbidDirectories(['adapters'], 'Only an entry point names an adapter.');
 const NO_SCREENS = forbidDirectories(['screens'], 'Only navigation imports a screen.');
 const NO_VIEW_LAYER = forbidDirectories(
-  ['screens', 'components', 'navigation', 'hooks', 'store'],
+  ['screens', 'components', 'navigation', 'hooks'],
   'Imports point from screens to hooks to services to ports.',
 );
 const NO_SERVICES = forbidDirectories(['services'], 'This layer does not depend on the engine.');
@@ -23,6 +23,12 @@ const restrictImports = (files, ...patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
+
+const FORBIDDEN_GLOBALS = ['__DEV__', 'Buffer', 'document', 'localStorage'];
+const NETWORK_GLOBALS = ['fetch', 'WebSocket', 'XMLHttpRequest'].map((name) => ({
+  name,
+  message: 'Only storage adapters use the network, and they take it as an argument.',
+}));
 
 const HERMES_MESSAGE = 'Hermes lacks this API.';
 const MISSING_ON_HERMES = [
@@ -68,7 +74,7 @@ export default defineConfig(
     files: RELEASE_FILES,
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', '__DEV__', 'Buffer', 'document', 'localStorage'],
+      'no-restricted-globals': ['error', ...FORBIDDEN_GLOBALS, ...NETWORK_GLOBALS],
       'no-restricted-properties': [
         'error',
         ...MISSING_ON_HERMES,
@@ -76,10 +82,14 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['adapters/phone/providers.ts'],
+    rules: { 'no-restricted-globals': ['error', ...FORBIDDEN_GLOBALS] },
+  },
   restrictImports(['index.ts', 'modules/**'], NO_DEV_CODE),
   restrictImports(['adapters/**'], NO_DEV_CODE, NO_VIEW_LAYER, NO_SERVICES),
   restrictImports(['src/**'], NO_DEV_CODE, NO_ADAPTERS),
-  restrictImports(['src/{components,hooks,store}/**'], NO_DEV_CODE, NO_ADAPTERS, NO_SCREENS),
+  restrictImports(['src/{components,hooks}/**'], NO_DEV_CODE, NO_ADAPTERS, NO_SCREENS),
   restrictImports(
     ['src/{ui,ports,utils}/**'],
     NO_DEV_CODE,

@@ -35,6 +35,11 @@ export class PageGuard {
       this.problems.push(`Console ${message.type()}: ${message.text()} (${url})`);
     });
 
+    // Playwright reports no request for a WebSocket, and no local provider uses one.
+    context.on('page', (page) =>
+      page.on('websocket', (socket) => this.problems.push(`WebSocket to ${socket.url()}`)),
+    );
+
     context.on('request', (request) => {
       const url = new URL(request.url());
       if (url.protocol === 'data:' || url.origin === this.appOrigin) return;
