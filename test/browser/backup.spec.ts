@@ -152,3 +152,15 @@ test('onboarding applies the second copy before the first backup', async ({ app,
   await expect(getButton(page, /^All backed up/)).toBeVisible();
   await expect(page.getByText('2/2')).toBeVisible();
 });
+
+test('a denied media location permission is explained', async ({ app, page }) => {
+  await app.open({ accounts: ['webdav-1'] });
+  await app.device.setPermission('mediaLocation', 'denied');
+
+  await addCameraRule(app);
+
+  await expect(getRuleCard(page)).toBeVisible();
+  await expect(
+    page.getByText('Photos lose their location').filter({ visible: true }),
+  ).toBeVisible();
+});

@@ -44,6 +44,15 @@ test('choosing Arabic mirrors the open screen at once', async ({ app, page }) =>
 test.describe('on a Hebrew device', () => {
   test.use({ locale: 'he-IL' });
 
+  test('a sentence that starts with a Latin word still reads from the right', async ({
+    app,
+    page,
+  }) => {
+    await app.open({});
+    await app.navigateTo('AddAccount');
+    await expect(page.getByText(/^Amazon/)).toHaveCSS('direction', 'rtl');
+  });
+
   test('the app loads only the Hebrew fonts', async ({ app, page }) => {
     await app.open({});
     await expect(page.locator('div[lang=he]')).toHaveAttribute('dir', 'rtl');

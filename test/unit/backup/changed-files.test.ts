@@ -145,6 +145,18 @@ test('two encodings of one accent name one file', async () => {
   expect(harness.listPoolNames()).toEqual(['caf\u00e9.txt']);
 });
 
+test('a file whose name changes only in the encoding of an accent is not sent again', async () => {
+  const { harness, providers } = await createBackupPool();
+  const uri = harness.writeFile('cafe\u0301.txt', 'menu');
+  await harness.runNewRule(DOCUMENTS_RULE);
+  await harness.ports.files.deleteEntry(uri);
+  harness.writeFile('caf\u00e9.txt', 'menu');
+
+  await harness.engine.backup.backUpNow();
+
+  expect(countDataRequests(providers[0], 'putChunk')).toBe(1);
+});
+
 test('a video that grows mid-upload is stored once, whole, and its original is kept', async () => {
   const { harness, providers } = await createBackupPool();
   const wholeVideo = createBytes(4 * MIB, 'video');

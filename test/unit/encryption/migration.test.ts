@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { purgeItems, trashItems } from '../../../src/services/catalog/trash-bin';
-import { getPlainFileStats } from '../../../src/services/encryption/plain-files';
+import { getPlainFileStats } from '../../../src/services/encryption-migration/plain-files';
 import { SMALL_FILE_BYTES } from '../../../src/services/transfers/transfer';
 import { sleep } from '../../../src/utils/async';
 import { KIB, MIB } from '../../../src/utils/bytes';

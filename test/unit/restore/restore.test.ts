@@ -109,6 +109,16 @@ describe('a restore to a directory', () => {
     expect(listRestoredPaths(device)).toEqual(['a_b (2).bin', 'a_b.bin']);
   });
 
+  test('reports the name under which each of two such files was saved', async () => {
+    const names = ['a:b.bin', 'a_b.bin'];
+    const { device } = await createPoolWithPaths(names);
+    await restorePool(device);
+    const savedNames = Object.fromEntries(listRenames(device));
+    const readSavedBytes = (name) =>
+      device.ports.files.getBytes(getRestoredUri(savedNames[name] ?? name));
+    expect(names.map(readSavedBytes)).toEqual(names.map(createContent));
+  });
+
   test('gives two folders with one safe name distinct directories', async () => {
     const { device } = await createPoolWithPaths(['a:b/1.bin', 'a_b/2.bin']);
     await restorePool(device);
