@@ -11,6 +11,8 @@ const test = screenTest.extend<{ captureField: (name: string, label: string) => 
       const field = new AccountsPage(page).getField(label);
       await expect(field).toHaveAttribute('aria-invalid', 'true');
       await field.focus();
+      // Unlike a phone, Chromium scrolls a sheet's frame to follow the focused field.
+      await page.addStyleTag({ content: '* { overflow-anchor: none }' });
       await captureScreen(name, { hasKeyboard: true });
     }),
 });
@@ -21,7 +23,7 @@ test('sign-in forms', async ({ app, page, captureField, captureScreen }) => {
   await ui.chooseProvider('WebDAV');
   await ui.fillFields({ 'User name': 'home' });
   await ui.getButton('Connect').click();
-  await captureField('webdav', 'App password');
+  await captureField('webdav', 'Server address');
   await ui.getButton('Back').click();
   await captureScreen('discard');
   await ui.getButton('Discard').click();

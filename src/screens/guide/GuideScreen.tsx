@@ -7,13 +7,13 @@ import { Hint } from '../../ui/Hint';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { useGridTileStyle } from '../../ui/useGridTileStyle';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { GuideIllustration } from './GuideIllustration';
 import { GUIDE_TOPIC_NAMES, GUIDE_TOPICS } from './topics';
 
 export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
   const { t } = useTranslation();
-  const gridTileStyle = useGridTileStyle();
+  const flexBasis = useIsNarrow() ? '100%' : '40%';
   return (
     <Screen header={<Header title={t('routes.guide')} subtitle={t('guide.subtitle')} />}>
       <View style={styles.grid}>
@@ -21,7 +21,7 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
           <Card
             key={topic}
             onPress={() => navigation.navigate('GuideTopic', { topic })}
-            style={[gridTileStyle, styles.card]}
+            style={[styles.card, { flexBasis }]}
           >
             <GuideIllustration topic={topic} height={112} radius={14} />
             <View style={styles.text}>
@@ -37,6 +37,6 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  card: { padding: 6 },
+  card: { flexGrow: 1, padding: 6 },
   text: { gap: 2, padding: 10 },
 });

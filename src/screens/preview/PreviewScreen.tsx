@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useEngine } from '../../hooks/useEngine';
 import { useFile } from '../../hooks/useFile';
 import type { ScreenProps } from '../../navigation/routes';
@@ -12,6 +13,9 @@ import { PreviewHeader } from './PreviewHeader';
 import { PreviewPage } from './PreviewPage';
 import { usePreviewSequence } from './usePreviewSequence';
 
+/** A phone in landscape needs the height for the file. The header's menu has the same actions. */
+const MIN_HEIGHT_FOR_FOOTER = 480;
+
 /** Navigating to another file while this screen is open only changes its parameters. */
 export function PreviewScreen(props: ScreenProps<'Preview'>) {
   return <FileSequence key={props.route.params.fileId} {...props} />;
@@ -23,6 +27,7 @@ function FileSequence({ route, navigation }: ScreenProps<'Preview'>) {
   const { fileIds, index, setIndex } = usePreviewSequence(route.params);
   const file = useFile(fileIds[index] ?? route.params.fileId);
   const [loadedFileId, setLoadedFileId] = useState<string>();
+  const hasFooter = useWindowDimensions().height >= MIN_HEIGHT_FOR_FOOTER;
   const fileCount = fileIds.length;
 
   // From iOS 26, a swipe anywhere on the screen would go back instead of to the previous file.
@@ -44,7 +49,9 @@ function FileSequence({ route, navigation }: ScreenProps<'Preview'>) {
       isScrollable={false}
       header={<PreviewHeader file={file} index={index} fileCount={fileCount} />}
       footer={
-        <PreviewFooter file={file} index={index} fileCount={fileCount} onIndexChange={setIndex} />
+        hasFooter && (
+          <PreviewFooter file={file} index={index} fileCount={fileCount} onIndexChange={setIndex} />
+        )
       }
       contentStyle={{ maxWidth: '100%' }}
     >

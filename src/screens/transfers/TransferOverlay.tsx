@@ -205,7 +205,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 54,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     paddingStart: spacing.lg,
     paddingEnd: spacing.md,
   },
