@@ -2,6 +2,7 @@ import { lookup as lookUpMime } from 'mime-types';
 import { MIB } from '../../utils/bytes';
 import { EngineError } from '../common/errors';
 import { createId } from '../common/ids';
+import { MAX_FILE_BYTES } from '../common/limits';
 import type { Download, DownloadRequest, Upload, UploadRequest } from './transfer';
 import type { TransferContext } from './transfer-context';
 
@@ -39,17 +40,25 @@ export function createUpload(
   request: UploadRequest,
   position: QueuePosition,
 ): Upload {
-  const { sizeBytes, ...fields } = request;
-  return {
-    ...fields,
+  const upload: Upload = {
     ...createCommonFields(context, request, position),
     direction: 'up',
+    name: request.name,
+    sourceUri: request.sourceUri,
+    ownsSource: request.ownsSource,
+    folderId: request.folderId,
+    replacesVersionId: request.replacesVersionId,
+    copies: request.copies,
+    media: request.media,
     fileId: request.fileId ?? createId(context.ports.crypto),
     // `lookup` would treat a bare name such as "mp4" as an extension.
     mime:
       (request.name.includes('.') && lookUpMime(request.name.trim())) || 'application/octet-stream',
-    bytesTotal: sizeBytes,
+    bytesTotal: request.sizeBytes,
   };
+  if (request.sizeBytes <= MAX_FILE_BYTES) return upload;
+  const error = { code: 'fileTooLarge', params: { maxBytes: MAX_FILE_BYTES } } as const;
+  return { ...upload, state: 'failed', error };
 }
 
 export function createDownload(

@@ -42,10 +42,15 @@ const createEmptySummary = (revision: number): TransferSummary => ({
   revision,
 });
 
+function isUnfinishedUpload(transfer: Transfer | undefined): boolean {
+  return transfer?.direction === 'up' && !isFinished(transfer);
+}
+
 /** Holds the transfers, saves the unfinished ones in pages, and notifies views of changes. */
 export class TransferList {
   readonly summaryStore = createStore<TransferSummary>(() => createEmptySummary(0));
   readonly changes = new Emitter<Transfer>();
+  unfinishedUploadCount = 0;
 
   private readonly transfers = new Map<string, Transfer>();
   private readonly unfinishedBySequenceNumber = new Map<number, Transfer>();
@@ -162,6 +167,8 @@ export class TransferList {
       if (previous) this.stateIndex.removeTransfer(previous);
       this.stateIndex.addTransfer(transfer);
     }
+    this.unfinishedUploadCount +=
+      Number(isUnfinishedUpload(transfer)) - Number(isUnfinishedUpload(previous));
     this.transfers.set(transfer.id, transfer);
     if (!isFinished(transfer)) {
       this.unfinishedBySequenceNumber.set(transfer.sequenceNumber, transfer);

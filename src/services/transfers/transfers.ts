@@ -4,7 +4,7 @@ import { forEachBatch } from '../../utils/batches';
 import { Emitter } from '../../utils/emitter';
 import type { BatchedWriter } from '../common/batched-writer';
 import { EngineError } from '../common/errors';
-import { MAX_FILE_COUNT } from '../common/limits';
+import { MAX_FILE_BYTES, MAX_FILE_COUNT } from '../common/limits';
 import { createPersistedStore } from '../common/persisted-store';
 import { createDownload, createUpload } from './create-transfer';
 import { Dispatcher } from './dispatcher';
@@ -103,15 +103,19 @@ export class Transfers {
     this.list.stop();
   }
 
-  /** Resolves to the transfer ids once the requests are durable. */
-  async enqueueUploads(requests: readonly UploadRequest[]): Promise<string[]> {
-    const newFileCount = requests.filter((request) => !request.fileId).length;
-    const { queued } = this.list.summaryStore.getState().counts;
-    const fileCount = this.context.catalog.getTotals().fileCount + queued + newFileCount;
-    if (newFileCount > 0 && fileCount > MAX_FILE_COUNT) {
+  /** Throws `tooManyFiles` unless the pool can take `newFileCount` beside the unfinished uploads. */
+  assertFileLimit(newFileCount: number): void {
+    const fileCount = this.context.catalog.getTotals().fileCount + this.list.unfinishedUploadCount;
+    if (newFileCount > 0 && fileCount + newFileCount > MAX_FILE_COUNT)
       throw new EngineError('tooManyFiles', { count: MAX_FILE_COUNT });
-    }
-    const batchBytes = requests.reduce((sum, request) => sum + request.sizeBytes, 0);
+  }
+
+  /** Resolves to the transfer ids once the requests are durable. An oversized file fails at once. */
+  async enqueueUploads(requests: readonly UploadRequest[]): Promise<string[]> {
+    this.assertFileLimit(requests.filter((request) => !request.fileId).length);
+    const batchBytes = requests
+      .filter(({ sizeBytes }) => sizeBytes <= MAX_FILE_BYTES)
+      .reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
     return this.enqueueRequests(requests, (request, sequenceNumber) =>
       createUpload(this.context, request, { sequenceNumber, batchBytes }),
     );

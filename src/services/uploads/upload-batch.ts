@@ -5,7 +5,6 @@ import { assertDepthLimit, ensureFolderPath } from '../catalog/folders';
 import type { ClashPolicy } from '../catalog/move';
 import { sanitizeName } from '../catalog/names';
 import { EngineError } from '../common/errors';
-import { MAX_FILE_COUNT } from '../common/limits';
 import { createTimeSlicer } from '../common/time-slicer';
 import type { Core } from '../core';
 import { isFinished, type Upload, type UploadRequest } from '../transfers/transfer';
@@ -29,28 +28,31 @@ function getPathKey({ folderId, name }: { folderId: string; name: string }): str
 
 /** Lists each directory's files, and rejects as soon as the tree exceeds a limit of the pool. */
 async function scanDirectoryTree(
-  { catalog, ports }: Core,
+  { catalog, ports, transfers }: Core,
   top: PickedDirectory,
   parentId: string,
 ): Promise<{ path: string[]; files: DirectoryEntry[] }[]> {
   const yieldIfDue = createTimeSlicer(ports.clock);
-  const directories = [{ ...top, path: [top.name] }];
+  const findFolder = (folderId: string, name: string) =>
+    catalog.findFolderByName(folderId, sanitizeName(name));
+  const directories = [{ ...top, path: [top.name], folder: findFolder(parentId, top.name) }];
   const listings = [];
-  let fileCount = 0;
-  for (const { uri, name, path } of directories) {
+  let newFileCount = 0;
+  for (const { uri, name, path, folder } of directories) {
     await yieldIfDue();
     assertDepthLimit(catalog, parentId, path.length);
     const entries = await ports.files.listDirectory(uri).catch(() => {
       throw new EngineError('pickedDirectoryUnreadable', { name });
     });
     const files = entries.filter(({ isDirectory }) => !isDirectory);
-    fileCount += files.length;
-    if (fileCount > MAX_FILE_COUNT) {
-      throw new EngineError('tooManyFiles', { count: MAX_FILE_COUNT });
-    }
+    // Each file that the folder already holds may be replaced or skipped.
+    const existingCount = folder ? catalog.listFiles(folder.id).length : 0;
+    newFileCount += Math.max(0, files.length - existingCount);
+    transfers.assertFileLimit(newFileCount);
     listings.push({ path, files });
-    for (const entry of entries) {
-      if (entry.isDirectory) directories.push({ ...entry, path: [...path, entry.name] });
+    for (const entry of entries.filter(({ isDirectory }) => isDirectory)) {
+      const subfolder = folder && findFolder(folder.id, entry.name);
+      directories.push({ ...entry, path: [...path, entry.name], folder: subfolder });
     }
   }
   return listings;
@@ -112,7 +114,12 @@ export async function enqueueSources(
   sources: UploadSource[],
   resolveClashes: ClashResolver,
 ): Promise<boolean> {
+  const { catalog, transfers } = core;
+  // Refuses a hopeless batch before the search for clashes, which takes time.
+  const maxClashCount = catalog.getTotals().fileCount + transfers.list.unfinishedUploadCount;
+  transfers.assertFileLimit(sources.length - maxClashCount);
   const clashes = await findNameClashes(core, sources);
+  transfers.assertFileLimit(sources.length - clashes.size);
   const clashingSources = [...clashes.keys()];
   const policy =
     clashes.size > 0 ? await resolveClashes(clashingSources.map(({ name }) => name)) : 'keepBoth';
@@ -122,13 +129,13 @@ export async function enqueueSources(
   if (policy === 'replace') {
     // An older upload that finished later would become the current version.
     const transferIds = [...clashes.values()].flatMap(({ transferId }) => transferId ?? []);
-    await core.transfers.cancelTransfers(transferIds);
+    await transfers.cancelTransfers(transferIds);
   }
   const requests = sources
     .filter((source) => policy !== 'skip' || !clashes.has(source))
     .map((source) =>
       createRequest(source, policy === 'replace' ? clashes.get(source)?.fileId : undefined),
     );
-  await core.transfers.enqueueUploads(requests);
+  await transfers.enqueueUploads(requests);
   return true;
 }

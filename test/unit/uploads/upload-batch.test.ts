@@ -79,6 +79,30 @@ test('a batch that would take the pool past its file limit queues nothing', asyn
   expect(transfers.list.listTransfers()).toHaveLength(1);
 });
 
+test('a paused upload counts towards the file limit', async () => {
+  const { device } = await createTestPool();
+  const { transfers } = device.engine;
+  await transfers.setPausedAll(true);
+  await transfers.pauseTransfers([(await device.enqueueUpload('a.txt', OLD_CONTENT)).id]);
+  expect(() => transfers.assertFileLimit(250_000)).toThrow('tooManyFiles');
+});
+
+test('a batch past the file limit is refused before the question about clashes', async () => {
+  const { device } = await createTestPool();
+  await device.uploadFile('a.txt', OLD_CONTENT);
+  const sources = Array(250_001).fill(pickFile(device, NEW_CONTENT));
+  await expect(enqueueSources(device.engine, sources, async () => null)).rejects.toMatchObject({
+    code: 'tooManyFiles',
+  });
+});
+
+test('a file over 1 TB fails while offline, without waiting for its turn', async () => {
+  const { device } = await createTestPool();
+  device.ports.device.setState({ network: 'offline' });
+  const upload = await device.enqueueUpload('a.txt', OLD_CONTENT, { sizeBytes: 2 ** 40 + 1 });
+  expect(upload).toMatchObject({ state: 'failed', error: { code: 'fileTooLarge' } });
+});
+
 describe('importDirectoryTree', () => {
   const DIRECTORY = { uri: 'file:///trip', name: 'Trip' };
 
@@ -108,6 +132,15 @@ describe('importDirectoryTree', () => {
     await expect(
       importDirectoryTree(device.engine, DIRECTORY, ROOT_FOLDER_ID),
     ).rejects.toMatchObject({ code: 'tooManyFiles', params: { count: 250_000 } });
+  });
+
+  test('counts the files of the pool before it creates a folder', async () => {
+    const { device } = await createTestPool();
+    await device.uploadFile('a.txt', OLD_CONTENT);
+    device.ports.files.listDirectory = async () => Array(250_000).fill({ isDirectory: false });
+    await expect(
+      importDirectoryTree(device.engine, DIRECTORY, ROOT_FOLDER_ID),
+    ).rejects.toMatchObject({ code: 'tooManyFiles' });
   });
 
   test('names a directory that cannot be read', async () => {
