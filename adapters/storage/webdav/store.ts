@@ -1,4 +1,5 @@
 import {
+  isStorageError,
   StorageError,
   type ByteRange,
   type PutRequest,
@@ -23,36 +24,47 @@ const MAX_CONCURRENT_DELETES = 8;
 export function createWebDavStore(client: WebDavClient): ObjectStore {
   const directories = new DirectoryCreator(client);
   const metadata = new MetadataReader(client);
-  let doesHeadReportSize = true;
+  let isHeadUsable = true;
 
   /**
    * Writes straight to the final name. A temporary name and MOVE would cost a round trip and protect
    * nothing: names are never reused, and a partial object fails the size confirmation.
    */
   async function putObject({ path, source, signal }: PutRequest): Promise<string> {
-    const ensureParent = () =>
-      raceWithAbort(directories.ensureDirectory(getParentPath(path)), signal);
+    const parentPath = getParentPath(path);
+    const parentCreation = directories.ensureDirectory(parentPath);
     const body = await source.read({ offset: 0, length: source.sizeBytes });
     const request = { method: 'PUT', url: client.getObjectUrl(path), body, signal };
 
-    await ensureParent();
+    await raceWithAbort(parentCreation, signal);
     let response = await client.send(request);
     if (MISSING_PARENT_STATUSES.includes(response.status)) {
       directories.clearCache();
-      await ensureParent();
+      await raceWithAbort(directories.ensureDirectory(parentPath), signal);
       response = await client.send(request);
     }
     assertWriteSucceeded(response);
     return path;
   }
 
-  /** Saves parsing a PROPFIND reply, which is a tenth of the work of a small upload. */
+  /**
+   * Saves parsing a PROPFIND reply, which is a tenth of the work of a small upload. Once a HEAD has
+   * confirmed nothing, no more are sent: some servers refuse it or omit the size.
+   */
   async function confirmSize(path: string, expectedBytes: number, signal?: AbortSignal) {
-    if (!doesHeadReportSize) return null;
-    const response = await client.send({ method: 'HEAD', url: client.getObjectUrl(path), signal });
-    doesHeadReportSize = response.headers.has('content-length');
-    const sizeBytes = Number(response.headers.get('content-length'));
-    if (response.status !== 200 || isHtmlPage(response) || sizeBytes !== expectedBytes) return null;
+    if (!isHeadUsable) return null;
+    const response = await client
+      .send({ method: 'HEAD', url: client.getObjectUrl(path), signal })
+      .catch((error: unknown) => {
+        // A server may redirect to a URL that is signed only for GET, or close the connection.
+        if (isStorageError(error)) return null;
+        throw error;
+      });
+    const sizeBytes = Number(response?.headers.get('content-length'));
+    if (response?.status !== 200 || isHtmlPage(response) || sizeBytes !== expectedBytes) {
+      isHeadUsable = false;
+      return null;
+    }
     const modifiedAt = parseTimestamp(response.headers.get('last-modified'));
     return { remoteId: path, name: getBaseName(path), sizeBytes, hash: null, modifiedAt };
   }

@@ -74,6 +74,31 @@ describe('uploads', () => {
     expect(requests.map(({ method }) => method)).toEqual(['PUT', 'PROPFIND']);
   });
 
+  it('confirms a small object by HEAD where that reports its size', async () => {
+    const { putObject, requests } = openConnection(({ method }) =>
+      method === 'HEAD' ? new Response(null, { headers: { 'content-length': '100' } }) : undefined,
+    );
+    await putObject('a.jpg', 100);
+    expect(requests.slice(-2).map(({ method }) => method)).toEqual(['PUT', 'HEAD']);
+  });
+
+  it('sends no more HEAD requests to a server that refuses them', async () => {
+    const refusal = { status: 405, headers: { 'content-length': '0' } };
+    const { putObject, requests } = openConnection(({ method }) =>
+      method === 'HEAD' ? new Response(null, refusal) : undefined,
+    );
+    await putObject('a.jpg');
+    await putObject('b.jpg');
+    expect(requests.filter(({ method }) => method === 'HEAD')).toHaveLength(1);
+  });
+
+  it('confirms by PROPFIND when the server closes the connection on HEAD', async () => {
+    const { putObject } = openConnection(({ method }) => {
+      if (method === 'HEAD') throw new TypeError('fetch failed');
+    });
+    expect(await putObject('a.jpg', 100)).toMatchObject({ sizeBytes: 100 });
+  });
+
   it('recreates a directory that was removed on the server', async () => {
     const { server, putObject, listStoredPaths } = openConnection();
     await putObject('data/a.jpg');
