@@ -18,8 +18,8 @@ const CHACHA_CONSTANT = u32(utf8ToBytes('expand 32-byte k'));
 function deriveSubkey({ key, nonce }: AeadParams): { subkey: Uint8Array; iv: Uint8Array } {
   const subkeyWords = new Uint32Array(8);
   // The copies guarantee the 4-byte alignment that a Uint32Array view requires.
-  const keyWords = u32(Uint8Array.from(key));
-  const nonceWords = u32(Uint8Array.from(nonce.subarray(0, 16)));
+  const keyWords = u32(new Uint8Array(key));
+  const nonceWords = u32(new Uint8Array(nonce.subarray(0, 16)));
   hchacha(CHACHA_CONSTANT, keyWords, nonceWords, subkeyWords);
   return { subkey: u8(subkeyWords), iv: concatBytes(new Uint8Array(4), nonce.subarray(16)) };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { PutRequest, RemoteObject } from '../../../src/ports/storage';
-import { throwIfAborted } from '../../../src/utils/async';
+import { onAbort, throwIfAborted } from '../../../src/utils/async';
+import { StartPacer } from '../../../src/utils/start-pacer';
 import { parseCheckpoint } from './checkpoint';
 import { createNotStoredError } from './http-errors';
 import type { ObjectStore } from './object-store';
@@ -22,38 +23,47 @@ const checkpointSchema = z.object({
   objectCheckpoint: z.string().nullable(),
 });
 
-/**
- * One attempt to store a chunk: its segments, then one confirmation of their sizes. A segment starts
- * only after the previous one is checkpointed, so a kill loses at most one.
- */
+export interface SegmentSizes {
+  /** The largest object. It also bounds the bytes sent past the checkpoint, which a kill loses. */
+  segmentBytes: number;
+  /**
+   * Cuts a chunk above `segmentBytes` this much smaller, so that one segment keeps the link busy
+   * while another waits for its response. Only for a store that reports no checkpoints of its own.
+   */
+  pipelinedSegmentBytes?: number;
+}
+
+/** One attempt to store a chunk: its segments in order, then one confirmation of their sizes. */
 export class SegmentUpload {
   readonly layout: SegmentLayout;
   private readonly checkpoint: z.infer<typeof checkpointSchema> | null;
   private readonly isWhole: boolean;
   private readonly objectPaths: string[];
+  private readonly concurrency: number;
+  private readonly pacer = new StartPacer();
   private objectIds: string[] = [];
 
   constructor(
     private readonly store: ObjectStore,
     private readonly request: PutRequest,
-    segmentBytes: number,
+    { segmentBytes, pipelinedSegmentBytes = segmentBytes }: SegmentSizes,
   ) {
     this.checkpoint = parseCheckpoint(request.checkpoint, checkpointSchema);
-    this.layout = {
-      totalBytes: request.source.sizeBytes,
-      segmentBytes: this.checkpoint?.segmentBytes ?? segmentBytes,
-    };
+    const totalBytes = request.source.sizeBytes;
+    const newSegmentBytes =
+      totalBytes > segmentBytes ? Math.min(segmentBytes, pipelinedSegmentBytes) : segmentBytes;
+    this.layout = { totalBytes, segmentBytes: this.checkpoint?.segmentBytes ?? newSegmentBytes };
+    this.concurrency = Math.max(1, Math.floor(segmentBytes / this.layout.segmentBytes));
     this.isWhole = isStoredWhole(request.path, this.layout);
     this.objectPaths = this.isWhole ? [request.path] : listSegmentPaths(request.path, this.layout);
   }
 
   async run(): Promise<RemoteObject> {
-    let objectCheckpoint = await this.restoreProgress();
-    while (this.objectIds.length < this.objectPaths.length) {
-      throwIfAborted(this.request.signal);
-      await this.storeNextSegment(objectCheckpoint);
-      objectCheckpoint = null;
-    }
+    throwIfAborted(this.request.signal);
+    const objectCheckpoint = await this.restoreProgress();
+    if (this.isWhole)
+      this.objectIds = [await this.putSegment(0, objectCheckpoint, this.request.signal)];
+    else await this.storeRemainingSegments(objectCheckpoint);
     return this.confirmSegments();
   }
 
@@ -73,14 +83,50 @@ export class SegmentUpload {
     return null;
   }
 
-  private async storeNextSegment(checkpoint: string | null): Promise<void> {
-    const index = this.objectIds.length;
-    const { source, signal } = this.request;
+  /** `objectCheckpoint` is the store's checkpoint within the first remaining segment. */
+  private async storeRemainingSegments(objectCheckpoint: string | null): Promise<void> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const unsubscribe = onAbort(this.request.signal, () => controller.abort());
+    const firstIndex = this.objectIds.length;
+    const puts: Promise<string>[] = [];
+    try {
+      for (let index = firstIndex; index < this.objectPaths.length; index++) {
+        if (puts.length === this.concurrency) await this.checkpointOldestPut(puts);
+        throwIfAborted(signal);
+        const checkpoint = index === firstIndex ? objectCheckpoint : null;
+        const put = this.pacer.runTask(this.concurrency, signal, () =>
+          this.putSegment(index, checkpoint, signal),
+        );
+        // The rejection is rethrown when the segment's turn comes.
+        put.catch(() => {});
+        puts.push(put);
+      }
+      while (puts.length > 0) await this.checkpointOldestPut(puts);
+    } catch (error) {
+      controller.abort();
+      await Promise.allSettled(puts);
+      throw error;
+    } finally {
+      unsubscribe();
+    }
+  }
+
+  private async checkpointOldestPut(puts: Promise<string>[]): Promise<void> {
+    const put = puts.shift();
+    if (!put) return;
+    this.objectIds.push(await put);
+    const { segmentBytes, totalBytes } = this.layout;
+    await this.reportCheckpoint(null, Math.min(this.objectIds.length * segmentBytes, totalBytes));
+  }
+
+  private putSegment(index: number, checkpoint: string | null, signal: AbortSignal | undefined) {
+    const { source } = this.request;
     const path = this.objectPaths[index];
     if (path === undefined) throw new RangeError(`Segment index ${index} is out of range`);
     const start = index * this.layout.segmentBytes;
     const sizeBytes = getSegmentLength(this.layout, index);
-    const objectId = await this.store.putObject({
+    return this.store.putObject({
       path,
       source: {
         sizeBytes,
@@ -91,8 +137,6 @@ export class SegmentUpload {
         this.reportCheckpoint(objectCheckpoint, start + confirmedBytes),
       signal,
     });
-    this.objectIds.push(objectId);
-    if (!this.isWhole) await this.reportCheckpoint(null, start + sizeBytes);
   }
 
   private async reportCheckpoint(objectCheckpoint: string | null, confirmedBytes: number) {

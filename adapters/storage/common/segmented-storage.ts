@@ -19,12 +19,11 @@ import {
   parseSetId,
   type SegmentSet,
 } from './segment-set';
-import { SegmentUpload } from './segment-upload';
+import { SegmentUpload, type SegmentSizes } from './segment-upload';
 
 const MIN_SEGMENT_BYTES = 256 * KIB;
 
-interface SegmentOptions {
-  segmentBytes: number;
+interface SegmentOptions extends SegmentSizes {
   /** Persists the reduced `segmentBytes` after the store rejects a segment as `tooLarge`. */
   saveSegmentBytes?: (segmentBytes: number) => Promise<void>;
 }
@@ -41,7 +40,7 @@ export function createSegmentedStorage(
 
   async function putChunk(request: PutRequest): Promise<RemoteObject> {
     const path = request.path.normalize('NFC');
-    const upload = new SegmentUpload(store, { ...request, path }, segmentBytes);
+    const upload = new SegmentUpload(store, { ...request, path }, { ...options, segmentBytes });
     try {
       return await upload.run();
     } catch (error) {

@@ -26,6 +26,7 @@ export function createWebDavDescriptor({ fetch, crypto }: AdapterDependencies): 
       return {
         storage: createSegmentedStorage(store, {
           segmentBytes,
+          pipelinedSegmentBytes: WEBDAV_SEGMENT_BYTES / 2,
           saveSegmentBytes: (value) =>
             saveCredentials({ ...credentials, segmentBytes: String(value) }),
         }),

@@ -55,6 +55,8 @@ export function decryptFrames(
   firstFrameIndex: number,
   ciphertext: Uint8Array,
 ): Uint8Array | null {
+  if (ciphertext.length <= FRAME_BYTES)
+    return crypto.decrypt(getFrameParams(stream, firstFrameIndex), ciphertext);
   const plaintexts: Uint8Array[] = [];
   for (let offset = 0; offset < ciphertext.length; offset += FRAME_BYTES) {
     const params = getFrameParams(stream, firstFrameIndex + offset / FRAME_BYTES);

@@ -1,3 +1,5 @@
+import { StartPacer } from '../../utils/start-pacer';
+
 /** `preview` has its own slots, so that it neither waits for a long upload nor interrupts one. */
 export type Lane = 'small' | 'large' | 'preview';
 
@@ -20,6 +22,7 @@ export class PartQueue {
   /** Most urgent first. */
   readonly waiting: SlotRequest[] = [];
   readonly running = new Set<SlotRequest>();
+  readonly pacer = new StartPacer();
   runningBytes = 0;
 
   constructor(

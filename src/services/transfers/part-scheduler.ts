@@ -10,6 +10,8 @@ import { SMALL_FILE_BYTES, TRANSFER_ORIGINS, type TransferOrigin } from './trans
 /** A part buffers the piece in flight and the next one. */
 const MAX_PART_BUFFER_BYTES = 16 * MIB;
 const MEMORY_BUDGET_BYTES = 112 * MIB;
+/** So many smaller parts run at once that they keep the link busy without pacing. */
+const MIN_PACED_BYTES = MIB / 2;
 /** No lane may take the whole budget, so that small and large files never starve each other. */
 const LANE_BUDGET_BYTES = MEMORY_BUDGET_BYTES - MAX_PART_BUFFER_BYTES;
 /** Enough to keep one link busy, and little enough that a slow account cannot take the budget. */
@@ -72,7 +74,7 @@ export class PartScheduler {
       try {
         await raceWithAbort(slot, signal);
         throwIfAborted(controller.signal);
-        return await task(controller.signal);
+        return await this.runTask(queue, part, controller.signal, task);
       } catch (error) {
         if (!controller.signal.aborted) throw error;
       } finally {
@@ -93,6 +95,16 @@ export class PartScheduler {
   isAccountBusy(accountId: string, lane: Lane): boolean {
     const queue = this.getQueue(accountId, lane);
     return lane === 'small' ? queue.waiting.length > 0 : queue.partCount > 0;
+  }
+
+  private runTask<T>(
+    queue: PartQueue,
+    { storedBytes }: Part,
+    signal: AbortSignal,
+    task: (partSignal: AbortSignal) => Promise<T>,
+  ): Promise<T> {
+    if (queue.lane !== 'small' || storedBytes < MIN_PACED_BYTES) return task(signal);
+    return queue.pacer.runTask(SMALL_BYTES_PER_ACCOUNT / storedBytes, signal, () => task(signal));
   }
 
   private allocateSlots(): void {

@@ -105,3 +105,23 @@ test('a preempted download of an encrypted file ends intact', async () => {
 
   expect(computeSha256(device.ports.files.getBytes(destination.uri))).toBe(computeSha256(bytes));
 });
+
+test("an account's photos start one after another, and then run together", async () => {
+  const { device, accountIds } = await createTestPool();
+  const part = {
+    accountId: accountIds[0],
+    storedBytes: 3 * MIB,
+    fileBytes: 3 * MIB,
+    origin: 'user',
+  };
+  const startTimes = [];
+  const runPart = () =>
+    device.engine.partScheduler.runPart(part, undefined, () => {
+      startTimes.push(Date.now());
+      return sleep(1000);
+    });
+
+  await Promise.all(Array.from({ length: 4 }, runPart));
+
+  expect(startTimes.map((time) => time - startTimes[0])).toEqual([0, 187, 374, 561]);
+});

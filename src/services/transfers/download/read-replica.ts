@@ -6,7 +6,7 @@ import type { Chunk, ChunkRef, Replica } from '../../catalog/model';
 import { EngineError, isEngineError } from '../../common/errors';
 import type { TransferContext } from '../transfer-context';
 
-/** Divides the 8 MiB objects of WebDAV, so that no piece needs two requests. */
+/** Equals a WebDAV segment, so that no piece needs two requests. */
 const PIECE_BYTES = 4 * MIB;
 const PIECES_IN_FLIGHT = 3;
 

@@ -37,7 +37,8 @@ export class VersionFetch {
     // A crash can lose writes that the journal already counts, so a resumed file gets a second try.
     if (isResumed && (await this.fetchRemainingChunks())) return this.partialUri;
 
-    await discardDownload(this.context, this.download.id);
+    if (isResumed) await discardDownload(this.context, this.download.id);
+    else await this.context.progressJournal.removeTransfer(this.download.id);
     if (this.version.sizeBytes === 0) {
       await this.context.ports.files.writeBytes(this.partialUri, 0, new Uint8Array());
     }

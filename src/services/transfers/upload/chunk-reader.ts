@@ -1,3 +1,4 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Ports } from '../../../ports';
 import { isSameStat, type FileStat } from '../../../ports/file-system';
 import type { ByteRange } from '../../../ports/storage';
@@ -52,10 +53,16 @@ export class ChunkReader {
     });
   }
 
-  async readPlaintext(onBlock: (block: Uint8Array) => void, signal: AbortSignal): Promise<void> {
+  /** Sets and returns the chunk's `sha256`. */
+  async hashPlaintext(signal: AbortSignal, onBlock?: (block: Uint8Array) => void): Promise<string> {
+    const hasher = this.context.ports.crypto.createHasher('sha256');
     for (let blockIndex = 0; blockIndex * this.blockBytes < this.range.length; blockIndex++) {
-      onBlock(await this.readBlock(blockIndex, signal));
+      const block = await this.readBlock(blockIndex, signal);
+      hasher.update(block);
+      onBlock?.(block);
     }
+    this.chunk.sha256 = bytesToHex(hasher.digest());
+    return this.chunk.sha256;
   }
 
   /** The chunk as it is stored: encrypted, if the upload is. */

@@ -7,7 +7,7 @@ import type { TransferContext } from '../transfer-context';
 
 const OBJECTS_PER_SHARD = 4000;
 /** WebDAV keeps a large chunk as one object for each this many bytes. */
-const BYTES_PER_OBJECT = 8 * MIB;
+const BYTES_PER_OBJECT = 4 * MIB;
 const MAX_STEM_BYTES = 120;
 /** A web server may execute or rewrite a file with one of these extensions when it is read. */
 const SERVER_SIDE_EXTENSION =

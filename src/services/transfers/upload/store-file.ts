@@ -26,35 +26,27 @@ function computeBytesDone(progress: UploadProgress): number {
 }
 
 /**
- * Computes the SHA-256 of each chunk and of the file. Reads the source independently of the uploads,
+ * Sets each chunk's SHA-256 and returns the file's. Reads the source independently of the uploads,
  * so that a concurrent edit cannot go unseen.
  */
 async function hashSource(
   { ports }: TransferContext,
-  progress: UploadProgress,
   readers: ChunkReader[],
   signal: AbortSignal,
-): Promise<void> {
-  if (progress.plan.sha256 !== null) return;
-  // A file of one chunk has that chunk's hash.
-  const fileHasher = readers.length === 1 ? null : ports.crypto.createHasher('sha256');
-  for (const reader of readers) {
-    const chunkHasher = ports.crypto.createHasher('sha256');
-    await reader.readPlaintext((block) => {
-      chunkHasher.update(block);
-      fileHasher?.update(block);
-    }, signal);
-    reader.chunk.sha256 = bytesToHex(chunkHasher.digest());
-  }
-  const sha256 = fileHasher ? bytesToHex(fileHasher.digest()) : readers[0]?.chunk.sha256;
-  await progress.savePlan({ sha256 });
+): Promise<string> {
+  const [firstReader] = readers;
+  if (firstReader && readers.length === 1) return firstReader.hashPlaintext(signal);
+  const hasher = ports.crypto.createHasher('sha256');
+  for (const reader of readers) await reader.hashPlaintext(signal, (block) => hasher.update(block));
+  return bytesToHex(hasher.digest());
 }
 
+/** Returns the file's SHA-256. */
 async function storeChunks(
   context: TransferContext,
   run: { upload: Upload; progress: UploadProgress; reservation: SpaceReservation },
   control: JobControl,
-): Promise<void> {
+): Promise<string> {
   const { upload, progress } = run;
   const onProgress = () =>
     control.reportProgress(computeBytesDone(progress), progress.plan.stat.sizeBytes);
@@ -73,28 +65,32 @@ async function storeChunks(
     chunkUploads.forEach((chunkUpload) => chunkUpload.placeReplica(replicaCount));
   }
   assertSafeReplacement(context, upload, progress);
-  await progress.savePlan();
+  await progress.saveEntries();
 
   const tasks = chunkUploads.map(
     (chunkUpload) => (signal: AbortSignal) => chunkUpload.storeReplicas(signal),
   );
-  const hashFile = (signal: AbortSignal) => hashSource(context, progress, readers, signal);
+  const hashFile = async (signal: AbortSignal) =>
+    progress.plan.sha256 ?? hashSource(context, readers, signal);
+  const saveHashes = async (signal: AbortSignal) =>
+    progress.updatePlan({ sha256: await hashFile(signal) });
   if (upload.replacesVersionId) {
     // Its replicas are read back and compared with these hashes.
-    await hashFile(control.signal);
+    await saveHashes(control.signal);
     assertSafeReplacement(context, upload, progress);
   } else if (readers.length > 1) {
     // A split file is hashed while it uploads, and any other afterwards, when its link is free again.
     tasks.push(async (signal) => {
       await raceWithAbort(firstPartStart, signal);
-      await hashFile(signal);
+      await saveHashes(signal);
     });
   }
   await runTaskGroup(control.signal, tasks);
-  await hashFile(control.signal);
+  const sha256 = await hashFile(control.signal);
   await readers[0]?.assertSourceUnchanged();
   for (const chunkUpload of chunkUploads) await chunkUpload.dropUnusableReplicas();
   assertSafeReplacement(context, upload, progress);
+  return sha256;
 }
 
 async function waitUntilStable({ ports }: TransferContext, uri: string, signal: AbortSignal) {
@@ -133,9 +129,9 @@ export async function storeFile(
         await discardProgress();
       }
       progress ??= planUpload(context, upload, stat);
-      await storeChunks(context, { upload, progress, reservation }, control);
+      const sha256 = await storeChunks(context, { upload, progress, reservation }, control);
       if (!isPlanObsolete(context, upload, progress.plan))
-        await progress.savePlan({ isComplete: true });
+        await progress.updatePlan({ sha256, isComplete: true });
     } catch (error) {
       reservation.releaseAll();
       if (

@@ -27,7 +27,7 @@ export interface ChunkProgress {
   nonce: string | null;
   /** A digest of each source block read so far. Every later read of the block must match it. */
   blockDigests: string[];
-  /** The hash of the chunk's plaintext. It is set together with the plan's `sha256`. */
+  /** The hash of the chunk's plaintext. It is saved before the plan's `sha256`. */
   sha256: string | null;
   replicas: PendingReplica[];
 }
@@ -62,11 +62,16 @@ export class UploadProgress {
     return this.context.progressJournal.saveEntry(this.transferId, name, chunk);
   }
 
+  /** Must resolve before anything is sent. It adds no claim to the plan, so order does not matter. */
+  async saveEntries(): Promise<void> {
+    await Promise.all([this.saveChunks(), this.savePlan()]);
+  }
+
   /** Saves the chunks first: `sha256` and `isComplete` vouch for what they hold. */
-  async savePlan(patch: Partial<UploadPlan> = {}): Promise<void> {
-    await Promise.all(this.chunks.map((chunk) => this.saveChunk(chunk)));
+  async updatePlan(patch: Partial<UploadPlan>): Promise<void> {
+    await this.saveChunks();
     Object.assign(this.plan, patch);
-    await this.context.progressJournal.saveEntry(this.transferId, PLAN_ENTRY, this.plan);
+    await this.savePlan();
   }
 
   /** Forgets the upload, then deletes what it sent. */
@@ -74,5 +79,13 @@ export class UploadProgress {
     await this.context.progressJournal.removeEntry(this.transferId, PLAN_ENTRY);
     await this.context.abandonedUploads.abandonReplicas(this.listReplicas());
     await this.context.progressJournal.removeTransfer(this.transferId);
+  }
+
+  private saveChunks(): Promise<unknown> {
+    return Promise.all(this.chunks.map((chunk) => this.saveChunk(chunk)));
+  }
+
+  private savePlan(): Promise<void> {
+    return this.context.progressJournal.saveEntry(this.transferId, PLAN_ENTRY, this.plan);
   }
 }
