@@ -276,6 +276,22 @@ test('a folder of 100,000 files shows rows after every jump', async ({ app, page
   await expect(files.getItem('File 100000.txt')).toBeInViewport();
 });
 
+test('a long folder keeps its scroll position under another screen', async ({ app, page }) => {
+  await app.open({});
+  await app.navigateTo('Files', { folderId: await app.fillCatalog({ fileCount: 500 }) });
+  const files = new FilesPage(page);
+  await expect(async () => {
+    await files.getList().evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(files.getItem('File 500.txt')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+
+  await files.getButton('Search').click();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+  await files.getButton('Back').click();
+
+  await expect(files.getItem('File 500.txt')).toBeInViewport();
+});
+
 test('a progress tick re-renders only its own row', async ({ app, servers }) => {
   const files = await openFilesTab(app, ['a.txt', 'Docs/b.txt'], { settings: { chunkMB: 0.25 } });
   await servers.setLinkSpeed(MIB);

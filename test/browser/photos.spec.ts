@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { dragPointer, uploadPhotos } from './support/media';
+import { uploadPhotos } from './support/media';
+import { dragPointer } from './support/pointer';
 
 const NAMES = ['lake.jpg', 'forest.jpg', 'coast.jpg'];
 

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { MIB } from '../../src/utils/bytes';
 import { expect, test } from './support/fixtures';
-import { dragPointer, getDocument, openPreview, uploadPhotos } from './support/media';
+import { getDocument, openPreview, uploadPhotos } from './support/media';
+import { dragPointer } from './support/pointer';
 import { hashDownload } from './support/test-files';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });

@@ -1,6 +1,6 @@
 import { FilesPage } from './support/files-page';
 import { expect, test } from './support/fixtures';
-import { dragPointer } from './support/media';
+import { dragPointer } from './support/pointer';
 
 const getPageColor = (page) =>
   page.locator('div[lang]').evaluate((root) => getComputedStyle(root).backgroundColor);

@@ -1,4 +1,5 @@
-import { dragPointer, getDocument, openPreview } from '../browser/support/media';
+import { getDocument, openPreview } from '../browser/support/media';
+import { dragPointer } from '../browser/support/pointer';
 import { expect, test } from './support/fixtures';
 
 test('Photos', async ({ app, page, captureScreen }) => {

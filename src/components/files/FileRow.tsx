@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatBytes, formatShortDate, joinDetails } from '../../i18n/format';
 import type { FileItem } from '../../services/catalog/model';
+import { areFilePropsEqual } from './file-props';
 import { FileIndicators } from './FileIndicators';
 import { ItemRow, type ItemRowProps } from './ItemRow';
 import { useItemInteraction, type ItemProps } from './useItemInteraction';
@@ -34,4 +35,4 @@ export const FileRow = memo(function FileRow({
       indicators={<FileIndicators file={file} />}
     />
   );
-});
+}, areFilePropsEqual);

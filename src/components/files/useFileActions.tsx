@@ -52,8 +52,9 @@ export function useFileActions(onApplied?: () => void) {
       await offlineFiles.removeFiles(fileIds);
       showToast(t('files.offline.removed', { count: fileIds.length }));
     } else {
-      await offlineFiles.addFiles(fileIds);
+      // First, because `addFiles` also copies each file that is already on the device.
       showToast(t('files.offline.added', { count: fileIds.length }));
+      await offlineFiles.addFiles(fileIds);
     }
   }
 

@@ -9,6 +9,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PermissionNotice } from '../../components/permissions/PermissionNotice';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { useEngine } from '../../hooks/useEngine';
 import { usePermission } from '../../hooks/usePermission';
 import { formatBytes, joinDetails } from '../../i18n/format';
@@ -29,7 +30,6 @@ import { sumSizes } from '../../utils/bytes';
 import { confirmCleanup } from './cleanup-dialogs';
 import { SpaceChart, type SpaceSegment } from './SpaceChart';
 import { useLocalCopies } from './useLocalCopies';
-import { usePoolQuery } from './usePoolQuery';
 
 interface CleanupGroup extends SpaceSegment {
   icon: LucideIcon;
@@ -49,11 +49,11 @@ export function CleanupScreen({ navigation }: ScreenProps<'Cleanup'>) {
   const media = usePermission('media');
   const mediaLocation = usePermission('mediaLocation');
   const { copies, progress, minAgeDays } = useLocalCopies();
-  const duplicates = usePoolQuery(listDuplicateSets)?.flatMap(
+  const duplicates = useAsyncQuery(listDuplicateSets)?.flatMap(
     (set) => chooseDuplicates(set).removed,
   );
-  const oldVersions = usePoolQuery(listOldVersions);
-  const trash = usePoolQuery(listSizedTrash);
+  const oldVersions = useAsyncQuery(listOldVersions);
+  const trash = useAsyncQuery(listSizedTrash);
 
   useEffect(() => {
     void cleanup.searchDevice();

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { useEngine } from '../../hooks/useEngine';
 import {
   chooseDuplicates,
@@ -16,7 +17,6 @@ import {
 } from './cleanup-dialogs';
 import { DuplicateSetCard } from './DuplicateSetCard';
 import { ReviewScreen } from './ReviewScreen';
-import { usePoolQuery } from './usePoolQuery';
 
 function countRedundantFiles(sets: DuplicateSet[]): number {
   return sets.reduce((sum, { duplicates }) => sum + duplicates.length - 1, 0);
@@ -63,7 +63,7 @@ export function DuplicatesScreen() {
         title: t('cleanup.duplicates.emptyTitle'),
         message: t('cleanup.duplicates.emptyMessage'),
       }}
-      items={usePoolQuery(listDuplicateSets)}
+      items={useAsyncQuery(listDuplicateSets)}
       getKey={({ sha256 }) => sha256}
       renderItem={(set, checkProps) => (
         <DuplicateSetCard

@@ -14,7 +14,7 @@ export function FreeUpSpaceScreen() {
   return (
     <LocalCopiesReview
       title={t('alerts.freeUpTitle')}
-      copies={isRunning && copies.length === 0 ? null : copies}
+      copies={isRunning && copies.length === 0 ? undefined : copies}
       onRefresh={() => backup.refreshCounts()}
     />
   );

@@ -107,8 +107,8 @@ function renderCopy({ file, sizeBytes, poolFiles: [poolFile] }: LocalCopy, check
 
 interface LocalCopiesReviewProps {
   title: string;
-  /** Null while loading. */
-  copies: readonly LocalCopy[] | null;
+  /** Undefined while loading. */
+  copies: readonly LocalCopy[] | undefined;
   filter?: ReactNode;
   /** Called after a deletion, to list the copies again. */
   onRefresh(): unknown;

@@ -19,7 +19,7 @@ export function LocalCopiesScreen() {
   return (
     <LocalCopiesReview
       title={t('cleanup.local.title')}
-      copies={progress !== null && copies.length === 0 ? null : copies}
+      copies={progress !== null && copies.length === 0 ? undefined : copies}
       filter={
         <ChipStrip
           label={t('cleanup.local.age')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { useEngine } from '../../hooks/useEngine';
 import { formatBytes, joinDetails } from '../../i18n/format';
 import {
@@ -15,7 +16,6 @@ import {
 } from './cleanup-dialogs';
 import { ReviewRow } from './ReviewRow';
 import { ReviewScreen } from './ReviewScreen';
-import { usePoolQuery } from './usePoolQuery';
 
 export function OldVersionsScreen() {
   const { t } = useTranslation();
@@ -54,7 +54,7 @@ export function OldVersionsScreen() {
         title: t('cleanup.versions.emptyTitle'),
         message: t('cleanup.versions.emptyMessage'),
       }}
-      items={usePoolQuery(listOldVersions)}
+      items={useAsyncQuery(listOldVersions)}
       getKey={({ file }) => file.id}
       renderItem={({ file, versionIds, storedBytes }, checkProps) => (
         <ReviewRow

@@ -28,8 +28,8 @@ interface ReviewScreenProps<T> {
   explanation: string;
   emptyState: { title: string; message: string };
   filter?: ReactNode;
-  /** Null while loading. */
-  items: readonly T[] | null;
+  /** Undefined while loading. */
+  items: readonly T[] | undefined;
   getKey(item: T): string;
   renderItem(item: T, checkProps: CheckProps): ReactElement;
   getConfirmLabel(selectedItems: T[]): string;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAsyncQuery } from '../../hooks/useAsyncQuery';
 import { useEngine } from '../../hooks/useEngine';
 import { formatBytes, formatShortDate, joinDetails } from '../../i18n/format';
 import { sumStoredBytes } from '../../services/cleanup/stored-bytes';
@@ -10,7 +11,6 @@ import {
 import { confirmCleanup, showCleanupResult } from './cleanup-dialogs';
 import { ReviewRow } from './ReviewRow';
 import { ReviewScreen } from './ReviewScreen';
-import { usePoolQuery } from './usePoolQuery';
 
 export function TrashReviewScreen() {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function TrashReviewScreen() {
         title: t('cleanup.trash.emptyTitle'),
         message: t('cleanup.trash.emptyMessage'),
       }}
-      items={usePoolQuery(listSizedTrash)}
+      items={useAsyncQuery(listSizedTrash)}
       getKey={({ id }) => id}
       renderItem={(item, checkProps) => (
         <ReviewRow

@@ -2,20 +2,33 @@ import type { ComponentProps } from 'react';
 import { formatFolderStats } from '../../components/files/folder-text';
 import { SelectionHeader } from '../../components/files/SelectionHeader';
 import { useSelection } from '../../hooks/useSelection';
+import type { FileItem } from '../../services/catalog/model';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { SkeletonList } from '../../ui/Skeleton';
 import { ItemList } from './ItemList';
 import { SelectButton } from './SelectButton';
 
-type ListProps = Pick<
+interface CollectionScreenProps extends Pick<
   ComponentProps<typeof ItemList>,
-  'files' | 'emptyState' | 'isSortable' | 'banner'
->;
+  'emptyState' | 'isSortable' | 'banner'
+> {
+  title: string;
+  /** Undefined while loading. */
+  files: FileItem[] | undefined;
+}
 
 /** A screen that lists files from anywhere in the pool, with their count and total size. */
-export function CollectionScreen({ title, ...listProps }: ListProps & { title: string }) {
+export function CollectionScreen({ title, files, ...listProps }: CollectionScreenProps) {
   const selection = useSelection();
-  const { files } = listProps;
+  if (!files) {
+    return (
+      <Screen header={<Header title={title} />}>
+        <SkeletonList />
+      </Screen>
+    );
+  }
+
   const hasFiles = files.length > 0;
   const sizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
   const stats = { fileCount: files.length, folderCount: 0, sizeBytes };
@@ -30,7 +43,7 @@ export function CollectionScreen({ title, ...listProps }: ListProps & { title: s
   );
   return (
     <Screen isScrollable={false} header={header}>
-      <ItemList {...listProps} selection={selection} />
+      <ItemList {...listProps} files={files} selection={selection} />
     </Screen>
   );
 }

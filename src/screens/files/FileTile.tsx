@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FileIndicators } from '../../components/files/FileIndicators';
 import { FileName } from '../../components/files/FileName';
+import { areFilePropsEqual } from '../../components/files/file-props';
 import { getItemPressProps } from '../../components/files/item-press';
 import { ItemMenuButton } from '../../components/files/ItemMenuButton';
 import { FileThumbnail } from '../../components/media/FileThumbnail';
@@ -48,7 +49,7 @@ export const FileTile = memo(function FileTile({
       <ItemMenuButton item={file} {...interaction} style={styles.menu} />
     </View>
   );
-});
+}, areFilePropsEqual);
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
   tile: {

@@ -36,7 +36,7 @@ export function FolderView({ folderId, scrollOffsets, onOpenFolder }: FolderView
   const isFocused = useIsFocused();
   const selection = useSelection();
   const [typeFilter, setTypeFilter] = useState<TypeFilter>('all');
-  const { folders, files, uploadIds, isLoading } = useFolderContents(folderId, typeFilter);
+  const { folders, files, uploads, isLoading } = useFolderContents(folderId, typeFilter);
   const items = useMemo(() => [...folders, ...files], [folders, files]);
   const [refreshPool, isRefreshing] = usePoolRefresh();
 
@@ -92,7 +92,7 @@ export function FolderView({ folderId, scrollOffsets, onOpenFolder }: FolderView
         isSortable
         folders={folders}
         files={files}
-        uploadIds={uploadIds}
+        uploads={uploads}
         selection={selection}
         banner={<AdSlot style={{ marginVertical: spacing.sm }} />}
         initialScrollOffset={scrollOffsets.get(scrollKey)}

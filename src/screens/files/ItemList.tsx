@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FileList } from '../../components/files/FileList';
@@ -10,6 +10,7 @@ import { usePreferences } from '../../hooks/usePreferences';
 import type { Selection } from '../../hooks/useSelection';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { FileItem } from '../../services/catalog/model';
+import { Button } from '../../ui/Button';
 import { layoutStyles } from '../../ui/layout-styles';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { spacing } from '../../ui/tokens';
@@ -43,20 +44,28 @@ interface ItemListProps extends ListContents {
 }
 
 /** Uploads, then folder tiles, then files as rows or tiles. */
-export function ItemList({ files, folders, uploadIds, selection, ...props }: ItemListProps) {
+export function ItemList({ files, folders, uploads, selection, ...props }: ItemListProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const listRef = useRef<FlashListRef<ListRow>>(null);
   const isGrid = usePreferences(({ viewMode }) => viewMode === 'grid') && props.isSortable === true;
   const columnCount = useColumnCount();
   const rows = useMemo(
-    () => createListRows({ files, folders, uploadIds }, { isGrid, columnCount }),
-    [files, folders, uploadIds, isGrid, columnCount],
+    () => createListRows({ files, folders, uploads }, { isGrid, columnCount }),
+    [files, folders, uploads, isGrid, columnCount],
   );
+  // A ref keeps the identity of `openPreview`, so that a change of one file re-renders one row.
+  const filesRef = useRef(files);
+  useEffect(() => {
+    filesRef.current = files;
+  }, [files]);
   const openPreview = useCallback(
     (file: FileItem) =>
-      navigation.navigate('Preview', { fileId: file.id, siblings: files.map(({ id }) => id) }),
-    [navigation, files],
+      navigation.navigate('Preview', {
+        fileId: file.id,
+        siblings: filesRef.current.map(({ id }) => id),
+      }),
+    [navigation],
   );
 
   function renderRow({ item: row }: { item: ListRow }) {
@@ -71,6 +80,17 @@ export function ItemList({ files, folders, uploadIds, selection, ...props }: Ite
         return (
           <View testID="upload-row" style={styles.upload}>
             <TransferCard transferId={row.transferId} />
+          </View>
+        );
+      case 'moreUploads':
+        return (
+          <View style={styles.upload}>
+            <Button
+              variant="ghost"
+              size="small"
+              label={t('transfers.showMore', { remaining: row.remainingCount })}
+              onPress={() => navigation.navigate('Transfers')}
+            />
           </View>
         );
       case 'folderTiles':

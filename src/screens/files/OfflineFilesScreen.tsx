@@ -1,19 +1,20 @@
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
-import { useEffect, useReducer } from 'react';
+import { useEffect, useMemo, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCatalogQuery } from '../../hooks/useCatalogQuery';
 import { useEngine } from '../../hooks/useEngine';
 import type { ScreenProps } from '../../navigation/routes';
-import { sortFiles } from '../../services/catalog/sorting';
+import type { Engine } from '../../services/engine';
 import type { OfflineFiles } from '../../services/local-copies/offline-files';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { spacing } from '../../ui/tokens';
 import { createThrottle } from '../../utils/throttle';
 import { CollectionScreen } from './CollectionScreen';
-import { useSortOrder } from './useSortOrder';
+import { useSortedFiles } from './useSortedFiles';
 
 const REFRESH_DELAY_MS = 200;
+
+const queryOfflineFiles = ({ localCopies }: Engine) => localCopies.offlineFiles.listLiveFiles();
 
 function useOfflineRevision(offlineFiles: OfflineFiles): number {
   const [revision, incrementRevision] = useReducer((count: number) => count + 1, 0);
@@ -31,13 +32,11 @@ function useOfflineRevision(offlineFiles: OfflineFiles): number {
 export function OfflineFilesScreen({ navigation }: ScreenProps<'OfflineFiles'>) {
   const { t } = useTranslation();
   const { offlineFiles } = useEngine().localCopies;
-  const order = useSortOrder();
-  const revision = useOfflineRevision(offlineFiles);
-  const files = useCatalogQuery(
-    () => sortFiles(offlineFiles.listLiveFiles(), order),
-    [order, revision],
+  const files = useSortedFiles(queryOfflineFiles, useOfflineRevision(offlineFiles));
+  const pendingCount = useMemo(
+    () => files?.filter(({ id }) => offlineFiles.getStatus(id) === 'pending').length ?? 0,
+    [files, offlineFiles],
   );
-  const pendingCount = files.filter(({ id }) => offlineFiles.getStatus(id) === 'pending').length;
   const banner = pendingCount > 0 && (
     <Notice
       tone="warning"

@@ -1,16 +1,16 @@
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { useCatalogQuery } from '../../hooks/useCatalogQuery';
 import { listStarredFiles } from '../../services/catalog/queries';
-import { sortFiles } from '../../services/catalog/sorting';
+import type { Engine } from '../../services/engine';
 import { EmptyState } from '../../ui/EmptyState';
 import { CollectionScreen } from './CollectionScreen';
-import { useSortOrder } from './useSortOrder';
+import { useSortedFiles } from './useSortedFiles';
+
+const queryStarredFiles = ({ catalog }: Engine) => listStarredFiles(catalog);
 
 export function StarredScreen() {
   const { t } = useTranslation();
-  const order = useSortOrder();
-  const files = useCatalogQuery((catalog) => sortFiles(listStarredFiles(catalog), order), [order]);
+  const files = useSortedFiles(queryStarredFiles);
   return (
     <CollectionScreen
       isSortable

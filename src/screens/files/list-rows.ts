@@ -1,9 +1,10 @@
 import type { FileItem, Folder } from '../../services/catalog/model';
+import { NO_UPLOADS, type FolderUploads } from './folder-uploads';
 
 export interface ListContents {
   files: FileItem[];
   folders?: Folder[];
-  uploadIds?: string[];
+  uploads?: FolderUploads;
 }
 
 type HeadingKey = 'files.sections.uploads' | 'files.sections.folders' | 'routes.files';
@@ -11,6 +12,7 @@ type HeadingKey = 'files.sections.uploads' | 'files.sections.folders' | 'routes.
 export type ListRow =
   | { type: 'heading'; key: HeadingKey }
   | { type: 'upload'; key: string; transferId: string }
+  | { type: 'moreUploads'; key: string; remainingCount: number }
   | { type: 'folderTiles'; key: string; folders: Folder[] }
   | { type: 'fileTiles'; key: string; files: FileItem[] }
   | { type: 'file'; key: string; file: FileItem };
@@ -23,12 +25,14 @@ function splitIntoRows<T>(items: T[], columnCount: number): T[][] {
 
 /** Tiles are grouped into rows here, because FlashList's own columns ignore the app's direction. */
 export function createListRows(
-  { files, folders = [], uploadIds = [] }: ListContents,
+  { files, folders = [], uploads = NO_UPLOADS }: ListContents,
   { isGrid, columnCount }: { isGrid: boolean; columnCount: number },
 ): ListRow[] {
   const rows: ListRow[] = [];
-  if (uploadIds.length > 0) rows.push({ type: 'heading', key: 'files.sections.uploads' });
-  uploadIds.forEach((transferId) => rows.push({ type: 'upload', key: transferId, transferId }));
+  const { transferIds, remainingCount } = uploads;
+  if (transferIds.length > 0) rows.push({ type: 'heading', key: 'files.sections.uploads' });
+  transferIds.forEach((transferId) => rows.push({ type: 'upload', key: transferId, transferId }));
+  if (remainingCount > 0) rows.push({ type: 'moreUploads', key: 'more-uploads', remainingCount });
 
   if (folders.length > 0 && rows.length > 0)
     rows.push({ type: 'heading', key: 'files.sections.folders' });

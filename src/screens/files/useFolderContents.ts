@@ -1,40 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 import { useCatalogQuery } from '../../hooks/useCatalogQuery';
 import { useEngine } from '../../hooks/useEngine';
 import { FileSorter } from '../../services/catalog/file-sorter';
 import { listSortedSubfolders, type SortOrder } from '../../services/catalog/sorting';
-import { isFinished, isListed } from '../../services/transfers/transfer';
-import type { TransferList } from '../../services/transfers/transfer-list';
 import { filterByType, type TypeFilter } from './TypeFilter';
+import { useFolderUploads } from './useFolderUploads';
 import { useSortOrder } from './useSortOrder';
 
-/** Shorter than the default, since one folder is listed and only its changed files are sorted. */
-const REFRESH_INTERVAL_MS = 250;
 /** Sorting more files than this takes long enough on a phone to need a skeleton first. */
 const MAX_IMMEDIATE_FILE_COUNT = 3000;
 
-function listUploadIds(list: TransferList, folderId: string): string[] {
-  return list
-    .listTransfers()
-    .filter((transfer) => transfer.direction === 'up' && transfer.folderId === folderId)
-    .filter((upload) => isListed(upload) && !isFinished(upload))
-    .map(({ id }) => id);
-}
-
-/** Returns ids, which a progress tick leaves unchanged: each row follows its own transfer. */
-function useUploadIds(folderId: string): string[] {
-  const { list } = useEngine().transfers;
-  const isFocused = useIsFocused();
-  const revision = useStore(list.summaryStore, (summary) => (isFocused ? summary.revision : null));
-  return useMemo(
-    () => (revision === null ? [] : listUploadIds(list, folderId)),
-    [list, folderId, revision],
-  );
-}
-
-/** Null while a large folder is sorted for the first time, or in a new order. */
+/** Null while a large folder is sorted for the first time. A new order applies once it is sorted. */
 function useFileSorter(folderId: string, order: SortOrder): FileSorter | null {
   const { catalog, ports } = useEngine();
   const { sorter, isLarge } = useMemo(
@@ -44,7 +20,7 @@ function useFileSorter(folderId: string, order: SortOrder): FileSorter | null {
     }),
     [catalog, folderId, order],
   );
-  const [readySorter, setReadySorter] = useState<FileSorter>();
+  const [readySorter, setReadySorter] = useState<FileSorter | null>(null);
   useEffect(() => {
     if (!isLarge) return;
     let isCurrent = true;
@@ -55,23 +31,22 @@ function useFileSorter(folderId: string, order: SortOrder): FileSorter | null {
       isCurrent = false;
     };
   }, [catalog, ports, folderId, sorter, isLarge]);
-  return !isLarge || readySorter === sorter ? sorter : null;
+  return isLarge ? readySorter : sorter;
 }
 
 /** The sorted subfolders and files of a folder, and its unfinished uploads. */
 export function useFolderContents(folderId: string, typeFilter: TypeFilter) {
   const { catalog } = useEngine();
   const order = useSortOrder();
-  const uploadIds = useUploadIds(folderId);
+  const uploads = useFolderUploads(folderId);
   const sorter = useFileSorter(folderId, order);
   const items = useCatalogQuery(
     () => ({
       folders: typeFilter === 'all' ? listSortedSubfolders(catalog, folderId, order) : [],
       files: sorter ? filterByType(sorter.sortFiles(catalog.listFiles(folderId)), typeFilter) : [],
     }),
-    // With the upload count, a finished upload's file appears in the render that removes its row.
-    [folderId, typeFilter, order, sorter, uploadIds.length],
-    REFRESH_INTERVAL_MS,
+    // With `uploads`, a finished upload's file appears in the render that removes its row.
+    [folderId, typeFilter, order, sorter, uploads],
   );
-  return { ...items, uploadIds, isLoading: sorter === null };
+  return { ...items, uploads, isLoading: sorter === null };
 }

@@ -8,7 +8,7 @@ import { useCatalogQuery } from '../../hooks/useCatalogQuery';
 import { useEngine } from '../../hooks/useEngine';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Catalog } from '../../services/catalog/catalog';
-import { ROOT_FOLDER_ID, type Folder } from '../../services/catalog/model';
+import { ROOT_FOLDER_ID, type FileItem, type Folder } from '../../services/catalog/model';
 import { listRecentFiles } from '../../services/catalog/queries';
 import { EmptyState } from '../../ui/EmptyState';
 import { layoutStyles } from '../../ui/layout-styles';
@@ -38,6 +38,8 @@ export function PoolContents() {
 
   const openRootFolder = () =>
     navigation.navigate('Tabs', { screen: 'Files', params: { folderId: ROOT_FOLDER_ID } });
+  const openPreview = (file: FileItem) =>
+    navigation.navigate('Preview', { fileId: file.id, siblings: recentFiles.map(({ id }) => id) });
   const folderRows = hasLargeText
     ? folders.map((folder) => [folder])
     : [folders.slice(0, 2), folders.slice(2)].filter((row) => row.length > 0);
@@ -61,7 +63,7 @@ export function PoolContents() {
         <HomeSection title={t('home.recentFiles')}>
           <View style={styles.files}>
             {recentFiles.map((file) => (
-              <FileRow key={file.id} file={file} />
+              <FileRow key={file.id} file={file} onPress={openPreview} />
             ))}
           </View>
         </HomeSection>

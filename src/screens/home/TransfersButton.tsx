@@ -1,8 +1,8 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { useEngine } from '../../hooks/useEngine';
+import { useFocusedStore } from '../../hooks/useFocusedStore';
 import { formatNumber } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { countPending } from '../../services/transfers/queue-counts';
@@ -16,7 +16,7 @@ export function TransfersButton() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const count = useStore(useEngine().transfers.list.summaryStore, countPending);
+  const count = useFocusedStore(useEngine().transfers.list.summaryStore, countPending);
   return (
     <View>
       <IconButton

@@ -3,6 +3,7 @@ import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { areFilePropsEqual } from '../../components/files/file-props';
 import { getItemPressProps } from '../../components/files/item-press';
 import { useItemInteraction } from '../../components/files/useItemInteraction';
 import { FileThumbnail } from '../../components/media/FileThumbnail';
@@ -61,7 +62,7 @@ export const PhotoCell = memo(function PhotoCell({ file, width, selection }: Pho
       )}
     </Touchable>
   );
-});
+}, areFilePropsEqual);
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   cell: { flexShrink: 1, borderRadius: radii.control },

@@ -13,6 +13,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { concatArrays } from '../../utils/arrays';
 import { SelectButton } from '../files/SelectButton';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoGridSkeleton } from './PhotoGridSkeleton';
@@ -41,7 +42,7 @@ function PhotosHeader({ days, selection }: { days: PhotoDay[]; selection: Select
   const navigation = useAppNavigation();
   const { isActive } = selection;
   const selectableFiles = useMemo(
-    () => (isActive ? days.flatMap(({ files }) => files) : []),
+    () => (isActive ? concatArrays(days.map(({ files }) => files)) : []),
     [days, isActive],
   );
   if (isActive) return <SelectionHeader selection={selection} items={selectableFiles} />;

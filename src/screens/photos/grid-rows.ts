@@ -1,4 +1,5 @@
 import type { PhotoDay } from '../../services/photos/photo-timeline';
+import { concatArrays } from '../../utils/arrays';
 
 /** A heading, or one line of the day's files from `startIndex`. */
 export type GridRow =
@@ -10,24 +11,38 @@ export interface GridMonth {
   rowIndex: number;
 }
 
+/** A day keeps its identity until its files change, so a new photo rebuilds only its own day. */
+const cachedRowsByDay = new WeakMap<PhotoDay, { columnCount: number; rows: GridRow[] }>();
+
+function getDayRows(day: PhotoDay, columnCount: number): GridRow[] {
+  const cached = cachedRowsByDay.get(day);
+  if (cached?.columnCount === columnCount) return cached.rows;
+  const rows: GridRow[] = [{ type: 'heading', day }];
+  for (let startIndex = 0; startIndex < day.files.length; startIndex += columnCount) {
+    rows.push({ type: 'files', day, startIndex });
+  }
+  cachedRowsByDay.set(day, { columnCount, rows });
+  return rows;
+}
+
 /** Rows have one of two fixed heights, which lets the list jump to any of them. */
 export function buildGridRows(days: PhotoDay[], columnCount: number) {
-  const rows: GridRow[] = [];
+  const rowGroups: GridRow[][] = [];
   const headingIndices: number[] = [];
   const months: GridMonth[] = [];
+  let rowCount = 0;
   let monthStart = Infinity;
   for (const day of days) {
     if (day.date < monthStart) {
       monthStart = new Date(day.date).setUTCDate(1);
-      months.push({ date: day.date, rowIndex: rows.length });
+      months.push({ date: day.date, rowIndex: rowCount });
     }
-    headingIndices.push(rows.length);
-    rows.push({ type: 'heading', day });
-    for (let startIndex = 0; startIndex < day.files.length; startIndex += columnCount) {
-      rows.push({ type: 'files', day, startIndex });
-    }
+    const dayRows = getDayRows(day, columnCount);
+    headingIndices.push(rowCount);
+    rowGroups.push(dayRows);
+    rowCount += dayRows.length;
   }
-  return { rows, headingIndices, months };
+  return { rows: concatArrays(rowGroups), headingIndices, months };
 }
 
 export function getRowKey(row: GridRow): string {

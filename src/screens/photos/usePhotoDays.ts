@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useCatalogQuery } from '../../hooks/useCatalogQuery';
+import { useCatalogRevision } from '../../hooks/useCatalogRevision';
 import { useEngine } from '../../hooks/useEngine';
 import type { PhotoDay } from '../../services/photos/photo-timeline';
 
 /** Null while the timeline is first built. */
 export function usePhotoDays(): PhotoDay[] | null {
   const { photoTimeline, ports } = useEngine();
-  const revision = useCatalogQuery((catalog) => catalog.revision, []);
+  const revision = useCatalogRevision();
   useEffect(() => {
     photoTimeline.refresh().catch(ports.reportCrash);
   }, [photoTimeline, ports, revision]);

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useEngine } from '../../hooks/useEngine';
 import { sortFiles } from '../../services/catalog/sorting';
 import type { Engine } from '../../services/engine';
+import { concatArrays } from '../../utils/arrays';
 import type { PreviewParams } from './routes';
 
 type Params = PreviewParams['Preview'];
@@ -16,7 +17,7 @@ function listSiblingIds(engine: Engine, { fileId, siblings }: Params): string[] 
   if (Array.isArray(siblings)) return siblings;
   if (siblings === 'photos') {
     const days = photoTimeline.store.getState().days ?? [];
-    return days.flatMap(({ files }) => files.map(({ id }) => id));
+    return concatArrays(days.map(({ files }) => files.map(({ id }) => id)));
   }
   const file = catalog.getFile(fileId);
   const files = file ? sortFiles(catalog.listFiles(file.folderId), preferences.getState()) : [];

@@ -10,7 +10,3 @@ export function mayHaveLostReplicas(
 ): boolean {
   return mayLackReplicas(catalog.getSummary(fileId), removedAccountIds);
 }
-
-export function mayHaveOldVersions(catalog: Catalog, fileId: string): boolean {
-  return catalog.getSummary(fileId).tags.includes('oldVersions');
-}

@@ -2,6 +2,7 @@ import { forEachBatch } from '../../utils/batches';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { setStarred } from '../catalog/edits';
 import type { FileItem } from '../catalog/model';
+import { splitExtension } from '../catalog/names';
 import { listDuplicateGroups } from '../catalog/queries';
 import { trashItems } from '../catalog/trash-bin';
 import type { Core } from '../core';
@@ -33,6 +34,11 @@ export interface DuplicateChoice {
   removed: Duplicate[];
 }
 
+/** As in `Lease (2).pdf`, which a name clash or a repeated download produces. */
+function hasNumberedName({ name }: FileItem): boolean {
+  return /\(\d{1,3}\)$/.test(splitExtension(name).stem);
+}
+
 function rankDuplicates(core: Core, files: FileItem[]): Duplicate[] {
   const candidates = files.map((file) => {
     const status = getFileReplicaStatus(core, file);
@@ -46,7 +52,8 @@ function rankDuplicates(core: Core, files: FileItem[]): Duplicate[] {
         right.heldCopies - left.heldCopies ||
         Number(right.file.encrypted) - Number(left.file.encrypted) ||
         right.versions.length - left.versions.length ||
-        Number(right.file.starred) - Number(left.file.starred),
+        Number(right.file.starred) - Number(left.file.starred) ||
+        Number(hasNumberedName(left.file)) - Number(hasNumberedName(right.file)),
     )
     .map(({ file, versions, heldCopies, requiredCopies }) => ({
       file,

@@ -1,9 +1,7 @@
-import { forEachBatch } from '../../utils/batches';
 import { forEachConcurrently } from '../../utils/concurrency';
 import type { FileItem } from '../catalog/model';
-import { listLiveFiles } from '../catalog/queries';
-import { mayHaveOldVersions } from '../catalog/record-prefilters';
 import { removeOldVersions } from '../catalog/versions';
+import { forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { getVersionStoredBytes } from './stored-bytes';
 import {
@@ -20,19 +18,16 @@ export interface OldVersions {
 }
 
 /** The largest first. */
-export async function listOldVersions({ catalog }: Core): Promise<OldVersions[]> {
+export async function listOldVersions({ catalog, ports }: Core): Promise<OldVersions[]> {
   const items: OldVersions[] = [];
-  const files = listLiveFiles(catalog).filter(({ id }) => mayHaveOldVersions(catalog, id));
-  await forEachBatch(files, (batch) => {
-    for (const file of batch) {
-      const versions = catalog.getVersions(file.id).slice(1);
-      if (versions.length === 0) continue;
-      items.push({
-        file,
-        versionIds: versions.map(({ id }) => id),
-        storedBytes: getVersionStoredBytes(versions),
-      });
-    }
+  await forEachInSlices(ports.clock, catalog.listTaggedFiles('oldVersions'), (file) => {
+    const versions = catalog.getVersions(file.id).slice(1);
+    if (versions.length === 0 || !catalog.isFileLive(file)) return;
+    items.push({
+      file,
+      versionIds: versions.map((version) => version.id),
+      storedBytes: getVersionStoredBytes(versions),
+    });
   });
   return items.sort((left, right) => right.storedBytes - left.storedBytes);
 }

@@ -1,5 +1,6 @@
 import PQueue from 'p-queue';
 import type { Unsubscribe } from '../../ports/device';
+import { forEachConcurrently } from '../../utils/concurrency';
 import { Emitter } from '../../utils/emitter';
 import type { CatalogChange } from '../catalog/catalog';
 import type { FileItem } from '../catalog/model';
@@ -14,6 +15,8 @@ import { OfflineRecords, type OfflineCopy } from './offline-records';
 import { deleteCopy, findIntactUri, storeCopy } from './offline-storage';
 
 const TRANSFER_TAG = 'offline';
+/** Concurrent removals share one write of the records and one of the transfer queue. */
+const REMOVAL_CONCURRENCY = 50;
 
 /** `pending` means that the current version has not been downloaded yet. */
 export type OfflineStatus = 'pending' | 'available';
@@ -92,9 +95,9 @@ export class OfflineFiles implements Service {
   }
 
   removeFiles(fileIds: string[]): Promise<void> {
-    return this.queue.add(async () => {
-      for (const fileId of fileIds) await this.removeFile(fileId);
-    });
+    return this.queue.add(() =>
+      forEachConcurrently(fileIds, REMOVAL_CONCURRENCY, (fileId) => this.removeFile(fileId)),
+    );
   }
 
   private isShared(): boolean {

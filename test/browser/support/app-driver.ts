@@ -39,7 +39,7 @@ export class AppDriver {
 
   private readonly handle = createRemoteObject<AsyncMethods<DevHandle>>((name, args) =>
     this.page.evaluate(
-      (call) => Reflect.apply(Reflect.get(window.tarn, call.name), null, call.args),
+      (call) => Reflect.apply(Reflect.get(window.tarn, String(call.name)), null, call.args),
       {
         name,
         args,

@@ -1,6 +1,4 @@
 import { test as base, expect } from '@playwright/test';
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,6 +6,7 @@ import { createControlClient } from '../../../dev/control/client';
 import type { ServerControl } from '../../../dev/control/server-control';
 import { AppDriver } from './app-driver';
 import { PageGuard } from './page-guard';
+import { startServers } from './start-servers';
 
 export { expect };
 
@@ -26,15 +25,9 @@ export const test = base.extend<TestFixtures, { appOrigin: string }>({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       const dataDirectory = await mkdtemp(path.join(tmpdir(), 'tarn-browser-test-'));
-      const child = fork(path.join(__dirname, 'server-process.ts'), [dataDirectory], {
-        execArgv: ['--import', 'tsx'],
-      });
-      const exited = once(child, 'exit');
-      const [origin] = await Promise.race([once(child, 'message'), exited]);
-      if (typeof origin !== 'string') throw new Error(`The servers exited with code ${origin}`);
+      const { origin, stopServers } = await startServers(dataDirectory);
       await provide(origin);
-      child.disconnect();
-      await exited;
+      await stopServers();
       await rm(dataDirectory, { recursive: true });
     },
     { scope: 'worker', timeout: 120_000 },

@@ -33,10 +33,3 @@ export async function uploadPhotos(app: AppDriver, names: string[]) {
   }, names);
   await app.waitForTransfers();
 }
-
-/** Leaves the pointer down. */
-export async function dragPointer(page: Page, from: [number, number], to: [number, number]) {
-  await page.mouse.move(...from);
-  await page.mouse.down();
-  await page.mouse.move(...to, { steps: 8 });
-}

@@ -38,6 +38,16 @@ test('the oldest duplicate is kept and the other goes to the trash', async () =>
   expect(engine.catalog.getFile(second.id).trashedAt).not.toBeNull();
 });
 
+test('a duplicate with a plain name is kept over an older one with a numbered name', async () => {
+  const { device } = await createBackupPool();
+  await device.uploadFile('lease (1).bin', createBytes(KIB));
+  await device.uploadFile('lease.bin', createBytes(KIB));
+
+  const [set] = await listDuplicateSets(device.engine);
+
+  expect(chooseDuplicates(set).kept.name).toBe('lease.bin');
+});
+
 test('the star of a trashed duplicate moves to the kept one', async () => {
   const { engine, first, second } = await createDuplicates();
   await setStarred(engine.catalog, [second.id], true);
