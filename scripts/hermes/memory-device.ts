@@ -23,15 +23,17 @@ export function createDevicePorts(
   ]);
 }
 
+export async function connectAccount(engine: Engine, providerIndex: number): Promise<void> {
+  await engine.accounts.connectAccount({
+    type: 'webdav',
+    credentials: { providerIndex: String(providerIndex) },
+    identity: `user-${providerIndex}`,
+    displayName: `Account ${providerIndex}`,
+  });
+}
+
 export async function connectAccounts(engine: Engine, providers: MemoryProvider[]): Promise<void> {
-  for (const providerIndex of Object.keys(providers)) {
-    await engine.accounts.connectAccount({
-      type: 'webdav',
-      credentials: { providerIndex },
-      identity: `user-${providerIndex}`,
-      displayName: `Account ${providerIndex}`,
-    });
-  }
+  for (const providerIndex of providers.keys()) await connectAccount(engine, providerIndex);
   await engine.poolIndex.sync();
 }
 

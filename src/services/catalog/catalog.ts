@@ -1,12 +1,13 @@
 import type { ZodType } from 'zod';
 import type { Ports } from '../../ports';
+import { concatArrays } from '../../utils/arrays';
 import { Emitter } from '../../utils/emitter';
 import { getOrCreate } from '../../utils/maps';
 import { createTimeSlicer } from '../common/time-slicer';
 import { createFlag, createReplicaFields, encodeReplica, getReplicaPath } from './file-fields';
 import { FileLookup } from './file-lookup';
 import { EMPTY_SUMMARY, type FileSummary, type RecordTag } from './file-summary';
-import { FolderContents, type FolderStats, type UpperBounds } from './folder-contents';
+import { FolderContents, type FolderStats } from './folder-contents';
 import { FolderTree } from './folder-tree';
 import {
   ROOT_FOLDER_ID,
@@ -21,10 +22,10 @@ import {
 import { createUniqueName, sanitizeName } from './names';
 import { PurgedHashes } from './purged-hashes';
 import { FILE_KIND, FOLDER_KIND, type Field } from './record';
-import type { RecordEntry } from './record-entry';
-import { RecordStore } from './record-store';
+import { RecordStore, type RecordChange } from './record-store';
 import { Table } from './table';
 import { recordVersion, type AddVersionRequest } from './versions';
+import { cacheNameKeys } from './warm-up';
 
 const FLUSH_DELAY_MS = 200;
 const MAX_PARSED_FILE_COUNT = 1000;
@@ -53,6 +54,7 @@ export class Catalog {
     (file) => file.sha256,
     () => this.listStoredFiles(),
   );
+  private fileParsing: Promise<void> | undefined;
   private lookupBuild: Promise<void> | undefined;
   private readonly versionsByFile = new Map<string, Version[]>();
   private readonly purgedHashes: PurgedHashes;
@@ -65,18 +67,31 @@ export class Catalog {
     this.tree = new FolderTree(this.records);
     this.contents = new FolderContents(this.records, this.tree);
     this.purgedHashes = new PurgedHashes(this.records);
-    this.records.changes.subscribe(({ entry, previousFile }) =>
-      this.handleRecordChange(entry, previousFile),
-    );
+    this.records.changes.subscribe((change) => this.handleRecordChange(change));
   }
 
   /** Must finish before any file or folder is read and before anything is changed. */
   async load(): Promise<void> {
     await this.records.load();
     await this.tree.load();
-    await this.contents.load();
+    this.contents.handleLoad();
     this.revision++;
     this.tables.forEach((table) => table.handleLoad());
+  }
+
+  start(): void {
+    this.prepareFiles()
+      .then(() => cacheNameKeys(this))
+      .catch(this.ports.reportCrash);
+  }
+
+  /** Parses every page's files. Until it resolves, a read blocks to parse the pages that it needs. */
+  prepareFiles(): Promise<void> {
+    const { records } = this;
+    this.fileParsing ??= records.forEachPageInSlices(FILE_KIND, (page) =>
+      records.getPageFiles(page),
+    );
+    return this.fileParsing;
   }
 
   /** Resolves when every earlier mutation is durable locally. Concurrent calls share one write. */
@@ -87,7 +102,7 @@ export class Catalog {
   }
 
   getFile(fileId: string): FileItem | undefined {
-    const file = this.records.getEntries(FILE_KIND).get(fileId)?.file;
+    const file = this.getStoredFile(fileId);
     return file ? this.contents.resolveFile(file) : undefined;
   }
 
@@ -106,13 +121,14 @@ export class Catalog {
   /** Includes trashed and system files. */
   listTaggedFiles(tag: RecordTag): FileItem[] {
     const files: FileItem[] = [];
-    this.records.getTaggedEntries(tag).forEach(({ file }) => {
+    this.records.getTaggedEntries(tag).forEach((entry) => {
+      const file = this.records.getEntryFile(entry);
       if (file) files.push(this.contents.resolveFile(file));
     });
     return files;
   }
 
-  /** The most recently changed last, and without the files that were themselves trashed. */
+  /** Without the files that were themselves trashed. A file that changes moves to the end. */
   listFiles(folderId: string): FileItem[] {
     return this.contents.listFiles(folderId);
   }
@@ -124,12 +140,9 @@ export class Catalog {
 
   /** Visits the records of `listAllFiles` without blocking. A `folderId` may name no folder. */
   forEachFileInSlices(visitFile: (file: FileItem) => void): Promise<void> {
-    return this.records.forEachEntryInSlices(FILE_KIND, ({ file }) => file && visitFile(file));
-  }
-
-  /** False if no file of `listFiles(folderId)` has a `field` above `value`. */
-  mayHaveFileAbove(folderId: string, field: keyof UpperBounds, value: number): boolean {
-    return this.contents.mayHaveFileAbove(folderId, field, value);
+    return this.records.forEachPageInSlices(FILE_KIND, (page) => {
+      for (const file of this.records.getPageFiles(page)) if (file) visitFile(file);
+    });
   }
 
   getFolderStats(folderId: string): FolderStats {
@@ -172,7 +185,7 @@ export class Catalog {
   }
 
   isPurged(fileId: string): boolean {
-    return this.records.getEntries(FILE_KIND).get(fileId)?.file === null;
+    return this.getStoredFile(fileId) === null;
   }
 
   hasPurgedContent(sha256: string): boolean {
@@ -325,13 +338,21 @@ export class Catalog {
     await this.purgedHashes.buildInSlices(this.ports.clock);
   }
 
-  private listStoredFiles(): FileItem[] {
-    const files: FileItem[] = [];
-    this.records.forEachEntry(FILE_KIND, ({ file }) => file && files.push(file));
-    return files;
+  /** Null for a purged file. A `folderId` may name no folder. */
+  private getStoredFile(fileId: string): FileItem | null | undefined {
+    const entry = this.records.getEntries(FILE_KIND).get(fileId);
+    return entry && this.records.getEntryFile(entry);
   }
 
-  private handleRecordChange(entry: RecordEntry, previousFile: FileItem | null): void {
+  private listStoredFiles(): FileItem[] {
+    const { records } = this;
+    const files = concatArrays(
+      records.listPages(FILE_KIND).map((page) => records.getPageFiles(page)),
+    );
+    return files.filter((file) => file !== null);
+  }
+
+  private handleRecordChange({ entry, previousFile, file }: RecordChange): void {
     this.flushTimer ??= setTimeout(
       () => this.flush().catch(this.ports.reportCrash),
       FLUSH_DELAY_MS,
@@ -342,9 +363,9 @@ export class Catalog {
       this.pendingChange?.folderIds.add(entry.id);
       this.revision++;
     } else if (entry.page.kind === FILE_KIND) {
-      this.contents.handleFileChange(previousFile, entry.file);
+      this.contents.handleFileChange(previousFile, file);
       if (previousFile) this.filesByHash.removeFile(previousFile);
-      if (entry.file) this.filesByHash.addFile(entry.file);
+      if (file) this.filesByHash.addFile(file);
       this.versionsByFile.delete(entry.id);
       this.purgedHashes.handleFileChange(entry);
       this.pendingChange?.fileIds.add(entry.id);

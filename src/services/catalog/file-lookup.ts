@@ -1,14 +1,15 @@
+import { ShardedMap } from '../../utils/sharded-map';
 import type { FileItem } from './model';
 
 /** A secondary index that is built on first use and kept current from then on. */
-export class FileLookup<Key> {
+export class FileLookup {
   /** A key with one file, which is the usual case, needs no set. */
-  private readonly filesByKey = new Map<Key, FileItem | Set<FileItem>>();
-  private readonly sharedKeys = new Set<Key>();
+  private readonly filesByKey = new ShardedMap<FileItem | Set<FileItem>>();
+  private readonly sharedKeys = new Set<string>();
   private state: 'unused' | 'building' | 'built' = 'unused';
 
   constructor(
-    private readonly getKey: (file: FileItem) => Key,
+    private readonly getKey: (file: FileItem) => string,
     private readonly listFiles: () => readonly FileItem[],
   ) {}
 
@@ -29,7 +30,7 @@ export class FileLookup<Key> {
     this.listFiles().forEach((file) => this.addFile(file));
   }
 
-  findFiles(key: Key): FileItem[] {
+  findFiles(key: string): FileItem[] {
     this.buildAtOnce();
     const match = this.filesByKey.get(key);
     if (!match) return [];
@@ -37,7 +38,7 @@ export class FileLookup<Key> {
   }
 
   /** The keys that more than one file has. */
-  listSharedKeys(): Key[] {
+  listSharedKeys(): string[] {
     this.buildAtOnce();
     return Array.from(this.sharedKeys);
   }

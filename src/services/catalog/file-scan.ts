@@ -96,7 +96,7 @@ export class FileScan<T> {
   }
 
   private scanFile(entry: RecordEntry, accountIds: string[]): void {
-    const isCandidate = entry.file !== null && this.rules.isCandidate(entry.summary, accountIds);
+    const isCandidate = this.rules.isCandidate(entry.summary, accountIds);
     const [current, ...older] = isCandidate ? this.catalog.getVersions(entry.id) : [];
     const value = current
       ? this.rules.deriveValue(entry.id, [current, ...older], accountIds)

@@ -4,6 +4,7 @@ import { FileLookup } from './file-lookup';
 import type { FolderTree } from './folder-tree';
 import { ROOT_FOLDER_ID, type FileItem } from './model';
 import { FILE_KIND } from './record';
+import type { PageFiles, RecordPage } from './record-entry';
 import type { RecordStore } from './record-store';
 
 /** A larger group indexes its names as it grows, since doing so on first use would block. */
@@ -16,16 +17,14 @@ export interface FolderStats {
   sizeBytes: number;
 }
 
-export type UpperBounds = Pick<FileItem, 'createdAt' | 'sizeBytes'>;
-
 /** The untrashed files whose records name one folder. */
 class FileGroup {
   readonly byName = new FileLookup(
     (file) => file.name,
     () => this.listFiles(),
   );
-  /** Removing a file does not lower them. */
-  readonly upperBounds: UpperBounds = { createdAt: -Infinity, sizeBytes: -Infinity };
+  /** The totals include the files of these pages, which `listFiles` lacks until they are parsed. */
+  readonly unparsedPages: RecordPage[] = [];
   fileCount = 0;
   sizeBytes = 0;
 
@@ -40,15 +39,17 @@ class FileGroup {
     return this.files;
   }
 
-  addFile(file: FileItem): void {
-    const { upperBounds } = this;
-    if (file.createdAt > upperBounds.createdAt) upperBounds.createdAt = file.createdAt;
-    if (file.sizeBytes > upperBounds.sizeBytes) upperBounds.sizeBytes = file.sizeBytes;
-    this.files.push(file);
+  /** For a file that the totals already include. */
+  appendFile(file: FileItem): void {
+    const listedCount = this.files.push(file);
     this.byName.addFile(file);
+    if (listedCount === MAX_UNINDEXED_FILE_COUNT) this.byName.buildAtOnce();
+  }
+
+  addFile(file: FileItem): void {
+    this.appendFile(file);
     this.fileCount++;
     this.sizeBytes += file.sizeBytes;
-    if (this.fileCount === MAX_UNINDEXED_FILE_COUNT) this.byName.buildAtOnce();
   }
 
   removeFile(file: FileItem): void {
@@ -77,21 +78,25 @@ export class FolderContents {
   constructor(
     private readonly records: RecordStore,
     private readonly tree: FolderTree,
-  ) {}
+  ) {
+    records.parsedFiles.subscribe((files) => this.appendFiles(files));
+  }
 
-  /** Groups the loaded records. None may change until it resolves. */
-  async load(): Promise<void> {
+  /** Discards whatever was read before the records had loaded. */
+  handleLoad(): void {
     this.groupsByFolder.clear();
-    // Consecutive files usually share a folder, which saves most lookups.
-    let last: { folderId: string; group: FileGroup } | undefined;
-    await this.records.forEachEntryInSlices(FILE_KIND, ({ file }) => {
-      if (file?.trashedAt !== null) return;
-      const { folderId } = file;
-      if (last?.folderId !== folderId) {
-        last = { folderId, group: getOrCreate(this.groupsByFolder, folderId, createGroup) };
+    for (const page of this.records.listPages(FILE_KIND)) {
+      if (Array.isArray(page.files)) {
+        page.files.forEach((file) => this.handleFileChange(null, file));
+        continue;
       }
-      last.group.addFile(file);
-    });
+      for (const { folderId, fileCount, sizeBytes } of page.files.folderTotals) {
+        const group = getOrCreate(this.groupsByFolder, folderId, createGroup);
+        group.unparsedPages.push(page);
+        group.fileCount += fileCount;
+        group.sizeBytes += sizeBytes;
+      }
+    }
     this.handleFolderChange();
   }
 
@@ -104,7 +109,7 @@ export class FolderContents {
   };
 
   listFiles(folderId: string): FileItem[] {
-    const groups = this.listGroups(folderId);
+    const groups = this.listParsedGroups(folderId);
     const ownGroup = this.groupsByFolder.get(folderId);
     return concatArrays(
       groups.map((group) =>
@@ -113,12 +118,8 @@ export class FolderContents {
     );
   }
 
-  mayHaveFileAbove(folderId: string, field: keyof UpperBounds, value: number): boolean {
-    return this.listGroups(folderId).some((group) => group.upperBounds[field] > value);
-  }
-
   findFile(folderId: string, name: string): FileItem | undefined {
-    const files = this.listGroups(folderId).flatMap((group) => group.byName.findFiles(name));
+    const files = this.listParsedGroups(folderId).flatMap((group) => group.byName.findFiles(name));
     const [file] = files.sort((left, right) => (left.id < right.id ? -1 : 1));
     return file && this.resolveFile(file);
   }
@@ -148,6 +149,26 @@ export class FolderContents {
   handleFolderChange(): void {
     this.rootGroups = null;
     this.statsByFolder.clear();
+  }
+
+  private appendFiles(files: PageFiles): void {
+    // Consecutive files usually share a folder, which saves most lookups.
+    let last: { folderId: string; group: FileGroup | undefined } | undefined;
+    for (const file of files) {
+      if (file?.trashedAt !== null) continue;
+      const { folderId } = file;
+      if (last?.folderId !== folderId)
+        last = { folderId, group: this.groupsByFolder.get(folderId) };
+      last.group?.appendFile(file);
+    }
+  }
+
+  private listParsedGroups(folderId: string): FileGroup[] {
+    const groups = this.listGroups(folderId);
+    for (const { unparsedPages } of groups) {
+      for (const page of unparsedPages.splice(0)) this.records.getPageFiles(page);
+    }
+    return groups;
   }
 
   private getGroupForEdit(file: FileItem): FileGroup {

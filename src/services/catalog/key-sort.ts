@@ -44,7 +44,7 @@ class MergeSort<T> {
 
   runStep(): void {
     const { items, keys, source, target, runLength } = this;
-    const { isTieBefore } = this.order;
+    const { isTieBefore = () => false } = this.order;
     let { position, left, leftEnd, right, rightEnd } = this.cursor;
     const stepEnd = Math.min(position + ITEMS_PER_STEP, items.length);
     for (; position < stepEnd; position++) {
@@ -60,9 +60,8 @@ class MergeSort<T> {
         const leftKey = keys[leftIndex] as SortKey;
         const rightKey = keys[rightIndex] as SortKey;
         isRightNext =
-          isTieBefore && rightKey === leftKey
-            ? isTieBefore(items[rightIndex] as T, items[leftIndex] as T)
-            : rightKey < leftKey;
+          rightKey < leftKey ||
+          (rightKey === leftKey && isTieBefore(items[rightIndex] as T, items[leftIndex] as T));
       }
       target[position] = source[isRightNext ? right++ : left++] as number;
     }

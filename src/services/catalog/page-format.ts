@@ -1,32 +1,38 @@
 /**
- * A page of the local cache has two sections: its entries, and its records' joined JSON. The entries
- * are saved as one array for each property, which Hermes parses twice as fast as one for each entry.
+ * A page of the local cache has three sections: a header, its files and its records' joined JSON.
+ * Opening the pool parses only the header. Entries and files are saved as one array for each
+ * property, which Hermes parses twice as fast as one array for each item.
  */
 import { z } from 'zod';
 import { parseJson } from '../../utils/json';
 import { getOrCreate } from '../../utils/maps';
 import { EMPTY_SUMMARY, type FileSummary } from './file-summary';
 import type { FileItem } from './model';
-import { joinPageText, type RecordEntry, type RecordPage } from './record-entry';
+import { joinPageText, type FolderTotals, type PageFiles, type RecordPage } from './record-entry';
 
 /** Raise it with any change to the columns or to how their values are derived. */
-const PAGE_FORMAT_VERSION = 1;
+const PAGE_FORMAT_VERSION = 2;
 
-/** For a column with few distinct values, which the decoded entries then share. */
+/** For a column with few distinct values, which the decoded items then share. */
 interface DictionaryColumn<T> {
   values: T[];
   indexes: number[];
 }
 
-type CapturedEntry = Omit<RecordEntry, 'page' | 'index'>;
-type EntryColumns = ReturnType<typeof encodeEntries>;
+interface PageHeader extends Pick<RecordPage, 'kind' | 'upperBounds'> {
+  folderTotals: FolderTotals[];
+  ids: string[];
+  sequences: number[];
+  summaries: DictionaryColumn<FileSummary>;
+  offsets: number[];
+}
+
+type FileColumns = ReturnType<typeof encodeFiles>;
 
 // Validating each value would take longer than the rest of opening the pool.
-const pageSchema = z.tuple([
-  z.literal(PAGE_FORMAT_VERSION),
-  z.string(),
-  z.custom<EntryColumns>((columns) => typeof columns === 'object' && columns !== null),
-]);
+const isObject = (value: unknown) => typeof value === 'object' && value !== null;
+const headerSchema = z.tuple([z.literal(PAGE_FORMAT_VERSION), z.custom<PageHeader>(isObject)]);
+const filesSchema = z.custom<FileColumns>(isObject);
 
 function encodeDictionary<T>(column: T[]): DictionaryColumn<T> {
   const values: T[] = [];
@@ -35,37 +41,33 @@ function encodeDictionary<T>(column: T[]): DictionaryColumn<T> {
   return { values, indexes: column.map(getIndex) };
 }
 
-/** An entry without a file has null in each column of a file's property. */
-function encodeEntries(entries: CapturedEntry[], offsets: number[]) {
-  const encodeFileColumn = <Key extends keyof FileItem>(key: Key) =>
-    entries.map(({ file }) => file && file[key]);
+/** An entry without a file has null in each column. */
+function encodeFiles(files: PageFiles) {
+  const encodeColumn = <Key extends keyof FileItem>(key: Key) =>
+    files.map((file) => file && file[key]);
   return {
-    offsets,
-    id: entries.map(({ id }) => id),
-    sequence: entries.map(({ sequence }) => sequence),
-    summary: encodeDictionary(entries.map(({ summary }) => summary)),
-    folderId: encodeDictionary(encodeFileColumn('folderId')),
-    name: encodeFileColumn('name'),
-    mime: encodeDictionary(encodeFileColumn('mime')),
-    sizeBytes: encodeFileColumn('sizeBytes'),
-    sha256: encodeFileColumn('sha256'),
-    encrypted: encodeFileColumn('encrypted'),
-    starred: encodeFileColumn('starred'),
-    createdAt: encodeFileColumn('createdAt'),
-    modifiedAt: encodeFileColumn('modifiedAt'),
-    trashedAt: encodeFileColumn('trashedAt'),
-    currentVersionId: encodeFileColumn('currentVersionId'),
-    capturedAt: encodeFileColumn('capturedAt'),
-    captureOffsetMinutes: encodeFileColumn('captureOffsetMinutes'),
-    durationMs: encodeFileColumn('durationMs'),
+    folderId: encodeDictionary(encodeColumn('folderId')),
+    name: encodeColumn('name'),
+    mime: encodeDictionary(encodeColumn('mime')),
+    sizeBytes: encodeColumn('sizeBytes'),
+    sha256: encodeColumn('sha256'),
+    encrypted: encodeColumn('encrypted'),
+    starred: encodeColumn('starred'),
+    createdAt: encodeColumn('createdAt'),
+    modifiedAt: encodeColumn('modifiedAt'),
+    trashedAt: encodeColumn('trashedAt'),
+    currentVersionId: encodeColumn('currentVersionId'),
+    capturedAt: encodeColumn('capturedAt'),
+    captureOffsetMinutes: encodeColumn('captureOffsetMinutes'),
+    durationMs: encodeColumn('durationMs'),
   };
 }
 
-function decodeFileItem(columns: EntryColumns, index: number): FileItem | null {
+function decodeFileItem(id: string, columns: FileColumns, index: number): FileItem | null {
   if (columns.name[index] === null) return null;
   const { folderId, mime } = columns;
   return {
-    id: columns.id[index],
+    id,
     folderId: folderId.values[folderId.indexes[index] ?? 0],
     name: columns.name[index],
     mime: mime.values[mime.indexes[index] ?? 0],
@@ -83,38 +85,72 @@ function decodeFileItem(columns: EntryColumns, index: number): FileItem | null {
   } satisfies Record<keyof FileItem, unknown> as FileItem;
 }
 
+function sumByFolder(files: PageFiles): FolderTotals[] {
+  const totalsByFolder = new Map<string, FolderTotals>();
+  for (const file of files) {
+    if (file?.trashedAt !== null) continue;
+    const { folderId } = file;
+    const createTotals = () => ({ folderId, fileCount: 0, sizeBytes: 0 });
+    const totals = getOrCreate(totalsByFolder, folderId, createTotals);
+    totals.fileCount++;
+    totals.sizeBytes += file.sizeBytes;
+  }
+  return Array.from(totalsByFolder.values());
+}
+
 /** Captures `page` as it is now. The slow part, serialising it, is left to the returned function. */
-export function capturePage({ kind, entries, text }: RecordPage): () => string[] {
-  const captured = entries.map(({ id, sequence, file, summary }) => ({
-    id,
-    sequence,
-    file,
-    summary,
-  }));
+export function capturePage(page: RecordPage, files: PageFiles): () => string[] {
+  const { kind, entries, text } = page;
+  const upperBounds = { ...page.upperBounds };
+  const capturedFiles = files.concat();
+  const sequences = entries.map(({ sequence }) => sequence);
+  const summaries = entries.map(({ summary }) => summary);
   return function serializePage() {
     const { joined, offsets } = joinPageText(text);
-    return [JSON.stringify([PAGE_FORMAT_VERSION, kind, encodeEntries(captured, offsets)]), joined];
+    const header: PageHeader = {
+      kind,
+      upperBounds,
+      folderTotals: sumByFolder(capturedFiles),
+      ids: entries.slice(0, sequences.length).map(({ id }) => id),
+      sequences,
+      summaries: encodeDictionary(summaries),
+      offsets,
+    };
+    const filesJson = JSON.stringify(encodeFiles(capturedFiles));
+    return [JSON.stringify([PAGE_FORMAT_VERSION, header]), filesJson, joined];
   };
 }
 
 /** Returns null for a page that is damaged or has another format. */
 export function parsePage(
   pageIndex: number,
-  entriesJson: string,
+  headerJson: string,
+  filesJson: string,
   joined: string,
 ): RecordPage | null {
-  const parsed = pageSchema.safeParse(parseJson(entriesJson));
-  if (!parsed.success) return null;
-  const [, kind, columns] = parsed.data;
-  const { offsets, summary } = columns;
-  const page: RecordPage = { index: pageIndex, kind, entries: [], text: { joined, offsets } };
-  page.entries = columns.id.map((id, index) => ({
+  const header = headerSchema.safeParse(parseJson(headerJson)).data?.[1];
+  if (!header) return null;
+  const { kind, upperBounds, folderTotals, ids, sequences, summaries, offsets } = header;
+  const page: RecordPage = {
+    index: pageIndex,
+    kind,
+    entries: [],
+    text: { joined, offsets },
+    files: { json: filesJson, folderTotals },
+    upperBounds,
+  };
+  page.entries = ids.map((id, index) => ({
     id,
     page,
     index,
-    sequence: columns.sequence[index] ?? 0,
-    file: decodeFileItem(columns, index),
-    summary: summary.values[summary.indexes[index] ?? 0] ?? EMPTY_SUMMARY,
+    sequence: sequences[index] ?? 0,
+    summary: summaries.values[summaries.indexes[index] ?? 0] ?? EMPTY_SUMMARY,
   }));
   return page;
+}
+
+/** Returns undefined if `filesJson` is damaged. */
+export function parseFiles({ entries }: RecordPage, filesJson: string): PageFiles | undefined {
+  const columns = filesSchema.safeParse(parseJson(filesJson)).data;
+  return columns && entries.map(({ id, index }) => decodeFileItem(id, columns, index));
 }

@@ -2,8 +2,10 @@ import { concatArrays } from '../../utils/arrays';
 import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Catalog } from './catalog';
 import { listFolderTree } from './folders';
-import { sortByKeyInSlices } from './key-sort';
+import { sortByKey, sortByKeyInSlices } from './key-sort';
 import { ROOT_FOLDER_ID, type FileItem } from './model';
+import { FILE_KIND } from './record';
+import type { UpperBounds } from './record-entry';
 
 export interface DuplicateGroup {
   sha256: string;
@@ -18,23 +20,24 @@ export function listLiveFiles(catalog: Catalog, folderId = ROOT_FOLDER_ID): File
   return concatArrays(listFolderTree(catalog, folderId).map(({ id }) => catalog.listFiles(id)));
 }
 
-/** Sorts only the files that beat the lowest value kept so far, instead of the whole pool. */
-function listTopFiles(
-  catalog: Catalog,
-  field: 'createdAt' | 'sizeBytes',
-  limit: number,
-): FileItem[] {
+/** Reads pages by their upper bound, and stops at one that cannot beat the files kept so far. */
+function listTopFiles(catalog: Catalog, field: keyof UpperBounds, limit: number): FileItem[] {
+  const pages = sortByKey(catalog.records.listPages(FILE_KIND), {
+    getKey: ({ upperBounds }) => upperBounds[field],
+    isDescending: true,
+  });
   const selectTop = (files: FileItem[]) =>
-    files.sort((a, b) => b[field] - a[field]).slice(0, limit);
+    sortByKey(files, { getKey: (file) => -file[field] }).slice(0, limit);
   let candidates: FileItem[] = [];
   let threshold = -Infinity;
-  for (const { id } of listFolderTree(catalog, ROOT_FOLDER_ID)) {
-    if (!catalog.mayHaveFileAbove(id, field, threshold)) continue;
-    const files = catalog.listFiles(id);
-    // Files are listed roughly oldest first, so the reverse order raises the threshold early.
-    for (let index = files.length - 1; index >= 0; index--) {
-      const file = files[index] as FileItem;
-      if (file[field] <= threshold || candidates.push(file) < 2 * limit) continue;
+  for (const page of pages) {
+    if (page.upperBounds[field] <= threshold) break;
+    const pageFiles = catalog.records.getPageFiles(page);
+    // Of files that tie, the one that was added later comes first.
+    for (let index = pageFiles.length - 1; index >= 0; index--) {
+      const storedFile = pageFiles[index];
+      const file = storedFile && storedFile[field] > threshold && catalog.getFile(storedFile.id);
+      if (!file || !catalog.isFileLive(file) || candidates.push(file) < 2 * limit) continue;
       candidates = selectTop(candidates);
       threshold = candidates[limit - 1]?.[field] ?? threshold;
     }

@@ -9,8 +9,6 @@ export interface RecordEntry {
   readonly index: number;
   /** The value of `RecordStore.sequence` when the record last changed on this device. */
   sequence: number;
-  /** See `FileView.file`. Null for other kinds of record. */
-  file: FileItem | null;
   summary: FileSummary;
 }
 
@@ -26,12 +24,28 @@ export interface JoinedText {
   offsets: number[];
 }
 
+/** The `FileView.file` of each entry of a page. Null for other kinds of record. */
+export type PageFiles = (FileItem | null)[];
+
+/** Of the untrashed files of one page whose records name `folderId`. */
+export interface FolderTotals {
+  folderId: string;
+  fileCount: number;
+  sizeBytes: number;
+}
+
+export type UpperBounds = Pick<FileItem, 'createdAt' | 'sizeBytes'>;
+
 /** The records of one kind that the local cache saves together. */
 export interface RecordPage {
   readonly index: number;
   readonly kind: string;
   entries: RecordEntry[];
   text: PageText;
+  /** As the cache holds them, until `RecordStore.getPageFiles` first parses them. */
+  files: PageFiles | { json: string; folderTotals: FolderTotals[] };
+  /** Of every file that the page has held. */
+  readonly upperBounds: UpperBounds;
 }
 
 /** Empty if `text` has no record at `index`. */

@@ -11,11 +11,12 @@ import { decodeFile, type FileView } from './file-view';
 import { LogicalClock } from './logical-clock';
 import type { FileItem } from './model';
 import { PageCache, type PageContent } from './page-cache';
-import { capturePage, parsePage } from './page-format';
+import { capturePage, parseFiles, parsePage } from './page-format';
 import { FILE_KIND, mergeFields, serializeRecord, type Field, type IndexRecord } from './record';
 import {
   getEntryJson,
   setEntryJson,
+  type PageFiles,
   type PageText,
   type RecordEntry,
   type RecordPage,
@@ -30,9 +31,17 @@ const metadataSchema = z.object({
   storedBytes: z.array(z.tuple([z.string(), z.number()])),
 });
 
+export interface RecordChange {
+  entry: RecordEntry;
+  previousFile: FileItem | null;
+  file: FileItem | null;
+}
+
 /** Holds every record in memory, numbers each change, and saves changed pages to the cache. */
 export class RecordStore {
-  readonly changes = new Emitter<{ entry: RecordEntry; previousFile: FileItem | null }>();
+  readonly changes = new Emitter<RecordChange>();
+  /** Emits the files of each loaded page when they are parsed, which is before any of them changes. */
+  readonly parsedFiles = new Emitter<PageFiles>();
   readonly clock: LogicalClock;
   /** Replaced when cached records are lost, which invalidates every saved sequence number. */
   cacheId = '';
@@ -104,20 +113,39 @@ export class RecordStore {
     return this.pages.map(({ text }) => text);
   }
 
-  /** On Hermes, faster than iterating over `getEntries`. */
-  forEachEntry(kind: string, visitEntry: (entry: RecordEntry) => void): void {
-    for (const page of this.pages) {
-      if (page.kind === kind) for (const entry of page.entries) visitEntry(entry);
+  listPages(kind: string): RecordPage[] {
+    return this.pages.filter((page) => page.kind === kind);
+  }
+
+  /** Files whose cached form is damaged are derived from their records again. */
+  getPageFiles(page: RecordPage): PageFiles {
+    if (Array.isArray(page.files)) return page.files;
+    const deriveFile = ({ id }: RecordEntry) =>
+      page.kind === FILE_KIND ? this.readFile(id).file : null;
+    const files = parseFiles(page, page.files.json) ?? page.entries.map(deriveFile);
+    page.files = files;
+    this.parsedFiles.emit(files);
+    return files;
+  }
+
+  getEntryFile({ page, index }: RecordEntry): FileItem | null {
+    return this.getPageFiles(page)[index] ?? null;
+  }
+
+  /** Does not block the event loop. Misses the pages that are created meanwhile. */
+  async forEachPageInSlices(kind: string, visitPage: (page: RecordPage) => void): Promise<void> {
+    const yieldIfDue = createTimeSlicer(this.ports.clock);
+    for (const page of this.listPages(kind)) {
+      await yieldIfDue();
+      visitPage(page);
     }
   }
 
   /** Does not block the event loop. May miss the entries that are created meanwhile. */
-  async forEachEntryInSlices(kind: string, visitEntry: (entry: RecordEntry) => void) {
-    const yieldIfDue = createTimeSlicer(this.ports.clock);
-    for (const page of this.pages.filter((candidate) => candidate.kind === kind)) {
-      await yieldIfDue();
-      for (const entry of page.entries) visitEntry(entry);
-    }
+  forEachEntryInSlices(kind: string, visitEntry: (entry: RecordEntry) => void): Promise<void> {
+    return this.forEachPageInSlices(kind, ({ entries }) => {
+      for (const entry of entries) visitEntry(entry);
+    });
   }
 
   getTaggedEntries(tag: RecordTag): Set<RecordEntry> {
@@ -162,20 +190,21 @@ export class RecordStore {
     const previousJson = getEntryJson(entry);
     if (previousJson === json) return entry;
 
-    const previousFile = entry.file;
+    const previousFile = this.getEntryFile(entry);
     const view = kind === FILE_KIND ? decodeFile(id, fields) : null;
     this.totalLength += json.length - previousJson.length;
     setEntryJson(entry, json);
     entry.sequence = ++this.sequence;
     this.changeLog.push(entry);
     this.dirtyPages.add(entry.page);
+    const file = view?.file ?? null;
     if (view) {
-      entry.file = view.file;
+      this.setFile(entry, file);
       this.setSummary(entry, summarizeFile(view));
       if (previousFile) this.countStoredBytes(decodeFile(id, previousFields), -1);
       this.countStoredBytes(view, 1);
     }
-    this.changes.emit({ entry, previousFile });
+    this.changes.emit({ entry, previousFile, file });
 
     // A device that has not yet seen a version move still edits it under its former file.
     view?.ownerIds.forEach((ownerId, versionId) => {
@@ -183,6 +212,14 @@ export class RecordStore {
       if (ownerId !== id) this.mergeRecord([FILE_KIND, ownerId, versionFields]);
     });
     return entry;
+  }
+
+  private setFile({ page, index }: RecordEntry, file: FileItem | null): void {
+    this.getPageFiles(page)[index] = file;
+    if (!file) return;
+    const { upperBounds } = page;
+    upperBounds.createdAt = Math.max(upperBounds.createdAt, file.createdAt);
+    upperBounds.sizeBytes = Math.max(upperBounds.sizeBytes, file.sizeBytes);
   }
 
   private setSummary(entry: RecordEntry, summary: FileSummary): void {
@@ -208,13 +245,22 @@ export class RecordStore {
     const hasRoom = lastPage !== undefined && lastPage.entries.length < RECORDS_PER_PAGE;
     const page = hasRoom ? lastPage : this.createPage(kind);
     const index = page.entries.length;
-    const entry = { id, page, index, sequence: 0, file: null, summary: EMPTY_SUMMARY };
+    const entry = { id, page, index, sequence: 0, summary: EMPTY_SUMMARY };
+    this.getPageFiles(page).push(null);
     page.entries.push(entry);
     return entry;
   }
 
   private createPage(kind: string): RecordPage {
-    return this.addPage({ index: this.pages.length, kind, entries: [], text: [] });
+    const upperBounds = { createdAt: 0, sizeBytes: 0 };
+    return this.addPage({
+      index: this.pages.length,
+      kind,
+      entries: [],
+      text: [],
+      files: [],
+      upperBounds,
+    });
   }
 
   private addPage(page: RecordPage): RecordPage {
@@ -223,8 +269,8 @@ export class RecordStore {
     return page;
   }
 
-  private loadPage([entriesJson = '', joinedText = '']: string[]): void {
-    const page = parsePage(this.pages.length, entriesJson, joinedText);
+  private loadPage([headerJson = '', filesJson = '', joinedText = '']: string[]): void {
+    const page = parsePage(this.pages.length, headerJson, filesJson, joinedText);
     if (!page) {
       this.dirtyPages.add(this.createPage(FILE_KIND));
       return;
@@ -242,7 +288,10 @@ export class RecordStore {
     const pages = this.dirtyPages;
     if (pages.size === 0) return;
     this.dirtyPages = new Set();
-    const contents = Array.from(pages, (page): PageContent => [page.index, capturePage(page)]);
+    const contents = Array.from(pages, (page): PageContent => [
+      page.index,
+      capturePage(page, this.getPageFiles(page)),
+    ]);
     try {
       await this.cache.savePages(contents, {
         cacheId: this.cacheId,

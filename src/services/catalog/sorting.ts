@@ -69,7 +69,7 @@ function encodeNumbers(text: string): string {
 
 const keysByName = new Map<string, string>();
 
-function getNameKey(name: string): string {
+export function getNameKey(name: string): string {
   let key = keysByName.get(name);
   if (key === undefined) {
     const encoded = encodeNumbers(foldText(name));

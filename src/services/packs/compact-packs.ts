@@ -1,5 +1,5 @@
+import { getOrCreate } from '../../utils/maps';
 import { ignoreExpectedError, isEngineError } from '../common/errors';
-import { createTimeSlicer } from '../common/time-slicer';
 import type { Core } from '../core';
 import { planCompaction, type PackUsage } from './compaction-plan';
 import { MAX_PACK_VALUE_COUNT, type PackValues } from './pack-format';
@@ -7,29 +7,22 @@ import { getValueKey, type PackIndex } from './pack-index';
 import { getPackCopyCount, type PackTransfers } from './pack-transfers';
 
 /** A value is live if it belongs to the current version of a file, also of a trashed one. */
-async function measureUsage(
-  { catalog, keyring, ports }: Core,
-  index: PackIndex,
-): Promise<PackUsage[]> {
+async function measureUsage({ catalog, keyring }: Core, index: PackIndex): Promise<PackUsage[]> {
   // Listed before the files, so that no pack is newer than the keys that it is compared with.
   const packFiles = index.listPackIds().flatMap((id) => catalog.getFile(id) ?? []);
-  const liveKeys = new Set<string>();
-  await catalog.forEachFileInSlices(({ sha256 }) => liveKeys.add(getValueKey(sha256)));
+  const liveKeysByPack = new Map<string | undefined, Set<string>>();
   await index.prepareLookups();
+  await catalog.forEachFileInSlices(({ sha256 }) => {
+    const key = getValueKey(sha256);
+    getOrCreate(liveKeysByPack, index.findPackId(key), () => new Set()).add(key);
+  });
 
   const hasPassword = keyring.store.getState().status === 'unlocked';
-  const yieldIfDue = createTimeSlicer(ports.clock);
-  const usage: PackUsage[] = [];
-  for (const { id, sizeBytes, encrypted } of packFiles) {
-    await yieldIfDue();
-    const keys = index.listKeys(id);
-    const liveCount = keys.filter(
-      (key) => liveKeys.has(key) && index.findPackId(key) === id,
-    ).length;
-    const isStale = liveCount < keys.length || (hasPassword && !encrypted);
-    usage.push({ id, sizeBytes, liveCount, isStale });
-  }
-  return usage;
+  return packFiles.map(({ id, sizeBytes, encrypted }) => {
+    const liveCount = liveKeysByPack.get(id)?.size ?? 0;
+    const isStale = liveCount < index.countKeys(id) || (hasPassword && !encrypted);
+    return { id, sizeBytes, liveCount, isStale };
+  });
 }
 
 async function mergePacks(

@@ -70,6 +70,10 @@ export class PackIndex {
       .map(({ id }) => id);
   }
 
+  countKeys(packId: string): number {
+    return Math.ceil((this.table.getRow(packId)?.keys.length ?? 0) / KEY_LENGTH);
+  }
+
   listKeys(packId: string): string[] {
     const joinedKeys = this.table.getRow(packId)?.keys ?? '';
     const keys: string[] = [];

@@ -105,6 +105,8 @@ export class AccountSync {
       if (isStorageError(error, 'missing')) return mergeIndex(this.index);
       throw error;
     });
+    // Transfers start once the pool is ready, and recording an upload reads its whole folder.
+    await this.deps.catalog.prepareFiles();
     throwIfAborted(this.index.signal);
     this.blocker = null;
     this.hasMerged = true;

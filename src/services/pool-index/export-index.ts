@@ -1,5 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { lightFormat } from 'date-fns/lightFormat';
 import { KIB } from '../../utils/bytes';
 import { EngineError } from '../common/errors';
@@ -15,6 +15,7 @@ export const EXPORT_FORMAT = 'tarn-export';
 const EXPORT_DIRECTORY = 'export';
 /** Small, because base64 runs in JavaScript. */
 const PAGE_LENGTH = 32 * KIB;
+const PAGES_PER_WRITE = 32;
 
 export type ExportDependencies = Omit<IndexDependencies, 'accounts'> & { poolIndex: PoolIndex };
 
@@ -53,10 +54,16 @@ export async function exportIndex({
 
   const hasher = ports.crypto.createHasher('sha256');
   let offset = 0;
-  const appendLines = async (lines: string[]) => {
-    const bytes = await encodeLines(ports.clock, lines);
+  const unwrittenPages: Uint8Array[] = [];
+  const writePages = async () => {
+    const bytes = concatBytes(...unwrittenPages.splice(0));
     await ports.files.writeBytes(uri, offset, bytes);
     offset += bytes.length;
+  };
+  const appendLines = async (lines: string[]) => {
+    if (unwrittenPages.length === PAGES_PER_WRITE) await writePages();
+    const bytes = await encodeLines(ports.clock, lines);
+    unwrittenPages.push(bytes);
     return bytes;
   };
 
@@ -70,6 +77,7 @@ export async function exportIndex({
     hasher.update(await appendLines(message ? [toBase64(message)] : lines));
   }
   await appendLines([createTrailerLine(hasher.digest())]);
+  await writePages();
   return { uri, name, mime: 'text/plain' };
 }
 

@@ -9,7 +9,6 @@ import { FILE_KIND, type IndexRecord } from '../catalog/record';
 import { isValidRecord } from '../catalog/record-schema';
 import { EngineError } from '../common/errors';
 import { MAX_FILE_COUNT } from '../common/limits';
-import { createTimeSlicer } from '../common/time-slicer';
 import { decryptMessage } from '../encryption/frames';
 import { keyFileSchema } from '../encryption/keyring-file';
 import {
@@ -39,7 +38,8 @@ async function createLineError(reader: LineReader): Promise<EngineError> {
   return new EngineError((await reader.readLine()) === null ? 'importTruncated' : 'importDamaged');
 }
 
-async function openExport({ files }: Ports, uri: string) {
+async function openExport(ports: Ports, uri: string) {
+  const { files } = ports;
   const stat = await files.statFile(uri);
   if (!stat) throw new EngineError('sourceMissing');
   const firstBytes = await files.readBytes(uri, { offset: 0, length: 256 });
@@ -47,7 +47,7 @@ async function openExport({ files }: Ports, uri: string) {
   if (!SIGNATURE.startsWith(start)) throw new EngineError('importForeign');
   if (stat.sizeBytes > MAX_EXPORT_BYTES) throw new EngineError('importTooLarge');
 
-  const reader = new LineReader(files, uri, stat.sizeBytes);
+  const reader = new LineReader(ports, uri, stat.sizeBytes);
   const headerLine = (await reader.readLine()) ?? '';
   const value = parseJson(headerLine);
   assertSupportedFormat(value);
@@ -89,7 +89,6 @@ async function readRecords(
 ): Promise<void> {
   const { reader, header, headerLine } = await openExport(ports, uri);
   const hasher = ports.crypto.createHasher('sha256').update(utf8ToBytes(`${headerLine}\n`));
-  const yieldIfDue = createTimeSlicer(ports.clock);
   let batch: IndexRecord[] = [];
   for (let lineIndex = 0; lineIndex < header.lineCount; lineIndex++) {
     const line = (await reader.readLine()) ?? '';
@@ -97,9 +96,7 @@ async function readRecords(
     if (!records) throw await createLineError(reader);
     hasher.update(utf8ToBytes(`${line}\n`));
     batch = batch.concat(records);
-    if (batch.length < RECORDS_PER_MERGE) continue;
-    await yieldIfDue();
-    onRecords(batch.splice(0));
+    if (batch.length >= RECORDS_PER_MERGE) onRecords(batch.splice(0));
   }
   const trailerLine = (await reader.readLine()) ?? '';
   const expectedLine = createTrailerLine(hasher.digest());

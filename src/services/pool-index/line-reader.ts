@@ -1,28 +1,32 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
-import type { FileSystem } from '../../ports/file-system';
-import { yieldToEventLoop } from '../../utils/async';
-import { KIB } from '../../utils/bytes';
+import type { Ports } from '../../ports';
+import { MIB } from '../../utils/bytes';
 import { EngineError } from '../common/errors';
 import { MAX_INDEX_PAGE_BYTES } from '../common/limits';
+import { createTimeSlicer } from '../common/time-slicer';
 import { LINE_FEED } from './index-file';
 
-const BLOCK_BYTES = 64 * KIB;
+const BLOCK_BYTES = MIB;
 
-/** Reads a text file line by line, holding one line at a time. */
+/** Reads a text file line by line, holding one block at a time. A loop over its lines does not block. */
 export class LineReader {
   private block: Uint8Array = new Uint8Array();
   private offset = 0;
+  private readonly yieldIfDue;
 
   constructor(
-    private readonly files: FileSystem,
+    private readonly ports: Pick<Ports, 'files' | 'clock'>,
     private readonly uri: string,
     private readonly sizeBytes: number,
-  ) {}
+  ) {
+    this.yieldIfDue = createTimeSlicer(ports.clock);
+  }
 
   /** The next non-blank line, trimmed of any byte order mark and carriage return, or null at the end. */
   async readLine(): Promise<string | null> {
     while (this.block.length > 0 || this.offset < this.sizeBytes) {
+      await this.yieldIfDue();
       const line = utf8toStringLoose(await this.readLineBytes()).trim();
       if (line !== '') return line;
     }
@@ -34,8 +38,8 @@ export class LineReader {
     while (!this.block.includes(LINE_FEED) && this.offset < this.sizeBytes) {
       if (pieces.push(this.block) * BLOCK_BYTES > MAX_INDEX_PAGE_BYTES)
         throw new EngineError('importTooLarge');
-      if (this.offset > 0) await yieldToEventLoop();
-      this.block = await this.files.readBytes(this.uri, {
+      await this.yieldIfDue();
+      this.block = await this.ports.files.readBytes(this.uri, {
         offset: this.offset,
         length: BLOCK_BYTES,
       });

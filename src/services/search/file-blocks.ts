@@ -20,7 +20,7 @@ export interface FileBlock {
   /** The offset of each name in `foldedNames`, and then the offset that a further one would have. */
   nameOffsets: number[];
   /** From `TextIndex`, for the files that have any. Kept here to spare a lookup for each file. */
-  texts: { fileIndex: number; words: string }[];
+  texts: { fileIndex: number; foldedName: string; words: string }[];
 }
 
 /** Builds lists of blocks, newest first, without blocking the event loop. */
@@ -74,7 +74,7 @@ export class BlockBuilder {
     const newBlocks: FileBlock[] = [];
     for (const block of blocks) {
       await this.yieldIfDue();
-      newBlocks.push({ ...block, texts: this.listTexts(block.files) });
+      newBlocks.push({ ...block, texts: this.listTexts(block) });
     }
     return newBlocks;
   }
@@ -84,20 +84,21 @@ export class BlockBuilder {
     let offset = 0;
     const nameOffsets = [0].concat(names.map(({ length }) => (offset += length + 1)));
     const kinds = files.map(({ mime }) => getFileKind(mime));
-    return {
-      files,
-      kinds,
-      foldedNames: names.join(' '),
-      nameOffsets,
-      texts: this.listTexts(files),
-    };
+    const block = { files, kinds, foldedNames: names.join(' '), nameOffsets };
+    return { ...block, texts: this.listTexts(block) };
   }
 
-  private listTexts(files: FileItem[]): FileBlock['texts'] {
+  private listTexts({
+    files,
+    foldedNames,
+    nameOffsets,
+  }: Omit<FileBlock, 'texts'>): FileBlock['texts'] {
     const texts: FileBlock['texts'] = [];
     files.forEach(({ sha256 }, fileIndex) => {
       const words = this.getWords(sha256);
-      if (words !== '') texts.push({ fileIndex, words });
+      if (words === '') return;
+      const foldedName = foldedNames.slice(nameOffsets[fileIndex], nameOffsets[fileIndex + 1]);
+      texts.push({ fileIndex, foldedName, words });
     });
     return texts;
   }

@@ -66,16 +66,13 @@ function findCandidateOffset(text: string, terms: readonly string[], start: numb
 
 /** The files that have every term in their name or their text, but not all in their name. */
 function matchTexts(block: FileBlock, query: SearchQuery): FileItem[] {
-  const { foldedNames, nameOffsets } = block;
   const { terms } = query;
-  // A term that no name of the block has rules out most texts with one scan.
-  const textOnlyTerm = terms.find((term) => !foldedNames.includes(term)) ?? '';
+  const [longestTerm = ''] = terms;
   const matches: FileItem[] = [];
-  for (const { fileIndex, words } of block.texts) {
-    const file = words.includes(textOnlyTerm) && getFilteredFile(block, fileIndex, query);
-    if (!file) continue;
-    const foldedName = foldedNames.slice(nameOffsets[fileIndex], nameOffsets[fileIndex + 1]);
-    if (isTextMatch(foldedName, words, terms)) matches.push(file);
+  for (const { fileIndex, foldedName, words } of block.texts) {
+    if (!words.includes(longestTerm) && !foldedName.includes(longestTerm)) continue;
+    const file = getFilteredFile(block, fileIndex, query);
+    if (file && isTextMatch(foldedName, words, terms)) matches.push(file);
   }
   return matches;
 }
@@ -100,6 +97,7 @@ export async function matchFiles(
   const textMatches: FileItem[] = [];
   await forEachInSlices(clock, blocks, (block) => {
     if (nameMatches.length >= MAX_MATCH_COUNT) return;
+    if (query.kinds?.every((kind) => !block.kinds.includes(kind))) return;
     nameMatches.push(...matchNames(block, query));
     if (query.terms.length === 0 || nameMatches.length + textMatches.length >= MAX_MATCH_COUNT)
       return;

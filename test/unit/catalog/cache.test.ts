@@ -1,10 +1,19 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { Catalog } from '../../../src/services/catalog/catalog';
+import { renameItem, setStarred } from '../../../src/services/catalog/edits';
 import { createFolder } from '../../../src/services/catalog/folders';
 import { ROOT_FOLDER_ID } from '../../../src/services/catalog/model';
 import { PageCache } from '../../../src/services/catalog/page-cache';
-import { purgeItems } from '../../../src/services/catalog/trash-bin';
-import { addFile, listPaths, listRecordLines, openCatalog, toFileRef } from './catalog-harness';
+import { splitPageText } from '../../../src/services/catalog/record-entry';
+import { purgeItems, trashItems } from '../../../src/services/catalog/trash-bin';
+import {
+  addFile,
+  createVersion,
+  listPaths,
+  listRecordLines,
+  openCatalog,
+  toFileRef,
+} from './catalog-harness';
 
 let catalog, keyValue;
 beforeEach(async () => {
@@ -49,7 +58,7 @@ test('stamps keep increasing after a restart with an earlier clock', async () =>
   );
 });
 
-test.each([0, 1, 2, 3, 4, 5])(
+test.each([0, 1, 2, 3, 4, 5, 6, 7])(
   'a crash after %i keys leaves the old state or the new',
   async (keyCount) => {
     addFile(catalog, 'old');
@@ -63,7 +72,7 @@ test.each([0, 1, 2, 3, 4, 5])(
       }
     });
     await expect(catalog.flush()).rejects.toThrow('Killed');
-    expect(listPaths(await reopenCatalog())).toEqual(keyCount < 5 ? ['old'] : ['A/new', 'old']);
+    expect(listPaths(await reopenCatalog())).toEqual(keyCount < 7 ? ['old'] : ['A/new', 'old']);
   },
 );
 
@@ -81,7 +90,12 @@ test('concurrent flushes write the last page once, and no other', async () => {
   const setMany = vi.spyOn(keyValue, 'setMany');
   await Promise.all(['a', 'b', 'c'].map((name) => addFile(catalog, name) && catalog.flush()));
   const keys = setMany.mock.calls.flatMap(([entries]) => entries.map(([key]) => key));
-  expect(keys).toEqual(['catalog.page.2.2.0', 'catalog.page.2.2.1', 'catalog.root']);
+  expect(keys).toEqual([
+    'catalog.page.2.2.0',
+    'catalog.page.2.2.1',
+    'catalog.page.2.2.2',
+    'catalog.root',
+  ]);
 });
 
 test('a huge page is split into values that are small and well-formed', async () => {
@@ -120,4 +134,54 @@ test('a load that fails can be repeated', async () => {
   await retried.load();
   await retried.load();
   expect(retried.records.totalLength).toBe(catalog.records.totalLength);
+});
+
+test('a change to a reopened page keeps its other records', async () => {
+  const [file] = addFiles(3);
+  await catalog.flush();
+  const reopened = await reopenCatalog();
+  renameItem(reopened, toFileRef(file), 'a much longer name');
+  addFile(reopened, 'new');
+  await reopened.flush();
+  const { records } = await reopenCatalog();
+  const names = reopened.listAllFiles().map(({ id }) => records.readFile(id).file.name);
+  expect(names).toEqual(['a much longer name', '1', '2', 'new']);
+});
+
+test('a reopened catalog has the summary of each file', async () => {
+  const file = addFile(catalog, 'a', { version: createVersion('a', ['account1', 'account2']) });
+  await setStarred(catalog, [file.id], true);
+  await catalog.flush();
+  const reopened = await reopenCatalog();
+  expect(reopened.getSummary(file.id).holderGroups).toEqual([['account1', 'account2']]);
+  expect(reopened.listTaggedFiles('starred')).toEqual([catalog.getFile(file.id)]);
+});
+
+test('a capture of the records ignores later changes', () => {
+  const file = addFile(catalog, 'old');
+  const expectedLines = listRecordLines(catalog);
+  const texts = catalog.records.captureTexts();
+  renameItem(catalog, toFileRef(file), 'new');
+  addFile(catalog, 'other');
+  expect(texts.flatMap(splitPageText)).toEqual(expectedLines);
+});
+
+test('a folder lists and counts each file once after a change that precedes its first listing', async () => {
+  const [starred, trashed] = addFiles(250);
+  await catalog.flush();
+  const reopened = await reopenCatalog();
+  for (const target of [catalog, reopened]) {
+    await trashItems(target, [toFileRef(trashed)]);
+    await setStarred(target, [starred.id], true);
+  }
+  expect(reopened.getTotals()).toEqual(catalog.getTotals());
+  expect(listPaths(reopened)).toEqual(listPaths(catalog));
+});
+
+test('damaged files of a page are derived from its records', async () => {
+  addFiles(2);
+  await catalog.flush();
+  const filesKey = 'catalog.page.0.1.1';
+  keyValue.values.set(filesKey, keyValue.values.get(filesKey).replace('{', '?'));
+  expect((await reopenCatalog()).listFiles(ROOT_FOLDER_ID)).toEqual(catalog.listAllFiles());
 });

@@ -38,8 +38,10 @@ describe.each([
   });
 
   test('of many blocks rebuilds the catalog in an empty app', async () => {
-    for (let index = 0; index < 300; index++) addFile(source.catalog, `фото ${index}.jpg`);
-    expect(await importText(target, await exportText(), password)).toEqual({ fileCount: 301 });
+    const longMime = `image/${'x'.repeat(15_000)}`;
+    for (let index = 0; index < 80; index++)
+      addFile(source.catalog, `фото ${index}.jpg`, { mime: longMime });
+    expect(await importText(target, await exportText(), password)).toEqual({ fileCount: 81 });
     expect(listRecordLines(target.catalog)).toEqual(listRecordLines(source.catalog));
     expect(target.poolIndex.store.getState().poolId).toBe(source.poolIndex.getWritablePoolId());
     expect(target.keyring.getWriteKey()).toEqual(source.keyring.getWriteKey());

@@ -116,3 +116,24 @@ test('finds the text that exceeds the memory limit in storage', async () => {
   expect(index.getWords(sha256)).toBe('');
   expect(await index.scanOverflow(['marmot'])).toEqual(new Map([[sha256, 'marmot']]));
 });
+
+test('places files that are added after indexing by their time', async () => {
+  const { catalog, findNames } = await createIndexedPool();
+  const addFiles = (times) =>
+    times.forEach((modifiedAt) => addFile(catalog, `${modifiedAt}.txt`, { modifiedAt }));
+  const indexedTimes = Array.from({ length: 256 }, (_, index) => 2 + 2 * index);
+  const addedTimes = [1, 255, 257, 259, 600];
+  addFiles(indexedTimes);
+  await findNames('txt');
+  addFiles(addedTimes);
+  const expectedTimes = [...indexedTimes, ...addedTimes].sort((left, right) => right - left);
+  expect(await findNames('txt')).toEqual(expectedTimes.map((time) => `${time}.txt`));
+});
+
+test('does not combine the words of adjacent names', async () => {
+  const { catalog, findNames } = await createIndexedPool();
+  ['red', 'fox', 'fox red', 'red 2'].forEach((name, modifiedAt) =>
+    addFile(catalog, name, { modifiedAt }),
+  );
+  expect(await findNames('red fox')).toEqual(['fox red']);
+});
