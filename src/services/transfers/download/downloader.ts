@@ -5,7 +5,7 @@ import type { JobControl, TransferContext } from '../transfer-context';
 import { DestinationDirectory } from './destination-directory';
 import { LibraryContents } from './library-contents';
 import { toSafeLocalName } from './local-names';
-import { discardDownload, getPartialUri, VersionFetch } from './version-fetch';
+import { discardDownload, VersionFetch } from './version-fetch';
 
 const EXPORT_ENTRY = 'export';
 const LIBRARY_SAVE_ENTRY = 'library-save';

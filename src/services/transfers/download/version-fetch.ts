@@ -7,7 +7,7 @@ import type { JobControl, TransferContext } from '../transfer-context';
 import { downloadChunk } from './download-chunk';
 import { withGoodReplica } from './read-replica';
 
-export function getPartialUri({ ports }: TransferContext, transferId: string): string {
+function getPartialUri({ ports }: TransferContext, transferId: string): string {
   return ports.files.getAppUri('data', 'downloads', transferId);
 }
 
