@@ -80,7 +80,12 @@ export function ChipStrip<T>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { alignItems: 'center', gap: spacing.sm, minHeight: 48, paddingHorizontal: spacing.list },
-  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

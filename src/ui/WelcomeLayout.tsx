@@ -29,7 +29,8 @@ interface WelcomeLayoutProps {
 export function WelcomeLayout({ art, title, message, step, onBack, children }: WelcomeLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const titleVariant = useIsNarrow() ? 'page' : 'headline';
+  const isNarrow = useIsNarrow();
+  const titleVariant = isNarrow ? 'page' : 'headline';
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
@@ -43,6 +44,7 @@ export function WelcomeLayout({ art, title, message, step, onBack, children }: W
           style={[
             layoutStyles.column,
             styles.panel,
+            isNarrow && styles.narrowPanel,
             { paddingBottom: insets.bottom + PANEL_PADDING },
           ]}
         >
@@ -81,5 +83,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.bottomBar,
   },
+  narrowPanel: { paddingHorizontal: spacing.list },
   section: { gap: spacing.md },
 }));
