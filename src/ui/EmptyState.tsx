@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.list,
     paddingVertical: spacing.xxl,
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.list,
   },
   text: { width: '100%', maxWidth: 320, gap: 6 },
   button: { minWidth: 160, maxWidth: '100%' },

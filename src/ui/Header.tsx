@@ -6,9 +6,13 @@ import { IsInTabsContext } from './bottom-layout';
 import { layoutStyles } from './layout-styles';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useIsNarrow } from './useIsNarrow';
+import { useTheme } from './useTheme';
 
 /** A longer title uses a smaller variant, so that it fits beside the actions. */
-const MAX_LARGE_TITLE_LENGTH = 14;
+const MAX_LARGE_TITLE_LENGTHS = { regular: 14, narrow: 10 };
+/** A Chinese, Japanese or Korean character is as wide as this many Latin letters. */
+const CJK_CHARACTER_WIDTH = 1.6;
 
 interface HeaderProps {
   title: string;
@@ -24,7 +28,9 @@ export function Header({ title, subtitle, leading, onBack, actions }: HeaderProp
   const navigation = useNavigation();
   const isInTabs = use(IsInTabsContext);
   const hasBackButton = leading === undefined && (!isInTabs || onBack !== undefined);
-  const isLongTitle = title.length > MAX_LARGE_TITLE_LENGTH;
+  const characterWidth = useTheme().script === 'cjk' ? CJK_CHARACTER_WIDTH : 1;
+  const maxLength = MAX_LARGE_TITLE_LENGTHS[useIsNarrow() && actions ? 'narrow' : 'regular'];
+  const isLongTitle = title.length * characterWidth > maxLength;
   return (
     <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
       {hasBackButton ? <BackButton onPress={onBack ?? navigation.goBack} /> : leading}

@@ -28,6 +28,7 @@ function VersionRow({ file, version }: { file: FileItem; version: Version }) {
   const { t } = useTranslation();
   const { catalog } = useEngine();
   const date = formatDate(version.createdAt, 'dateTime');
+  const time = formatDate(version.createdAt, 'time');
   const [makeCurrent] = useAsyncAction(() => {
     restoreVersion(catalog, file.id, version.id);
     showToast(t('files.versions.restored'));
@@ -48,7 +49,7 @@ function VersionRow({ file, version }: { file: FileItem; version: Version }) {
     <SettingsRow
       label={formatDate(version.createdAt)}
       hint={joinDetails(
-        formatDate(version.createdAt, 'time'),
+        time,
         formatBytes(version.sizeBytes),
         version.keyId && t('files.encrypted'),
       )}

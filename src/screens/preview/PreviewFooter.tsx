@@ -16,6 +16,7 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { showShareOptions } from './ShareOptionsSheet';
 
 /** Keeps the facts on one line, which leaves the height to the file. */
@@ -32,10 +33,11 @@ export function PreviewFooter({ file, index, fileCount, onIndexChange }: Preview
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { saveToDevice } = useFileActions();
+  const isNarrow = useIsNarrow();
   const dateText = formatDate(getCaptureDate(file), 'date', 'UTC');
   return (
     <>
-      <View style={styles.factRow}>
+      <View style={[styles.factRow, isNarrow && styles.narrowFactRow]}>
         {fileCount > 1 && (
           <IconButton
             icon={ChevronLeft}
@@ -107,6 +109,7 @@ function Fact({ label, children }: { label: string; children: ReactNode }) {
 
 const styles = StyleSheet.create({
   factRow: { flexDirection: 'row', alignItems: 'center' },
+  narrowFactRow: { marginHorizontal: -spacing.lg },
   facts: {
     flex: 1,
     flexDirection: 'row',
