@@ -12,7 +12,7 @@ import { createThrottle } from '../../utils/throttle';
 import { CollectionScreen } from './CollectionScreen';
 import { useSortedFiles } from './useSortedFiles';
 
-const REFRESH_DELAY_MS = 200;
+const REFRESH_DELAY_MS = 500;
 
 const queryOfflineFiles = ({ localCopies }: Engine) => localCopies.offlineFiles.listLiveFiles();
 
