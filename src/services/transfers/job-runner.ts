@@ -29,6 +29,13 @@ export class JobRunner {
     return UploadProgress.load(this.context, transferId)?.plan.isComplete ?? false;
   }
 
+  /** False for a transfer that has never started, which spares its cancellation any I/O. */
+  mayHaveProgress({ id, direction, attempts, bytesTotal }: Transfer): boolean {
+    // An empty download gets its partial file without counting an attempt.
+    const mayHavePartialFile = direction === 'down' && (attempts > 0 || bytesTotal === 0);
+    return mayHavePartialFile || this.context.progressJournal.hasTransfer(id);
+  }
+
   /** Removes the journal, the partial file and any unrecorded replicas of a finished transfer. */
   async discardProgress(transferId: string): Promise<void> {
     const progress = UploadProgress.load(this.context, transferId);

@@ -27,6 +27,10 @@ export class ProgressJournal {
     return [...this.entriesByTransferId.keys()];
   }
 
+  hasTransfer(transferId: string): boolean {
+    return this.entriesByTransferId.has(transferId);
+  }
+
   getEntry<T>(transferId: string, name: string): T | undefined {
     return this.entriesByTransferId.get(transferId)?.get(name) as T | undefined;
   }

@@ -249,7 +249,7 @@ export class Transfers {
     await Promise.all(
       transfers.map(async (transfer) => {
         await this.runner.deleteOwnedSource(transfer);
-        await this.runner.discardProgress(transfer.id);
+        if (this.runner.mayHaveProgress(transfer)) await this.runner.discardProgress(transfer.id);
       }),
     );
   }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { StorageError } from '../../../src/ports/storage';
 import { sleep } from '../../../src/utils/async';
 import { KIB, MIB } from '../../../src/utils/bytes';
 import { computeSha256, createBytes } from '../../support/bytes';
@@ -59,4 +60,20 @@ test('an upload returns to an account that recovered while a dead one was being 
   await sleep(HOUR_MS);
 
   expect(device.getTransfer(id).state).toBe('done');
+});
+
+test('the retry of a refused upload uses a new name', async () => {
+  const { device, providers } = await createTestPool();
+  const { transfers } = device.engine;
+  let refusedPath;
+  providers[0].beforeRequest = ({ operation, path }) => {
+    if (operation === 'putChunk' && path.includes('/data/') && path === (refusedPath ??= path))
+      throw new StorageError('refused', 'Name already exists');
+  };
+  const { id } = await device.enqueueUpload('a.bin', createBytes(KIB));
+  await transfers.waitUntilIdle();
+
+  await transfers.resumeTransfers([id]);
+
+  expect(await transfers.waitForTransfer(id)).toMatchObject({ state: 'done', attempts: 2 });
 });

@@ -50,7 +50,7 @@ describe('the progress notification', () => {
     const { background } = await startSlowUpload();
     await sleep(10_000);
     const [text, progress] = background.showProgress.mock.lastCall;
-    expect(text.body).toMatch(/^1 file left · \d+ sec left$/);
+    expect(text.body).toMatch(/^1\sfile\sleft · \d+\ssec\sleft$/);
     expect(progress).toBeCloseTo(0.5, 0.5);
   });
 

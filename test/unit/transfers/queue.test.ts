@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { StorageError } from '../../../src/ports/storage';
 import { sleep } from '../../../src/utils/async';
 import { KIB, MIB } from '../../../src/utils/bytes';
@@ -53,6 +53,17 @@ test('an upload cancelled offline is deleted after a restart with a network', as
   await device.engine.transfers.waitUntilIdle();
 
   expect(providers[0].uploadSessions.size).toBe(0);
+});
+
+test('cancelling an upload that never started does not touch the file system', async () => {
+  const { device } = await createTestPool();
+  await device.engine.transfers.setPausedAll(true);
+  const { id } = await device.enqueueUpload('a.bin', createBytes(KIB));
+  const deleteEntry = vi.spyOn(device.ports.files, 'deleteEntry');
+
+  await device.engine.transfers.cancelTransfers([id]);
+
+  expect(deleteEntry).not.toHaveBeenCalled();
 });
 
 test('the queue holds while offline', async () => {

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { copyChunk } from '../../../src/services/transfers/replication/copy-chunk';
 import { verifyReplica } from '../../../src/services/transfers/replication/verify-replica';
 import { MIB } from '../../../src/utils/bytes';
@@ -54,4 +54,10 @@ test('the content hash decides when the provider reports a wrong size', async ()
   const object = await providers[0].stat(replica.remoteId);
   providers[0].stat = async () => ({ ...object, sizeBytes: object.sizeBytes + 18_000 });
   expect(await verifyReplica(engine, ref, replica, { depth: 'metadata' })).toBe('stored');
+});
+
+test('one short response does not mark a replica damaged', async () => {
+  const { engine, ref, replica, providers } = await storeOneChunk();
+  vi.spyOn(providers[0], 'getChunk').mockResolvedValueOnce(new Uint8Array(1));
+  expect(await verifyReplica(engine, ref, replica, { depth: 'bytes' })).toBe('stored');
 });

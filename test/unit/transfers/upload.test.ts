@@ -136,3 +136,9 @@ test("the app's copy of a picked file is deleted when the upload is done", async
   await device.uploadFile('a.bin', createBytes(KIB), { ownsSource: true });
   expect(device.ports.files.listUris('file:///device')).toEqual([]);
 });
+
+test('a remote name never contains the sequence that OneDrive reserves', async () => {
+  const { device, providers } = await createTestPool();
+  await device.uploadFile('my vti file.pdf', createBytes(1));
+  expect(providers[0].listDataPaths()).toEqual([expect.stringContaining('/my_vti-file-')]);
+});

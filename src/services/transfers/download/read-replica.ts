@@ -24,11 +24,13 @@ export async function readReplicaRange(
   const { accountId, remoteId } = replica;
   if (!isAccountUsable(accounts.getAccount(accountId))) throw new EngineError('accountUnavailable');
   const recordBytes = throughput.startMeasurement(accountId);
-  const bytes = await accounts.withConnection(
-    accountId,
-    ({ storage }) => storage.getChunk(remoteId, range, signal),
-    { signal },
-  );
+  const fetchRange = () =>
+    accounts.withConnection(accountId, ({ storage }) => storage.getChunk(remoteId, range, signal), {
+      signal,
+    });
+  let bytes = await fetchRange();
+  // A dropped connection can end a response early without an error.
+  if (bytes.length !== range.length) bytes = await fetchRange();
   if (bytes.length !== range.length) throw new DamagedReplicaError();
   recordBytes(bytes.length);
   return bytes;

@@ -103,7 +103,11 @@ export class ChunkUpload {
           if (await isWorthResuming(this.context, pending, error, signal)) return;
           accountId = this.chooseAccountId();
         }
-        if (!accountId) return;
+        if (!accountId) {
+          // The provider may refuse this name or session for good, so a retry gets new ones.
+          if (isStorageError(error, 'refused')) await this.dropReplica(pending);
+          return;
+        }
         const failedReplica = pending;
         pending = this.addReplica(accountId);
         await this.dropReplica(failedReplica);

@@ -28,8 +28,12 @@ export interface PendingReplica {
 export function createReadableName(fileName: string, replicaId: string): string {
   const [, baseName = fileName, extension = 'bin'] =
     /^(.+)\.([a-z0-9]{1,8})$/i.exec(fileName) ?? [];
+  const safeName = baseName
+    .replace(/[^\p{L}\p{M}\p{N}()-]+/gu, '_')
+    // OneDrive reserves `_vti_` anywhere in a name.
+    .replace(/_(vti)_/gi, '_$1-');
   let stem = '';
-  for (const character of baseName.replace(/[^\p{L}\p{M}\p{N}()-]+/gu, '_')) {
+  for (const character of safeName) {
     if (utf8ToBytes(stem + character).length > MAX_STEM_BYTES) break;
     stem += character;
   }
