@@ -6,7 +6,7 @@ import { showConfirmDialog } from '../../ui/dialogs';
 
 /** Offers to encrypt the files that are stored unencrypted, if there are any. */
 export async function offerMigration({ catalog, encryptionMigration }: Engine): Promise<void> {
-  const { plainCount, plainBytes } = getPlainFileStats(catalog);
+  const { plainCount, plainBytes } = await getPlainFileStats(catalog);
   if (plainCount === 0) return;
   const isConfirmed = await showConfirmDialog({
     icon: ShieldCheck,

@@ -66,8 +66,9 @@ export class FolderTree {
   constructor(private readonly records: RecordStore) {}
 
   /** Parses the folder records without blocking, which the first read would otherwise do. */
-  load(): Promise<void> {
-    return this.records.forEachEntryInSlices(FOLDER_KIND, ({ id }) => this.readFolder(id));
+  async load(): Promise<void> {
+    await this.records.forEachEntryInSlices(FOLDER_KIND, ({ id }) => this.readFolder(id));
+    this.resolvedTree = this.resolveTree();
   }
 
   getFolder(folderId: string): Folder | undefined {

@@ -12,7 +12,7 @@ export type Row<T> = T & { id: string };
 export class Table<T extends object> {
   readonly changes = new Emitter();
   private readonly kind: string;
-  /** Null for a row that is absent, removed or not valid under the schema. */
+  /** Null for a row that is removed or not valid under the schema. */
   private readonly rowsById = new Map<string, Row<T> | null>();
   private rows: Row<T>[] | null = null;
 
@@ -31,9 +31,10 @@ export class Table<T extends object> {
   }
 
   getRow(id: string): Row<T> | undefined {
+    if (!this.records.getEntries(this.kind).has(id)) return undefined;
     const row = getOrCreate(this.rowsById, id, () => {
       const { [REMOVED_KEY]: isRemoved, ...values } = this.readValues(id);
-      if (isRemoved || !this.records.getEntries(this.kind).has(id)) return null;
+      if (isRemoved) return null;
       const result = this.schema.safeParse(values);
       return result.success ? { ...result.data, id } : null;
     });

@@ -163,7 +163,7 @@ export class EncryptionMigration implements Service {
   private async encryptPlainFiles(signal: AbortSignal): Promise<MigrationFailure[]> {
     const { catalog, poolIndex, ports } = this.core;
     const yieldIfDue = createTimeSlicer(ports.clock);
-    let files = listPlainFiles(catalog);
+    let files = await listPlainFiles(catalog);
     for (;;) {
       const failures: MigrationFailure[] = [];
       await forEachConcurrently(files, FILE_CONCURRENCY, async (file) => {
@@ -171,7 +171,7 @@ export class EncryptionMigration implements Service {
         const error = await this.encryptFile(file, signal);
         if (error) failures.push({ file, error });
       });
-      const remainingFiles = listPlainFiles(catalog);
+      const remainingFiles = await listPlainFiles(catalog);
       if (remainingFiles.length >= files.length) return failures;
       await poolIndex.runMaintenance();
       files = remainingFiles;

@@ -2,28 +2,35 @@ import type { Catalog } from '../catalog/catalog';
 import { SYSTEM_FOLDER_ID, type FileItem } from '../catalog/model';
 
 /** Leaves out the system files, which their pack stores rewrite once the pool has a password. */
-function listUserFiles(catalog: Catalog): FileItem[] {
-  return catalog.listAllFiles().filter(({ folderId }) => folderId !== SYSTEM_FOLDER_ID);
-}
-
-function selectPlainFiles(catalog: Catalog, files: FileItem[]): FileItem[] {
-  const entries = catalog.records.getTaggedEntries('plainHistory');
-  const plainHistoryIds = new Set(Array.from(entries, ({ id }) => id));
-  return files.filter((file) => !file.encrypted || plainHistoryIds.has(file.id));
+function forEachUserFile(
+  catalog: Catalog,
+  visitFile: (file: FileItem, isPlain: boolean) => void,
+): Promise<void> {
+  return catalog.forEachFileInSlices((file) => {
+    if (file.folderId === SYSTEM_FOLDER_ID) return;
+    visitFile(file, !file.encrypted || catalog.getSummary(file.id).tags.includes('plainHistory'));
+  });
 }
 
 /** The files, trashed ones included, of which any version is not encrypted. */
-export function listPlainFiles(catalog: Catalog): FileItem[] {
-  return selectPlainFiles(catalog, listUserFiles(catalog));
+export async function listPlainFiles(catalog: Catalog): Promise<FileItem[]> {
+  const files: FileItem[] = [];
+  await forEachUserFile(catalog, ({ id }, isPlain) => {
+    // `getFile` gives a `folderId` that exists, which an upload needs.
+    const file = isPlain && catalog.getFile(id);
+    if (file) files.push(file);
+  });
+  return files;
 }
 
 /** `plainBytes` is an estimate: it counts each file at the size of its current version. */
-export function getPlainFileStats(catalog: Catalog) {
-  const files = listUserFiles(catalog);
-  const plainFiles = selectPlainFiles(catalog, files);
-  return {
-    fileCount: files.length,
-    plainCount: plainFiles.length,
-    plainBytes: plainFiles.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
-  };
+export async function getPlainFileStats(catalog: Catalog) {
+  const stats = { fileCount: 0, plainCount: 0, plainBytes: 0 };
+  await forEachUserFile(catalog, ({ sizeBytes }, isPlain) => {
+    stats.fileCount++;
+    if (!isPlain) return;
+    stats.plainCount++;
+    stats.plainBytes += sizeBytes;
+  });
+  return stats;
 }

@@ -14,8 +14,8 @@ import { encodeLines, iterateLines, splitIntoPages } from './record-pages';
 export const EXPORT_FORMAT = 'tarn-export';
 const EXPORT_DIRECTORY = 'export';
 /** Small, because base64 runs in JavaScript. */
-const PAGE_LENGTH = 32 * KIB;
-const PAGES_PER_WRITE = 32;
+const PAGE_LENGTH = 8 * KIB;
+const PAGES_PER_WRITE = 128;
 
 export type ExportDependencies = Omit<IndexDependencies, 'accounts'> & { poolIndex: PoolIndex };
 

@@ -31,7 +31,8 @@ async function runMigration(device) {
   await finishMigration(device);
 }
 
-const countPlainFiles = (device) => getPlainFileStats(device.engine.catalog).plainCount;
+const countPlainFiles = async (device) =>
+  (await getPlainFileStats(device.engine.catalog)).plainCount;
 const listDataPaths = (providers) => providers.flatMap((provider) => provider.listDataPaths());
 const listPlainPaths = (providers) =>
   listDataPaths(providers).filter((path) => path.endsWith('.bin'));
@@ -51,7 +52,7 @@ test('a file is encrypted and keeps its name, dates and content', async () => {
 test('a plain old version of an encrypted file is encrypted in its position', async () => {
   const { device, file } = await createUsedPool();
   const edited = await device.uploadFile('a.bin', createBytes(KIB), { fileId: file.id });
-  expect(countPlainFiles(device)).toBe(1);
+  expect(await countPlainFiles(device)).toBe(1);
   await runMigration(device);
   expect(device.engine.catalog.getVersions(file.id)).toMatchObject([
     { id: edited.currentVersionId },
@@ -72,14 +73,14 @@ test('a trashed file is encrypted and stays trashed', async () => {
 test('an empty file is encrypted', async () => {
   const { device } = await createUsedPool([{}], {}, new Uint8Array());
   await runMigration(device);
-  expect(countPlainFiles(device)).toBe(0);
+  expect(await countPlainFiles(device)).toBe(0);
 });
 
 test('a file that is on the device is not downloaded', async () => {
   const { device, providers, file } = await createUsedPool();
   await device.engine.localCopies.fetchLocalUri(file.id);
   await runMigration(device);
-  expect(countPlainFiles(device)).toBe(0);
+  expect(await countPlainFiles(device)).toBe(0);
   expect(countDataRequests(providers[0], 'getChunk')).toBe(1);
 });
 
@@ -110,7 +111,7 @@ test('a pool with room for only one more file is encrypted completely', async ()
     await device.uploadFile(name, createBytes(MIB, name));
   await device.engine.keyring.setUp(PASSWORD);
   await runMigration(device);
-  expect(countPlainFiles(device)).toBe(0);
+  expect(await countPlainFiles(device)).toBe(0);
 });
 
 describe('the plain objects are kept', () => {
@@ -184,7 +185,7 @@ describe('interruptions', () => {
     await device.process.killed;
     await device.restart();
     await finishMigration(device);
-    expect(countPlainFiles(device)).toBe(0);
+    expect(await countPlainFiles(device)).toBe(0);
     expect(countDataRequests(providers[0], 'getChunk')).toBe(1);
   });
 
@@ -206,7 +207,7 @@ describe('interruptions', () => {
     providers[0].fault = null;
     await device.engine.accountMonitor.refreshAccounts();
     await sleep(SETTLE_TIME_MS);
-    expect(countPlainFiles(device)).toBe(0);
+    expect(await countPlainFiles(device)).toBe(0);
   });
 
   test('mobile data is used only once the user allows it', async () => {
@@ -214,10 +215,10 @@ describe('interruptions', () => {
     device.ports.device.setState({ network: 'cellular' });
     await device.engine.encryptionMigration.startMigration();
     await sleep(SETTLE_TIME_MS);
-    expect(countPlainFiles(device)).toBe(1);
+    expect(await countPlainFiles(device)).toBe(1);
     await device.engine.encryptionMigration.allowMobileData();
     await finishMigration(device);
-    expect(countPlainFiles(device)).toBe(0);
+    expect(await countPlainFiles(device)).toBe(0);
   });
 
   test.each([
