@@ -108,3 +108,22 @@ test('the grid is never blank while scrubbing through 50,000 photos', async ({ a
     expect(await cells.count()).toBeLessThan(100);
   }
 });
+
+test('the grid stays at its month when the device is rotated', async ({ app, page }) => {
+  await app.open({});
+  await app.fillCatalog({ fileCount: 5000, kind: 'photo' });
+  await app.navigateTo('Photos');
+  const scrubber = page.getByRole('slider', { name: 'Jump to a month' });
+  const firstPhoto = page.getByRole('button', { name: 'IMG_1.jpg' });
+  await scrubber.hover();
+  const { y } = await scrubber.boundingBox();
+  await dragPointer(page, [378, y + 24], [378, 450]);
+  await page.mouse.up();
+  await expect(firstPhoto).not.toBeInViewport();
+  const month = (await scrubber.getAttribute('aria-valuetext')).slice(0, 3);
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect.poll(async () => (await scrubber.boundingBox()).x).toBeGreaterThan(390);
+  await expect(page.getByRole('heading', { name: month }).first()).toBeVisible();
+});

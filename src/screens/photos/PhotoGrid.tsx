@@ -26,6 +26,7 @@ export function PhotoGrid({ days, selection }: { days: PhotoDay[]; selection: Se
   const listRef = useRef<FlashListRef<GridRow>>(null);
   // A store, so that scrolling re-renders only the scrubber.
   const [monthIndexStore] = useState(() => createStore(() => 0));
+  const restoredCellHeightRef = useRef(cellHeight);
 
   const renderRow = useCallback(
     ({ item: row }: { item: GridRow }) =>
@@ -63,6 +64,14 @@ export function PhotoGrid({ days, selection }: { days: PhotoDay[]; selection: Se
     listRef.current?.scrollToOffset({ offset, animated: false });
   }
 
+  /** A new cell height remounts the list, which can scroll once it has laid out its last row. */
+  function restoreMonth() {
+    if (restoredCellHeightRef.current === cellHeight) return;
+    if (!listRef.current?.getLayout(rows.length - 1)) return;
+    restoredCellHeightRef.current = cellHeight;
+    scrollToMonth(monthIndexStore.getState());
+  }
+
   return (
     <>
       <FileList
@@ -75,6 +84,7 @@ export function PhotoGrid({ days, selection }: { days: PhotoDay[]; selection: Se
         getItemType={getRowType}
         stickyHeaderIndices={headingIndices}
         showsVerticalScrollIndicator={false}
+        onContentSizeChange={restoreMonth}
         onScroll={({ nativeEvent }) => trackMonth(nativeEvent)}
       />
       {months.length > 1 && rows.length >= MIN_SCRUBBER_ROW_COUNT && (
