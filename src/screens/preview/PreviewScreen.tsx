@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useEngine } from '../../hooks/useEngine';
 import { useFile } from '../../hooks/useFile';
 import type { ScreenProps } from '../../navigation/routes';
+import { useBottomInset } from '../../ui/bottom-layout';
 import { ErrorState } from '../../ui/ErrorState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
@@ -28,6 +29,7 @@ function FileSequence({ route, navigation }: ScreenProps<'Preview'>) {
   const file = useFile(fileIds[index] ?? route.params.fileId);
   const [loadedFileId, setLoadedFileId] = useState<string>();
   const hasFooter = useWindowDimensions().height >= MIN_HEIGHT_FOR_FOOTER;
+  const bottomInset = useBottomInset();
   const fileCount = fileIds.length;
 
   // From iOS 26, a swipe anywhere on the screen would go back instead of to the previous file.
@@ -53,7 +55,7 @@ function FileSequence({ route, navigation }: ScreenProps<'Preview'>) {
           <PreviewFooter file={file} index={index} fileCount={fileCount} onIndexChange={setIndex} />
         )
       }
-      contentStyle={{ maxWidth: '100%' }}
+      contentStyle={{ maxWidth: '100%', marginBottom: hasFooter ? 0 : bottomInset }}
     >
       <Pager
         pageKeys={fileIds}
