@@ -39,10 +39,11 @@ export function useQueueState() {
 
   function cancelUnfinished() {
     // Queued transfers are stopped first, so that none starts in the slot of a running one.
+    // Each group is cancelled from its end, so that the rows in view change only once.
     const states = ['queued', 'running', 'paused', 'failed'] as const;
     return confirmCancellation(
       transfers,
-      states.flatMap((state) => list.listIds(state)),
+      states.flatMap((state) => list.listIds(state).reverse()),
     );
   }
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Makes the file picker return files with no bytes behind them, in any number and of any size. */
+/** Makes the next pick return files with no bytes behind them, in any number and of any size. */
 export function fakePickedFiles(page: Page, options: { fileCount: number; sizeBytes: number }) {
   return page.evaluate(({ fileCount, sizeBytes }) => {
     const { pickers, files } = window.tarn.engine.ports;
@@ -8,6 +8,10 @@ export function fakePickedFiles(page: Page, options: { fileCount: number; sizeBy
       const name = `Picked ${index + 1}.bin`;
       return { uri: files.getAppUri('cache', name), name, sizeBytes, isCopy: false };
     });
-    pickers.pickFiles = async () => pickedFiles;
+    const { pickFiles } = pickers;
+    pickers.pickFiles = async () => {
+      pickers.pickFiles = pickFiles;
+      return pickedFiles;
+    };
   }, options);
 }
