@@ -71,10 +71,10 @@ function listUnmergedFiles(index: AccountIndex, ...types: IndexFileType[]): Remo
   const absorbedNames = index.collectAbsorbedNames();
   return index.listing.files.filter(
     ({ name }) =>
-      types.some((type) => type === getFileType(name)) &&
       !index.mergedFiles.has(name) &&
       !index.pendingNames.has(name) &&
-      !absorbedNames.has(name),
+      !absorbedNames.has(name) &&
+      types.some((type) => type === getFileType(name)),
   );
 }
 
