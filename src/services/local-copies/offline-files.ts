@@ -12,7 +12,7 @@ import { getSharedDirectoryNames } from '../file-manager/shared-directories';
 import { isFinished, type Download, type Transfer } from '../transfers/transfer';
 import { copyVerifiedContent, getContentKey, type FileContent } from './file-content';
 import { OfflineRecords, type OfflineCopy } from './offline-records';
-import { deleteCopy, findIntactUri, storeCopy } from './offline-storage';
+import { deleteCopy, findIntactUri, listPrivateCopyFileIds, storeCopy } from './offline-storage';
 
 const TRANSFER_TAG = 'offline';
 /** Concurrent removals share one write of the records and one of the transfer queue. */
@@ -38,8 +38,12 @@ export class OfflineFiles implements Service {
     this.records = new OfflineRecords(core.ports.keyValue);
   }
 
-  load(): Promise<void> {
-    return this.records.load();
+  async load(): Promise<void> {
+    await this.records.load();
+    if (await this.records.hasCorruptPage()) {
+      // A copy that lost its record is downloaded again, instead of staying on the device unlisted.
+      await this.addRecords(await listPrivateCopyFileIds(this.core.ports.files));
+    }
   }
 
   start(): void {
@@ -87,8 +91,7 @@ export class OfflineFiles implements Service {
   /** Resolves once each file is stored or its download is queued. */
   addFiles(fileIds: string[]): Promise<void> {
     return this.queue.add(async () => {
-      const newIds = fileIds.filter((id) => !this.records.hasFile(id));
-      await Promise.all(newIds.map((id) => this.records.setCopy(id, null)));
+      await this.addRecords(fileIds);
       this.changes.emit();
       await this.reconcileFiles(fileIds);
     });
@@ -98,6 +101,11 @@ export class OfflineFiles implements Service {
     return this.queue.add(() =>
       forEachConcurrently(fileIds, REMOVAL_CONCURRENCY, (fileId) => this.removeFile(fileId)),
     );
+  }
+
+  private async addRecords(fileIds: string[]): Promise<void> {
+    const newIds = fileIds.filter((id) => !this.records.hasFile(id));
+    await Promise.all(newIds.map((id) => this.records.setCopy(id, null)));
   }
 
   private isShared(): boolean {

@@ -3,6 +3,7 @@ import type { KeyValueStore } from '../../ports/key-value';
 import { getBucketIndex } from '../../utils/buckets';
 import { getOrCreate } from '../../utils/maps';
 import { BatchedWriter, readJsonByPrefix } from '../common/batched-writer';
+import { listCorruptKeys } from '../common/corrupt-keys';
 
 const KEY_PREFIX = 'offline-page/';
 const PAGE_COUNT = 128;
@@ -36,6 +37,10 @@ export class OfflineRecords {
   async load(): Promise<void> {
     const pages = await readJsonByPrefix<[string, OfflineCopy | null][]>(this.keyValue, KEY_PREFIX);
     pages.forEach((entries, pageId) => this.pages.set(pageId, new Map(entries)));
+  }
+
+  async hasCorruptPage(): Promise<boolean> {
+    return (await listCorruptKeys(this.keyValue)).some((key) => key.startsWith(KEY_PREFIX));
   }
 
   listFileIds(): string[] {

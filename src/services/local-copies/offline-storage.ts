@@ -4,6 +4,7 @@ import type { FileContent } from './file-content';
 import type { OfflineCopy } from './offline-records';
 
 const PRIVATE_DIRECTORY_NAME = 'Offline';
+const COPY_DIRECTORY_PREFIX = 'file-';
 
 /** Null if the copy is absent, or if another app has edited it and it is therefore the user's file. */
 export async function findIntactUri(
@@ -40,11 +41,16 @@ export async function storeCopy(
   const directory = sharedDirectoryName ? 'shared' : 'data';
   const segments = sharedDirectoryName
     ? [sharedDirectoryName, await findUnusedSharedName(files, sharedDirectoryName, name)]
-    : [PRIVATE_DIRECTORY_NAME, `file-${id}`, toSafeLocalName(name)];
+    : [PRIVATE_DIRECTORY_NAME, COPY_DIRECTORY_PREFIX + id, toSafeLocalName(name)];
   const uri = files.getAppUri(directory, ...segments);
   await files.moveFile(sourceUri, uri);
   const stat = await files.statFile(uri);
   return stat && { ...stat, directory, segments, name, sha256 };
+}
+
+export async function listPrivateCopyFileIds(files: FileSystem): Promise<string[]> {
+  const entries = await files.listDirectory(files.getAppUri('data', PRIVATE_DIRECTORY_NAME));
+  return entries.map(({ name }) => name.slice(COPY_DIRECTORY_PREFIX.length));
 }
 
 /** Leaves a shared copy that the user has edited. */

@@ -40,6 +40,13 @@ async function setFileManagerEnabled(device, fileManagerEnabled, platform = 'ios
 }
 
 describe('an offline file', () => {
+  test('becomes available again after its record is corrupted', async () => {
+    const { device, fileId } = await createPoolWithOfflineFile();
+    await device.restartWithCorruptValues(/^offline-page\//);
+    await waitUntilSettled();
+    expect(device.engine.localCopies.offlineFiles.getStatus(fileId)).toBe('available');
+  });
+
   test('is readable with no network after a restart and a cleared cache', async () => {
     const { device, readLocalBytes } = await createPoolWithOfflineFile();
     device.ports.device.setState({ network: 'offline' });
