@@ -27,7 +27,11 @@ export function useOverlayState() {
     const subscriptions = [
       transfers.enqueuedBatches.subscribe((ids) => handleBatch(ids)),
       transfers.list.summaryStore.subscribe((summary, previous) => {
-        if (countUnfinished(previous) === 0 && countUnfinished(summary) > 0) setIsHidden(false);
+        if (countUnfinished(summary) === 0) {
+          setBoostOffer((offer) => (offer === 'open' ? 'none' : offer));
+        } else if (countUnfinished(previous) === 0) {
+          setIsHidden(false);
+        }
       }),
       transfers.list.changes.subscribe((transfer) => {
         if (!isListed(transfer)) return;
@@ -43,7 +47,6 @@ export function useOverlayState() {
     const timer = setTimeout(() => {
       setIsHidden(true);
       setHasUnderReplicatedUpload(false);
-      setBoostOffer((offer) => (offer === 'open' ? 'none' : offer));
     }, SUCCESS_VISIBLE_MS);
     return () => clearTimeout(timer);
     // A small upload can finish between two summaries, and then only `isHidden` changes.
