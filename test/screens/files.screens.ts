@@ -88,6 +88,15 @@ test('uploads', async ({ app, page, servers, captureScreen }) => {
   await captureScreen('share-offline');
 });
 
+test('more uploads than a folder lists', async ({ app, captureScreen }) => {
+  await app.open({ accounts: ['webdav-1'] });
+  await app.device.updateSettings({ network: 'offline' });
+  for (let number = 1; number <= 8; number++)
+    await app.startUpload({ name: `Receipt ${number}.txt`, text: `Total: ${number}` });
+  await app.navigateTo('Files');
+  await captureScreen('many-uploads');
+});
+
 test('empty states', async ({ app, captureScreen }) => {
   await app.open({});
   await app.navigateTo('Files');

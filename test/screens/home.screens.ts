@@ -18,3 +18,11 @@ test('empty, filled and with a notice', async ({ app, page, servers, captureScre
     .evaluate((heading) => heading.scrollIntoView());
   await captureScreen('folders-and-recent-files');
 });
+
+test('after corrupt local state', async ({ app, page, captureScreen }) => {
+  await app.open({ accounts: ['webdav-1'] });
+  await page.evaluate(() => window.tarn.engine.ports.keyValue.setMany([['backup-rules', '{']]));
+  await app.restart();
+  await page.getByText('Please check: Backup.').waitFor();
+  await captureScreen('corrupt-state');
+});

@@ -52,3 +52,34 @@ test('with an encrypted pool', async ({ app, secondApp, captureScreen }) => {
   await app.navigateTo('Restore');
   await captureScreen('locked');
 });
+
+test('with missing keys', async ({ app, secondApp, servers, captureScreen }) => {
+  await secondApp.open({ accounts: ['webdav-1'] });
+  await new RecoveryPage(secondApp).encryptPool();
+  await secondApp.page.evaluate(() => window.tarn.engine.poolIndex.runMaintenance());
+  await secondApp.page.close();
+  for (const { path } of await servers.listObjects('webdav-1')) {
+    if (path.includes('/index/keys-')) await servers.deleteObject('webdav-1', path);
+  }
+
+  await app.open({ accounts: ['webdav-1'] });
+  await expect(new RecoveryPage(app).getDialog('This pool cannot be opened')).toBeVisible();
+  await captureScreen('keys-missing');
+});
+
+test('with unencrypted changes', async ({ app, secondApp, captureScreen }) => {
+  const ui = new RecoveryPage(app);
+  await app.open({ accounts: ['webdav-1'] });
+  await app.syncIndex();
+  await app.device.updateSettings({ network: 'offline' });
+  await ui.encryptPool();
+  await secondApp.open({ accounts: ['webdav-1'] });
+  await secondApp.uploadFile({ name: 'notes.txt', text: 'Pack the tent.' });
+  await secondApp.syncIndex();
+
+  await app.device.updateSettings({ network: 'wifi' });
+  await expect(ui.getDialog('Unencrypted changes found')).toBeVisible();
+  await captureScreen('plain-changes');
+  await ui.answerDialog('Unencrypted changes found', 'Not now');
+  await captureScreen('plain-changes-notice');
+});
