@@ -13,7 +13,7 @@ import {
   type Ref,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showDiscardDialog } from './dialogs';
@@ -88,6 +88,8 @@ export function Sheet({ onClose, ...props }: SheetProps) {
 function SheetLayer({ onClose, ref, ...contentProps }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The gutter is not part of `topInset`: after a resize, the library ignores a position of 0.
+  const maxHeight = useWindowDimensions().height - insets.top - spacing.gutter;
   const bottomSheetRef = useRef<BottomSheet>(null);
   const onClosedRef = useRef<() => void>(undefined);
   const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
@@ -148,7 +150,8 @@ function SheetLayer({ onClose, ref, ...contentProps }: SheetProps) {
           enableDynamicSizing={!contentProps.hasOwnList}
           snapPoints={contentProps.hasOwnList ? LIST_SNAP_POINTS : undefined}
           keyboardBlurBehavior="restore"
-          topInset={insets.top + spacing.gutter}
+          topInset={insets.top}
+          maxDynamicContentSize={maxHeight}
           onClose={handleClosed}
         >
           <SheetContext value={{ ...handle, setHasUnsavedInput }}>

@@ -118,6 +118,17 @@ test.describe('a sheet', () => {
     await expect(page.getByRole('dialog')).toHaveCount(0);
   });
 
+  test('stays in view when the window becomes shorter than its content', async ({ app, page }) => {
+    await app.open({});
+    await page.getByRole('button', { name: 'Add to your pool' }).click();
+    const closeButton = page.getByRole('dialog').getByRole('button', { name: 'Close' });
+    await expect(closeButton).toBeInViewport();
+
+    await page.setViewportSize({ width: 390, height: 240 });
+
+    await expect(closeButton).toBeInViewport();
+  });
+
   test('closes when dismissed before it has started to open', async ({ app, page }) => {
     await app.open({});
     const createButton = page.getByRole('button', { name: 'Add to your pool' });
