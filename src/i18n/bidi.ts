@@ -4,6 +4,12 @@ import { localeStore } from './locale-store';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+/** Matches when the first letter is Hebrew or Arabic. */
+const RIGHT_TO_LEFT_START = /^\P{L}*[\u05d0-\u065f\u066e-\u06ef\u06fa-\u08ff]/u;
+
+export function getTextDirection(text: string): 'ltr' | 'rtl' {
+  return RIGHT_TO_LEFT_START.test(text) ? 'rtl' : 'ltr';
+}
 
 function wrapInIsolate(text: string, opener: string): string {
   const { direction } = LANGUAGES[localeStore.getState().language];

@@ -4,6 +4,7 @@ import { isolateLeftToRight, isolateText } from './bidi';
 import { localeStore } from './locale-store';
 
 export const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
 
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
@@ -64,7 +65,8 @@ export function formatBytes(byteCount: number): string {
 }
 
 export function formatSpeed(bytesPerSecond: number): string {
-  return isolateText(t('format.speed', { sizeBytes: bytesPerSecond }));
+  const speed = t('format.speed', { sizeBytes: bytesPerSecond });
+  return isolateText(speed.replace('/', `/${WORD_JOINER}`));
 }
 
 const DATE_STYLES = {

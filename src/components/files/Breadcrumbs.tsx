@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Folder } from '../../services/catalog/model';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
+import { NameText } from '../../ui/NameText';
 import { sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useTheme } from '../../ui/useTheme';
@@ -34,14 +34,12 @@ export function Breadcrumbs({ path, onOpenFolder }: BreadcrumbsProps) {
     <View key={folder.id} style={[styles.crumb, folder.parentId !== null && styles.shrinkingCrumb]}>
       {folder.parentId !== null && <Icon icon={ChevronRight} size={14} color={colors.outline} />}
       <Touchable role="link" onPress={() => onOpenFolder(folder.id)} style={styles.link}>
-        <Text
+        <NameText
+          name={getFolderName(folder)}
           variant="detail"
           weight={600}
           color={folder.id === openFolderId ? 'text' : 'accent'}
-          numberOfLines={1}
-        >
-          {getFolderName(folder)}
-        </Text>
+        />
       </Touchable>
     </View>
   ));

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { getTextDirection } from '../../i18n/bidi';
 import { NO_BREAK_SPACE } from '../../i18n/format';
 import { splitExtension } from '../../services/catalog/names';
 import { Highlights } from '../../ui/Highlights';
@@ -8,8 +9,6 @@ import type { TextVariant } from '../../ui/tokens';
 import { useTheme } from '../../ui/useTheme';
 import type { TextRange } from '../../utils/text-range';
 
-/** Matches when the first letter is Hebrew or Arabic. */
-const RIGHT_TO_LEFT_START = /^\P{L}*[\u05d0-\u065f\u066e-\u06ef\u06fa-\u08ff]/u;
 /** Often all that tells two long names apart, as in `Scan 0042` or `Lease (2)`. */
 const TRAILING_NUMBER = / ?(\(\d{1,4}\)|\d{1,4})$/;
 const RIGHT_TO_LEFT_MARK = '\u200f';
@@ -17,7 +16,7 @@ const RIGHT_TO_LEFT_MARK = '\u200f';
 /** `head` may be truncated and `tail` may not. */
 function splitForDisplay(name: string) {
   const { stem, extension } = splitExtension(name);
-  if (RIGHT_TO_LEFT_START.test(stem))
+  if (getTextDirection(stem) === 'rtl')
     return { head: stem, tail: extension, writingDirection: 'rtl' } as const;
   const head = stem.replace(TRAILING_NUMBER, '');
   // A plain space would lose its width at the edge of a text.

@@ -9,11 +9,11 @@ import { getAccountSubtitle } from '../../components/accounts/provider-names';
 import { AccountIcon } from '../../components/accounts/ProviderIcon';
 import { useAccounts } from '../../hooks/useAccounts';
 import { useEngine } from '../../hooks/useEngine';
-import { isolateText } from '../../i18n/bidi';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { layoutStyles } from '../../ui/layout-styles';
+import { NameText } from '../../ui/NameText';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -60,9 +60,7 @@ export function AccountCard({ accountId }: { accountId: string }) {
         <View style={styles.heading}>
           <AccountIcon account={account} />
           <View style={styles.names}>
-            <Text variant="row" numberOfLines={1}>
-              {isolateText(account.label)}
-            </Text>
+            <NameText name={account.label} variant="row" style={styles.label} />
             <View style={styles.details}>
               <Text
                 variant="detail"
@@ -114,6 +112,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   names: { flex: 1, gap: 2 },
+  label: { alignSelf: 'flex-start' },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

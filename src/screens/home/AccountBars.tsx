@@ -5,9 +5,9 @@ import { AccountStatusBadge } from '../../components/accounts/AccountStatusBadge
 import { AccountUsageBar } from '../../components/accounts/AccountUsageBar';
 import { AccountIcon } from '../../components/accounts/ProviderIcon';
 import { useAccounts } from '../../hooks/useAccounts';
-import { isolateText } from '../../i18n/bidi';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Card } from '../../ui/Card';
+import { NameText } from '../../ui/NameText';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -29,9 +29,7 @@ export function AccountBars() {
             <AccountIcon account={account} size={36} />
             <View style={styles.body}>
               <View style={styles.labels}>
-                <Text variant="small" weight={600} numberOfLines={1} style={styles.name}>
-                  {isolateText(account.label)}
-                </Text>
+                <NameText name={account.label} variant="small" weight={600} />
                 {account.status === 'ok' ? (
                   <Text variant="badge" weight={500} color="secondary">
                     {formatAccountUsage(account)}
@@ -53,6 +51,11 @@ const styles = StyleSheet.create({
   card: { padding: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
   body: { flex: 1, gap: 6 },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  name: { flexGrow: 1, flexShrink: 1 },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

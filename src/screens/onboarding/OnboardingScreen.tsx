@@ -7,10 +7,9 @@ import { formatFreeSpace } from '../../components/accounts/account-usage';
 import { AccountIcon } from '../../components/accounts/ProviderIcon';
 import { useAccounts, useHasAccounts } from '../../hooks/useAccounts';
 import { useUpdatePreferences } from '../../hooks/usePreferences';
-import { isolateText } from '../../i18n/bidi';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
-import { layoutStyles } from '../../ui/layout-styles';
+import { NameText } from '../../ui/NameText';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { useBackHandler } from '../../ui/useBackHandler';
@@ -90,9 +89,7 @@ function ConnectedAccounts() {
     <View key={account.id} accessible style={styles.account}>
       <AccountIcon account={account} size={32} />
       <View style={styles.accountText}>
-        <Text variant="small" weight={600} numberOfLines={1} style={layoutStyles.shrink}>
-          {isolateText(account.label)}
-        </Text>
+        <NameText name={account.label} variant="small" weight={600} />
         <Text variant="detail" color="secondary">
           {formatFreeSpace(account)}
         </Text>

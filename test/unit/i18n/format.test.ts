@@ -42,7 +42,7 @@ describe('formats', () => {
   });
 
   it('shows a speed as a size per second', () => {
-    expect(formatSpeed(2.5 * MIB)).toBe('2.5\u00a0MB/s');
+    expect(formatSpeed(2.5 * MIB)).toBe('2.5\u00a0MB/\u2060s');
   });
 
   it.each([
