@@ -129,7 +129,8 @@ export class AccountSync {
         void this.sync();
       })
       .catch((error: unknown) => {
-        this.compactionFailedAt = ports.clock.getMonotonicTime();
+        // A pool that was locked meanwhile is compacted as soon as it is unlocked.
+        if (this.coordinator.isWritable()) this.compactionFailedAt = ports.clock.getMonotonicTime();
         ignoreExpectedError(ports)(error);
       })
       .finally(() => {

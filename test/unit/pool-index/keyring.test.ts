@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { keyFileSchema } from '../../../src/services/encryption/keyring-file';
 import { decodeIndexFile } from '../../../src/services/pool-index/index-file';
+import { sleep } from '../../../src/utils/async';
 import { testCrypto } from '../../support/test-device';
 import { listPaths } from '../catalog/catalog-harness';
 import {
@@ -65,6 +66,21 @@ describe('setting a password', () => {
     recoverProvider(device, first);
     await device.poolIndex.runMaintenance();
     expect(readStoredText(first)).not.toContain('diary');
+  });
+
+  test('a device that it locks during a write deletes the plain index once unlocked', async () => {
+    const otherDevice = await createDevice(first, second);
+    second.fault = 'unreachable';
+    await device.poolIndex.runMaintenance();
+    second.fault = null;
+    // The key file is read from the first account while the write to the second is in flight.
+    first.beforeRequest = () => sleep(100);
+    second.afterWrite = () => sleep(5000);
+    await publishFile(otherDevice, 'late.txt');
+
+    await unlockDevice(otherDevice);
+
+    expect(readStoredText(second)).not.toContain('late.txt');
   });
 
   test('stops another device from writing, also after its restart', async () => {
