@@ -49,7 +49,7 @@ test('acceptance 5: with three copies and two accounts, a file is flagged', asyn
   const files = await openFilesTab(app, [], options);
   await uploadWithPlusButton(app, [{ name: 'plan.bin', sizeBytes: MIB }]);
   await expect(files.getItem('plan.bin')).toContainText('2/3');
-  await expect(page.getByText('Uploaded with fewer copies')).toBeVisible();
+  await expect(files.getButton('Uploaded with fewer copies')).toBeVisible();
 
   await files.chooseAction('plan.bin', 'File info');
   await expect(page.getByText('Each copy needs its own account')).toBeVisible();
