@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import type { RemoteObject } from '../../ports/storage';
-import { KIB, MIB } from '../../utils/bytes';
+import { KIB, MIB, sumSizes } from '../../utils/bytes';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { ignoreExpectedError } from '../common/errors';
 import { MAX_INDEX_PAGE_BYTES } from '../common/limits';
@@ -65,7 +65,7 @@ function isFoldDue(index: AccountIndex, unabsorbedFiles: RemoteObject[]): boolea
     MIN_FOLD_FILE_COUNT + snapshotBytes / (32 * KIB),
     MAX_FOLD_FILE_COUNT,
   );
-  const totalBytes = unabsorbedFiles.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  const totalBytes = sumSizes(unabsorbedFiles);
   return changeFileCount > maxFileCount || totalBytes > 2 * snapshotBytes + MIB;
 }
 
