@@ -15,6 +15,7 @@ import { SettingsRow } from '../../ui/SettingsRow';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
+import { sumSizes } from '../../utils/bytes';
 import { AccountStatusBadge } from '../accounts/AccountStatusBadge';
 import { AccountIcon } from '../accounts/ProviderIcon';
 import { CopiesBadge } from './CopiesBadge';
@@ -76,7 +77,7 @@ function AccountChunks({ account, chunks, visibleChunkCount }: AccountChunksProp
   const styles = useStyles();
   const listedChunks = chunks.filter((chunk) => hasReplicaOn(chunk, account));
   const heldChunks = listedChunks.filter((chunk) => isChunkHeldBy(chunk, account));
-  const heldBytes = heldChunks.reduce((sum, chunk) => sum + chunk.sizeBytes, 0);
+  const heldBytes = sumSizes(heldChunks);
   const coverage =
     heldChunks.length === chunks.length
       ? t('files.copies.wholeFile')

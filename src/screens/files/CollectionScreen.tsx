@@ -6,6 +6,7 @@ import type { FileItem } from '../../services/catalog/model';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { SkeletonList } from '../../ui/Skeleton';
+import { sumSizes } from '../../utils/bytes';
 import { ItemList } from './ItemList';
 import { SelectButton } from './SelectButton';
 
@@ -30,7 +31,7 @@ export function CollectionScreen({ title, files, ...listProps }: CollectionScree
   }
 
   const hasFiles = files.length > 0;
-  const sizeBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+  const sizeBytes = sumSizes(files);
   const stats = { fileCount: files.length, folderCount: 0, sizeBytes };
   const header = selection.isActive ? (
     <SelectionHeader selection={selection} items={files} />

@@ -18,6 +18,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/tokens';
+import { sumSizes } from '../../utils/bytes';
 import { GuideLink } from '../guide/GuideLink';
 import { SelectButton } from './SelectButton';
 import { TrashRow } from './TrashRow';
@@ -27,7 +28,7 @@ function queryTrash(catalog: Catalog) {
   const entries = listTrash(catalog);
   return {
     items: entries.flatMap((entry) => catalog.getItem(entry) ?? []),
-    totalBytes: entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
+    totalBytes: sumSizes(entries),
   };
 }
 

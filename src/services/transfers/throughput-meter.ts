@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../../ports/device';
+import { sumSizes } from '../../utils/bytes';
 import { getOrCreate } from '../../utils/maps';
 
 const TICK_MS = 1000;
@@ -27,7 +28,7 @@ function isRecent({ startedAt, endedAt }: Piece, now: number): boolean {
 }
 
 function computeBytesPerSecond(pieces: Piece[]): number {
-  const totalBytes = pieces.reduce((sum, piece) => sum + piece.sizeBytes, 0);
+  const totalBytes = sumSizes(pieces);
   const startedAt = pieces.reduce((time, piece) => Math.min(time, piece.startedAt), Infinity);
   const endedAt = pieces.at(-1)?.endedAt ?? startedAt;
   return (totalBytes * 1000) / Math.max(TICK_MS, endedAt - startedAt);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AbortError, onAbort } from '../../utils/async';
 import { forEachBatch } from '../../utils/batches';
+import { sumSizes } from '../../utils/bytes';
 import { Emitter } from '../../utils/emitter';
 import type { BatchedWriter } from '../common/batched-writer';
 import { EngineError } from '../common/errors';
@@ -113,9 +114,7 @@ export class Transfers {
   /** Resolves to the transfer ids once the requests are durable. An oversized file fails at once. */
   async enqueueUploads(requests: readonly UploadRequest[]): Promise<string[]> {
     this.assertFileLimit(requests.filter((request) => !request.fileId).length);
-    const batchBytes = requests
-      .filter(({ sizeBytes }) => sizeBytes <= MAX_FILE_BYTES)
-      .reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+    const batchBytes = sumSizes(requests.filter(({ sizeBytes }) => sizeBytes <= MAX_FILE_BYTES));
     return this.enqueueRequests(requests, (request, sequenceNumber) =>
       createUpload(this.context, request, { sequenceNumber, batchBytes }),
     );
