@@ -28,6 +28,7 @@ export async function addHistory(engine: Engine): Promise<void> {
   };
   await addSampleFiles(engine, [
     { ...wallpaper, folderPath: 'Photos', name: 'Wallpaper.jpg' },
+    { ...wallpaper, folderPath: '', name: 'Wallpaper (1).jpg' },
     {
       folderPath: '',
       name: 'Packing list.txt',
@@ -50,6 +51,4 @@ export async function addHistory(engine: Engine): Promise<void> {
       createContent: () => 'From,To,Departs\nVerona,Bolzano,09:50\nBolzano,Verona,17:31\n',
     },
   ]);
-  // Added last, so that cleanup suggests keeping the original.
-  await addSampleFiles(engine, [{ ...wallpaper, folderPath: '', name: 'Wallpaper (1).jpg' }]);
 }
