@@ -34,3 +34,8 @@ export function Icon({ icon: Glyph, size = 20, color, isFilled, strokeWidth = 2 
     </View>
   );
 }
+
+/** The chevron at the end of a row that opens something. */
+export function DisclosureIcon() {
+  return <Icon icon={ChevronRight} size={18} color={useTheme().colors.outline} />;
+}

@@ -47,7 +47,7 @@ export function Notice({
       <View style={[styles.icon, { height: FIRST_LINE_HEIGHT * Math.min(fontScale, 2) }]}>
         <Icon icon={icon} color={color} />
       </View>
-      <View style={styles.body}>
+      <View style={layoutStyles.rowText}>
         {title ? (
           <Text variant="small" weight={700} style={{ color }}>
             {title}
@@ -76,7 +76,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   icon: { justifyContent: 'center' },
-  body: { flex: 1, gap: 2 },
   action: {
     flexDirection: 'row',
     alignItems: 'center',

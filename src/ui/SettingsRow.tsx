@@ -1,9 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Hint } from './Hint';
-import { Icon } from './Icon';
+import { DisclosureIcon } from './Icon';
 import { IconTile } from './IconTile';
 import { layoutStyles } from './layout-styles';
 import { Stepper, type StepperProps } from './Stepper';
@@ -83,11 +82,7 @@ export function SettingsRow({
       style={styles.row}
     >
       {content}
-      {isPending ? (
-        <ActivityIndicator aria-hidden color={colors.accent} />
-      ) : (
-        <Icon icon={ChevronRight} size={18} color={colors.outline} />
-      )}
+      {isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : <DisclosureIcon />}
     </Touchable>
   );
 }

@@ -1,6 +1,5 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import X from 'lucide-react-native/icons/x';
 import {
   createContext,
   use,
@@ -9,18 +8,14 @@ import {
   useImperativeHandle,
   useRef,
   useState,
-  type ReactNode,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetContent, type SheetContentProps } from './SheetContent';
 import { showDiscardDialog } from './dialogs';
-import { FieldScrollContent, useFieldScroll } from './field-scroll';
-import { IconButton } from './IconButton';
 import { layoutStyles } from './layout-styles';
-import { Text } from './Text';
 import { motion, radii, spacing } from './tokens';
 import { useModal } from './useModal';
 import { createThemedStyles } from './useTheme';
@@ -30,19 +25,10 @@ export interface SheetHandle {
   close(onClosed?: () => void): void;
 }
 
-interface SheetProps {
-  title: string;
-  subtitle?: string;
-  /** Shown before the title, such as a thumbnail. */
-  leading?: ReactNode;
-  /** Stays below the scrolling content. */
-  footer?: ReactNode;
-  /** Gives the sheet a fixed height and no scroll view, for children that bring their own list. */
-  hasOwnList?: boolean;
+interface SheetProps extends SheetContentProps {
   /** Called once the sheet has closed. The parent must then unmount it. */
   onClose: () => void;
   ref?: Ref<SheetHandle>;
-  children?: ReactNode;
 }
 
 const ANIMATION = { duration: motion.durationMs, easing: Easing.out(Easing.cubic) };
@@ -163,72 +149,6 @@ function SheetLayer({ onClose, ref, ...contentProps }: SheetProps) {
   );
 }
 
-function SheetContent({
-  title,
-  subtitle,
-  leading,
-  footer,
-  hasOwnList,
-  onDismiss,
-  children,
-}: Omit<SheetProps, 'onClose' | 'ref'> & { onDismiss: () => void }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { scrollProps, contentProps } = useFieldScroll();
-  const bottomPadding = useSafeAreaInsets().bottom + spacing.gutter;
-  const [footerHeight, setFooterHeight] = useState(0);
-  const paddingBottom = footer ? footerHeight : bottomPadding;
-
-  const header = (
-    <View style={styles.header}>
-      {leading}
-      <View style={layoutStyles.fill}>
-        <Text role="heading" variant="bar" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="detail" color="secondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
-      <IconButton
-        icon={X}
-        iconSize={20}
-        tone="neutral"
-        label={t('common.close')}
-        onPress={onDismiss}
-      />
-    </View>
-  );
-
-  return (
-    <>
-      {hasOwnList ? (
-        <View style={[layoutStyles.fill, { paddingBottom }]}>
-          {header}
-          {children}
-        </View>
-      ) : (
-        <BottomSheetScrollView {...scrollProps} keyboardShouldPersistTaps="handled">
-          <FieldScrollContent {...contentProps}>
-            {header}
-            <View style={[styles.body, { paddingBottom }]}>{children}</View>
-          </FieldScrollContent>
-        </BottomSheetScrollView>
-      )}
-      {footer ? (
-        <View
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}
-        >
-          {footer}
-        </View>
-      ) : null}
-    </>
-  );
-}
-
 // The library's own background and handle carry untranslated accessibility labels.
 function SheetBackground() {
   return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
@@ -255,20 +175,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.outline,
     opacity: 0.4,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingStart: spacing.gutter,
-    paddingEnd: spacing.md,
-    paddingBottom: spacing.md,
-  },
-  body: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  footer: {
-    gap: spacing.sm,
-    paddingTop: spacing.lg,
-    paddingHorizontal: spacing.gutter,
-    backgroundColor: colors.card,
   },
 }));

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { Hint } from './Hint';
-import { Icon } from './Icon';
+import { DisclosureIcon, Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { RowText } from './RowText';
 import { useSheet } from './Sheet';
 import { Text } from './Text';
+import { layoutStyles } from './layout-styles';
 import type { Tint, Tone } from './theme';
 import { radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
@@ -39,7 +40,7 @@ export function SheetAction({
       style={[styles.row, isDestructive && styles.destructiveRow]}
     >
       <Icon icon={icon} color={colors[color]} />
-      <View style={styles.label}>
+      <View style={layoutStyles.rowText}>
         <Text weight={600} color={color}>
           {label}
         </Text>
@@ -57,7 +58,6 @@ export function SheetCreateAction({
   onPress,
   tone,
 }: SheetRowProps & { tone?: Tone | Tint }) {
-  const { colors } = useTheme();
   const styles = useStyles();
   const sheet = useSheet();
   return (
@@ -67,11 +67,8 @@ export function SheetCreateAction({
       style={[styles.row, styles.createRow]}
     >
       <IconTile icon={icon} tone={tone} size={48} iconSize={24} />
-      <View style={styles.label}>
-        <Text variant="row">{label}</Text>
-        <Hint text={hint} />
-      </View>
-      <Icon icon={ChevronRight} size={18} color={colors.outline} />
+      <RowText title={label} hint={hint} />
+      <DisclosureIcon />
     </Touchable>
   );
 }
@@ -89,5 +86,4 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   },
   destructiveRow: { backgroundColor: tones.danger.wash },
   createRow: { minHeight: 80 },
-  label: { flex: 1, gap: 2 },
 }));

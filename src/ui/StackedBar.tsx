@@ -1,7 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { layoutStyles } from './layout-styles';
-import { Text } from './Text';
-import type { ColorName } from './theme';
 import { radii } from './tokens';
 import { useTheme } from './useTheme';
 
@@ -47,26 +44,7 @@ export function StackedBar({
   );
 }
 
-interface LegendItemProps {
-  color: string;
-  label: string;
-  textColor?: ColorName;
-}
-
-export function LegendItem({ color, label, textColor = 'secondary' }: LegendItemProps) {
-  return (
-    <View style={styles.legendItem}>
-      <View style={[styles.dot, { backgroundColor: color }]} />
-      <Text variant="badge" color={textColor} numberOfLines={2} style={layoutStyles.shrink}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: radii.pill },
   segment: { flexShrink: 1, minWidth: 3 },
-  legendItem: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
-  dot: { width: 8, height: 8, borderRadius: radii.pill },
 });

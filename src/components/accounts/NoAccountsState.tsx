@@ -1,22 +1,18 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAddAccountAction } from '../../hooks/useAddAccountAction';
 import { EmptyState } from '../../ui/EmptyState';
 
 export function NoAccountsState({ hasIcon = true }: { hasIcon?: boolean }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const addAccountAction = useAddAccountAction();
   return (
     <EmptyState
       icon={hasIcon ? Cloud : undefined}
       title={t('home.emptyTitle')}
       message={t('home.emptyMessage')}
-      action={{
-        icon: Plus,
-        label: t('common.addAccount'),
-        onPress: () => navigation.navigate('AddAccount'),
-      }}
+      action={{ ...addAccountAction, icon: Plus }}
     />
   );
 }

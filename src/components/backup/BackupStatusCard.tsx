@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +6,12 @@ import { useEngine } from '../../hooks/useEngine';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { summarizeRules } from '../../services/backup/rule-state';
 import { Card } from '../../ui/Card';
-import { Hint } from '../../ui/Hint';
-import { Icon } from '../../ui/Icon';
+import { DisclosureIcon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { RowText } from '../../ui/RowText';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { useTheme } from '../../ui/useTheme';
 import { formatLastSuccess, RULE_STATE_STYLES } from './rule-state-styles';
 
 const NO_RULES_STYLE = { icon: CloudUpload, tone: 'accent', labelKey: 'backup.offTitle' } as const;
@@ -21,7 +19,6 @@ const NO_RULES_STYLE = { icon: CloudUpload, tone: 'accent', labelKey: 'backup.of
 /** The state of all backup rules in one row, or an invitation if there are none. */
 export function BackupStatusCard() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { clock } = useEngine().ports;
   const navigation = useAppNavigation();
   const statuses = useBackupStatuses();
@@ -39,9 +36,7 @@ export function BackupStatusCard() {
   return (
     <Card onPress={() => navigation.navigate('Backup')} style={styles.card}>
       <IconTile icon={icon} tone={tone} />
-      <View style={styles.text}>
-        <Text variant="row">{t(labelKey)}</Text>
-        <Hint text={getHint()} />
+      <RowText title={t(labelKey)} hint={getHint()}>
         {isStale && (
           <Text variant="detail" color="warning">
             {t('backup.stale')}
@@ -55,14 +50,13 @@ export function BackupStatusCard() {
             />
           </View>
         )}
-      </View>
-      <Icon icon={ChevronRight} size={18} color={colors.outline} />
+      </RowText>
+      <DisclosureIcon />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: spacing.lg },
-  text: { flex: 1, gap: 2 },
   progress: { marginTop: 6 },
 });

@@ -9,6 +9,7 @@ import { useEngine } from '../../hooks/useEngine';
 import { ROOT_FOLDER_ID, type Folder } from '../../services/catalog/model';
 import { listSortedSubfolders, type SortOrder } from '../../services/catalog/sorting';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { Sheet, type SheetHandle } from '../../ui/Sheet';
 import { spacing } from '../../ui/tokens';
@@ -55,20 +56,18 @@ export function FolderPicker({
   }
 
   const footer = (
-    <View style={styles.buttons}>
+    <ButtonRow>
       <Button
         variant="secondary"
         icon={FolderPlus}
         label={t('common.newFolder')}
         onPress={createSubfolder}
-        style={styles.button}
       />
       <Button
         label={confirmLabel}
         onPress={() => sheetRef.current?.close(() => onPick(folderId))}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -101,6 +100,4 @@ export function FolderPicker({
 
 const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: spacing.gutter - spacing.list },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -23,7 +23,7 @@ import { Sheet } from '../../ui/Sheet';
 import { SheetAction } from '../../ui/SheetRows';
 import { showSheet } from '../../ui/sheets';
 import { SheetShortcut, SheetShortcuts } from '../../ui/SheetShortcuts';
-import { ShareLinkSheet } from '../sharing/ShareLinkSheet';
+import { showShareLinkSheet } from '../sharing/ShareLinkSheet';
 import { formatFolderStats } from './folder-text';
 import { ItemIcon } from './ItemIcon';
 import { useFileActions } from './useFileActions';
@@ -101,9 +101,7 @@ function FileActions({ file }: { file: FileItem }) {
         <SheetShortcut
           icon={Link}
           label={t('files.actions.shareLink')}
-          onPress={() =>
-            showSheet((onClose) => <ShareLinkSheet fileId={file.id} onClose={onClose} />)
-          }
+          onPress={() => showShareLinkSheet(file.id)}
         />
         <SheetShortcut
           icon={file.starred ? StarOff : Star}

@@ -43,7 +43,7 @@ export function ItemRow({
         style={[styles.body, !trailing && styles.bodyUnderMenu, isSelected && styles.selectedBody]}
       >
         <ItemIcon item={item} />
-        <View style={styles.text}>
+        <View style={layoutStyles.rowText}>
           <FileName name={item.name} highlights={nameHighlights} />
           <View style={styles.details}>
             <Text variant="detail" color="secondary" numberOfLines={2} style={layoutStyles.shrink}>
@@ -79,7 +79,6 @@ const useStyles = createThemedStyles(({ tones }) => ({
   },
   bodyUnderMenu: { paddingEnd: sizes.touchTarget + spacing.xs },
   selectedBody: { backgroundColor: tones.accent.wash },
-  text: { flex: 1, gap: 2 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../hooks/useAccounts';
+import { useAddAccountAction } from '../../hooks/useAddAccountAction';
 import { useReplicaStatus } from '../../hooks/useReplicaStatus';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Notice } from '../../ui/Notice';
@@ -8,11 +9,12 @@ import { Notice } from '../../ui/Notice';
 export function ReplicationNotice({ fileId }: { fileId: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const addAccountAction = useAddAccountAction();
   const status = useReplicaStatus(fileId);
   const accountCount = useAccounts().length;
   if (!status || status.heldCopies === status.requiredCopies) return null;
 
-  const checkFiles = {
+  const checkFilesAction = {
     label: t('files.copies.checkFiles'),
     onPress: () => navigation.navigate('Health'),
   };
@@ -22,22 +24,18 @@ export function ReplicationNotice({ fileId }: { fileId: string }) {
         tone="danger"
         title={t('files.copies.lostTitle')}
         message={t('files.copies.lostMessage')}
-        action={checkFiles}
+        action={checkFilesAction}
       />
     );
   }
 
   const needsAccount = accountCount < status.requiredCopies;
-  const addAccount = {
-    label: t('common.addAccount'),
-    onPress: () => navigation.navigate('AddAccount'),
-  };
   return (
     <Notice
       tone="warning"
       title={t('files.copies.shortTitle')}
       message={needsAccount ? t('files.copies.needsAccount') : t('files.copies.needsRoom')}
-      action={needsAccount ? addAccount : checkFiles}
+      action={needsAccount ? addAccountAction : checkFilesAction}
     />
   );
 }

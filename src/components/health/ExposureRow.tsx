@@ -10,6 +10,7 @@ import type { Account } from '../../services/accounts/account';
 import type { Exposure } from '../../services/health/redundancy-monitor';
 import { requireSecondReplicas } from '../../services/health/required-copies';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Hint } from '../../ui/Hint';
 import { Icon } from '../../ui/Icon';
 import { showToast } from '../../ui/toast';
@@ -52,7 +53,7 @@ function ExposureActions({ account, exposure }: { account: Account; exposure: Ex
   });
   if (exposure.isTopUpPending) return <Hint text={t('health.exposure.pending')} />;
   return (
-    <View style={styles.actions}>
+    <ButtonRow>
       <Button
         variant="secondary"
         size="small"
@@ -61,21 +62,17 @@ function ExposureActions({ account, exposure }: { account: Account; exposure: Ex
         accessibilityLabel={t('health.exposure.addCopyFor', { name: account.label })}
         isPending={isPending}
         onPress={addSecondReplicas}
-        style={styles.button}
       />
       <Button
         variant="outline"
         size="small"
         label={t('health.showFiles')}
         onPress={() => navigation.navigate('ExposedFiles', { accountId: account.id })}
-        style={styles.button}
       />
-    </View>
+    </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: spacing.md, padding: spacing.lg },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,7 +6,7 @@ import { ignoreExpectedError } from '../../services/common/errors';
 import { getMediaKind } from '../../services/photos/media-kind';
 
 /** A cell that scrolls past sooner reads and downloads nothing. */
-const SETTLE_DELAY_MS = 40;
+const DEBOUNCE_MS = 40;
 
 /** `uri` is null while the thumbnail loads, and for a file that has none. */
 export function useThumbnail(file: FileItem): { uri: string | null; hasThumbnail: boolean } {
@@ -31,7 +31,7 @@ export function useThumbnail(file: FileItem): { uri: string | null; hasThumbnail
       if (await thumbnails.fetchUri(sha256, controller.signal)) requestRender();
     }
     const startLoad = () => loadThumbnail().catch(ignoreExpectedError(ports));
-    const timer = setTimeout(startLoad, SETTLE_DELAY_MS);
+    const timer = setTimeout(startLoad, DEBOUNCE_MS);
     // A failed download is repeated when its account is back or compaction has replaced its pack.
     const retryTriggers = hasThumbnail ? [accounts.availabilityChanges, thumbnails.changes] : [];
     const subscriptions = retryTriggers.map((trigger) => trigger.subscribe(startLoad));

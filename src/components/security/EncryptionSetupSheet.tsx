@@ -5,7 +5,7 @@ import { useEngine } from '../../hooks/useEngine';
 import { IconTile } from '../../ui/IconTile';
 import { Sheet, type SheetHandle } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { offerMigration } from './offer-migration';
+import { offerEncryptionMigration } from './offer-migration';
 import type { PasswordFields } from './password-schema';
 import { PasswordForm } from './PasswordForm';
 
@@ -18,7 +18,7 @@ export function EncryptionSetupSheet({ onClose }: { onClose: () => void }) {
   async function setUpEncryption({ password }: PasswordFields) {
     await engine.keyring.setUp(password);
     sheetRef.current?.close();
-    await offerMigration(engine);
+    await offerEncryptionMigration(engine);
   }
 
   return (

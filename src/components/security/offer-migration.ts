@@ -5,7 +5,10 @@ import type { Engine } from '../../services/engine';
 import { showConfirmDialog } from '../../ui/dialogs';
 
 /** Offers to encrypt the files that are stored unencrypted, if there are any. */
-export async function offerMigration({ catalog, encryptionMigration }: Engine): Promise<void> {
+export async function offerEncryptionMigration({
+  catalog,
+  encryptionMigration,
+}: Engine): Promise<void> {
   const { plainCount, plainBytes } = await getPlainFileStats(catalog);
   if (plainCount === 0) return;
   const isConfirmed = await showConfirmDialog({

@@ -3,37 +3,30 @@ import Globe from 'lucide-react-native/icons/globe';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ShareLink } from '../../services/sharing/share-link';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Notice } from '../../ui/Notice';
 import { useSheet } from '../../ui/Sheet';
 import { LinkFacts } from './LinkFacts';
+import { LinkPanel } from './LinkPanel';
 import { useLinkActions } from './useLinkActions';
-import { useSharingStyles } from './useSharingStyles';
 
 export function ActiveLink({ link, fileName }: { link: ShareLink; fileName: string }) {
   const { t } = useTranslation();
-  const styles = useSharingStyles();
   const sheet = useSheet();
   const { copyLink, sendLink, revokeLink, hasUrl } = useLinkActions(link, fileName);
   return (
     <>
       <Notice tone="success" icon={Globe} title={t('links.active')} message={t('links.audience')} />
-      <View style={styles.panel}>
+      <LinkPanel>
         <LinkFacts link={link} />
-      </View>
+      </LinkPanel>
       {hasUrl && (
-        <View style={styles.buttonRow}>
-          <Button icon={Copy} label={t('links.copy')} onPress={copyLink} style={styles.button} />
-          <Button
-            variant="secondary"
-            icon={Share2}
-            label={t('links.send')}
-            onPress={sendLink}
-            style={styles.button}
-          />
-        </View>
+        <ButtonRow>
+          <Button icon={Copy} label={t('links.copy')} onPress={copyLink} />
+          <Button variant="secondary" icon={Share2} label={t('links.send')} onPress={sendLink} />
+        </ButtonRow>
       )}
       <Button
         variant="dangerSecondary"

@@ -6,7 +6,7 @@ import Puzzle from 'lucide-react-native/icons/puzzle';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { FileItem } from '../../services/catalog/model';
 import type { BlockedLinkPlan } from '../../services/sharing/link-plan';
 import { Button } from '../../ui/Button';
@@ -17,8 +17,8 @@ import { useSheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useFileActions } from '../files/useFileActions';
+import { LinkPanel } from './LinkPanel';
 import { usePlainCopyLink } from './usePlainCopyLink';
-import { useSharingStyles } from './useSharingStyles';
 
 const OBSTACLES = {
   empty: { icon: File, title: 'links.blocked.emptyTitle', message: 'links.blocked.emptyMessage' },
@@ -43,7 +43,6 @@ const OBSTACLES = {
 /** Says why the stored file cannot be linked to, and offers the alternatives. */
 export function BlockedLink({ file, plan }: { file: FileItem; plan: BlockedLinkPlan }) {
   const { t } = useTranslation();
-  const { panel } = useSharingStyles();
   const sheet = useSheet();
   const { shareFile } = useFileActions();
   const { progress, startCopy, cancelCopy } = usePlainCopyLink(file);
@@ -53,11 +52,11 @@ export function BlockedLink({ file, plan }: { file: FileItem; plan: BlockedLinkP
   if (progress !== null) {
     return (
       <>
-        <View style={panel}>
+        <LinkPanel>
           <Text variant="row">{t('links.consent.progress')}</Text>
           <ProgressBar label={t('links.consent.progress')} progress={progress || null} />
           <Hint text={t('links.consent.progressHint')} />
-        </View>
+        </LinkPanel>
         <Button variant="secondary" label={t('common.cancel')} onPress={cancelCopy} />
       </>
     );

@@ -8,12 +8,17 @@ import type { FileItem } from '../../services/catalog/model';
 import { planLink } from '../../services/sharing/link-plan';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
+import { showSheet } from '../../ui/sheets';
 import { FileThumbnail } from '../media/FileThumbnail';
 import { ActiveLink } from './ActiveLink';
 import { BlockedLink } from './BlockedLink';
 import { NewLink } from './NewLink';
 
-export function ShareLinkSheet({ fileId, onClose }: { fileId: string; onClose: () => void }) {
+export function showShareLinkSheet(fileId: string): void {
+  showSheet((onClose) => <ShareLinkSheet fileId={fileId} onClose={onClose} />);
+}
+
+function ShareLinkSheet({ fileId, onClose }: { fileId: string; onClose: () => void }) {
   const { t } = useTranslation();
   const { catalog } = useEngine();
   const file = useFile(fileId);

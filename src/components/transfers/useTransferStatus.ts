@@ -7,7 +7,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../hooks/useEngine';
-import { useQueueValue } from '../../hooks/useTransfer';
+import { useQueueValue } from '../../hooks/useQueueValue';
 import { translateErrorInfo } from '../../i18n/errors';
 import { formatBytes, formatSpeed, joinDetails } from '../../i18n/format';
 import type { Transfer } from '../../services/transfers/transfer';

@@ -59,7 +59,7 @@ export function AccountCard({ accountId }: { accountId: string }) {
       >
         <View style={styles.heading}>
           <AccountIcon account={account} />
-          <View style={styles.names}>
+          <View style={layoutStyles.rowText}>
             <NameText name={account.label} variant="row" style={styles.label} />
             <View style={styles.details}>
               <Text
@@ -111,7 +111,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     marginBottom: spacing.xs,
   },
-  names: { flex: 1, gap: 2 },
   label: { alignSelf: 'flex-start' },
   details: {
     flexDirection: 'row',

@@ -8,10 +8,11 @@ import { useAccountTint } from '../../components/accounts/useAccountTint';
 import { formatBytes, formatPercent } from '../../i18n/format';
 import type { Account } from '../../services/accounts/account';
 import { Card } from '../../ui/Card';
+import { Legend } from '../../ui/Legend';
 import { applyAlpha } from '../../ui/color';
 import { Icon } from '../../ui/Icon';
 import { Ring } from '../../ui/Ring';
-import { LegendItem, StackedBar } from '../../ui/StackedBar';
+import { StackedBar } from '../../ui/StackedBar';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { useTheme } from '../../ui/useTheme';
@@ -78,7 +79,9 @@ function SpaceBreakdown({ account, color }: { account: Account; color: string })
     },
     { labelKey: 'accounts.detail.freeShare', value: freeBytes ?? 0, color: colors.line },
   ] as const;
-  const segments = allSegments.filter(({ value }) => value > 0);
+  const segments = allSegments
+    .filter(({ value }) => value > 0)
+    .map((segment) => ({ ...segment, label: t(segment.labelKey, { sizeBytes: segment.value }) }));
   return (
     <View style={styles.breakdown}>
       <StackedBar
@@ -86,15 +89,7 @@ function SpaceBreakdown({ account, color }: { account: Account; color: string })
         trackColor={colors.card}
         label={t('accounts.detail.breakdown')}
       />
-      <View style={styles.legend}>
-        {segments.map((segment) => (
-          <LegendItem
-            key={segment.labelKey}
-            color={segment.color}
-            label={t(segment.labelKey, { sizeBytes: segment.value })}
-          />
-        ))}
-      </View>
+      <Legend items={segments} />
     </View>
   );
 }
@@ -105,5 +100,4 @@ const styles = StyleSheet.create({
   figures: { flexGrow: 1, maxWidth: '100%' },
   status: { flexDirection: 'row', marginTop: spacing.sm },
   breakdown: { gap: spacing.md },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.sm },
 });

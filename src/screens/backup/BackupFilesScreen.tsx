@@ -27,6 +27,7 @@ import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
 import { Screen } from '../../ui/Screen';
 import { SkeletonList } from '../../ui/Skeleton';
+import { layoutStyles } from '../../ui/layout-styles';
 import { spacing } from '../../ui/tokens';
 import { getRuleName } from './rule-kinds';
 import { FILE_STATUS_STYLES } from './RuleCounts';
@@ -63,7 +64,7 @@ function ReportRow({ item, ruleStatus }: { item: ReportItem; ruleStatus: RuleSta
   return (
     <View style={styles.row}>
       <IconTile {...TILES[outcome.status]} />
-      <View accessible style={styles.text}>
+      <View accessible style={layoutStyles.rowText}>
         <FileName name={name} />
         <Hint text={formatReason(outcome, ruleStatus)} />
       </View>
@@ -147,6 +148,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.list,
   },
-  text: { flex: 1, gap: 2 },
   skeleton: { paddingHorizontal: spacing.list },
 });

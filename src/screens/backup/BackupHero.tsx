@@ -9,6 +9,7 @@ import { HeroCard } from '../../ui/HeroCard';
 import { IconTile } from '../../ui/IconTile';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
+import { layoutStyles } from '../../ui/layout-styles';
 import { spacing } from '../../ui/tokens';
 import { useTheme } from '../../ui/useTheme';
 
@@ -31,7 +32,7 @@ export function BackupHero({ summary }: { summary: BackupSummary }) {
   return (
     <HeroCard style={styles.card}>
       <View style={styles.header}>
-        <View aria-live="polite" style={styles.title}>
+        <View aria-live="polite" style={layoutStyles.rowText}>
           <Text variant="subtitle" color="onGradient" weight={700}>
             {t(labelKey)}
           </Text>
@@ -62,6 +63,5 @@ export function BackupHero({ summary }: { summary: BackupSummary }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   header: { flexDirection: 'row', gap: spacing.md },
-  title: { flex: 1, gap: 2 },
   progress: { gap: 10 },
 });

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { RULE_STATE_STYLES } from '../../components/backup/rule-state-styles';
 import { PermissionNotice } from '../../components/permissions/PermissionNotice';
 import { useHasAccounts } from '../../hooks/useAccounts';
+import { useAddAccountAction } from '../../hooks/useAddAccountAction';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useBackupStatuses } from '../../hooks/useBackupStatuses';
 import { useEngine } from '../../hooks/useEngine';
@@ -32,6 +33,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   const { backup } = useEngine();
   const statuses = useBackupStatuses();
   const hasAccounts = useHasAccounts();
+  const addAccountAction = useAddAccountAction();
   useFocusEffect(useCallback(() => void backup.refreshCounts(), [backup]));
   const [refreshCounts, isRefreshing] = useAsyncAction(() => backup.refreshCounts());
   const [backUpNow, isBackingUp] = useAsyncAction(async () => {
@@ -41,7 +43,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
     if (navigation.isFocused()) showToast(t(labelKey), { tone });
   });
 
-  const addRule = {
+  const addRuleAction = {
     icon: Plus,
     label: t('backup.addRule'),
     onPress: () => navigation.navigate('BackupRule'),
@@ -54,7 +56,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
           icon={CloudUpload}
           title={t('backup.offTitle')}
           message={t('backup.offMessage')}
-          action={addRule}
+          action={addRuleAction}
         />
       </Screen>
     );
@@ -65,7 +67,10 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
   return (
     <Screen
       header={
-        <Header title={t('routes.backup')} actions={<IconButton variant="card" {...addRule} />} />
+        <Header
+          title={t('routes.backup')}
+          actions={<IconButton variant="card" {...addRuleAction} />}
+        />
       }
       footer={
         <Button
@@ -80,14 +85,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
     >
       <BackupHero summary={summarizeRules(statuses)} />
       {!hasAccounts && (
-        <Notice
-          tone="warning"
-          message={t('backup.noAccount')}
-          action={{
-            label: t('common.addAccount'),
-            onPress: () => navigation.navigate('AddAccount'),
-          }}
-        />
+        <Notice tone="warning" message={t('backup.noAccount')} action={addAccountAction} />
       )}
       <BackupPermissions rules={statuses.map(({ rule }) => rule)} />
       {freeUpCount > 0 && (

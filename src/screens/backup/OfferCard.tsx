@@ -2,9 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
-import { Hint } from '../../ui/Hint';
 import { IconTile } from '../../ui/IconTile';
-import { Text } from '../../ui/Text';
+import { RowText } from '../../ui/RowText';
 import type { Tone } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 
@@ -22,10 +21,7 @@ export function OfferCard({ icon, tone, title, message, children }: OfferCardPro
     <Card style={styles.card}>
       <View style={styles.header}>
         <IconTile icon={icon} tone={tone} />
-        <View style={styles.text}>
-          <Text variant="row">{title}</Text>
-          <Hint text={message} />
-        </View>
+        <RowText title={title} hint={message} />
       </View>
       {children}
     </Card>
@@ -35,5 +31,4 @@ export function OfferCard({ icon, tone, title, message, children }: OfferCardPro
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.lg },
   header: { flexDirection: 'row', gap: 14, marginBottom: spacing.sm },
-  text: { flex: 1, gap: 2 },
 });

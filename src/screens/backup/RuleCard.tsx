@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RULE_STATE_STYLES } from '../../components/backup/rule-state-styles';
@@ -13,10 +12,10 @@ import { getRuleState } from '../../services/backup/rule-state';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { Hint } from '../../ui/Hint';
-import { Icon } from '../../ui/Icon';
+import { DisclosureIcon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Notice } from '../../ui/Notice';
-import { Text } from '../../ui/Text';
+import { RowText } from '../../ui/RowText';
 import { selectTint } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
@@ -27,7 +26,7 @@ import { RuleCounts } from './RuleCounts';
 
 export function RuleCard({ status }: { status: RuleStatus }) {
   const { t } = useTranslation();
-  const { colors, categoryTints } = useTheme();
+  const { categoryTints } = useTheme();
   const { ports, backup } = useEngine();
   const navigation = useAppNavigation();
   const { rule, counts } = status;
@@ -53,13 +52,8 @@ export function RuleCard({ status }: { status: RuleStatus }) {
         style={styles.header}
       >
         <IconTile icon={kindStyle.icon} tone={selectTint(categoryTints, kindStyle.tintIndex)} />
-        <View style={styles.title}>
-          <Text variant="row" numberOfLines={2}>
-            {getRuleName(rule)}
-          </Text>
-          <Hint text={formatSchedule(rule)} />
-        </View>
-        <Icon icon={ChevronRight} size={18} color={colors.outline} />
+        <RowText title={getRuleName(rule)} hint={formatSchedule(rule)} numberOfLines={2} />
+        <DisclosureIcon />
       </Touchable>
       <View style={styles.pair}>
         <Badge {...badgeProps} label={t(labelKey)} />
@@ -85,7 +79,6 @@ export function RuleCard({ status }: { status: RuleStatus }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  title: { flex: 1, gap: 2 },
   pair: {
     flexDirection: 'row',
     flexWrap: 'wrap',

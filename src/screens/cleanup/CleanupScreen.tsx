@@ -27,8 +27,9 @@ import { selectTint } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { useTheme } from '../../ui/useTheme';
 import { sumSizes } from '../../utils/bytes';
+import type { SpaceSegment } from './SegmentRing';
 import { confirmCleanup } from './cleanup-dialogs';
-import { SpaceChart, type SpaceSegment } from './SpaceChart';
+import { SpaceChart } from './SpaceChart';
 import { useLocalCopies } from './useLocalCopies';
 
 interface CleanupGroup extends SpaceSegment {

@@ -12,9 +12,7 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CheckIndicator } from '../../ui/Checkbox';
-import { Hint } from '../../ui/Hint';
-import { layoutStyles } from '../../ui/layout-styles';
-import { Text } from '../../ui/Text';
+import { RowText } from '../../ui/RowText';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { createThemedStyles } from '../../ui/useTheme';
@@ -44,14 +42,10 @@ export function DuplicateSetCard({
   return (
     <Card style={styles.card}>
       <Touchable role="checkbox" aria-checked={isChecked} onPress={onPress} style={styles.header}>
-        <View style={layoutStyles.fill}>
-          <Text variant="row">
-            {t('cleanup.duplicates.identical', { count: set.duplicates.length })}
-          </Text>
-          <Hint
-            text={t('cleanup.duplicates.gain', { gainBytes: sumStoredBytes(choice.removed) })}
-          />
-        </View>
+        <RowText
+          title={t('cleanup.duplicates.identical', { count: set.duplicates.length })}
+          hint={t('cleanup.duplicates.gain', { gainBytes: sumStoredBytes(choice.removed) })}
+        />
         <CheckIndicator isChecked={isChecked} />
       </Touchable>
       <View role="radiogroup" aria-label={t('cleanup.duplicates.fileToKeep')}>

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { isFile, type Item } from '../../services/catalog/items';
 import { CheckIndicator } from '../../ui/Checkbox';
 import { Text } from '../../ui/Text';
+import { layoutStyles } from '../../ui/layout-styles';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
@@ -45,7 +46,7 @@ export function ReviewRow({
       style={styles.row}
     >
       {item && <ItemIcon item={item} />}
-      <View style={styles.text}>
+      <View style={layoutStyles.rowText}>
         <FileName name={name} />
         <View style={styles.details}>
           <Text variant="detail" color="secondary" numberOfLines={2} style={styles.detailsText}>
@@ -67,7 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
     paddingHorizontal: spacing.list,
   },
-  text: { flex: 1, gap: 2 },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',

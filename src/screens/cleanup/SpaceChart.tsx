@@ -1,77 +1,17 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
-import { formatBytes, formatList, joinDetails } from '../../i18n/format';
+import { View } from 'react-native';
+import { formatBytes } from '../../i18n/format';
 import { Card } from '../../ui/Card';
 import { Hint } from '../../ui/Hint';
-import { IconTile } from '../../ui/IconTile';
+import { Legend } from '../../ui/Legend';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { LegendItem } from '../../ui/StackedBar';
 import { Text } from '../../ui/Text';
-import type { Tint } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useIsNarrow } from '../../ui/useIsNarrow';
-import { createThemedStyles, useTheme } from '../../ui/useTheme';
+import { createThemedStyles } from '../../ui/useTheme';
 import { sumSizes } from '../../utils/bytes';
-
-const RING_SIZE = 120;
-const RING_THICKNESS = 16;
-const RING_RADIUS = (RING_SIZE - RING_THICKNESS) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
-const ARC_GAP = 3;
-/** Keeps a tiny group visible. */
-const MIN_ARC_LENGTH = 8;
-const CIRCLE = {
-  cx: RING_SIZE / 2,
-  cy: RING_SIZE / 2,
-  r: RING_RADIUS,
-  strokeWidth: RING_THICKNESS,
-  fill: 'none',
-};
-
-export interface SpaceSegment {
-  label: string;
-  tone: Tint;
-  sizeBytes: number;
-}
-
-function SegmentRing({ segments }: { segments: SpaceSegment[] }) {
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const lengthPerByte = (CIRCUMFERENCE - segments.length * MIN_ARC_LENGTH) / sumSizes(segments);
-  const getArcLength = (arcs: SpaceSegment[]) =>
-    arcs.length * MIN_ARC_LENGTH + sumSizes(arcs) * lengthPerByte;
-  const gap = segments.length > 1 ? ARC_GAP : 0;
-  const label = formatList(
-    segments.map((segment) => joinDetails(segment.label, formatBytes(segment.sizeBytes))),
-  );
-
-  return (
-    <View accessible role="img" aria-label={label || formatBytes(0)} style={styles.ring}>
-      <View style={[StyleSheet.absoluteFill, styles.arcs]}>
-        <Svg width={RING_SIZE} height={RING_SIZE}>
-          {segments.length === 0 && <Circle {...CIRCLE} stroke={colors.line} />}
-          {segments.map((segment, index) => (
-            <Circle
-              {...CIRCLE}
-              key={segment.label}
-              stroke={segment.tone.color}
-              strokeDasharray={[
-                0,
-                getArcLength(segments.slice(0, index)),
-                getArcLength([segment]) - gap,
-                CIRCUMFERENCE,
-              ]}
-            />
-          ))}
-        </Svg>
-      </View>
-      <IconTile icon={Sparkles} size={60} radius={radii.pill} iconSize={26} />
-    </View>
-  );
-}
+import { SegmentRing, type SpaceSegment } from './SegmentRing';
 
 interface SpaceChartProps {
   deviceSegments: SpaceSegment[];
@@ -108,11 +48,9 @@ export function SpaceChart({ deviceSegments, poolSegments, searchProgress }: Spa
               <Hint text={title} />
               <Text variant="bar">{formatBytes(sumSizes(locationSegments))}</Text>
             </View>
-            <View style={styles.legend}>
-              {locationSegments.map(({ label, tone }) => (
-                <LegendItem key={label} color={tone.color} label={label} />
-              ))}
-            </View>
+            <Legend
+              items={locationSegments.map(({ label, tone }) => ({ label, color: tone.color }))}
+            />
           </View>
         ))}
       </View>
@@ -126,7 +64,7 @@ export function SpaceChart({ deviceSegments, poolSegments, searchProgress }: Spa
   );
 }
 
-const useStyles = createThemedStyles(({ colors, direction }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.lg, marginBottom: spacing.sm, borderRadius: radii.sheet },
   summary: {
     flexDirection: 'row',
@@ -136,8 +74,6 @@ const useStyles = createThemedStyles(({ colors, direction }) => ({
     gap: spacing.sm,
   },
   total: { flexGrow: 1 },
-  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
-  arcs: { transform: [{ scaleX: direction === 'rtl' ? -1 : 1 }, { rotate: '-90deg' }] },
   locations: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   location: {
     flexGrow: 1,
@@ -146,6 +82,5 @@ const useStyles = createThemedStyles(({ colors, direction }) => ({
     borderRadius: radii.row,
     backgroundColor: colors.inset,
   },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: 6 },
   search: { gap: spacing.sm },
 }));

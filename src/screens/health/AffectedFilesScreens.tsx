@@ -14,8 +14,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { SkeletonList } from '../../ui/Skeleton';
+import { ReuploadButton } from './ReuploadButton';
 import { CONDITION_STYLES } from './conditions';
-import { ReuploadButton } from './UnrepairableFiles';
 
 export function DegradedFilesScreen({ route }: ScreenProps<'DegradedFiles'>) {
   const { t } = useTranslation();

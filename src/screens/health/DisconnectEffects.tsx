@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { useAddAccountAction } from '../../hooks/useAddAccountAction';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { isAccountUsable, type Account } from '../../services/accounts/account';
 import type { MigrationPlan } from '../../services/health/migration-plan';
@@ -15,8 +16,8 @@ export function describeUnavailableFiles(exposure: Exposure | undefined): string
   });
 }
 
-export function MigrationOutlook({ account, plan }: { account: Account; plan: MigrationPlan }) {
-  const navigation = useAppNavigation();
+export function MigrationPlanNotice({ account, plan }: { account: Account; plan: MigrationPlan }) {
+  const addAccountAction = useAddAccountAction();
   if (!isAccountUsable(account))
     return <Notice tone="warning" message={t('disconnect.unusable')} />;
   if (plan.shortfallBytes > 0) {
@@ -25,7 +26,7 @@ export function MigrationOutlook({ account, plan }: { account: Account; plan: Mi
         tone="danger"
         title={t('disconnect.noRoomTitle')}
         message={t('errors.otherAccountsFull', { missingBytes: plan.shortfallBytes })}
-        action={{ label: t('common.addAccount'), onPress: () => navigation.navigate('AddAccount') }}
+        action={addAccountAction}
       />
     );
   }

@@ -20,7 +20,11 @@ import { Screen } from '../../ui/Screen';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { radii, spacing } from '../../ui/tokens';
-import { describeUnavailableFiles, MigrationOutlook, UnavailableFiles } from './DisconnectEffects';
+import {
+  describeUnavailableFiles,
+  MigrationPlanNotice,
+  UnavailableFiles,
+} from './DisconnectEffects';
 
 export function DisconnectOptions({ account }: { account: Account }) {
   const { t } = useTranslation();
@@ -51,7 +55,7 @@ export function DisconnectOptions({ account }: { account: Account }) {
   }
 
   function renderEffects() {
-    if (shouldMigrate && plan) return <MigrationOutlook account={account} plan={plan} />;
+    if (shouldMigrate && plan) return <MigrationPlanNotice account={account} plan={plan} />;
     if (!shouldMigrate && exposures)
       return <UnavailableFiles account={account} exposure={exposure} />;
     return (

@@ -5,10 +5,11 @@ import { RingCard } from '../../components/health/RingCard';
 import { useEngine } from '../../hooks/useEngine';
 import { formatNumber } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Legend } from '../../ui/Legend';
 import { Notice } from '../../ui/Notice';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
-import { LegendItem, StackedBar } from '../../ui/StackedBar';
-import { radii, spacing } from '../../ui/tokens';
+import { StackedBar } from '../../ui/StackedBar';
+import { radii } from '../../ui/tokens';
 import { useTheme } from '../../ui/useTheme';
 import { CONDITION_STYLES, PROBLEM_CONDITIONS } from './conditions';
 
@@ -57,11 +58,7 @@ export function HealthOverview({ fileCount }: { fileCount: number }) {
       ) : (
         <View style={styles.chart}>
           <StackedBar segments={segments} label={t('health.overview.bar')} />
-          <View style={styles.legend}>
-            {segments.map(({ label, color }) => (
-              <LegendItem key={label} label={label} color={color} />
-            ))}
-          </View>
+          <Legend items={segments} />
         </View>
       )}
       {problems.map(({ condition, tone, statusKey, count }) => (
@@ -86,5 +83,4 @@ export function HealthOverview({ fileCount }: { fileCount: number }) {
 
 const styles = StyleSheet.create({
   chart: { gap: 10 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
 });

@@ -6,12 +6,12 @@ import { ExposureGroup } from '../../components/health/ExposureGroup';
 import { MigrationNotice } from '../../components/health/MigrationNotice';
 import { PoolStatusNotice } from '../../components/restore/PoolStatusNotice';
 import { useAccounts } from '../../hooks/useAccounts';
+import { useAddAccountAction } from '../../hooks/useAddAccountAction';
 import { useCatalogQuery } from '../../hooks/useCatalogQuery';
 import { useEngine } from '../../hooks/useEngine';
 import { useNetwork } from '../../hooks/useNetwork';
 import { useShowError } from '../../hooks/useShowError';
 import { formatRelativeTime } from '../../i18n/format';
-import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
@@ -24,10 +24,11 @@ import { HealthOverview } from './HealthOverview';
 import { HealthTools } from './HealthTools';
 import { UnrepairableFiles } from './UnrepairableFiles';
 
-export function HealthScreen({ navigation }: ScreenProps<'Health'>) {
+export function HealthScreen() {
   const { t } = useTranslation();
   const { healthCheck, ports } = useEngine();
   const showError = useShowError();
+  const addAccountAction = useAddAccountAction();
   const accounts = useAccounts();
   const fileCount = useCatalogQuery((catalog) => catalog.getTotals().fileCount, []);
   const { progress } = useStore(healthCheck.store);
@@ -35,10 +36,6 @@ export function HealthScreen({ navigation }: ScreenProps<'Health'>) {
   const isOffline = useNetwork() === 'offline';
 
   if (fileCount === 0) {
-    const addAccount = {
-      label: t('common.addAccount'),
-      onPress: () => navigation.navigate('AddAccount'),
-    };
     return (
       <Screen header={<Header title={t('routes.health')} />}>
         <PoolStatusNotice />
@@ -46,7 +43,7 @@ export function HealthScreen({ navigation }: ScreenProps<'Health'>) {
           icon={HeartPulse}
           title={t('health.emptyTitle')}
           message={t('health.emptyMessage')}
-          action={accounts.length === 0 ? addAccount : undefined}
+          action={accounts.length === 0 ? addAccountAction : undefined}
         />
       </Screen>
     );

@@ -2,21 +2,21 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import UploadIcon from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { NoAccountsState } from '../../components/accounts/NoAccountsState';
 import { BackupStatusCard } from '../../components/backup/BackupStatusCard';
 import { AdSlot } from '../../components/sharing/AdSlot';
 import { useHasAccounts } from '../../hooks/useAccounts';
+import { useAddAccountAction } from '../../hooks/useAddAccountAction';
 import { usePoolRefresh } from '../../hooks/usePoolRefresh';
 import { useUpload } from '../../hooks/useUpload';
 import type { ScreenProps } from '../../navigation/routes';
 import { ROOT_FOLDER_ID } from '../../services/catalog/model';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Logo } from '../../ui/Logo';
 import { Screen } from '../../ui/Screen';
-import { spacing } from '../../ui/tokens';
 import { useIsNarrow } from '../../ui/useIsNarrow';
 import { AccountBars } from './AccountBars';
 import { PoolCard } from './PoolCard';
@@ -28,6 +28,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
   const hasAccounts = useHasAccounts();
+  const addAccountAction = useAddAccountAction();
   const { pickAndUploadFiles } = useUpload();
   const [refreshPool, isRefreshing] = usePoolRefresh();
 
@@ -60,21 +61,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   return (
     <Screen header={header} onRefresh={refreshPool} isRefreshing={isRefreshing}>
       <PoolCard />
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           icon={UploadIcon}
           label={t('common.upload')}
           onPress={() => pickAndUploadFiles(ROOT_FOLDER_ID)}
-          style={styles.button}
         />
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={t('common.addAccount')}
-          onPress={() => navigation.navigate('AddAccount')}
-          style={styles.button}
-        />
-      </View>
+        <Button variant="secondary" icon={Plus} {...addAccountAction} />
+      </ButtonRow>
       <PoolNotices />
       <AccountBars />
       <BackupStatusCard />
@@ -83,8 +77,3 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.xs },
-  button: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
-});

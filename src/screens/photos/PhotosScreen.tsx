@@ -4,7 +4,8 @@ import Search from 'lucide-react-native/icons/search';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectionHeader } from '../../components/files/SelectionHeader';
-import { useAccounts } from '../../hooks/useAccounts';
+import { useHasAccounts } from '../../hooks/useAccounts';
+import { useAddAccountAction } from '../../hooks/useAddAccountAction';
 import { useSelection, type Selection } from '../../hooks/useSelection';
 import { joinDetails } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -75,20 +76,19 @@ function PhotosHeader({ days, selection }: { days: PhotoDay[]; selection: Select
 function NoPhotos() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const action =
-    useAccounts().length === 0
-      ? { label: t('common.addAccount'), onPress: () => navigation.navigate('AddAccount') }
-      : {
-          label: t('photos.setUpBackup'),
-          icon: CloudUpload,
-          onPress: () => navigation.navigate('Backup'),
-        };
+  const hasAccounts = useHasAccounts();
+  const addAccountAction = useAddAccountAction();
+  const backupAction = {
+    label: t('photos.setUpBackup'),
+    icon: CloudUpload,
+    onPress: () => navigation.navigate('Backup'),
+  };
   return (
     <EmptyState
       icon={Images}
       title={t('photos.emptyTitle')}
       message={t('photos.emptyMessage')}
-      action={action}
+      action={hasAccounts ? backupAction : addAccountAction}
     />
   );
 }

@@ -8,11 +8,10 @@ import type { Transfer } from '../../services/transfers/transfer';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Entrance } from '../../ui/Entrance';
-import { Hint } from '../../ui/Hint';
 import { IconButton } from '../../ui/IconButton';
+import { RowText } from '../../ui/RowText';
 import { layoutStyles } from '../../ui/layout-styles';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 
 /** A file that is already on the device opens sooner, and shows no progress. */
@@ -39,10 +38,7 @@ export function DownloadProgress({ file, transfer, onCancel }: DownloadProgressP
     <Entrance style={[layoutStyles.column, styles.position]}>
       <Card style={styles.card}>
         <View style={styles.row}>
-          <View style={layoutStyles.fill}>
-            <Text variant="row">{title}</Text>
-            <Hint text={statusText} />
-          </View>
+          <RowText title={title} hint={statusText} />
           <IconButton
             icon={X}
             variant="wash"

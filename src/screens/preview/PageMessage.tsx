@@ -1,51 +1,7 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import FileX from 'lucide-react-native/icons/file-x';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useFileActions } from '../../components/files/useFileActions';
-import { getFileGlyph } from '../../components/media/file-glyphs';
-import type { FileItem } from '../../services/catalog/model';
-import { EmptyState } from '../../ui/EmptyState';
-import { useTheme } from '../../ui/useTheme';
 
 /** Holds an empty or error state, which can overflow the page with large text. */
 export function PageMessage({ children }: PropsWithChildren) {
   return <ScrollView contentContainerStyle={{ flexGrow: 1 }}>{children}</ScrollView>;
-}
-
-export function NoPreview({ file, isUnreadable }: { file: FileItem; isUnreadable?: boolean }) {
-  const { t } = useTranslation();
-  const { openFileWith } = useFileActions();
-  const { icon } = getFileGlyph(useTheme(), file.mime);
-  const action = {
-    label: t('files.actions.openWith'),
-    icon: ExternalLink,
-    onPress: () => openFileWith(file),
-  };
-
-  function getStateProps() {
-    if (file.sizeBytes === 0)
-      return { icon, title: t('preview.emptyTitle'), message: t('preview.emptyMessage') };
-    if (!isUnreadable)
-      return {
-        icon,
-        action,
-        title: t('preview.unsupportedTitle'),
-        message: t('preview.unsupportedMessage'),
-      };
-    return {
-      icon: FileX,
-      tone: 'warning' as const,
-      action,
-      title: t('preview.unreadableTitle'),
-      message: t('preview.unreadableMessage'),
-    };
-  }
-
-  return (
-    <PageMessage>
-      <EmptyState {...getStateProps()} />
-    </PageMessage>
-  );
 }

@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { useFileActions } from '../../components/files/useFileActions';
 import { FileThumbnail } from '../../components/media/FileThumbnail';
-import { ShareLinkSheet } from '../../components/sharing/ShareLinkSheet';
+import { showShareLinkSheet } from '../../components/sharing/ShareLinkSheet';
 import { isolateText } from '../../i18n/bidi';
 import type { FileItem } from '../../services/catalog/model';
 import { Sheet } from '../../ui/Sheet';
@@ -30,9 +30,7 @@ function ShareOptionsSheet({ file, onClose }: { file: FileItem; onClose: () => v
         tone="success"
         label={t('files.actions.shareLink')}
         hint={t('preview.shareLinkHint')}
-        onPress={() =>
-          showSheet((closeSheet) => <ShareLinkSheet fileId={file.id} onClose={closeSheet} />)
-        }
+        onPress={() => showShareLinkSheet(file.id)}
       />
     </Sheet>
   );

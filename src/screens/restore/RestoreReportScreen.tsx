@@ -16,6 +16,7 @@ import { Hint } from '../../ui/Hint';
 import { IconTile } from '../../ui/IconTile';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { layoutStyles } from '../../ui/layout-styles';
 import { spacing } from '../../ui/tokens';
 import { CATEGORY_STYLES } from './report-categories';
 
@@ -56,7 +57,7 @@ function EntryRow({ entry }: { entry: RestoreEntry }) {
   return (
     <View accessible style={styles.row}>
       {item ? <ItemIcon item={item} /> : <IconTile icon={FileX} tone="neutral" />}
-      <View style={styles.text}>
+      <View style={layoutStyles.rowText}>
         <FileName name={entry.name} />
         <Hint text={item && formatFolderPath(catalog, getParentId(item))} />
         {entry.savedName !== undefined && (
@@ -76,5 +77,4 @@ function EntryRow({ entry }: { entry: RestoreEntry }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 14, paddingVertical: 14, paddingHorizontal: spacing.list },
-  text: { flex: 1, gap: 2 },
 });

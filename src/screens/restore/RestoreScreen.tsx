@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import { reopenPrompt } from '../../components/restore/dismissed-prompts';
 import { PoolStatusNotice } from '../../components/restore/PoolStatusNotice';
 import { useAccounts } from '../../hooks/useAccounts';
+import { useAddAccountAction } from '../../hooks/useAddAccountAction';
 import { useCatalogQuery } from '../../hooks/useCatalogQuery';
 import { useEngine } from '../../hooks/useEngine';
 import { usePoolRefresh } from '../../hooks/usePoolRefresh';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { isAccountUsable } from '../../services/accounts/account';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
@@ -39,7 +39,7 @@ export function RestoreScreen() {
 /** The pool is not known to be empty until an account's index has been read. */
 function NoFilesState() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const addAccountAction = useAddAccountAction();
   const accounts = useAccounts();
   const status = useStore(useEngine().poolIndex.store, (state) => state.status);
   const [refreshPool] = usePoolRefresh();
@@ -49,7 +49,7 @@ function NoFilesState() {
         icon={CloudDownload}
         title={t('restore.emptyTitle')}
         message={t('restore.emptyMessage')}
-        action={{ label: t('common.addAccount'), onPress: () => navigation.navigate('AddAccount') }}
+        action={addAccountAction}
       />
     );
   }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatFolderStats } from '../../components/files/folder-text';
 import type { FolderStats } from '../../services/catalog/folder-contents';
 import { Card } from '../../ui/Card';
 import { CheckIndicator } from '../../ui/Checkbox';
-import { Text } from '../../ui/Text';
+import { RowText } from '../../ui/RowText';
 import { radii, spacing } from '../../ui/tokens';
 
 interface SourceRowProps {
@@ -19,14 +19,7 @@ export function SourceRow({ icon, label, stats, isChecked, onPress }: SourceRowP
   return (
     <Card role="checkbox" aria-checked={isChecked} onPress={onPress} style={styles.row}>
       {icon}
-      <View style={styles.text}>
-        <Text variant="row" numberOfLines={2}>
-          {label}
-        </Text>
-        <Text variant="detail" color="secondary">
-          {formatFolderStats(stats)}
-        </Text>
-      </View>
+      <RowText title={label} hint={formatFolderStats(stats)} numberOfLines={2} />
       <CheckIndicator isChecked={isChecked} />
     </Card>
   );
@@ -43,5 +36,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.row,
   },
-  text: { flex: 1, gap: 2 },
 });

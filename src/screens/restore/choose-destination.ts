@@ -6,7 +6,7 @@ import type { Engine } from '../../services/engine';
 import { listLibraryFiles, type RestoreDestination } from '../../services/restore/plan-restore';
 import { showChoiceDialog } from '../../ui/dialogs';
 
-function askDestinationKind(mediaCount: number) {
+function promptForDestinationKind(mediaCount: number) {
   return showChoiceDialog({
     icon: CloudDownload,
     title: t('restore.destination.title'),
@@ -24,7 +24,7 @@ export async function chooseDestination(
   items: Item[],
 ): Promise<RestoreDestination | null> {
   const mediaCount = listLibraryFiles(catalog, items).length;
-  const kind = mediaCount > 0 ? await askDestinationKind(mediaCount) : 'directory';
+  const kind = mediaCount > 0 ? await promptForDestinationKind(mediaCount) : 'directory';
   if (kind === null) return null;
   if (kind === 'directory') {
     const directory = await ports.pickers.pickDirectory();

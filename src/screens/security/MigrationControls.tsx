@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { offerMigration } from '../../components/security/offer-migration';
+import { offerEncryptionMigration } from '../../components/security/offer-migration';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useEngine } from '../../hooks/useEngine';
 import { translateErrorInfo } from '../../i18n/errors';
@@ -14,7 +14,7 @@ export function MigrationControls() {
   const migration = engine.encryptionMigration;
   const isRunning = useStore(migration.store, (state) => state.isRunning);
   const [failure] = useStore(migration.store, (state) => state.failures);
-  const [confirmMigration] = useAsyncAction(() => offerMigration(engine));
+  const [confirmMigration] = useAsyncAction(() => offerEncryptionMigration(engine));
   const [retryMigration] = useAsyncAction(() => migration.startMigration());
   const [cancelMigration, isCancelling] = useAsyncAction(() => migration.cancelMigration());
 

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { WAIT_REASON_KEYS } from '../../components/transfers/useTransferStatus';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useEngine } from '../../hooks/useEngine';
-import { useQueueValue } from '../../hooks/useTransfer';
+import { useQueueValue } from '../../hooks/useQueueValue';
 import { getProgress, SMALL_FILE_BYTES } from '../../services/transfers/transfer';
 import { Hint } from '../../ui/Hint';
 import { Notice } from '../../ui/Notice';

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { Engine } from '../../services/engine';
-import { offerMigration } from '../../components/security/offer-migration';
+import { offerEncryptionMigration } from '../../components/security/offer-migration';
 import { showPromptDialog } from '../../ui/dialogs';
 
 interface PasswordPrompt {
@@ -34,7 +34,7 @@ export async function promptToEnableEncryption(engine: Engine): Promise<void> {
     confirmLabel: t('encryption.turnOn'),
     onSubmit: (password) => engine.keyring.setEnabled(true, password),
   });
-  if (isAccepted) await offerMigration(engine);
+  if (isAccepted) await offerEncryptionMigration(engine);
 }
 
 export async function promptToDisableEncryption({ keyring }: Engine): Promise<void> {

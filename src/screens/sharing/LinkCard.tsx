@@ -7,22 +7,22 @@ import { FileName } from '../../components/files/FileName';
 import { FileThumbnail } from '../../components/media/FileThumbnail';
 import { LinkFacts } from '../../components/sharing/LinkFacts';
 import { useLinkActions } from '../../components/sharing/useLinkActions';
-import { useSharingStyles } from '../../components/sharing/useSharingStyles';
 import { useAccount } from '../../hooks/useAccounts';
 import { useEngine } from '../../hooks/useEngine';
 import { useFile } from '../../hooks/useFile';
 import { formatDate } from '../../i18n/format';
 import type { ShareLink } from '../../services/sharing/share-link';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { Hint } from '../../ui/Hint';
 import { IconTile } from '../../ui/IconTile';
 import { Notice } from '../../ui/Notice';
+import { layoutStyles } from '../../ui/layout-styles';
 import { spacing } from '../../ui/tokens';
 
 export function LinkCard({ link }: { link: ShareLink }) {
   const { t } = useTranslation();
-  const { buttonRow, button } = useSharingStyles();
   const file = useFile(link.fileId);
   const name = file?.name ?? t('links.deletedFile');
   const { hasUrl, copyLink, revokeLink, isRevocationRunning } = useLinkActions(link, name);
@@ -30,7 +30,7 @@ export function LinkCard({ link }: { link: ShareLink }) {
     <Card style={styles.card}>
       <View style={styles.header}>
         {file ? <FileThumbnail file={file} /> : <IconTile icon={File} tone="neutral" />}
-        <View style={styles.title}>
+        <View style={layoutStyles.rowText}>
           <FileName name={name} />
           <Hint text={t('links.createdOn', { date: formatDate(link.createdAt) })} />
         </View>
@@ -42,7 +42,7 @@ export function LinkCard({ link }: { link: ShareLink }) {
           <View style={styles.facts}>
             <LinkFacts link={link} />
           </View>
-          <View style={buttonRow}>
+          <ButtonRow>
             {hasUrl && (
               <Button
                 variant="secondary"
@@ -52,7 +52,6 @@ export function LinkCard({ link }: { link: ShareLink }) {
                 accessibilityLabel={t('links.copyFor', { name })}
                 disabled={link.isRevoking}
                 onPress={copyLink}
-                style={button}
               />
             )}
             <Button
@@ -63,9 +62,8 @@ export function LinkCard({ link }: { link: ShareLink }) {
               accessibilityLabel={t('links.revokeFor', { name })}
               isPending={link.isRevoking}
               onPress={revokeLink}
-              style={button}
             />
-          </View>
+          </ButtonRow>
         </>
       )}
     </Card>
@@ -92,6 +90,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1, gap: 2 },
   facts: { gap: 6 },
 });

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { formatFolderPath } from '../../components/files/folder-text';
 import { FolderPicker } from '../../components/files/FolderPicker';
 import { showNewFolderDialog } from '../../components/files/item-dialogs';
-import { useSharingStyles } from '../../components/sharing/useSharingStyles';
 import { useEngine } from '../../hooks/useEngine';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Hint } from '../../ui/Hint';
 import { IconTile } from '../../ui/IconTile';
 import { layoutStyles } from '../../ui/layout-styles';
@@ -28,7 +28,6 @@ export function ShareDestination({ folderId, onChangeFolder, onUpload }: ShareDe
   const { t } = useTranslation();
   const { catalog } = useEngine();
   const styles = useStyles();
-  const { buttonRow, button } = useSharingStyles();
 
   function showFolderPicker() {
     showSheet((onClose) => (
@@ -61,16 +60,15 @@ export function ShareDestination({ folderId, onChangeFolder, onUpload }: ShareDe
           {t('shareIn.changeFolder')}
         </Text>
       </Touchable>
-      <View style={buttonRow}>
+      <ButtonRow>
         <Button
           variant="secondary"
           icon={FolderPlus}
           label={t('common.newFolder')}
           onPress={createSubfolder}
-          style={button}
         />
-        <Button icon={Upload} label={t('common.upload')} onPress={onUpload} style={button} />
-      </View>
+        <Button icon={Upload} label={t('common.upload')} onPress={onUpload} />
+      </ButtonRow>
     </>
   );
 }

@@ -7,6 +7,7 @@ import { formatBytes } from '../../i18n/format';
 import type { PickedFile } from '../../ports/sharing';
 import { Hint } from '../../ui/Hint';
 import { IconTile } from '../../ui/IconTile';
+import { layoutStyles } from '../../ui/layout-styles';
 import { spacing } from '../../ui/tokens';
 import { useTheme } from '../../ui/useTheme';
 
@@ -31,7 +32,7 @@ function SharedFileRow({ file }: { file: PickedFile }) {
   return (
     <View style={styles.row}>
       <IconTile icon={icon} tone={tint} />
-      <View style={styles.text}>
+      <View style={layoutStyles.rowText}>
         <FileName name={file.name} />
         <Hint text={formatBytes(file.sizeBytes)} />
       </View>
@@ -41,5 +42,4 @@ function SharedFileRow({ file }: { file: PickedFile }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 2 },
-  text: { flex: 1, gap: 2 },
 });

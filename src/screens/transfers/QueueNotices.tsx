@@ -7,7 +7,7 @@ import { PoolStatusNotice } from '../../components/restore/PoolStatusNotice';
 import { isUnderReplicatedUpload } from '../../components/transfers/useTransferStatus';
 import { useEngine } from '../../hooks/useEngine';
 import { useNetwork } from '../../hooks/useNetwork';
-import { useQueueValue } from '../../hooks/useTransfer';
+import { useQueueValue } from '../../hooks/useQueueValue';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Notice } from '../../ui/Notice';
 import { useQueueState } from './useQueueState';

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { formatDuration, formatPercent } from '../../i18n/format';
 import { getProgress } from '../../services/transfers/transfer';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
@@ -55,7 +56,7 @@ export function QueueSummary() {
           <BoostRow />
         </View>
       </Card>
-      <View style={styles.buttons}>
+      <ButtonRow>
         {queue.pendingCount > 0 && (
           <Button
             size="small"
@@ -63,7 +64,6 @@ export function QueueSummary() {
             icon={queue.isPaused ? Play : Pause}
             label={queue.isPaused ? t('transfers.resumeAll') : t('transfers.pauseAll')}
             onPress={queue.togglePause}
-            style={styles.button}
           />
         )}
         <Button
@@ -72,9 +72,8 @@ export function QueueSummary() {
           icon={X}
           label={t('transfers.cancelAll')}
           onPress={queue.cancelUnfinished}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }
@@ -90,6 +89,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: spacing.md,
   },
   boost: { borderTopWidth: 1, borderTopColor: colors.line },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 }));

@@ -6,7 +6,7 @@ import { useAccounts } from '../../hooks/useAccounts';
 import { useEngine } from '../../hooks/useEngine';
 import { isolateText } from '../../i18n/bidi';
 import { formatSpeed } from '../../i18n/format';
-import { LegendItem } from '../../ui/StackedBar';
+import { LegendItem } from '../../ui/Legend';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { createThemedStyles } from '../../ui/useTheme';

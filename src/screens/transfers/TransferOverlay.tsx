@@ -4,20 +4,13 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
-import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
-import { TransferRow } from '../../components/transfers/TransferRow';
-import { useEngine } from '../../hooks/useEngine';
+import { StyleSheet, View } from 'react-native';
 import { formatDuration, formatPercent, joinDetails } from '../../i18n/format';
 import type { AppRoute } from '../../navigation/routes';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useCurrentRoute } from '../../navigation/useCurrentRoute';
-import { MAX_PARALLEL_PARTS } from '../../services/settings/pool-settings';
 import { getProgress } from '../../services/transfers/transfer';
-import { Button } from '../../ui/Button';
 import { FloatingOverlay } from '../../ui/FloatingOverlay';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -27,14 +20,14 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useIsNarrow } from '../../ui/useIsNarrow';
-import { createThemedStyles, useTheme } from '../../ui/useTheme';
+import { useTheme } from '../../ui/useTheme';
+import { BoostOffer } from './BoostOffer';
+import { OverlayDetails } from './OverlayDetails';
 import { describeQueue } from './describe-queue';
 import { useMobileDataPrompt } from './useMobileDataPrompt';
 import { useOverlayState, type OverlayState } from './useOverlayState';
-import { useQueueState, type QueueState } from './useQueueState';
-import { useTransferGroups } from './useTransferGroups';
+import { useQueueState } from './useQueueState';
 
-const ROWS_PER_GROUP = 6;
 /** These screens show transfers themselves, or need their whole height. */
 const ROUTES_WITHOUT_OVERLAY: AppRoute['name'][] = [
   'Transfers',
@@ -54,7 +47,6 @@ export function TransferOverlay() {
 function OverlayCard({ overlay }: { overlay: OverlayState }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const styles = useStyles();
   const isNarrow = useIsNarrow();
   const queue = useQueueState();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -137,67 +129,7 @@ function OverlayCard({ overlay }: { overlay: OverlayState }) {
   );
 }
 
-function BoostOffer({ onDecline }: { onDecline: () => void }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { settings } = useEngine();
-  if (useStore(settings.store, (state) => state.boost)) return null;
-  return (
-    <ScrollView aria-live="polite" contentContainerStyle={styles.offer}>
-      <Text variant="detail">{t('transfers.boost.offer', { count: MAX_PARALLEL_PARTS })}</Text>
-      <View style={styles.offerButtons}>
-        <Button
-          size="small"
-          variant="ghost"
-          label={t('common.notNow')}
-          onPress={onDecline}
-          style={styles.offerButton}
-        />
-        <Button
-          size="small"
-          icon={Zap}
-          label={t('transfers.boost.accept')}
-          onPress={() => settings.update({ boost: true })}
-          style={styles.offerButton}
-        />
-      </View>
-    </ScrollView>
-  );
-}
-
-function OverlayDetails({ queue }: { queue: QueueState }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const navigation = useAppNavigation();
-  const transferIds = useTransferGroups(ROWS_PER_GROUP).flatMap((group) => group.ids);
-  return (
-    <>
-      <ScrollView tabIndex={0} style={styles.list} contentContainerStyle={styles.listContent}>
-        {transferIds.map((transferId) => (
-          <TransferRow key={transferId} transferId={transferId} />
-        ))}
-      </ScrollView>
-      <View style={styles.links}>
-        {queue.canUseMobileData && (
-          <Button
-            variant="ghost"
-            size="small"
-            label={t('transfers.mobileData.confirm')}
-            onPress={queue.requestMobileData}
-          />
-        )}
-        <Button
-          variant="ghost"
-          size="small"
-          label={t('transfers.overlay.openTransfers')}
-          onPress={() => navigation.navigate('Transfers')}
-        />
-      </View>
-    </>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.xs },
   summary: {
     flex: 1,
@@ -210,16 +142,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingEnd: spacing.md,
   },
   narrowSummary: { gap: spacing.sm, paddingStart: spacing.md, paddingEnd: 0 },
-  offer: {
-    gap: 10,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
-  offerButtons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
-  offerButton: { flexGrow: 1, maxWidth: '100%' },
-  list: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.line },
-  listContent: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
-}));
+});

@@ -8,18 +8,18 @@ import { needsMobileDataConsent } from '../../services/transfers/batch-prompts';
 export function useMobileDataPrompt(): void {
   const engine = useEngine();
   const [showPrompt] = useAsyncAction(() => confirmMobileData(engine));
-  const handleWaitingTransfers = useEffectEvent(() => void showPrompt());
+  const showMobileDataPrompt = useEffectEvent(() => void showPrompt());
 
   useEffect(() => {
     const { transfers, ports } = engine;
     const subscriptions = [
       transfers.enqueuedBatches.subscribe(([firstId = '']) => {
         if (needsMobileDataConsent(transfers, transfers.list.getTransfer(firstId)))
-          handleWaitingTransfers();
+          showMobileDataPrompt();
       }),
       ports.device.subscribe(({ network, isForeground }, previous) => {
         if (isForeground && network === 'cellular' && previous.network === 'wifi')
-          handleWaitingTransfers();
+          showMobileDataPrompt();
       }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -4,8 +4,8 @@ import {
   confirmMobileData,
 } from '../../components/transfers/transfer-dialogs';
 import { useEngine } from '../../hooks/useEngine';
+import { useQueueValue } from '../../hooks/useQueueValue';
 import { useShowError } from '../../hooks/useShowError';
-import { useQueueValue } from '../../hooks/useTransfer';
 import { needsMobileDataConsent } from '../../services/transfers/batch-prompts';
 import { countPending, countUnfinished } from '../../services/transfers/queue-counts';
 

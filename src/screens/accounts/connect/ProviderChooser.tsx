@@ -1,21 +1,18 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getProviderName } from '../../../components/accounts/provider-names';
 import { ProviderIcon } from '../../../components/accounts/ProviderIcon';
 import { useEngine } from '../../../hooks/useEngine';
 import type { ProviderType } from '../../../ports/providers';
 import { Header } from '../../../ui/Header';
-import { Hint } from '../../../ui/Hint';
-import { Icon } from '../../../ui/Icon';
+import { DisclosureIcon } from '../../../ui/Icon';
 import { Notice } from '../../../ui/Notice';
+import { RowText } from '../../../ui/RowText';
 import { Screen } from '../../../ui/Screen';
 import { SettingsGroup } from '../../../ui/SettingsGroup';
-import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
-import { useTheme } from '../../../ui/useTheme';
 
 const HINT_KEYS = {
   googleDrive: 'connect.hints.googleDrive',
@@ -28,7 +25,6 @@ const HINT_KEYS = {
 
 export function ProviderChooser({ onChoose }: { onChoose: (type: ProviderType) => void }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { providers } = useEngine().ports;
   const groups = [
     {
@@ -48,11 +44,8 @@ export function ProviderChooser({ onChoose }: { onChoose: (type: ProviderType) =
           {descriptors.map(({ type }) => (
             <Touchable key={type} onPress={() => onChoose(type)} style={styles.row}>
               <ProviderIcon type={type} size={48} />
-              <View style={styles.text}>
-                <Text variant="row">{getProviderName(type)}</Text>
-                <Hint text={t(HINT_KEYS[type])} />
-              </View>
-              <Icon icon={ChevronRight} size={18} color={colors.outline} />
+              <RowText title={getProviderName(type)} hint={t(HINT_KEYS[type])} />
+              <DisclosureIcon />
             </Touchable>
           ))}
         </SettingsGroup>
@@ -64,5 +57,4 @@ export function ProviderChooser({ onChoose }: { onChoose: (type: ProviderType) =
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: spacing.lg },
-  text: { flex: 1, gap: 2 },
 });
