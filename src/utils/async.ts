@@ -25,6 +25,20 @@ export function onAbort(signal: AbortSignal | undefined, listener: () => void): 
   return () => listeners.delete(listener);
 }
 
+/** Runs `task` with its own controller, which also aborts when `parentSignal` does. */
+export async function withChildController<T>(
+  parentSignal: AbortSignal | undefined,
+  task: (controller: AbortController) => Promise<T>,
+): Promise<T> {
+  const controller = new AbortController();
+  const unsubscribe = onAbort(parentSignal, () => controller.abort());
+  try {
+    return await task(controller);
+  } finally {
+    unsubscribe();
+  }
+}
+
 export function waitForAbort(signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => onAbort(signal, resolve));
 }
@@ -71,17 +85,13 @@ export async function runTaskGroup(
   parentSignal: AbortSignal | undefined,
   tasks: ((signal: AbortSignal) => Promise<unknown>)[],
 ): Promise<void> {
-  const controller = new AbortController();
-  const unsubscribe = onAbort(parentSignal, () => controller.abort());
   const errors: unknown[] = [];
-  await Promise.all(
-    tasks.map((task) =>
-      task(controller.signal).catch((error: unknown) => {
-        errors.push(error);
-        controller.abort();
-      }),
-    ),
-  );
-  unsubscribe();
+  await withChildController(parentSignal, (controller) => {
+    const handleError = (error: unknown) => {
+      errors.push(error);
+      controller.abort();
+    };
+    return Promise.all(tasks.map((task) => task(controller.signal).catch(handleError)));
+  });
   if (errors.length > 0) throw errors[0];
 }

@@ -1,5 +1,5 @@
 import { StorageError, type ByteRange } from '../../../src/ports/storage';
-import { onAbort, throwIfAborted } from '../../../src/utils/async';
+import { throwIfAborted, withChildController } from '../../../src/utils/async';
 import { KIB, MIB } from '../../../src/utils/bytes';
 import type { Fetch, HttpRequest, HttpResponse } from './http';
 import { redactUrls } from './http-errors';
@@ -13,12 +13,19 @@ const MIN_BYTES_PER_SECOND = 8 * KIB;
 const CERTIFICATE_ERROR_PATTERN = /certifica|CertPath/i;
 
 /** Sends one request, follows no redirect, and reads the whole response. */
-export async function fetchWithTimeout(fetch: Fetch, request: HttpRequest): Promise<HttpResponse> {
-  const { method, url, headers, body, range, signal } = request;
+export function fetchWithTimeout(fetch: Fetch, request: HttpRequest): Promise<HttpResponse> {
+  return withChildController(request.signal, (controller) =>
+    fetchResponse(fetch, request, controller),
+  );
+}
+
+async function fetchResponse(
+  fetch: Fetch,
+  { method, url, headers, body, range, signal }: HttpRequest,
+  controller: AbortController,
+): Promise<HttpResponse> {
   throwIfAborted(signal);
-  const controller = new AbortController();
   const abortRequest = () => controller.abort();
-  const unsubscribe = onAbort(signal, abortRequest);
   // `fetch` reports no upload progress, so the wait for the headers scales with the body.
   const uploadMs = ((body?.length ?? 0) / MIN_BYTES_PER_SECOND) * 1000;
   const headersTimer = setTimeout(abortRequest, BASE_TIMEOUT_MS + uploadMs);
@@ -48,7 +55,6 @@ export async function fetchWithTimeout(fetch: Fetch, request: HttpRequest): Prom
     });
   } finally {
     clearTimeout(headersTimer);
-    unsubscribe();
   }
 }
 

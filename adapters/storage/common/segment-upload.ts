@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { PutRequest, RemoteObject } from '../../../src/ports/storage';
-import { onAbort, throwIfAborted } from '../../../src/utils/async';
+import { throwIfAborted } from '../../../src/utils/async';
+import { runPipeline } from '../../../src/utils/pipeline';
 import { StartPacer } from '../../../src/utils/start-pacer';
 import { parseCheckpoint } from './checkpoint';
 import { createNotStoredError } from './http-errors';
@@ -84,38 +85,21 @@ export class SegmentUpload {
   }
 
   /** `objectCheckpoint` is the store's checkpoint within the first remaining segment. */
-  private async storeRemainingSegments(objectCheckpoint: string | null): Promise<void> {
-    const controller = new AbortController();
-    const { signal } = controller;
-    const unsubscribe = onAbort(this.request.signal, () => controller.abort());
+  private storeRemainingSegments(objectCheckpoint: string | null): Promise<void> {
     const firstIndex = this.objectIds.length;
-    const puts: Promise<string>[] = [];
-    try {
-      for (let index = firstIndex; index < this.objectPaths.length; index++) {
-        if (puts.length === this.concurrency) await this.checkpointOldestPut(puts);
-        throwIfAborted(signal);
-        const checkpoint = index === firstIndex ? objectCheckpoint : null;
-        const put = this.pacer.runTask(this.concurrency, signal, () =>
-          this.putSegment(index, checkpoint, signal),
-        );
-        // The rejection is rethrown when the segment's turn comes.
-        put.catch(() => {});
-        puts.push(put);
-      }
-      while (puts.length > 0) await this.checkpointOldestPut(puts);
-    } catch (error) {
-      controller.abort();
-      await Promise.allSettled(puts);
-      throw error;
-    } finally {
-      unsubscribe();
-    }
+    return runPipeline([...this.objectPaths.keys()].slice(firstIndex), {
+      windowSize: this.concurrency,
+      signal: this.request.signal,
+      processItem: (index, signal) =>
+        this.pacer.runTask(this.concurrency, signal, () =>
+          this.putSegment(index, index === firstIndex ? objectCheckpoint : null, signal),
+        ),
+      onResult: (objectId) => this.recordSegment(objectId),
+    });
   }
 
-  private async checkpointOldestPut(puts: Promise<string>[]): Promise<void> {
-    const put = puts.shift();
-    if (!put) return;
-    this.objectIds.push(await put);
+  private async recordSegment(objectId: string): Promise<void> {
+    this.objectIds.push(objectId);
     const { segmentBytes, totalBytes } = this.layout;
     await this.reportCheckpoint(null, Math.min(this.objectIds.length * segmentBytes, totalBytes));
   }

@@ -1,6 +1,6 @@
 import type { ConnectionKind, mtp, tl } from '@mtcute/core';
 import { StorageError } from '../../../src/ports/storage';
-import { onAbort, raceWithAbort, throwIfAborted } from '../../../src/utils/async';
+import { raceWithAbort, throwIfAborted, withChildController } from '../../../src/utils/async';
 import type { CredentialStore } from './credential-store';
 import { isTelegramError, TelegramError } from './errors';
 import type { ConnectRpcClient, RpcClient, RpcOptions, RpcResult } from './rpc-client';
@@ -35,11 +35,15 @@ export class TelegramApi {
     request: Request,
     options: RpcOptions = {},
   ): Promise<RpcResult<Request>> {
+    const sendToDataCenter = (dcId: RpcOptions['dcId']) =>
+      withChildController(options.abortSignal, (controller) =>
+        this.sendRequest(request, { ...options, dcId }, controller),
+      );
     try {
-      return await this.sendRequest(request, options);
+      return await sendToDataCenter(options.dcId);
     } catch (error) {
       if (!isTelegramError(error, 'FILE_MIGRATE_X')) throw error;
-      return this.sendRequest(request, { ...options, dcId: error.value });
+      return sendToDataCenter(error.value);
     }
   }
 
@@ -70,10 +74,9 @@ export class TelegramApi {
   private async sendRequest<Request extends tl.RpcMethod>(
     request: Request,
     { abortSignal, kind = 'main', dcId }: RpcOptions,
+    controller: AbortController,
   ): Promise<RpcResult<Request>> {
     throwIfAborted(abortSignal);
-    const controller = new AbortController();
-    const unsubscribe = onAbort(abortSignal, () => controller.abort());
     const options = { kind, dcId, abortSignal: controller.signal };
     this.activeRequests.add(options);
     this.resetIdleTimer();
@@ -91,7 +94,6 @@ export class TelegramApi {
       throw new StorageError('unreachable', `No response from Telegram (${cause}).`);
     } finally {
       clearTimeout(timer);
-      unsubscribe();
       this.activeRequests.delete(options);
       this.resetIdleTimer();
     }

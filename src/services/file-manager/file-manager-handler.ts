@@ -1,5 +1,5 @@
 import type { FileManagerEntry, FileManagerHandler } from '../../ports/file-manager';
-import { onAbort } from '../../utils/async';
+import { withChildController } from '../../utils/async';
 import { forEachBatch } from '../../utils/batches';
 import { ROOT_FOLDER_ID, type FileItem, type Folder } from '../catalog/model';
 import { EngineError } from '../common/errors';
@@ -40,9 +40,7 @@ export function createFileManagerHandler(
     return folder;
   }
 
-  async function fetchUnlessWaiting(fileId: string, signal: AbortSignal): Promise<string> {
-    const controller = new AbortController();
-    const unsubscribe = onAbort(signal, () => controller.abort());
+  async function fetchUnlessWaiting(fileId: string, controller: AbortController): Promise<string> {
     let download: Transfer | undefined;
     const timer = setInterval(() => {
       if (download && transfers.getWaitReason(download)) controller.abort();
@@ -54,7 +52,6 @@ export function createFileManagerHandler(
       });
     } finally {
       clearInterval(timer);
-      unsubscribe();
     }
   }
 
@@ -76,7 +73,9 @@ export function createFileManagerHandler(
       const { id } = getExposedFile(fileId);
       // A background run that expired leaves the queue suspended until a screen opens.
       transfers.setSuspended(false);
-      const uri = await fetchUnlessWaiting(id, signal);
+      const uri = await withChildController(signal, (controller) =>
+        fetchUnlessWaiting(id, controller),
+      );
       // The file may have been hidden during the download.
       getExposedFile(id);
       return uri;

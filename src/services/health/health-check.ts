@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { onAbort, raceWithAbort } from '../../utils/async';
+import { raceWithAbort, withChildController } from '../../utils/async';
 import { createThrottle } from '../../utils/throttle';
 import { createPersistedStore } from '../common/persisted-store';
 import type { Core, Service } from '../core';
@@ -46,7 +46,8 @@ export class HealthCheck implements Service {
   readonly store = createStore<{ progress: CheckProgress | null }>(() => ({ progress: null }));
   readonly history;
 
-  private run: { controller: AbortController; report: Promise<CheckReport> } | null = null;
+  private pendingReport: Promise<CheckReport> | null = null;
+  private controller: AbortController | undefined;
   private needsWifi = false;
 
   constructor(
@@ -67,28 +68,26 @@ export class HealthCheck implements Service {
 
   /** Joins the running check, if there is one. A stopped check also resolves to its report. */
   runCheck(options: CheckOptions): Promise<CheckReport> {
-    if (this.run) return this.run.report;
-    const controller = new AbortController();
-    const subscriptions = [
-      onAbort(options.signal, () => controller.abort()),
-      this.core.ports.device.subscribe(() => {
+    this.pendingReport ??= withChildController(options.signal, (controller) => {
+      this.controller = controller;
+      this.needsWifi = options.depth === 'deep' && !options.allowsCellular;
+      const abortIfBlocked = () => {
         if (!this.isNetworkAllowed()) controller.abort();
-      }),
-    ];
-    this.needsWifi = options.depth === 'deep' && !options.allowsCellular;
-    if (!this.isNetworkAllowed()) controller.abort();
-    const report = this.checkAndRepair(options, controller.signal).finally(() => {
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      this.run = null;
-      this.store.setState({ progress: null });
+      };
+      const unsubscribe = this.core.ports.device.subscribe(abortIfBlocked);
+      abortIfBlocked();
+      return this.checkAndRepair(options, controller.signal).finally(() => {
+        unsubscribe();
+        this.pendingReport = null;
+        this.store.setState({ progress: null });
+      });
     });
-    this.run = { controller, report };
-    return report;
+    return this.pendingReport;
   }
 
   async stopCheck(): Promise<void> {
-    this.run?.controller.abort();
-    await this.run?.report;
+    this.controller?.abort();
+    await this.pendingReport;
   }
 
   private isNetworkAllowed(): boolean {

@@ -1,4 +1,4 @@
-import { onAbort, raceWithAbort, throwIfAborted } from '../../utils/async';
+import { raceWithAbort, throwIfAborted, withChildController } from '../../utils/async';
 import { MIB } from '../../utils/bytes';
 import { Emitter } from '../../utils/emitter';
 import { getOrCreate } from '../../utils/maps';
@@ -25,6 +25,8 @@ export interface Part {
   origin: TransferOrigin;
 }
 
+type PartTask<T> = (partSignal: AbortSignal) => Promise<T>;
+
 export function getLane({ origin, fileBytes }: Pick<Part, 'origin' | 'fileBytes'>): Lane {
   if (origin === 'preview') return 'preview';
   return fileBytes <= SMALL_FILE_BYTES ? 'small' : 'large';
@@ -49,40 +51,14 @@ export class PartScheduler {
    * Runs `task` once the part has a slot. If the slot is needed for another part, the task's signal
    * aborts, and the task is called again when it gets one back. So it must resume where it stopped.
    */
-  async runPart<T>(
-    part: Part,
-    signal: AbortSignal | undefined,
-    task: (partSignal: AbortSignal) => Promise<T>,
-  ): Promise<T> {
-    const queue = this.getQueue(part.accountId, getLane(part));
+  async runPart<T>(part: Part, signal: AbortSignal | undefined, task: PartTask<T>): Promise<T> {
     const sequenceNumber = this.nextSequenceNumber++;
     for (;;) {
       throwIfAborted(signal);
-      const controller = new AbortController();
-      const unsubscribe = onAbort(signal, () => controller.abort());
-      let start = () => {};
-      const slot = new Promise<void>((resolve) => (start = resolve));
-      const request: SlotRequest = {
-        bufferBytes: Math.min(part.storedBytes, MAX_PART_BUFFER_BYTES),
-        priority: TRANSFER_ORIGINS.indexOf(part.origin),
-        sequenceNumber,
-        start,
-        preempt: () => controller.abort(),
-      };
-      queue.addRequest(request);
-      this.allocateSlots();
-      try {
-        await raceWithAbort(slot, signal);
-        throwIfAborted(controller.signal);
-        return await this.runTask(queue, part, controller.signal, task);
-      } catch (error) {
-        if (!controller.signal.aborted) throw error;
-      } finally {
-        unsubscribe();
-        queue.removeRequest(request);
-        this.allocateSlots();
-        if (queue.partCount === 0) this.emptiedQueues.emit();
-      }
+      const completion = await withChildController(signal, (controller) =>
+        this.runInSlot(part, sequenceNumber, controller, task),
+      );
+      if (completion) return completion.result;
     }
   }
 
@@ -97,11 +73,45 @@ export class PartScheduler {
     return lane === 'small' ? queue.waiting.length > 0 : queue.partCount > 0;
   }
 
+  /** Resolves to null if `controller` aborts before `task` completes. */
+  private async runInSlot<T>(
+    part: Part,
+    sequenceNumber: number,
+    controller: AbortController,
+    task: PartTask<T>,
+  ): Promise<{ result: T } | null> {
+    const { signal } = controller;
+    const queue = this.getQueue(part.accountId, getLane(part));
+    let start = () => {};
+    const slot = new Promise<void>((resolve) => (start = resolve));
+    const request: SlotRequest = {
+      bufferBytes: Math.min(part.storedBytes, MAX_PART_BUFFER_BYTES),
+      priority: TRANSFER_ORIGINS.indexOf(part.origin),
+      sequenceNumber,
+      start,
+      preempt: () => controller.abort(),
+    };
+    queue.addRequest(request);
+    this.allocateSlots();
+    try {
+      await raceWithAbort(slot, signal);
+      throwIfAborted(signal);
+      return { result: await this.runTask(queue, part, signal, task) };
+    } catch (error) {
+      if (!signal.aborted) throw error;
+      return null;
+    } finally {
+      queue.removeRequest(request);
+      this.allocateSlots();
+      if (queue.partCount === 0) this.emptiedQueues.emit();
+    }
+  }
+
   private runTask<T>(
     queue: PartQueue,
     { storedBytes }: Part,
     signal: AbortSignal,
-    task: (partSignal: AbortSignal) => Promise<T>,
+    task: PartTask<T>,
   ): Promise<T> {
     if (queue.lane !== 'small' || storedBytes < MIN_PACED_BYTES) return task(signal);
     return queue.pacer.runTask(SMALL_BYTES_PER_ACCOUNT / storedBytes, signal, () => task(signal));

@@ -1,6 +1,6 @@
 import { isStorageError, type ByteRange } from '../../../ports/storage';
-import { onAbort } from '../../../utils/async';
 import { MIB, splitRange } from '../../../utils/bytes';
+import { runPipeline } from '../../../utils/pipeline';
 import { isAccountUsable } from '../../accounts/account';
 import type { Chunk, ChunkRef, Replica } from '../../catalog/model';
 import { EngineError, isEngineError } from '../../common/errors';
@@ -37,30 +37,18 @@ export async function readReplicaRange(
 }
 
 /** Passes the pieces of `range` to `onPiece` in order, while the following ones download. */
-export async function streamReplica(
+export function streamReplica(
   context: TransferContext,
   { replica, range, signal }: { replica: Replica; range: ByteRange; signal?: AbortSignal },
   onPiece: (bytes: Uint8Array) => unknown,
 ): Promise<void> {
-  const controller = new AbortController();
-  const unsubscribe = onAbort(signal, () => controller.abort());
-  const pieces: Promise<Uint8Array>[] = [];
-  try {
-    for (const pieceRange of splitRange(range.offset, range.offset + range.length, PIECE_BYTES)) {
-      const oldestPiece = pieces.length === PIECES_IN_FLIGHT ? await pieces.shift() : undefined;
-      const piece = readReplicaRange(context, replica, pieceRange, controller.signal);
-      // The rejection is rethrown when the piece's turn comes.
-      piece.catch(() => {});
-      pieces.push(piece);
-      if (oldestPiece) await onPiece(oldestPiece);
-    }
-    for (const piece of pieces) await onPiece(await piece);
-  } catch (error) {
-    controller.abort();
-    throw error;
-  } finally {
-    unsubscribe();
-  }
+  return runPipeline(splitRange(range.offset, range.offset + range.length, PIECE_BYTES), {
+    windowSize: PIECES_IN_FLIGHT,
+    signal,
+    processItem: (pieceRange, pieceSignal) =>
+      readReplicaRange(context, replica, pieceRange, pieceSignal),
+    onResult: onPiece,
+  });
 }
 
 /** Replicas marked missing or damaged come last: they are still tried, in case the mark is stale. */
