@@ -68,6 +68,13 @@ export class Dispatcher {
     this.nextTurn.flush();
   }
 
+  /** Aborts the active uploads, which are queued again and then check their plans. */
+  restartUploads(): void {
+    for (const { transfer, controller } of this.jobs.values()) {
+      if (transfer.direction === 'up') controller.abort();
+    }
+  }
+
   unblockTransfers(): void {
     this.availabilityRevision++;
     [...this.blockedIds].forEach((id) => this.requeueTransfer(id));

@@ -78,10 +78,12 @@ export class Transfers {
   }
 
   start(): void {
-    const { ports, accounts, poolIndex, abandonedUploads } = this.context;
+    const { ports, accounts, keyring, poolIndex, abandonedUploads } = this.context;
     this.recoverAfterRestart();
     this.controls.subscribe(() => this.dispatcher.applyConditions());
     poolIndex.store.subscribe(() => this.dispatcher.unblockTransfers());
+    // An active upload would otherwise go on sending plaintext, or using a superseded key.
+    keyring.store.subscribe(() => this.dispatcher.restartUploads());
     accounts.availabilityChanges.subscribe(() => this.handleAvailabilityChange());
     ports.device.subscribe(() => {
       this.dispatcher.applyConditions();

@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { sleep } from '../../../src/utils/async';
 import { KIB, MIB } from '../../../src/utils/bytes';
 import { computeSha256, createBytes } from '../../support/bytes';
 import { testCrypto } from '../../support/test-device';
@@ -65,6 +66,22 @@ test('a paused plain upload is encrypted if a password was set meanwhile', async
 
   expect(catalog.getFile(fileId).encrypted).toBe(true);
   expect(providers[0].uploadSessions.size).toBe(0);
+});
+
+test('a running plain upload sends no further piece once a password is set', async () => {
+  const { device, providers } = await createTestPool();
+  const countPlainPieces = () =>
+    providers[0].requests.filter(
+      ({ operation, path }) => operation === 'putChunk' && path.includes('/diary-'),
+    ).length;
+  providers[0].latencyMs = 1000;
+  const { id } = await device.enqueueUpload('diary.bin', BYTES);
+  await sleep(500);
+
+  await device.engine.keyring.setUp(PASSWORD);
+  await device.engine.transfers.waitForTransfer(id);
+
+  expect(countPlainPieces()).toBe(1);
 });
 
 test('a plain overwrite of an encrypted file leaves both versions readable', async () => {
