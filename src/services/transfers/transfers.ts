@@ -79,7 +79,6 @@ export class Transfers {
 
   start(): void {
     const { ports, accounts, keyring, poolIndex, abandonedUploads } = this.context;
-    this.recoverAfterRestart();
     this.controls.subscribe(() => this.dispatcher.applyConditions());
     poolIndex.store.subscribe(() => this.dispatcher.unblockTransfers());
     // An active upload would otherwise go on sending plaintext, or using a superseded key.
@@ -94,6 +93,7 @@ export class Transfers {
       if (transfer.state !== 'failed' || isListed(transfer)) return;
       queueMicrotask(() => this.cancelTransfers([transfer.id]).catch(ports.reportCrash));
     });
+    this.recoverAfterRestart();
     this.handleAvailabilityChange();
     this.setSuspended(false);
   }

@@ -98,6 +98,22 @@ test('a file that crashes the app each time is set aside, and the rest finish', 
   ]);
 });
 
+test('a system upload that crashes the app each time has its source deleted', async () => {
+  const { device, providers } = await createTestPool([{ latencyMs: 50 }]);
+  providers[0].beforeRequest = ({ operation, path }) => {
+    if (operation === 'putChunk' && path.includes('/data/')) device.process.kill();
+  };
+  const options = { origin: 'system', ownsSource: true };
+  const { sourceUri } = await device.enqueueUpload('a.bin', createBytes(KIB), options);
+
+  for (let launchCount = 0; launchCount < 5; launchCount++) {
+    await Promise.race([device.process.killed, device.engine.transfers.waitUntilIdle()]);
+    await device.restart();
+  }
+
+  expect(await device.ports.files.statFile(sourceUri)).toBeNull();
+});
+
 test('a restart deletes the picked copies that no queued upload reads', async () => {
   const { device } = await createTestPool();
   const { files } = device.ports;
