@@ -61,15 +61,20 @@ export function createUpload(
   return { ...upload, state: 'failed', error };
 }
 
+export function findRequestedContent(
+  { catalog }: TransferContext,
+  { fileId, versionId }: DownloadRequest,
+): { sha256: string; sizeBytes: number } | undefined {
+  return versionId ? catalog.getVersion(fileId, versionId) : catalog.getFile(fileId);
+}
+
 export function createDownload(
   context: TransferContext,
   request: DownloadRequest,
   position: QueuePosition,
 ): Download {
   const file = context.catalog.getFile(request.fileId);
-  const content = request.versionId
-    ? context.catalog.getVersion(request.fileId, request.versionId)
-    : file;
+  const content = findRequestedContent(context, request);
   if (!file || !content) throw new EngineError('fileRemoved');
   return {
     ...createCommonFields(context, request, position),

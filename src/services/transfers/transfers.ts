@@ -7,7 +7,7 @@ import type { BatchedWriter } from '../common/batched-writer';
 import { EngineError } from '../common/errors';
 import { MAX_FILE_BYTES, MAX_FILE_COUNT } from '../common/limits';
 import { createPersistedStore } from '../common/persisted-store';
-import { createDownload, createUpload } from './create-transfer';
+import { createDownload, createUpload, findRequestedContent } from './create-transfer';
 import { Dispatcher } from './dispatcher';
 import { JobRunner } from './job-runner';
 import {
@@ -124,10 +124,8 @@ export class Transfers {
 
   /** Resolves to the transfer ids once the requests are durable. */
   enqueueDownloads(requests: readonly DownloadRequest[]): Promise<string[]> {
-    const { catalog } = this.context;
-    const batchBytes = requests.reduce(
-      (sum, { fileId }) => sum + (catalog.getFile(fileId)?.sizeBytes ?? 0),
-      0,
+    const batchBytes = sumSizes(
+      requests.flatMap((request) => findRequestedContent(this.context, request) ?? []),
     );
     return this.enqueueRequests(requests, (request, sequenceNumber) =>
       createDownload(this.context, request, { sequenceNumber, batchBytes }),

@@ -3,6 +3,7 @@ import { toSafeLocalName } from '../../../src/services/transfers/download/local-
 import { KIB, MIB } from '../../../src/utils/bytes';
 import { computeSha256, createBytes } from '../../support/bytes';
 import { countDataRequests, createTestPool } from '../../support/test-pool';
+import { addFile, addVersion, createVersion } from '../catalog/catalog-harness';
 
 const DIRECTORY_URI = 'file:///saved';
 
@@ -129,4 +130,19 @@ test.each([
   [`${'山'.repeat(200)}.jpg`, `${'山'.repeat(83)}.jpg`],
 ])('the local name of %j is safe', (name, expectedName) => {
   expect(toSafeLocalName(name)).toBe(expectedName);
+});
+
+test('a large old version of a small file waits for Wi-Fi', async () => {
+  const { device } = await createTestPool();
+  const { catalog, transfers } = device.engine;
+  const oldVersion = { ...createVersion(), sizeBytes: 100 * MIB };
+  const file = addFile(catalog, 'a.bin', { version: oldVersion });
+  addVersion(catalog, file);
+  device.ports.device.setState({ network: 'cellular' });
+
+  const [id] = await transfers.enqueueDownloads([
+    { fileId: file.id, versionId: oldVersion.id, destination: { kind: 'mediaLibrary' } },
+  ]);
+
+  expect(transfers.getWaitReason(device.getTransfer(id))).toBe('wifi');
 });
