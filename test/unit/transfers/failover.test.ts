@@ -77,3 +77,19 @@ test('the retry of a refused upload uses a new name', async () => {
 
   expect(await transfers.waitForTransfer(id)).toMatchObject({ state: 'done', attempts: 2 });
 });
+
+test('an upload whose stored chunk was disconnected fails if no other account has room', async () => {
+  const accountOptions = [{ quotaBytes: 6 * MIB }, { quotaBytes: 6 * MIB }];
+  const settings = { chunkMB: 5, parallelParts: 1, uploadRule: 'customOrder' };
+  const { device, providers, accountIds } = await createTestPool(accountOptions, settings);
+  const { accounts, transfers } = device.engine;
+  beforeDataPiece(providers[1], 2, () => transfers.setPausedAll(true));
+  const { id } = await device.enqueueUpload('a.bin', createBytes(10 * MIB));
+  await transfers.waitUntilIdle();
+
+  await accounts.removeAccount(accountIds[0]);
+  await transfers.setPausedAll(false);
+  await sleep(HOUR_MS);
+
+  expect(device.getTransfer(id)).toMatchObject({ state: 'failed', error: { code: 'poolFull' } });
+});

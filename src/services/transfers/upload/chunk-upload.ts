@@ -21,6 +21,15 @@ export interface UploadRun {
   onProgress(): void;
 }
 
+/** For these errors, the accounts' statuses decide whether the upload waits or the pool is full. */
+function isReflectedInStatus(error: unknown): boolean {
+  return (
+    isStorageError(error, 'full') ||
+    isStorageError(error, 'auth') ||
+    isEngineError(error, 'accountUnavailable')
+  );
+}
+
 /** Stores one chunk on its accounts. An account that fails hands its replica to the next. */
 export class ChunkUpload {
   private readonly chunk: ChunkProgress;
@@ -76,7 +85,7 @@ export class ChunkUpload {
   private assertStored(): void {
     if (this.chunk.replicas.some((replica) => this.isUsable(replica))) return;
     const specificFailure = [...this.failuresByAccountId.values()].find(
-      (error) => !isStorageError(error, 'full') && !isEngineError(error, 'accountUnavailable'),
+      (error) => !isReflectedInStatus(error),
     );
     throw specificFailure ?? this.context.placement.createNoRoomError(this.reader.storedBytes);
   }
