@@ -66,6 +66,22 @@ test('cancelling an upload that never started does not touch the file system', a
   expect(deleteEntry).not.toHaveBeenCalled();
 });
 
+test('cancelling uploads that wait for a slot sends no request for them', async () => {
+  const { device, providers, accountIds } = await createTestPool();
+  const { accounts, transfers } = device.engine;
+  providers[0].latencyMs = 10_000;
+  const uploads = await Promise.all(
+    Array.from({ length: 16 }, (_, n) => device.enqueueUpload(`${n}.bin`, createBytes(n + 1))),
+  );
+  await sleep(1000);
+
+  await transfers.cancelTransfers(uploads.map(({ id }) => id));
+  await transfers.waitUntilIdle();
+
+  const { maxConcurrentRequests } = accounts.getAccount(accountIds[0]);
+  expect(countDataRequests(providers[0], 'delete')).toBe(maxConcurrentRequests);
+});
+
 test('the queue holds while offline', async () => {
   const { device, providers } = await createTestPool();
   device.ports.device.setState({ network: 'offline' });

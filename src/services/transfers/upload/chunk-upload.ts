@@ -191,10 +191,8 @@ export class ChunkUpload {
     return pending;
   }
 
-  private async dropReplica(pending: PendingReplica): Promise<void> {
-    this.chunk.replicas = this.chunk.replicas.filter((replica) => replica !== pending);
+  private dropReplica(pending: PendingReplica): Promise<void> {
     this.run.reservation.releaseBytes(pending.accountId, this.reader.storedBytes);
-    await this.run.progress.saveChunk(this.chunk);
-    await this.context.abandonedUploads.abandonReplicas([pending]);
+    return this.run.progress.discardReplica(this.chunk, pending);
   }
 }

@@ -32,6 +32,11 @@ export interface ChunkProgress {
   replicas: PendingReplica[];
 }
 
+/** No byte is sent before its block has a digest, and an open upload session has a checkpoint. */
+function mayExistRemotely(chunk: ChunkProgress, replica: PendingReplica): boolean {
+  return chunk.blockDigests.length > 0 || replica.checkpoint !== null;
+}
+
 /** An upload's entries in the progress journal. */
 export class UploadProgress {
   constructor(
@@ -74,11 +79,25 @@ export class UploadProgress {
     await this.savePlan();
   }
 
-  /** Forgets the upload, then deletes what it sent. */
+  /** Removes the replica from the journal, then deletes what it sent. */
+  async discardReplica(chunk: ChunkProgress, replica: PendingReplica): Promise<void> {
+    chunk.replicas = chunk.replicas.filter((other) => other !== replica);
+    await this.saveChunk(chunk);
+    await this.abandonReplicas(chunk, [replica]);
+  }
+
+  /** Removes the upload from the journal, then deletes what it sent. */
   async discard(): Promise<void> {
     await this.context.progressJournal.removeEntry(this.transferId, PLAN_ENTRY);
-    await this.context.abandonedUploads.abandonReplicas(this.listReplicas());
+    await Promise.all(this.chunks.map((chunk) => this.abandonReplicas(chunk, chunk.replicas)));
     await this.context.progressJournal.removeTransfer(this.transferId);
+  }
+
+  /** Skips replicas that never started: on WebDAV and Telegram, each deletion lists a directory. */
+  private abandonReplicas(chunk: ChunkProgress, replicas: PendingReplica[]): Promise<void> {
+    return this.context.abandonedUploads.abandonReplicas(
+      replicas.filter((replica) => mayExistRemotely(chunk, replica)),
+    );
   }
 
   private saveChunks(): Promise<unknown> {
