@@ -19,7 +19,6 @@ import {
   type AccountSession,
 } from './account';
 import { ConnectionCache } from './connection-cache';
-import { runTestWrite } from './probe';
 import { RetryPolicy } from './retry-policy';
 import { computeAccountUsage } from './space';
 import { verifySignIn, type ConnectRequest } from './verify-sign-in';
@@ -257,19 +256,6 @@ export class Accounts {
   addInFlightBytes(id: string, deltaBytes: number): void {
     this.inFlightBytes.set(id, (this.inFlightBytes.get(id) ?? 0) + deltaBytes);
     this.storeUpdate.schedule();
-  }
-
-  /** The median of the providers' clocks, or null if none answers. The user cannot set these. */
-  async fetchProviderTime(): Promise<number | null> {
-    const results = await Promise.allSettled(
-      this.listUsableAccounts().map(({ id }) =>
-        this.withConnection(id, ({ storage }) => runTestWrite(storage, this.deps.ports.crypto)),
-      ),
-    );
-    const times = results
-      .flatMap((result) => (result.status === 'fulfilled' ? (result.value.modifiedAt ?? []) : []))
-      .sort((a, b) => a - b);
-    return times[Math.floor((times.length - 1) / 2)] ?? null;
   }
 
   private recordFailure(id: string, error: StorageError): void {

@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 import { isStorageError } from '../../ports/storage';
 import { sumSizes } from '../../utils/bytes';
 import { forEachConcurrently } from '../../utils/concurrency';
-import { runTestWrite } from '../accounts/probe';
+import { fetchAccountTime, fetchProviderTime } from '../accounts/provider-time';
 import { FILE_KIND } from '../catalog/record';
 import { EngineError } from '../common/errors';
 import { forEachInSlices } from '../common/time-slicer';
@@ -56,26 +56,14 @@ async function collectReferencedReplicaIds(core: Core): Promise<Set<string>> {
   return replicaIds;
 }
 
-/** The present by the account's own clock, or `providerTime` if it is too full for a test write. */
-async function fetchAccountTime(
-  { accounts, ports }: Core,
-  accountId: string,
-  providerTime: number,
-) {
-  try {
-    const probe = await accounts.withConnection(accountId, ({ storage }) =>
-      runTestWrite(storage, ports.crypto),
-    );
-    return probe.modifiedAt ?? providerTime;
-  } catch (error) {
-    if (isStorageError(error, 'full')) return providerTime;
-    throw error;
-  }
-}
-
 /** Returns the account's week-old replica objects, and the age of its newest quarantined index file. */
 async function inspectAccount(core: Core, poolId: string, accountId: string, providerTime: number) {
-  const accountTime = await fetchAccountTime(core, accountId, providerTime);
+  const reportedTime = await fetchAccountTime(core, accountId).catch((error: unknown) => {
+    // A full account refuses the test write.
+    if (isStorageError(error, 'full')) return null;
+    throw error;
+  });
+  const accountTime = reportedTime ?? providerTime;
   const latestEligibleTime = Math.min(accountTime, providerTime) - MIN_ORPHAN_AGE_MS;
   const candidates: (Orphan & { ageMs: number })[] = [];
   await forEachDataObject(core.accounts, { accountId, poolId }, (object) => {
@@ -99,7 +87,7 @@ export async function findOrphans(core: Core): Promise<OrphanSearch> {
   const isVerified = await poolIndex.verifyIndexes();
   const poolId = poolIndex.getWritablePoolId();
   if (!isVerified || poolId === null) throw new EngineError('indexesUnverified');
-  const providerTime = await accounts.fetchProviderTime();
+  const providerTime = await fetchProviderTime(core);
   if (providerTime === null) throw new EngineError('indexesUnverified');
 
   const inspections = await Promise.all(

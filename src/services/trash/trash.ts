@@ -5,6 +5,7 @@ import { forEachBatch } from '../../utils/batches';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { createThrottle } from '../../utils/throttle';
 import type { Accounts } from '../accounts/accounts';
+import { fetchProviderTime } from '../accounts/provider-time';
 import type { Catalog, CatalogChange } from '../catalog/catalog';
 import type { ItemRef } from '../catalog/model';
 import { FieldReader } from '../catalog/record';
@@ -100,10 +101,10 @@ export class Trash {
   }
 
   private async runExpiry(): Promise<void> {
-    const { accounts, catalog, poolIndex, ports } = this.deps;
+    const { catalog, poolIndex, ports } = this.deps;
     const items = listTrash(catalog);
     if (items.length === 0 || poolIndex.getWritablePoolId() === null) return;
-    const now = await accounts.fetchProviderTime();
+    const now = await fetchProviderTime(this.deps);
     if (now === null || this.isStopped) return;
     this.clockOffsetMs = now - ports.clock.getTime();
 

@@ -52,6 +52,18 @@ test('setting the clock forward shortens nothing', async () => {
   expect(device.trash.getDaysLeft(ref)).toBe(20);
 });
 
+test('a server whose clock was a year behind does not shorten the period', async () => {
+  const [server] = createProviders(1);
+  device = await createDevice(provider, server);
+  server.afterWrite = ({ operation, path }) => {
+    if (operation === 'putChunk') server.objects.get(path).modifiedAt -= 365 * DAY_MS;
+  };
+  await trashFile();
+  server.afterWrite = undefined;
+  expect(await isPurgedAfter(29.9)).toBe(false);
+  expect(await isPurgedAfter(0.2)).toBe(true);
+});
+
 test('trashing again restarts the period', async () => {
   await trashFile();
   advanceDays(29);
