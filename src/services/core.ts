@@ -42,6 +42,7 @@ export function createCore(ports: Ports) {
   const accounts = new Accounts({ ports, catalog, alerts, getSnapshotBytes });
   const poolIndex = new PoolIndex({ ports, catalog, accounts, keyring });
   const abandonedUploads = new AbandonedUploads(ports, accounts, writer);
+  const throughput = new ThroughputMeter(ports.clock);
   const transferContext: TransferContext = {
     ports,
     catalog,
@@ -50,11 +51,11 @@ export function createCore(ports: Ports) {
     accounts,
     poolIndex,
     placement: new Placement(ports, accounts, settings),
-    partScheduler: new PartScheduler(accounts, settings),
+    partScheduler: new PartScheduler(accounts, settings, throughput),
     progressJournal: new ProgressJournal(ports.keyValue, writer),
     abandonedUploads,
     pendingCopies: new PendingCopies(ports, catalog, abandonedUploads, writer),
-    throughput: new ThroughputMeter(ports.clock),
+    throughput,
   };
   return {
     ...transferContext,

@@ -1,5 +1,8 @@
 import { StartPacer } from '../../utils/start-pacer';
 
+/** An account is slow if another with parts in the same lane is more than this many times faster. */
+const SLOW_ACCOUNT_RATIO = 4;
+
 /** `preview` has its own slots, so that it neither waits for a long upload nor interrupts one. */
 export type Lane = 'small' | 'large' | 'preview';
 
@@ -24,6 +27,8 @@ export class PartQueue {
   readonly running = new Set<SlotRequest>();
   readonly pacer = new StartPacer();
   runningBytes = 0;
+  /** As last measured while a part ran. Until then, the account is assumed to be fast. */
+  bytesPerSecond = Infinity;
 
   constructor(
     readonly accountId: string,
@@ -56,21 +61,25 @@ export class PartQueue {
 }
 
 /**
- * Chooses the parts, running or waiting, that are entitled to a lane's `slotCount` slots. Each
- * account gets one before any gets a second, so that a slow account cannot hold them all. Next
- * comes priority, then an even spread over the accounts. A tie leaves a running part in place.
+ * Chooses the parts, running or waiting, that get a lane's `slotCount` slots. Each account gets one
+ * before any gets a second. Next come priority, an even spread over the accounts, and accounts that
+ * are not slow. A tie leaves a running part in place.
  */
 export function selectSlotHolders(queues: PartQueue[], slotCount: number): SlotRequest[] {
-  const candidates = queues.flatMap(({ running, waiting }) =>
-    [...running, ...waiting.slice(0, slotCount)]
+  const activeQueues = queues.filter(({ partCount }) => partCount > 0);
+  const maxBytesPerSecond = Math.max(...activeQueues.map(({ bytesPerSecond }) => bytesPerSecond));
+  const candidates = activeQueues.flatMap(({ running, waiting, bytesPerSecond }) => {
+    const isSlow = bytesPerSecond * SLOW_ACCOUNT_RATIO < maxBytesPerSecond;
+    return [...running, ...waiting.slice(0, slotCount)]
       .sort(compareByUrgency)
-      .map((request, index) => ({ request, index, isRunning: running.has(request) })),
-  );
+      .map((request, index) => ({ request, index, isSlow, isRunning: running.has(request) }));
+  });
   candidates.sort(
     (a, b) =>
       Number(b.index === 0) - Number(a.index === 0) ||
       a.request.priority - b.request.priority ||
       a.index - b.index ||
+      Number(a.isSlow) - Number(b.isSlow) ||
       Number(b.isRunning) - Number(a.isRunning) ||
       a.request.sequenceNumber - b.request.sequenceNumber,
   );

@@ -5,6 +5,7 @@ import { getOrCreate } from '../../utils/maps';
 import type { Accounts } from '../accounts/accounts';
 import type { PoolSettings } from '../settings/pool-settings';
 import { PartQueue, selectSlotHolders, type Lane, type SlotRequest } from './part-queue';
+import type { ThroughputMeter } from './throughput-meter';
 import { SMALL_FILE_BYTES, TRANSFER_ORIGINS, type TransferOrigin } from './transfer';
 
 /** A part buffers the piece in flight and the next one. */
@@ -16,6 +17,7 @@ const MIN_PACED_BYTES = MIB / 2;
 const LANE_BUDGET_BYTES = MEMORY_BUDGET_BYTES - MAX_PART_BUFFER_BYTES;
 /** Enough to keep one link busy, and little enough that a slow account cannot take the budget. */
 const SMALL_BYTES_PER_ACCOUNT = 12 * MIB;
+const SPEED_CHECK_INTERVAL_MS = 15_000;
 
 /** The transfer of one chunk to or from one account. */
 export interface Part {
@@ -43,6 +45,7 @@ export class PartScheduler {
   constructor(
     private readonly accounts: Accounts,
     private readonly settings: PoolSettings,
+    private readonly throughput: ThroughputMeter,
   ) {
     settings.store.subscribe(() => this.allocateSlots());
   }
@@ -113,8 +116,22 @@ export class PartScheduler {
     signal: AbortSignal,
     task: PartTask<T>,
   ): Promise<T> {
-    if (queue.lane !== 'small' || storedBytes < MIN_PACED_BYTES) return task(signal);
+    if (queue.lane !== 'small') return this.runWithSpeedChecks(queue, () => task(signal));
+    if (storedBytes < MIN_PACED_BYTES) return task(signal);
     return queue.pacer.runTask(SMALL_BYTES_PER_ACCOUNT / storedBytes, signal, () => task(signal));
+  }
+
+  private async runWithSpeedChecks<T>(queue: PartQueue, task: () => Promise<T>): Promise<T> {
+    const updateSpeed = () => {
+      queue.bytesPerSecond = this.throughput.getBytesPerSecond(queue.accountId);
+    };
+    const timer = setInterval(() => {
+      updateSpeed();
+      this.allocateSlots();
+    }, SPEED_CHECK_INTERVAL_MS);
+    const result = await task().finally(() => clearInterval(timer));
+    updateSpeed();
+    return result;
   }
 
   private allocateSlots(): void {

@@ -28,10 +28,10 @@ function isRecent({ startedAt, endedAt }: Piece, now: number): boolean {
 }
 
 function computeBytesPerSecond(pieces: Piece[]): number {
-  const totalBytes = sumSizes(pieces);
+  const endedAt = pieces.at(-1)?.endedAt;
+  if (endedAt === undefined) return 0;
   const startedAt = pieces.reduce((time, piece) => Math.min(time, piece.startedAt), Infinity);
-  const endedAt = pieces.at(-1)?.endedAt ?? startedAt;
-  return (totalBytes * 1000) / Math.max(TICK_MS, endedAt - startedAt);
+  return (sumSizes(pieces) * 1000) / Math.max(TICK_MS, endedAt - startedAt);
 }
 
 /** Measures the bytes that accounts confirm. Its timer runs only while bytes are moving. */
@@ -59,6 +59,11 @@ export class ThroughputMeter {
       startedAt = endedAt;
       this.timer ??= setInterval(() => this.publishSample(), TICK_MS);
     };
+  }
+
+  /** 0 if the account has confirmed no piece recently. */
+  getBytesPerSecond(accountId: string): number {
+    return computeBytesPerSecond(this.piecesByAccountId.get(accountId) ?? []);
   }
 
   stop(): void {

@@ -73,6 +73,32 @@ test('large files that wait for a slow account do not keep later ones from start
   expect(providers.map((provider) => provider.listDataPaths().length)).toEqual([0, 2]);
 });
 
+test('slow accounts that hold every slot give one to a fast account', async () => {
+  const settings = { uploadRule: 'roundRobin', parallelParts: 2 };
+  const { device, providers } = await createTestPool([HASHLESS, HASHLESS, HASHLESS], settings);
+  providers.forEach((provider, index) => (provider.latencyMs = [20_000, 20_000, 100][index]));
+  for (const n of [1, 2, 3, 4, 5, 6]) await device.enqueueUpload(`${n}.bin`, LARGE_FILE_BYTES);
+  await sleep(20_000);
+  expect(providers.map((provider) => provider.listDataPaths().length)).toEqual([0, 0, 2]);
+});
+
+test('a fast account takes its slot back from one that proves slow', async () => {
+  const settings = { uploadRule: 'roundRobin', parallelParts: 1 };
+  const { device, providers } = await createTestPool([HASHLESS, HASHLESS], settings);
+  providers.forEach((provider, index) => (provider.latencyMs = [2000, 20_000][index]));
+  for (const n of [1, 2]) await device.enqueueUpload(`${n}.bin`, LARGE_FILE_BYTES);
+  await sleep(40_000);
+  expect(providers.map((provider) => provider.listDataPaths().length)).toEqual([1, 0]);
+});
+
+test('equally slow accounts preempt each other only once', async () => {
+  const settings = { copies: 2, parallelParts: 1 };
+  const { device, providers } = await createTestPool([HASHLESS, HASHLESS], settings);
+  providers.forEach((provider) => (provider.latencyMs = 20_000));
+  await device.uploadFile('a.bin', LARGE_FILE_BYTES);
+  expect(providers.map((provider) => countDataRequests(provider, 'putChunk'))).toEqual([9 + 1, 9]);
+});
+
 test('a preempted upload sends again only the piece that was in flight', async () => {
   const { device, providers } = await createTestPool([HASHLESS], { parallelParts: 1 });
   providers[0].latencyMs = 1000;
