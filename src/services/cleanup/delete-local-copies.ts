@@ -209,7 +209,17 @@ class SafeDeletion {
       .catch(() => null);
     // A declined prompt is not followed by the next batch's prompt.
     if (isAccepted === false) throw new AbortError();
-    assets.forEach(({ copy }) => this.recordDeletion(copy, isAccepted === true));
+    for (const [assetId, { copy }] of assets) {
+      this.recordDeletion(copy, isAccepted === true && (await this.confirmAssetDeleted(assetId)));
+    }
+  }
+
+  /** Android 10 and older, which show no prompt, also report a failed deletion as a success. */
+  private async confirmAssetDeleted(assetId: string): Promise<boolean> {
+    const { mediaLibrary } = this.context.ports;
+    if (mediaLibrary.deletionNeedsPrompt) return true;
+    const result = await mediaLibrary.openAsset(assetId, { allowNetwork: false }).catch(() => null);
+    return result?.status === 'missing';
   }
 
   private recordDeletion(copy: LocalCopy, isDeleted: boolean): void {

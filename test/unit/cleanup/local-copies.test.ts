@@ -222,6 +222,13 @@ describe('deleting', () => {
     await expectKept({ harness, copies: await findCopies(harness) }, 'notDeletable');
   });
 
+  test('a photo whose deletion fails silently is not counted as freed', async () => {
+    const pool = await createMatchedPhoto();
+    vi.spyOn(pool.harness.ports.mediaLibrary, 'deleteAssets').mockResolvedValue(true);
+
+    await expectKept(pool, 'notDeletable');
+  });
+
   test('editing a document does not replace the content of its deleted twin', async () => {
     const { harness } = await createBackupPool();
     harness.writeFile('draft.bin', PHOTO_BYTES);
