@@ -221,8 +221,10 @@ export class AccountMigration implements Service {
       this.progress.setState({ unmovableFileCount: plan.unmovableFileCount });
       if (plan.unmovableFileCount > 0) return;
 
-      await this.links.revokeAccountLinks(accountId);
+      const activeLinkCount = await this.links.revokeAccountLinks(accountId);
       throwIfAborted(signal);
+      // Without the account's credentials, a link could never be revoked.
+      if (activeLinkCount > 0) throw new EngineError('providerRefused');
       if (isReceivingUploads() || storedBytes !== catalog.getStoredBytes(accountId)) continue;
       return this.completeMigration(accountId);
     }

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { expect, it } from 'vitest';
+import { StorageError } from '../../../src/ports/storage';
 import { trashItems } from '../../../src/services/catalog/trash-bin';
 import { AbortError, sleep } from '../../../src/utils/async';
 import { CONTENT, createPoolWithFile, listLinks, listPlainCopyPaths } from './link-harness';
@@ -47,6 +48,25 @@ it('is deleted when the file is trashed during the upload', async () => {
   );
   await expect(createLink()).rejects.toThrow('linkUnavailable');
   await sleep(millisecondsInMinute);
+  expect(listPlainCopyPaths(provider)).toEqual([]);
+});
+
+it('is deleted before a migration disconnects its account, also after a refusal', async () => {
+  const { device, provider, file, accountId } = await createPoolWithFile({
+    accounts: [{ type: 'dropbox', hasLinks: true }, {}],
+    password: 'correct horse',
+  });
+  await device.engine.links.createPlainCopyLink(file.id, { accountId });
+  provider.beforeRequest = ({ path }) => {
+    if (path.includes('/shared/')) throw new StorageError('refused', 'Access denied');
+  };
+  await device.engine.migration.startMigration(accountId);
+  await sleep(millisecondsInMinute);
+
+  provider.beforeRequest = undefined;
+  await sleep(10 * millisecondsInMinute);
+
+  expect(device.engine.accounts.getAccount(accountId).status).toBe('removed');
   expect(listPlainCopyPaths(provider)).toEqual([]);
 });
 
