@@ -6,3 +6,16 @@ export function getOrCreate<K, V>(map: Map<K, V>, key: K, createValue: () => NoI
   }
   return value;
 }
+
+/** Caches the promise of `loadValue`, and evicts it if it rejects. */
+export function memoizeUntilFailure<K, V>(
+  cache: Map<K, Promise<V>>,
+  key: K,
+  loadValue: () => Promise<V>,
+): Promise<V> {
+  return getOrCreate(cache, key, () => {
+    const promise = loadValue();
+    promise.catch(() => cache.delete(key));
+    return promise;
+  });
+}

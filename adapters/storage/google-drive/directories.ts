@@ -1,4 +1,5 @@
 import type { drive_v3 } from '@googleapis/drive';
+import { memoizeUntilFailure } from '../../../src/utils/maps';
 import { toJsonContent } from '../common/json-api';
 import { getBaseName, getParentPath, ROOT_DIRECTORY } from '../common/paths';
 import { quoteLiteral, type GoogleDriveApi } from './api';
@@ -15,13 +16,9 @@ export class DriveDirectories {
 
   /** Creates the directory if it is absent. Concurrent callers share one lookup and one creation. */
   ensureDirectory(path: string): Promise<string> {
-    let directoryId = this.writableIdsByPath.get(path);
-    if (!directoryId) {
-      directoryId = this.findOrCreateDirectory(path);
-      directoryId.catch(() => this.writableIdsByPath.delete(path));
-      this.writableIdsByPath.set(path, directoryId);
-    }
-    return directoryId;
+    return memoizeUntilFailure(this.writableIdsByPath, path, () =>
+      this.findOrCreateDirectory(path),
+    );
   }
 
   /** Oldest first. Uses no cached id, so it sees directories that another device has created. */

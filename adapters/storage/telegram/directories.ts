@@ -1,5 +1,6 @@
 import Long from 'long';
 import type { CryptoPrimitives } from '../../../src/ports/crypto';
+import { memoizeUntilFailure } from '../../../src/utils/maps';
 import { getParentPath } from '../common/paths';
 import { formatChildTag, formatSubdirectoryTag } from './captions';
 import type { Channel, ChannelEntry } from './channel';
@@ -46,17 +47,4 @@ export class Directories {
       return entries.map(({ path }) => path);
     });
   }
-}
-
-function memoizeUntilFailure<T>(
-  cache: Map<string, Promise<T>>,
-  key: string,
-  loadValue: () => Promise<T>,
-): Promise<T> {
-  const cachedValue = cache.get(key);
-  if (cachedValue) return cachedValue;
-  const value = loadValue();
-  cache.set(key, value);
-  value.catch(() => cache.delete(key));
-  return value;
 }

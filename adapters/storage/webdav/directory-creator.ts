@@ -1,3 +1,4 @@
+import { memoizeUntilFailure } from '../../../src/utils/maps';
 import { isSuccess } from '../common/http-errors';
 import { getParentPath } from '../common/paths';
 import type { WebDavClient } from './client';
@@ -13,13 +14,7 @@ export class DirectoryCreator {
   constructor(private readonly client: WebDavClient) {}
 
   ensureDirectory(path: string): Promise<void> {
-    let creation = this.creations.get(path);
-    if (!creation) {
-      creation = this.createDirectory(path);
-      this.creations.set(path, creation);
-      creation.catch(() => this.creations.delete(path));
-    }
-    return creation;
+    return memoizeUntilFailure(this.creations, path, () => this.createDirectory(path));
   }
 
   /** Saves the requests for a directory that was just listed, and for its ancestors. */

@@ -7,6 +7,7 @@ import type {
   ProviderType,
 } from '../../ports/providers';
 import { StorageError } from '../../ports/storage';
+import { memoizeUntilFailure } from '../../utils/maps';
 import { EngineError } from '../common/errors';
 
 const credentialsSchema = z.record(z.string(), z.string());
@@ -24,13 +25,9 @@ export class ConnectionCache {
   constructor(private readonly ports: Ports) {}
 
   getConnection(type: ProviderType, credentialRef: string): Promise<Connection> {
-    let connection = this.connections.get(credentialRef);
-    if (!connection) {
-      connection = this.openConnection(type, credentialRef);
-      this.connections.set(credentialRef, connection);
-      connection.catch(() => this.connections.delete(credentialRef));
-    }
-    return connection;
+    return memoizeUntilFailure(this.connections, credentialRef, () =>
+      this.openConnection(type, credentialRef),
+    );
   }
 
   async closeConnection(credentialRef: string): Promise<void> {
