@@ -5,7 +5,6 @@ import { Cleanup } from './cleanup/cleanup';
 import { createCore } from './core';
 import { CorruptState } from './corrupt-state';
 import { Ledger } from './device-files/ledger';
-import { locateSource } from './device-files/locate-source';
 import { EncryptionMigration } from './encryption-migration/encryption-migration';
 import { FileManager } from './file-manager/file-manager';
 import { UploadInbox } from './file-manager/upload-inbox';
@@ -30,10 +29,9 @@ export type Engine = ReturnType<typeof createEngine>;
 /** Builds the whole app without its screens. Does no I/O until `start`. */
 export function createEngine(ports: Ports) {
   const core = createCore(ports);
-  const localCopies = new LocalCopies(core);
   const ledger = new Ledger(ports);
+  const localCopies = new LocalCopies(core, ledger);
   const backup = new Backup({ ...core, ledger });
-  localCopies.addSourceLocator((sha256) => locateSource(ports, ledger, sha256));
   const thumbnailPacks = createThumbnailPacks(core);
   const thumbnails = new Thumbnails(core, thumbnailPacks, localCopies);
   const pendingShares = new PendingShares(core);

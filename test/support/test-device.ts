@@ -96,6 +96,18 @@ export class TestDevice {
     return this.ports.files.getBytes(uri);
   }
 
+  /** Adds a device file with `bytes`, which the ledger records as having the hash `sha256`. */
+  async addOriginalFile(sha256: string, bytes: Uint8Array) {
+    const uri = joinUri('file:///device', String(this.nextFileNumber++), 'original');
+    this.ports.files.setFile(uri, bytes);
+    const stat = await this.ports.files.statFile(uri);
+    await this.engine.ledger.ensureLoaded();
+    this.engine.ledger.recordFile(
+      { ...stat, type: 'file', key: uri, uri, name: 'original', directoryNames: [] },
+      { contents: [{ sha256, sizeBytes: bytes.length }] },
+    );
+  }
+
   getTransfer(transferId: string) {
     return this.engine.transfers.list.getTransfer(transferId);
   }

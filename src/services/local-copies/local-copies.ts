@@ -5,15 +5,14 @@ import { getOrCreate } from '../../utils/maps';
 import { EngineError } from '../common/errors';
 import { createTemporaryUri } from '../common/write-file';
 import type { Core, Service } from '../core';
+import type { Ledger } from '../device-files/ledger';
+import { locateSource } from '../device-files/locate-source';
 import type { Transfer, TransferOrigin } from '../transfers/transfer';
 import { DownloadCache } from './download-cache';
 import { copyVerifiedContent, getContentKey, type FileContent } from './file-content';
 import { OfflineFiles } from './offline-files';
 
 const TRANSFER_TAG = 'cache';
-
-/** Finds a file on the device, outside the app, whose content has this hash. */
-type SourceLocator = (sha256: string) => Promise<string | null>;
 
 interface FetchOptions {
   versionId?: string;
@@ -38,10 +37,12 @@ export class LocalCopies implements Service {
   private readonly cache: DownloadCache;
   /** Serialises cache operations, so that a lookup never sees a half-moved or half-deleted entry. */
   private readonly cacheQueue = new PQueue({ concurrency: 1 });
-  private readonly sourceLocators: SourceLocator[] = [];
   private readonly fetchesByKey = new Map<string, SharedFetch>();
 
-  constructor(private readonly core: Core) {
+  constructor(
+    private readonly core: Core,
+    private readonly ledger: Ledger,
+  ) {
     this.cache = new DownloadCache(core.ports.files);
     this.offlineFiles = new OfflineFiles(core, (fileId) => this.findLocalUri(fileId));
   }
@@ -62,10 +63,6 @@ export class LocalCopies implements Service {
   stop(): Promise<void> {
     this.abortFetches();
     return this.offlineFiles.stop();
-  }
-
-  addSourceLocator(locator: SourceLocator): void {
-    this.sourceLocators.push(locator);
   }
 
   /** Never downloads. The result may be the device's original, which only `ports.files` can read. */
@@ -132,13 +129,9 @@ export class LocalCopies implements Service {
     return offlineUri ?? this.accessCache(() => this.cache.findUri(content));
   }
 
-  private async findSourceUri({ sha256 }: FileContent): Promise<string | null> {
-    for (const locateSource of this.sourceLocators) {
-      // A source that is no longer accessible only means that the file is downloaded.
-      const uri = await locateSource(sha256).catch(() => null);
-      if (uri) return uri;
-    }
-    return null;
+  private findSourceUri({ sha256 }: FileContent): Promise<string | null> {
+    // A source that is no longer accessible only means that the file is downloaded.
+    return locateSource(this.core.ports, this.ledger, sha256).catch(() => null);
   }
 
   private startFetch(content: FileContent, origin: TransferOrigin): SharedFetch {

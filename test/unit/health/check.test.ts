@@ -200,11 +200,6 @@ describe('a file with no good replica', () => {
     return { ...pool, onAlert };
   }
 
-  function addDeviceOriginal(device, bytes) {
-    device.ports.files.setFile('file:///device/original.bin', bytes);
-    device.engine.localCopies.addSourceLocator(async () => 'file:///device/original.bin');
-  }
-
   test('is listed as unrepairable', async () => {
     const { engine, file } = await createUnrepairableFile();
     const { files } = engine.redundancy.store.getState().filesByCondition.get('unrepairable');
@@ -225,7 +220,7 @@ describe('a file with no good replica', () => {
 
   test('is uploaded again from the device, in place of its lost version', async () => {
     const { device, engine, file } = await createUnrepairableFile();
-    addDeviceOriginal(device, CONTENT);
+    await device.addOriginalFile(file.sha256, CONTENT);
     expect(await reuploadFiles(engine, [file])).toBe(1);
     await engine.transfers.waitUntilIdle();
     expect(engine.catalog.getVersions(file.id)).toHaveLength(1);
@@ -234,7 +229,7 @@ describe('a file with no good replica', () => {
 
   test('is not replaced by a device file with other content', async () => {
     const { device, engine, file } = await createUnrepairableFile();
-    addDeviceOriginal(device, createBytes(CONTENT.length, 'edited'));
+    await device.addOriginalFile(file.sha256, createBytes(CONTENT.length, 'edited'));
     expect(await reuploadFiles(engine, [file])).toBe(0);
   });
 });

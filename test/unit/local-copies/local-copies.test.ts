@@ -69,17 +69,15 @@ describe('fetchLocalUri', () => {
   });
 
   test("copies the device's original instead of downloading", async () => {
-    const { file, files, localCopies, countDownloads } = await createPoolWithFile();
-    files.setFile('file:///original', CONTENT);
-    localCopies.addSourceLocator(async () => 'file:///original');
+    const { device, file, files, localCopies, countDownloads } = await createPoolWithFile();
+    await device.addOriginalFile(file.sha256, CONTENT);
     expect(files.getBytes(await localCopies.fetchLocalUri(file.id))).toEqual(CONTENT);
     expect(countDownloads()).toBe(0);
   });
 
   test('downloads when the located original has other content', async () => {
-    const { file, files, localCopies } = await createPoolWithFile();
-    files.setFile('file:///original', Uint8Array.of(3, 2, 1));
-    localCopies.addSourceLocator(async () => 'file:///original');
+    const { device, file, files, localCopies } = await createPoolWithFile();
+    await device.addOriginalFile(file.sha256, Uint8Array.of(3, 2, 1));
     expect(files.getBytes(await localCopies.fetchLocalUri(file.id))).toEqual(CONTENT);
   });
 
