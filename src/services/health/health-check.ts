@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { raceWithAbort, withChildController } from '../../utils/async';
 import { createThrottle } from '../../utils/throttle';
+import { sumStoredBytes } from '../cleanup/stored-bytes';
 import { createPersistedStore } from '../common/persisted-store';
 import type { Core, Service } from '../core';
 import { LARGE_BATCH_BYTES } from '../transfers/create-transfer';
@@ -140,7 +141,7 @@ export class HealthCheck implements Service {
     onProgress: (doneCount: number, totalCount: number) => void,
   ): Promise<void> {
     const chunks = await this.repair.listRepairableChunks();
-    const totalBytes = chunks.reduce((sum, { storedBytes }) => sum + storedBytes, 0);
+    const totalBytes = sumStoredBytes(chunks);
     this.needsWifi = !allowsCellular && totalBytes >= LARGE_BATCH_BYTES;
     if (chunks.length === 0 || !this.isNetworkAllowed()) return;
     let doneCount = 0;

@@ -1,5 +1,6 @@
 import type { Account } from '../accounts/account';
 import type { ChunkRef } from '../catalog/model';
+import { sumStoredBytes } from '../cleanup/stored-bytes';
 import type { Core } from '../core';
 import { computeShortfallBytes, listTargetAccounts, type PlannedReplica } from './capacity';
 import { forEachChunk, listHolderIds, listRemovedAccountIds } from './chunks';
@@ -54,7 +55,7 @@ export async function planMigration(core: Core, accountId: string): Promise<Migr
   });
   return {
     chunks,
-    totalBytes: chunks.reduce((sum, { storedBytes }) => sum + storedBytes, 0),
+    totalBytes: sumStoredBytes(chunks),
     shortfallBytes: await computeShortfallBytes(core, targets, newReplicas),
     reducedFileCount: reducedFileIds.size,
     unmovableFileCount: unmovableFileIds.size,

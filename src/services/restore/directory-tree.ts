@@ -1,7 +1,7 @@
 import type { DirectoryEntry } from '../../ports/file-system';
 import { isFile, type Item } from '../catalog/items';
 import type { FileItem, Folder } from '../catalog/model';
-import { EngineError } from '../common/errors';
+import { assertDeviceSpace } from '../common/device-space';
 import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { throwDestinationError } from '../transfers/download/downloader';
@@ -25,11 +25,6 @@ interface DirectoryPlan {
   subdirectories: { folder: Folder; name: string; existingUri?: string; plan: DirectoryPlan }[];
   /** Recursive, and without the files for which one of the same name and size is already there. */
   requiredBytes: number;
-}
-
-export async function assertFreeSpace({ ports }: Core, requiredBytes: number): Promise<void> {
-  const missingBytes = requiredBytes - (await ports.files.getFreeBytes());
-  if (missingBytes > 0) throw new EngineError('deviceFull', { missingBytes });
 }
 
 /** A name that needs no change keeps it. Ties go by id, so that a later restore chooses alike. */
@@ -117,7 +112,7 @@ export async function prepareDirectoryTree(
 ): Promise<DirectoryTree> {
   const builder = new DirectoryTreeBuilder(core);
   const plan = await builder.planDirectory(items, directoryUri).catch(throwDestinationError);
-  await assertFreeSpace(core, plan.requiredBytes);
+  await assertDeviceSpace(core.ports.files, plan.requiredBytes);
   await builder.createDirectories(plan, directoryUri).catch(throwDestinationError);
   return builder.tree;
 }

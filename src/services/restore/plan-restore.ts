@@ -3,12 +3,13 @@ import type { Catalog } from '../catalog/catalog';
 import { isFile, type Item } from '../catalog/items';
 import type { FileItem } from '../catalog/model';
 import { listLiveFiles } from '../catalog/queries';
+import { assertDeviceSpace } from '../common/device-space';
 import { EngineError } from '../common/errors';
 import { forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { getMediaKind } from '../photos/media-kind';
 import { LibraryContents } from '../transfers/download/library-contents';
-import { assertFreeSpace, prepareDirectoryTree, type PlannedDownload } from './directory-tree';
+import { prepareDirectoryTree, type PlannedDownload } from './directory-tree';
 import type { RestoreEntry } from './restore-log';
 
 export type RestoreDestination =
@@ -33,7 +34,7 @@ async function planLibraryRestore(core: Core, items: Item[]): Promise<RestoreEnt
   await forEachInSlices(core.ports.clock, files, (file) => {
     if (!library.hasAssetNamed(file)) requiredBytes += file.sizeBytes;
   });
-  await assertFreeSpace(core, requiredBytes);
+  await assertDeviceSpace(core.ports.files, requiredBytes);
   return files.map((file) => createFileEntry({ file, destination: { kind: 'mediaLibrary' } }));
 }
 

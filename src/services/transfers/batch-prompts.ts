@@ -2,7 +2,7 @@ import { isAccountWritable } from '../accounts/account';
 import type { Core } from '../core';
 import { LARGE_BATCH_BYTES } from './create-transfer';
 import { isListed, type Transfer } from './transfer';
-import { Transfers } from './transfers';
+import type { Transfers } from './transfers';
 
 /** True if boost is worth offering for the transfers that were queued together as `ids`. */
 export function isLargeUpload({ list }: Transfers, ids: readonly string[]): boolean {

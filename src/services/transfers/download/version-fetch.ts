@@ -1,5 +1,6 @@
 import { runTaskGroup } from '../../../utils/async';
 import type { Chunk, Version } from '../../catalog/model';
+import { assertDeviceSpace } from '../../common/device-space';
 import { EngineError } from '../../common/errors';
 import { hashFile } from '../../common/hash-file';
 import type { Download } from '../transfer';
@@ -101,10 +102,9 @@ export class VersionFetch {
     this.verifiedChunkCount++;
   }
 
-  private async assertFreeSpace(): Promise<void> {
-    const freeBytes = await this.context.ports.files.getFreeBytes();
-    const missingBytes = this.version.sizeBytes - this.getBytesDone() - freeBytes;
-    if (missingBytes > 0) throw new EngineError('deviceFull', { missingBytes });
+  private assertFreeSpace(): Promise<void> {
+    const remainingBytes = this.version.sizeBytes - this.getBytesDone();
+    return assertDeviceSpace(this.context.ports.files, remainingBytes);
   }
 
   private getOffset(chunk: Chunk): number {
