@@ -26,7 +26,7 @@ export class AppLock implements Service {
     isPromptDue: false,
   }));
 
-  private departure: { reading: ClockReading; wasAuthenticating: boolean } | null = null;
+  private backgroundStart: { reading: ClockReading; wasAuthenticating: boolean } | null = null;
   private isAuthenticating = false;
   private subscriptions: (() => void)[] = [];
 
@@ -64,7 +64,7 @@ export class AppLock implements Service {
     const result = await this.authenticateUser(promptMessage);
     if (result === 'rejected') return result;
     // Android can report the result of its passcode screen before the return to the foreground.
-    if (this.departure) this.departure.reading = readClock(this.core.ports.clock);
+    if (this.backgroundStart) this.backgroundStart.reading = readClock(this.core.ports.clock);
     this.store.setState({ isLocked: false });
     return result;
   }
@@ -101,18 +101,22 @@ export class AppLock implements Service {
   private handleForegroundChange(isForeground: boolean): void {
     const reading = readClock(this.core.ports.clock);
     if (!isForeground) {
-      this.departure = { reading, wasAuthenticating: this.isAuthenticating };
+      this.backgroundStart = { reading, wasAuthenticating: this.isAuthenticating };
       this.store.setState({ isCovered: this.isEnabled(), isPromptDue: false });
       return;
     }
 
-    const { departure } = this;
-    this.departure = null;
-    if (this.isEnabled() && departure && hasLockTimeoutExpired(departure.reading, reading)) {
+    const { backgroundStart } = this;
+    this.backgroundStart = null;
+    if (
+      this.isEnabled() &&
+      backgroundStart &&
+      hasLockTimeoutExpired(backgroundStart.reading, reading)
+    ) {
       void this.lock();
     }
     // Android's passcode screen is another activity. Prompting on return from it would loop.
-    const isPromptDue = this.store.getState().isLocked && !departure?.wasAuthenticating;
+    const isPromptDue = this.store.getState().isLocked && !backgroundStart?.wasAuthenticating;
     this.store.setState({ isCovered: false, isPromptDue });
   }
 

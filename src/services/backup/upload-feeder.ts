@@ -51,7 +51,7 @@ export class UploadFeeder {
   }
 
   private async feedQueue(): Promise<void> {
-    if (this.nextIndex === 0 && this.canContinue()) await this.catchUpWithPool();
+    if (this.nextIndex === 0 && this.canContinue()) await this.refreshCatalog();
     const yieldIfDue = createTimeSlicer(this.context.ports.clock);
     for (let file = this.files[this.nextIndex]; file; file = this.files[++this.nextIndex]) {
       await yieldIfDue();
@@ -61,7 +61,7 @@ export class UploadFeeder {
   }
 
   /** What another device or an interrupted run has stored is then neither read nor sent again. */
-  private async catchUpWithPool(): Promise<void> {
+  private async refreshCatalog(): Promise<void> {
     const { poolIndex, uploads } = this.context;
     const earlierUploads = uploads.listUploads(this.run.rule.id);
     await Promise.all([

@@ -44,7 +44,7 @@ export class ChunkRunner {
     return errors;
   }
 
-  /** Interrupted copies resume first, so that partial ones do not pile up. */
+  /** Interrupted copies resume first, so that partial ones do not accumulate. */
   private async moveInterruptedFirst<T extends { ref: ChunkRef }>(chunks: readonly T[]) {
     const { pendingCopies, ports } = this.core;
     const interruptedChunks: T[] = [];

@@ -17,10 +17,10 @@ export function createInterruptedCopySweep(
     const chunk = version?.chunks[ref.chunkIndex];
     if (!version || !chunk) return false;
     const holderIds = listHolderIds(chunk, listRemovedAccountIds(accounts));
-    const leavingAccountId = migration.saved.getState().migration?.accountId;
+    const migratingAccountId = migration.saved.getState().migration?.accountId;
     return (
       !holderIds.includes(replica.accountId) &&
-      holderIds.filter((id) => id !== leavingAccountId).length < version.requiredCopies
+      holderIds.filter((id) => id !== migratingAccountId).length < version.requiredCopies
     );
   }
 

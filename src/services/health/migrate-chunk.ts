@@ -7,7 +7,7 @@ import { listMigrationTargets } from './migration-plan';
 import { readChunkState, verifyStoredReplicas } from './repair-chunk';
 
 interface MigrateOptions {
-  /** The account that is leaving. */
+  /** The migration's source account. */
   accountId: string;
   signal: AbortSignal;
 }

@@ -6,7 +6,7 @@ import { computeShortfallBytes, listTargetAccounts, type PlannedReplica } from '
 import { forEachChunk, listHolderIds, listRemovedAccountIds } from './chunks';
 
 export interface MigrationPlan {
-  /** The chunks that have a stored replica on the leaving account. */
+  /** The chunks that have a stored replica on the source account. */
   chunks: { ref: ChunkRef; storedBytes: number }[];
   totalBytes: number;
   /** How much more space the other accounts need. */
@@ -17,8 +17,8 @@ export interface MigrationPlan {
   unmovableFileCount: number;
 }
 
-export function listMigrationTargets(core: Core, leavingAccountId: string): Account[] {
-  return listTargetAccounts(core).filter(({ id }) => id !== leavingAccountId);
+export function listMigrationTargets(core: Core, sourceAccountId: string): Account[] {
+  return listTargetAccounts(core).filter(({ id }) => id !== sourceAccountId);
 }
 
 /** Works out, from the catalog alone, what moving everything off the account takes. */
@@ -45,11 +45,11 @@ export async function planMigration(core: Core, accountId: string): Promise<Migr
     chunks.push({ ref, storedBytes: chunk.storedBytes });
     const otherHolderIds = holderIds.filter((id) => id !== accountId);
     const canVerifyElsewhere = signedInAccounts.some(({ id }) => otherHolderIds.includes(id));
-    const isShort = otherHolderIds.length < requiredCopies;
+    const isUnderReplicated = otherHolderIds.length < requiredCopies;
     const hasTarget = targets.some(({ id }) => !holderIds.includes(id));
-    if (!canVerifyElsewhere || (isShort && hasTarget)) {
+    if (!canVerifyElsewhere || (isUnderReplicated && hasTarget)) {
       newReplicas.push({ storedBytes: chunk.storedBytes, holderIds });
-    } else if (isShort) {
+    } else if (isUnderReplicated) {
       addIfLive(reducedFileIds, ref);
     }
   });

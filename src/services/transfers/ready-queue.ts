@@ -43,7 +43,7 @@ export class ReadyQueue {
       transfers: [],
       headIndex: 0,
     }));
-    // An interrupted transfer returns to the front, so that partial uploads do not pile up.
+    // An interrupted transfer returns to the front, so that partial uploads do not accumulate.
     if (transfer.attempts > 0 && bucket.headIndex > 0)
       bucket.transfers[--bucket.headIndex] = transfer;
     else bucket.transfers.push(transfer);

@@ -115,7 +115,7 @@ export async function enqueueSources(
   resolveClashes: ClashResolver,
 ): Promise<boolean> {
   const { catalog, transfers } = core;
-  // Refuses a hopeless batch before the search for clashes, which takes time.
+  // Rejects a batch that must exceed the file limit before the slow search for clashes.
   const maxClashCount = catalog.getTotals().fileCount + transfers.list.unfinishedUploadCount;
   transfers.assertFileLimit(sources.length - maxClashCount);
   const clashes = await findNameClashes(core, sources);

@@ -47,7 +47,7 @@ async function downloadRemainder(
   return isIntact;
 }
 
-/** Completes the chunk from `replica`, and throws DamagedReplicaError only if that is to blame. */
+/** Completes the chunk from `replica`, and throws DamagedReplicaError only for its own bytes. */
 export async function downloadChunk(
   context: TransferContext,
   download: ChunkDownload,

@@ -54,7 +54,7 @@ async function determineState(
   const isMetadataEnough =
     depth === 'metadata' || (depth === 'hash' && canCompareHashes(object.hash, providerHash));
   const isMatch = isMatchingObject(object, { storedBytes: chunk.storedBytes, providerHash });
-  // Only the bytes can condemn a replica, and only the bytes can clear a condemned one.
+  // Only a read-back may mark a replica as damaged, or restore its `stored` state.
   if (isMetadataEnough && isMatch && replica.state === 'stored') return 'stored';
   return readBack(context, target, signal);
 }

@@ -139,7 +139,7 @@ export class ChunkUpload {
       saveProgress,
       signal,
     });
-    // The replaced version is deleted on the strength of this replica, so its size is not proof enough.
+    // Recording deletes the replaced version, so a size check is insufficient.
     if (upload.replacesVersionId && !isHashConfirmed) await this.readReplicaBack(replica, signal);
     pending.stored = replica;
     pending.checkpoint = null;

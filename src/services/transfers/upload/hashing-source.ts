@@ -2,7 +2,7 @@ import type { ByteRange } from '../../../ports/storage';
 import { yieldToEventLoop } from '../../../utils/async';
 import { MIB, splitRange } from '../../../utils/bytes';
 
-const CATCH_UP_READ_BYTES = 4 * MIB;
+const HASH_ONLY_READ_BYTES = 4 * MIB;
 
 export interface AbortableSource {
   sizeBytes: number;
@@ -78,7 +78,7 @@ export class HashingSource {
   }
 
   private async hashUpTo(offset: number, signal: AbortSignal): Promise<void> {
-    for (const range of splitRange(this.hashedBytes, offset, CATCH_UP_READ_BYTES)) {
+    for (const range of splitRange(this.hashedBytes, offset, HASH_ONLY_READ_BYTES)) {
       await this.readAndHash(range, signal);
     }
   }

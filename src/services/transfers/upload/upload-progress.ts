@@ -67,12 +67,12 @@ export class UploadProgress {
     return this.context.progressJournal.saveEntry(this.transferId, name, chunk);
   }
 
-  /** Must resolve before anything is sent. It adds no claim to the plan, so order does not matter. */
+  /** Must resolve before anything is sent. The plan is unchanged, so the order does not matter. */
   async saveEntries(): Promise<void> {
     await Promise.all([this.saveChunks(), this.savePlan()]);
   }
 
-  /** Saves the chunks first: `sha256` and `isComplete` vouch for what they hold. */
+  /** Saves the chunks first: the plan's `sha256` and `isComplete` imply that they are durable. */
   async updatePlan(patch: Partial<UploadPlan>): Promise<void> {
     await this.saveChunks();
     Object.assign(this.plan, patch);
