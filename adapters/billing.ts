@@ -28,18 +28,21 @@ async function acknowledgePurchase(purchase: Store.Purchase): Promise<void> {
 
 /** Sells the non-consumable product `productId` through the platform's own store. */
 export function createStoreBilling(productId: string): Billing {
-  async function isAdFree(): Promise<boolean> {
+  async function findPurchase(): Promise<Store.Purchase | undefined> {
     await Store.initConnection();
-    const purchase = (await Store.getAvailablePurchases()).find(
-      (candidate) => candidate.productId === productId && candidate.purchaseState === 'purchased',
-    );
-    if (purchase) await acknowledgePurchase(purchase);
-    return purchase !== undefined;
+    const purchases = await Store.getAvailablePurchases();
+    return purchases.find((purchase) => purchase.productId === productId);
+  }
+
+  async function isAdFree(): Promise<boolean> {
+    const purchase = await findPurchase();
+    if (purchase?.purchaseState !== 'purchased') return false;
+    await acknowledgePurchase(purchase);
+    return true;
   }
 
   /** The store reports the outcome to listeners and not through the promise of the request. */
   async function requestPurchase(): Promise<Store.Purchase> {
-    await Store.initConnection();
     await Store.fetchProducts({ skus: [productId], type: 'in-app' });
     const subscriptions: { remove(): void }[] = [];
     try {
@@ -62,9 +65,8 @@ export function createStoreBilling(productId: string): Billing {
     isAdFree,
     async purchase() {
       try {
-        // iOS emits no event for a transaction that it has delivered before.
-        if (await isAdFree()) return 'purchased';
-        const purchase = await requestPurchase();
+        // A repeated request gets no event on iOS, and `AlreadyOwned` on Android even while unpaid.
+        const purchase = (await findPurchase()) ?? (await requestPurchase());
         if (purchase.purchaseState !== 'purchased') return 'pending';
         await acknowledgePurchase(purchase);
         return 'purchased';

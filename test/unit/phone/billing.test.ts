@@ -40,6 +40,12 @@ it('does not acknowledge a pending purchase', async () => {
   expect(Store.finishTransaction).not.toHaveBeenCalled();
 });
 
+it('keeps an unpaid purchase pending when it is requested again', async () => {
+  Store.getAvailablePurchases.mockResolvedValue([{ ...PURCHASE, purchaseState: 'pending' }]);
+  respondWithEvent(Store.purchaseErrorListener, { code: 'already-owned' });
+  expect(await billing.purchase()).toBe('pending');
+});
+
 it.each([
   ['user-cancelled', 'cancelled'],
   ['deferred-payment', 'pending'],
