@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { addBatteryStateListener, BatteryState } from 'expo-battery';
+import { addBatteryStateListener, BatteryState, getBatteryStateAsync } from 'expo-battery';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { mockPlatform, reactNative } from './support/mock-platform';
 
@@ -9,7 +9,7 @@ vi.mock('@react-native-community/netinfo', () => ({
 vi.mock('expo-battery', () => ({
   BatteryState: { UNPLUGGED: 1, CHARGING: 2, FULL: 3, NOT_CHARGING: 4 },
   addBatteryStateListener: vi.fn(),
-  getBatteryStateAsync: () => new Promise(() => {}),
+  getBatteryStateAsync: vi.fn(() => new Promise(() => {})),
 }));
 mockPlatform('ios');
 const { deviceState, watchDeviceState } = await import('../../../adapters/phone/device-state');
@@ -19,6 +19,7 @@ const emitEvent = (addListener, event) => addListener.mock.lastCall.at(-1)(event
 const setAppState = (status) => emitEvent(reactNative.AppState.addEventListener, status);
 
 beforeEach(() => {
+  vi.useFakeTimers();
   deviceState.setState(deviceState.getInitialState());
   watchDeviceState();
 });
@@ -53,6 +54,14 @@ it.each([
 it('counts a device held at its charge limit as charging', () => {
   emitEvent(addBatteryStateListener, { batteryState: BatteryState.NOT_CHARGING });
   expect(deviceState.getState().isCharging).toBe(true);
+});
+
+it('detects unplugging in the background without a battery event', async () => {
+  emitEvent(addBatteryStateListener, { batteryState: BatteryState.CHARGING });
+  setAppState('background');
+  getBatteryStateAsync.mockResolvedValue(BatteryState.UNPLUGGED);
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(deviceState.getState().isCharging).toBe(false);
 });
 
 it('stays in the foreground under a system prompt', () => {
