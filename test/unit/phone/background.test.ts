@@ -1,9 +1,8 @@
-import { addExpirationListener } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
 import service from 'react-native-background-actions';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
-import { onAbort } from '../../../src/utils/async';
+import { waitForAbort } from '../../../src/utils/async';
 import { mockPlatform } from './support/mock-platform';
 
 const deviceState = createStore(() => ({ isForeground: true }));
@@ -12,7 +11,6 @@ vi.mock('expo-keep-awake', () => ({}));
 vi.mock('expo-task-manager', () => ({ defineTask: vi.fn() }));
 vi.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
-  addExpirationListener: vi.fn(() => ({ remove: vi.fn() })),
 }));
 vi.mock('react-native-background-actions', () => {
   let isRunning = false;
@@ -33,11 +31,11 @@ mockPlatform('android');
 const { background, defineBackgroundTask } = await import('../../../adapters/phone/background');
 
 describe('the scheduled task', () => {
-  const waitForAbort = (signal) => new Promise((resolve) => onAbort(signal, resolve));
+  const invokeTask = () => defineTask.mock.lastCall[1]();
 
   function startTask(runTask, reportCrash = vi.fn()) {
     defineBackgroundTask(runTask, reportCrash);
-    return defineTask.mock.lastCall[1]();
+    return invokeTask();
   }
 
   it('aborts after 8 minutes', async () => {
@@ -47,10 +45,25 @@ describe('the scheduled task', () => {
     expect(await result).toBe('success');
   });
 
-  it('aborts when the system signals expiration', async () => {
-    const result = startTask(waitForAbort);
-    addExpirationListener.mock.lastCall[0]();
-    expect(await result).toBe('success');
+  it('aborts an unfinished run when the next one starts', async () => {
+    vi.useFakeTimers();
+    const runTask = vi.fn(waitForAbort);
+    void startTask(runTask);
+    void invokeTask();
+    await vi.advanceTimersByTimeAsync(0);
+    expect(runTask.mock.calls.map(([signal]) => signal.aborted)).toEqual([true, false]);
+  });
+
+  it('withholds the result of an unfinished run until the next one ends', async () => {
+    vi.useFakeTimers();
+    const onFirstResult = vi.fn();
+    void startTask(waitForAbort).then(onFirstResult);
+    await vi.advanceTimersByTimeAsync(7 * 60_000);
+    void invokeTask();
+    await vi.advanceTimersByTimeAsync(7 * 60_000);
+    expect(onFirstResult).not.toHaveBeenCalled();
+    await vi.advanceTimersByTimeAsync(60_000);
+    expect(onFirstResult).toHaveBeenCalledWith('success');
   });
 
   it('reports a failed run', async () => {
