@@ -70,6 +70,18 @@ async function copyToDocument(source: File, document: File): Promise<void> {
   }
 }
 
+/** Returns the document's new URI. Android 9 reports a failure after a rename that succeeded. */
+async function renameDocument(document: File, directoryUri: string, name: string): Promise<string> {
+  try {
+    return await getAndroidModule().renameDocument(document.uri, name);
+  } catch (error) {
+    if (document.exists) throw error;
+    const renamedEntry = (await listDirectory(directoryUri)).find((entry) => entry.name === name);
+    if (!renamedEntry) throw error;
+    return renamedEntry.uri;
+  }
+}
+
 export async function exportFile(
   sourceUri: string,
   directoryUri: string,
@@ -85,7 +97,7 @@ export async function exportFile(
   try {
     if (isContentUri(directoryUri)) {
       await copyToDocument(source, partialFile);
-      const uri = await getAndroidModule().renameDocument(partialFile.uri, name);
+      const uri = await renameDocument(partialFile, directoryUri, name);
       deleteEntry(source.uri);
       return uri;
     }

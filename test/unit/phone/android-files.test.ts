@@ -136,6 +136,18 @@ describe('granted directories', () => {
     expect(await files.statFile(sourceUri)).toBeNull();
   });
 
+  it('accepts a rename that throws after it has succeeded, as on Android 9', async () => {
+    writeText(sourceUri, 'abc');
+    const renameDocument = nativeModule.renameDocument.getMockImplementation();
+    nativeModule.renameDocument.mockImplementation(async (partialUri, name) => {
+      const uri = await renameDocument(partialUri, name);
+      nativeModule.listDocuments.mockResolvedValue([{ uri, name }]);
+      throw new Error('Missing file');
+    });
+    const exportedUri = await files.exportFile(sourceUri, TREE_URI, 'a.txt', '.partial');
+    expect(readText(exportedUri)).toBe('abc');
+  });
+
   it('writes a document under its partial name only', async () => {
     writeText(sourceUri, 'abc');
     const write = vi.spyOn(File.prototype, 'write');
