@@ -16,7 +16,7 @@ import { incomingShares } from './adapters/phone/incoming-shares';
 import { keyValueStore } from './adapters/phone/key-value-store';
 import { mediaLibrary } from './adapters/phone/media/media-library';
 import { textRecognizer } from './adapters/phone/media/text-recognizer';
-import { thumbnailer } from './adapters/phone/media/thumbnailer';
+import { clearImageCacheOnForeground, thumbnailer } from './adapters/phone/media/thumbnailer';
 import { notifications } from './adapters/phone/notifications';
 import { permissions } from './adapters/phone/permissions';
 import { pickers } from './adapters/phone/pickers';
@@ -42,6 +42,7 @@ const { DocumentViewer, PdfReaderHost, pdfReader } = createDocumentAdapters(
 );
 
 watchDeviceState();
+clearImageCacheOnForeground();
 
 const engine = createEngine({
   providers: createProviders(crypto),

@@ -1,12 +1,14 @@
 import { randomUUID } from 'expo-crypto';
-import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { createVideoPlayer } from 'expo-video';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { getAndroidModule } from '../../../modules/tarn-files/android-module';
+import { getIosModule } from '../../../modules/tarn-files/ios-module';
 import type { Thumbnail, Thumbnailer } from '../../../src/ports/media-analysis';
+import { deviceState } from '../device-state';
 import { resolveUri } from '../files/bookmarks';
 import { deleteEntry } from '../files/operations';
+import { withTemporaryCopy } from '../files/temporary-copy';
 import { createMutex } from '../mutex';
 import { IS_ANDROID } from '../system';
 
@@ -23,9 +25,9 @@ async function encodeScaledImage(uri: string, maxPixels: number): Promise<Uint8A
     await Image.writeToCacheAsync(image, cacheKey);
     const path = await Image.getCachePathAsync(cacheKey);
     if (!path) throw new Error('expo-image did not cache the scaled image');
-    // Android caches a PNG, which is several times the size of a JPEG of the same photo.
-    if (IS_ANDROID) return await getAndroidModule().encodeJpeg(path, JPEG_QUALITY);
-    return await new File(`file://${path}`).bytes();
+    // The cached file is a PNG on Android, and has the source's format at full quality on iOS.
+    const nativeModule = IS_ANDROID ? getAndroidModule() : getIosModule();
+    return await nativeModule.encodeJpeg(path, JPEG_QUALITY);
   } finally {
     image.release();
     // The cache would otherwise keep a plain thumbnail of an encrypted file.
@@ -48,7 +50,11 @@ async function readVideoDuration(uri: string): Promise<number | null> {
 }
 
 async function createImageThumbnail(uri: string, maxPixels: number): Promise<Thumbnail> {
-  return { bytes: await runExclusive(() => encodeScaledImage(uri, maxPixels)), durationMs: null };
+  // Android caches by URI, so a photo that was edited in place would get its old thumbnail.
+  const bytes = await withTemporaryCopy(uri, (copyUri) =>
+    runExclusive(() => encodeScaledImage(copyUri, maxPixels)),
+  );
+  return { bytes, durationMs: null };
 }
 
 async function createVideoThumbnail(uri: string, maxPixels: number): Promise<Thumbnail> {
@@ -65,5 +71,14 @@ export const thumbnailer: Thumbnailer = {
   createThumbnail: async (uri, kind, maxPixels) =>
     kind === 'video'
       ? createVideoThumbnail(await resolveUri(uri), maxPixels)
-      : createImageThumbnail(await resolveUri(uri), maxPixels),
+      : createImageThumbnail(uri, maxPixels),
 };
+
+/** On Android, expo-image clears its cache only with an activity, so a headless run leaves files. */
+export function clearImageCacheOnForeground(): void {
+  const clearCache = () => void runExclusive(() => Image.clearDiskCache());
+  if (deviceState.getState().isForeground) clearCache();
+  deviceState.subscribe((state, previousState) => {
+    if (state.isForeground && !previousState.isForeground) clearCache();
+  });
+}

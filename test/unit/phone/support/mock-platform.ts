@@ -24,6 +24,7 @@ export const nativeModule = {
   saveBookmark: vi.fn(),
   openBookmark: vi.fn(),
   inspectAsset: vi.fn(),
+  encodeJpeg: vi.fn(),
 };
 
 export const reactNative = {
