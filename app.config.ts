@@ -9,11 +9,12 @@ import {
   toIosLanguage,
 } from './plugins/permission-prompts';
 import { withAsyncStorageSize } from './plugins/with-async-storage-size';
+import { withBackgroundLaunch } from './plugins/with-background-launch';
 import { withDocumentPage } from './plugins/with-document-page';
 import { withHttpClient } from './plugins/with-http-client';
 import { withManifestOverrides } from './plugins/with-manifest-overrides';
 import { withNetworkSecurity } from './plugins/with-network-security';
-import { withTextFileShares } from './plugins/with-text-file-shares';
+import { withShareIntents } from './plugins/with-share-intents';
 import { withoutPushEntitlement } from './plugins/without-push-entitlement';
 
 const APP_ID = process.env.TARN_APP_ID || 'com.example.tarn';
@@ -61,6 +62,8 @@ const baseConfig: ExpoConfig = {
   },
   plugins: [
     'expo-background-task',
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-file-system', { enableFileSharing: true, supportsOpeningDocumentsInPlace: true }],
     'expo-iap',
     'expo-local-authentication',
@@ -113,11 +116,12 @@ const baseConfig: ExpoConfig = {
 
 const localPlugins = [
   withAsyncStorageSize,
+  withBackgroundLaunch,
   withDocumentPage,
   withHttpClient,
   withManifestOverrides,
   withNetworkSecurity,
-  withTextFileShares,
+  withShareIntents,
   withoutPushEntitlement,
 ];
 

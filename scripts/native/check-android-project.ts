@@ -107,6 +107,9 @@ export async function checkAndroidProject(projectRoot: string, appId: string): P
   ]);
   assertFileContains(directory, 'res/drawable-mdpi/notification_icon.png', ['PNG']);
   assertFileContains(directory, 'assets/document-page.html', ["default-src 'none'"]);
-  assertFileContains(sourceDirectory, 'MainActivity.kt', ['retypeSharedTextFile(intent)']);
+  assertFileContains(sourceDirectory, 'MainActivity.kt', [
+    'dropReplayedShare(intent, savedInstanceState)',
+    'retypeSharedTextFile(intent)',
+  ]);
   assertFileContains(sourceDirectory, 'MainApplication.kt', ['maxRequestsPerHost']);
 }

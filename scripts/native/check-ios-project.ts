@@ -18,6 +18,7 @@ export function checkIosProject(projectRoot: string, appId: string): void {
   assert.equal(info.NSAppTransportSecurity.NSAllowsLocalNetworking, true);
   assert.equal(info.ExpoLocalization_supportsRTL, true);
   assert.ok(info.UIBackgroundModes.includes('processing'), 'UIBackgroundModes lacks processing');
+  assert.ok(info.UIApplicationSceneManifest, 'Info.plist lacks UIApplicationSceneManifest');
 
   const prompts = Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'));
   assert.deepEqual(Object.fromEntries(prompts), readPermissionPrompts('en'));
@@ -34,7 +35,13 @@ export function checkIosProject(projectRoot: string, appId: string): void {
     { 'com.apple.security.application-groups': [`group.${appId}`] },
   );
   assert.equal(readPlist('expo-sharing-extension/Info.plist').MainTargetUrlScheme, 'tarn');
-  assertFileContains(directory, 'Tarn/AppDelegate.swift', ['httpMaximumConnectionsPerHost']);
+  assertFileContains(directory, 'Tarn/AppDelegate.swift', [
+    'ExpoReactNativeFactoryProvider',
+    'initializeReactHost',
+    'httpMaximumConnectionsPerHost',
+  ]);
+  // Xcode 27 refuses some pods' own deployment targets. react-native-quick-crypto raises them all.
+  assertFileContains(directory, 'Podfile', ['IPHONEOS_DEPLOYMENT_TARGET']);
   assertFileContains(directory, 'document-page.html', ["default-src 'none'"]);
   assertFileContains(directory, 'Tarn.xcodeproj/project.pbxproj', [
     'document-page.html in Resources',
