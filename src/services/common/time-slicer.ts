@@ -5,14 +5,32 @@ const SLICE_MS = 15;
 const ITEMS_PER_CLOCK_READ = 50;
 const MAPPED_ITEMS_PER_CLOCK_READ = 500;
 
-/** Returns a function to await in a long loop: it yields only when the time slice is used up. */
+interface TimeSlice {
+  startTime: number;
+}
+
+/** Loops that run in one task of the event loop share its slice, or their slices would add up. */
+const currentSlices = new WeakMap<Clock, TimeSlice>();
+
+function startSlice(clock: Clock): TimeSlice {
+  const slice = { startTime: clock.getMonotonicTime() };
+  currentSlices.set(clock, slice);
+  setTimeout(() => {
+    if (currentSlices.get(clock) === slice) currentSlices.delete(clock);
+  });
+  return slice;
+}
+
+/** Await it in a long loop: it yields only when the current task has used up its time slice. */
+export async function yieldIfDue(clock: Clock): Promise<void> {
+  const { startTime } = currentSlices.get(clock) ?? startSlice(clock);
+  if (clock.getMonotonicTime() - startTime < SLICE_MS) return;
+  await yieldToEventLoop();
+  startSlice(clock);
+}
+
 export function createTimeSlicer(clock: Clock): () => Promise<void> {
-  let sliceStart = clock.getMonotonicTime();
-  return async function yieldIfDue() {
-    if (clock.getMonotonicTime() - sliceStart < SLICE_MS) return;
-    await yieldToEventLoop();
-    sliceStart = clock.getMonotonicTime();
-  };
+  return () => yieldIfDue(clock);
 }
 
 /** A synchronous loop over any number of items that yields whenever its time slice is used up. */

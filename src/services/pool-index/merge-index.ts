@@ -68,14 +68,15 @@ function mergeFiles(index: AccountIndex, objects: RemoteObject[]): Promise<void>
 }
 
 function listUnmergedFiles(index: AccountIndex, ...types: IndexFileType[]): RemoteObject[] {
-  const absorbedNames = index.collectAbsorbedNames();
-  return index.listing.files.filter(
+  const objects = index.listing.files.filter(
     ({ name }) =>
       !index.mergedFiles.has(name) &&
       !index.pendingNames.has(name) &&
-      !absorbedNames.has(name) &&
       types.some((type) => type === getFileType(name)),
   );
+  if (objects.length === 0) return [];
+  const absorbedNames = index.collectAbsorbedNames();
+  return objects.filter(({ name }) => !absorbedNames.has(name));
 }
 
 /** Anyone with access to the account can forge an unencrypted file. */
