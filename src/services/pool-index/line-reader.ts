@@ -1,57 +1,54 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Ports } from '../../ports';
-import { MIB } from '../../utils/bytes';
+import { KIB } from '../../utils/bytes';
 import { EngineError } from '../common/errors';
 import { MAX_INDEX_PAGE_BYTES } from '../common/limits';
-import { createTimeSlicer } from '../common/time-slicer';
+import { yieldIfDue } from '../common/time-slicer';
 import { LINE_FEED } from './index-file';
 
-const BLOCK_BYTES = MIB;
+/** Merging the records of one block takes about one time slice on Hermes. */
+const BLOCK_BYTES = 32 * KIB;
 
 /** Reads a text file line by line, holding one block at a time. A loop over its lines does not block. */
 export class LineReader {
-  private block: Uint8Array = new Uint8Array();
-  /** Where the unread part of `block` starts. On Hermes, a subarray costs as much as a copy. */
-  private unreadIndex = 0;
+  private lines: string[] = [];
+  /** The bytes after the last line feed that was read. */
+  private partialLine: Uint8Array[] = [];
   /** The file offset of the next block. */
   private offset = 0;
-  private readonly yieldIfDue;
 
   constructor(
     private readonly ports: Pick<Ports, 'files' | 'clock'>,
     private readonly uri: string,
     private readonly sizeBytes: number,
-  ) {
-    this.yieldIfDue = createTimeSlicer(ports.clock);
-  }
+  ) {}
 
   /** The next non-blank line, trimmed of any byte order mark and carriage return, or null at the end. */
   async readLine(): Promise<string | null> {
-    while (this.unreadIndex < this.block.length || this.offset < this.sizeBytes) {
-      await this.yieldIfDue();
-      const line = utf8toStringLoose(await this.readLineBytes()).trim();
-      if (line !== '') return line;
-    }
-    return null;
+    while (this.lines.length === 0 && this.offset < this.sizeBytes) await this.readBlock();
+    return this.lines.shift() ?? null;
   }
 
-  private async readLineBytes(): Promise<Uint8Array> {
-    const pieces: Uint8Array[] = [];
-    while (!this.block.includes(LINE_FEED, this.unreadIndex) && this.offset < this.sizeBytes) {
-      if (pieces.push(this.block.subarray(this.unreadIndex)) * BLOCK_BYTES > MAX_INDEX_PAGE_BYTES)
-        throw new EngineError('importTooLarge');
-      await this.yieldIfDue();
-      this.block = await this.ports.files.readBytes(this.uri, {
-        offset: this.offset,
-        length: BLOCK_BYTES,
-      });
-      this.unreadIndex = 0;
-      this.offset += BLOCK_BYTES;
+  private async readBlock(): Promise<void> {
+    if (this.partialLine.length * BLOCK_BYTES > MAX_INDEX_PAGE_BYTES) {
+      throw new EngineError('importTooLarge');
     }
-    const end = this.block.indexOf(LINE_FEED, this.unreadIndex) + 1 || this.block.length;
-    pieces.push(this.block.subarray(this.unreadIndex, end));
-    this.unreadIndex = end;
-    return concatBytes(...pieces);
+    await yieldIfDue(this.ports.clock);
+    const range = { offset: this.offset, length: BLOCK_BYTES };
+    const block = await this.ports.files.readBytes(this.uri, range);
+    this.offset += BLOCK_BYTES;
+
+    const endIndex = this.offset < this.sizeBytes ? block.lastIndexOf(LINE_FEED) : block.length;
+    if (endIndex === -1) {
+      this.partialLine.push(block);
+      return;
+    }
+    const text = utf8toStringLoose(concatBytes(...this.partialLine, block.subarray(0, endIndex)));
+    this.partialLine = [block.subarray(endIndex)];
+    this.lines = text
+      .split('\n')
+      .map((line) => line.trim())
+      .filter((line) => line !== '');
   }
 }

@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { renameItem } from '../../../src/services/catalog/edits';
 import { purgeItems } from '../../../src/services/catalog/trash-bin';
+import { MAX_INDEX_PAGE_BYTES } from '../../../src/services/common/limits';
 import { exportIndex } from '../../../src/services/pool-index/export-index';
 import { importIndex } from '../../../src/services/pool-index/import-index';
-import { GIB } from '../../../src/utils/bytes';
+import { GIB, MIB } from '../../../src/utils/bytes';
 import { addFile, listPaths, listRecordLines, toFileRef } from '../catalog/catalog-harness';
 import { createDevice, createProviders, publishFile, setUpPoolTests } from './pool-harness';
 
@@ -97,4 +98,16 @@ test('an export of another pool is refused by an app that holds files', async ()
 test('an oversized export is refused before it is read', async () => {
   vi.spyOn(target.ports.files, 'statFile').mockResolvedValue({ sizeBytes: GIB, modifiedAt: 0 });
   await expect(importText(target, await exportText())).rejects.toThrow('importTooLarge');
+});
+
+test('a record that spans several blocks is imported whole', async () => {
+  addFile(source.catalog, 'long.jpg', { mime: `image/${'x'.repeat(200_000)}` });
+  await importText(target, await exportText());
+  expect(listRecordLines(target.catalog)).toEqual(listRecordLines(source.catalog));
+});
+
+test('a line past the limit of an index page is refused', async () => {
+  const [headerLine] = (await exportText()).split('\n');
+  const text = `${headerLine}\n${'x'.repeat(MAX_INDEX_PAGE_BYTES + MIB)}\n`;
+  await expect(importText(target, text)).rejects.toThrow('importTooLarge');
 });
