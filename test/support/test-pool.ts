@@ -1,5 +1,6 @@
 import { expect, onTestFinished, vi } from 'vitest';
 import type { Settings } from '../../src/services/settings/pool-settings';
+import type { FakePorts } from '../fakes/fake-ports';
 import { MemoryProvider, type MemoryProviderOptions } from '../fakes/memory-provider';
 import { TestDevice } from './test-device';
 
@@ -11,9 +12,13 @@ function enableVirtualTime() {
 }
 
 /** Starts a device with no account. The test fails if the engine reports a programming error. */
-export async function startTestDevice(providers: MemoryProvider[]) {
+export async function startTestDevice(
+  providers: MemoryProvider[],
+  preparePorts?: (ports: FakePorts) => void,
+) {
   enableVirtualTime();
   const device = new TestDevice(providers);
+  preparePorts?.(device.ports);
   onTestFinished(() => {
     device.process.kill();
     expect(device.ports.reportedErrors).toEqual([]);

@@ -10,7 +10,10 @@ import { EMPTY_SUMMARY, type FileSummary } from './file-summary';
 import type { FileItem } from './model';
 import { joinPageText, type FolderTotals, type PageFiles, type RecordPage } from './record-entry';
 
-/** Raise it with any change to the columns or to how their values are derived. */
+/**
+ * Raise it with any change to the columns or to how their values are derived, and migrate the pages
+ * of earlier versions: they may hold records that no account has yet.
+ */
 const PAGE_FORMAT_VERSION = 2;
 
 /** For a column with few distinct values, which the decoded items then share. */
