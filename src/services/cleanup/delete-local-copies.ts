@@ -1,4 +1,4 @@
-import { AbortError, throwIfAborted } from '../../utils/async';
+import { AbortError, raceWithAbort, throwIfAborted } from '../../utils/async';
 import { forEachConcurrently } from '../../utils/concurrency';
 import type { FileItem } from '../catalog/model';
 import { EngineError } from '../common/errors';
@@ -88,7 +88,7 @@ class SafeDeletion {
     if (verifiedCopies.length === 0) return;
 
     // Publishes the index, and learns what another device has deleted.
-    await this.context.poolIndex.sync();
+    await raceWithAbort(this.context.poolIndex.sync(), this.options.signal);
     await this.pinPoolFiles(verifiedCopies);
 
     const assets = new Map<string, HashedCopy>();

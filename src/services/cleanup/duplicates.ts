@@ -1,5 +1,4 @@
 import { forEachBatch } from '../../utils/batches';
-import { forEachConcurrently } from '../../utils/concurrency';
 import { setStarred } from '../catalog/edits';
 import type { FileItem } from '../catalog/model';
 import { splitExtension } from '../catalog/names';
@@ -10,8 +9,8 @@ import { getVersionStoredBytes } from './stored-bytes';
 import {
   getFileReplicaStatus,
   isFileUnchanged,
-  VERIFICATION_CONCURRENCY,
   verifyFile,
+  verifyItemsAndSync,
   type TaskOptions,
 } from './verify-file';
 
@@ -100,17 +99,11 @@ async function isSafeToKeep(
 export async function trashDuplicates(
   core: Core,
   choices: readonly DuplicateChoice[],
-  { signal, onProgress }: TaskOptions = {},
+  options: TaskOptions = {},
 ): Promise<Duplicate[]> {
-  const verifiedChoices: DuplicateChoice[] = [];
-  let checkedCount = 0;
-  await forEachConcurrently(choices, VERIFICATION_CONCURRENCY, async (choice) => {
-    if (await isSafeToKeep(core, choice, signal)) verifiedChoices.push(choice);
-    onProgress?.(++checkedCount / choices.length);
-  });
-  // Another device may have trashed a kept file.
-  await core.poolIndex.sync();
-
+  const verifiedChoices = await verifyItemsAndSync(core, choices, options, (choice) =>
+    isSafeToKeep(core, choice, options.signal),
+  );
   const safeChoices = verifiedChoices.filter(({ kept }) => isFileUnchanged(core, kept));
   const removed = safeChoices
     .flatMap((choice) => choice.removed)

@@ -1,15 +1,9 @@
-import { forEachConcurrently } from '../../utils/concurrency';
 import type { FileItem } from '../catalog/model';
 import { removeOldVersions } from '../catalog/versions';
 import { forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { getVersionStoredBytes } from './stored-bytes';
-import {
-  isFileUnchanged,
-  VERIFICATION_CONCURRENCY,
-  verifyFile,
-  type TaskOptions,
-} from './verify-file';
+import { isFileUnchanged, verifyFile, verifyItemsAndSync, type TaskOptions } from './verify-file';
 
 export interface OldVersions {
   file: FileItem;
@@ -36,14 +30,11 @@ export async function listOldVersions({ catalog, ports }: Core): Promise<OldVers
 export async function deleteOldVersions(
   core: Core,
   items: readonly OldVersions[],
-  { signal, onProgress }: TaskOptions = {},
+  options: TaskOptions = {},
 ): Promise<OldVersions[]> {
-  const verifiedItems: OldVersions[] = [];
-  let checkedCount = 0;
-  await forEachConcurrently(items, VERIFICATION_CONCURRENCY, async (item) => {
-    if ((await verifyFile(core, item.file, signal)).verifiedCopies > 0) verifiedItems.push(item);
-    onProgress?.(++checkedCount / items.length);
-  });
+  const hasIntactCurrentVersion = async ({ file }: OldVersions) =>
+    (await verifyFile(core, file, options.signal)).verifiedCopies > 0;
+  const verifiedItems = await verifyItemsAndSync(core, items, options, hasIntactCurrentVersion);
   const deleted = verifiedItems.filter(({ file }) => isFileUnchanged(core, file));
   await core.catalog.mutateEach(deleted, ({ file, versionIds }) =>
     removeOldVersions(core.catalog, file.id, versionIds),

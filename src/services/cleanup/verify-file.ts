@@ -1,5 +1,6 @@
-import { throwIfAborted } from '../../utils/async';
+import { raceWithAbort, throwIfAborted } from '../../utils/async';
 import { forEachBatch } from '../../utils/batches';
+import { forEachConcurrently } from '../../utils/concurrency';
 import { isAccountUsable } from '../accounts/account';
 import type { FileItem } from '../catalog/model';
 import { ignoreExpectedError } from '../common/errors';
@@ -54,6 +55,26 @@ export async function verifyFile(
   }
   const counts = accountIdsByChunk.map((accountIds) => accountIds.length);
   return { accountIdsByChunk, verifiedCopies: counts.length > 0 ? Math.min(...counts) : 0 };
+}
+
+/**
+ * Returns the items that pass `verifyItem`. Syncs last, so that `isFileUnchanged` also sees the
+ * changes of other devices.
+ */
+export async function verifyItemsAndSync<T>(
+  { poolIndex }: Core,
+  items: readonly T[],
+  { signal, onProgress }: TaskOptions,
+  verifyItem: (item: T) => Promise<boolean>,
+): Promise<T[]> {
+  const verifiedItems: T[] = [];
+  let checkedCount = 0;
+  await forEachConcurrently(items, VERIFICATION_CONCURRENCY, async (item) => {
+    if (await verifyItem(item)) verifiedItems.push(item);
+    onProgress?.(++checkedCount / items.length);
+  });
+  await raceWithAbort(poolIndex.sync(), signal);
+  return verifiedItems;
 }
 
 /** True if `file` is still live and its current version is the one that it had. */

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { setStarred } from '../../../src/services/catalog/edits';
 import { restoreItems, trashItems } from '../../../src/services/catalog/trash-bin';
+import { restoreVersion } from '../../../src/services/catalog/versions';
 import {
   chooseDuplicates,
   listDuplicateSets,
@@ -10,9 +11,11 @@ import { deleteOldVersions, listOldVersions } from '../../../src/services/cleanu
 import { sumStoredBytes } from '../../../src/services/cleanup/stored-bytes';
 import { listSizedTrash, purgeTrashedItems } from '../../../src/services/cleanup/trashed-items';
 import { verifyFile } from '../../../src/services/cleanup/verify-file';
+import { AbortError } from '../../../src/utils/async';
 import { KIB } from '../../../src/utils/bytes';
 import { createBackupPool, findReplicaPath } from '../../support/backup-harness';
 import { createBytes } from '../../support/bytes';
+import { startSecondDevice } from '../health/health-harness';
 
 async function createDuplicates() {
   const pool = await createBackupPool();
@@ -86,6 +89,20 @@ test('the last live duplicate is never trashed', async () => {
   expect(harness.listPoolNames()).toEqual(['second.bin']);
 });
 
+test('stopping during the final sync trashes no duplicate', async () => {
+  const { harness, engine, providers } = await createDuplicates();
+  const [set] = await listDuplicateSets(engine);
+  const controller = new AbortController();
+  providers[0].beforeRequest = ({ path }) => {
+    if (path.includes('/index')) controller.abort();
+  };
+
+  const result = trashDuplicates(engine, [chooseDuplicates(set)], { signal: controller.signal });
+
+  await expect(result).rejects.toThrow(AbortError);
+  expect(harness.listPoolNames()).toEqual(['first.bin', 'second.bin']);
+});
+
 test('the bytes reported for old versions and the trash are those that the accounts regain', async () => {
   const { device, providers } = await createBackupPool([{}, {}], { copies: 2 });
   const { engine } = device;
@@ -115,6 +132,22 @@ test('old versions are kept if the current version is lost', async () => {
   await deleteOldVersions(device.engine, await listOldVersions(device.engine));
 
   expect(device.engine.catalog.getVersions(fileId)).toHaveLength(2);
+});
+
+test('an old version that another device has made current is not deleted', async () => {
+  const { device, providers } = await createBackupPool();
+  const original = await device.uploadFile('a.bin', createBytes(KIB));
+  await device.uploadFile('a.bin', createBytes(2 * KIB), { fileId: original.id });
+  await device.engine.poolIndex.sync();
+  const items = await listOldVersions(device.engine);
+  const secondDevice = await startSecondDevice(providers);
+  restoreVersion(secondDevice.engine.catalog, original.id, original.currentVersionId);
+  await secondDevice.engine.poolIndex.sync();
+
+  await deleteOldVersions(device.engine, items);
+  await device.engine.poolIndex.sync();
+
+  expect(device.engine.catalog.getFile(original.id).sha256).toBe(original.sha256);
 });
 
 test('an item restored after the trash was listed is not purged', async () => {
