@@ -33,9 +33,11 @@ async function matchRemovableCopies(
 function canDeleteUnattended(context: DeviceFilesContext, copy: LocalCopy): boolean {
   const { deletionNeedsPrompt, deletionReachesCloud } = context.ports.mediaLibrary;
   if (copy.file.type === 'asset' && (deletionNeedsPrompt || deletionReachesCloud)) return false;
+  const entry = context.ledger.getEntry(copy.file.key);
+  // Each attempt hashes the file and may download its replicas.
+  if (entry?.hasDeletionFailed) return false;
   // A file that only matches the pool may be one that the user has just saved from it.
-  const wasUploaded =
-    context.ledger.getEntry(copy.file.key)?.upload?.sha256 === copy.poolFiles[0]?.sha256;
+  const wasUploaded = entry?.upload?.sha256 === copy.poolFiles[0]?.sha256;
   return wasUploaded && !isOnlyOnTelegram(context, copy);
 }
 

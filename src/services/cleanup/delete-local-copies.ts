@@ -225,6 +225,7 @@ class SafeDeletion {
   private recordDeletion(copy: LocalCopy, isDeleted: boolean): void {
     this.outcomes.set(copy, isDeleted ? 'deleted' : 'notDeletable');
     if (isDeleted) this.context.ledger.removeEntry(copy.file.key);
+    else this.context.ledger.updateEntry(copy.file.key, { hasDeletionFailed: true });
   }
 
   /** Each copy has two steps: verifying its replicas and hashing its local bytes. */

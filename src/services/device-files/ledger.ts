@@ -34,6 +34,8 @@ export interface LocalSeen {
   isPinned?: true;
   /** Set if the user asked for a backup although the content was deleted from the pool. */
   isRequested?: true;
+  /** Set if the system did not delete the file. Only the user tries again. */
+  hasDeletionFailed?: true;
 }
 
 type LocalSeenFields = Partial<Omit<LocalSeen, 'key' | 'location' | 'modifiedAt'>>;

@@ -1,9 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { sleep } from '../../../src/utils/async';
 import { KIB } from '../../../src/utils/bytes';
 import { createBackupPool, DOCUMENTS_RULE } from '../../support/backup-harness';
 import { createBytes } from '../../support/bytes';
+import { countDataRequests } from '../../support/test-pool';
 
 const DELETING_RULE = { deleteLocalAfter: true };
 
@@ -85,6 +86,17 @@ test('where deletion needs a prompt, files wait for the user, who is told once',
 
   expect(harness.listDeviceNames()).toHaveLength(2);
   expect(alerts).toEqual([{ kind: 'freeUpReady', count: 2 }]);
+});
+
+test('a file that the system refuses to delete is not read back at every run', async () => {
+  const { harness, providers } = await createBackupPool([{ hasHash: false }]);
+  harness.takePhoto('a.jpg');
+  vi.spyOn(harness.ports.mediaLibrary, 'deleteAssets').mockRejectedValue(new Error('Read-only'));
+  await harness.runNewRule(DELETING_RULE);
+
+  await harness.fireSchedule();
+
+  expect(countDataRequests(providers[0], 'getChunk')).toBe(1);
 });
 
 test('a file that only Telegram holds waits for the user', async () => {
