@@ -32,6 +32,23 @@ export function computePoolSpace(accounts: readonly Account[]): PoolSpace {
   return space;
 }
 
+/** Unlike `freeBytes`, this ignores the reservations of uploads in flight. */
+export function getUnusedBytes({ quotaBytes, usedBytes, keepFreeBytes }: Account): number | null {
+  return quotaBytes === null ? null : quotaBytes - usedBytes - keepFreeBytes;
+}
+
+/** True if `getSpaceBytes`, for which null means unlimited, has increased for any account. */
+export function hasGainedSpace(
+  accounts: readonly Account[],
+  previousAccounts: readonly Account[],
+  getSpaceBytes: (account: Account) => number | null,
+): boolean {
+  return accounts.some((account) => {
+    const previous = previousAccounts.find(({ id }) => id === account.id);
+    return previous && (getSpaceBytes(account) ?? Infinity) > (getSpaceBytes(previous) ?? Infinity);
+  });
+}
+
 export function computeAccountUsage(
   session: AccountSession | undefined,
   manualQuotaBytes: number | null,

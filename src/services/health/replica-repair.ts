@@ -1,7 +1,8 @@
 import type { Unsubscribe } from '../../ports/device';
 import { raceWithAbort } from '../../utils/async';
 import { createThrottle } from '../../utils/throttle';
-import { isAccountWritable, type Account } from '../accounts/account';
+import { isAccountWritable } from '../accounts/account';
+import { hasGainedSpace } from '../accounts/space';
 import { forEachInSlices } from '../common/time-slicer';
 import type { Core, Service } from '../core';
 import { hasRoomForReplica } from './capacity';
@@ -12,13 +13,6 @@ import type { RedundancyMonitor } from './redundancy-monitor';
 import { repairChunk } from './repair-chunk';
 
 const PASS_DELAY_MS = 3000;
-
-function hasGainedSpace(accounts: Account[], previousAccounts: Account[]): boolean {
-  return accounts.some(({ id, freeBytes }) => {
-    const previous = previousAccounts.find((account) => account.id === id);
-    return (freeBytes ?? Infinity) > (previous?.freeBytes ?? Infinity);
-  });
-}
 
 /**
  * Tops up under-replicated chunks and replaces bad replicas, unasked and on Wi-Fi. It is driven by
@@ -58,7 +52,8 @@ export class ReplicaRepair implements Service {
       }),
       accounts.availabilityChanges.subscribe(() => this.retryAllFiles()),
       accounts.store.subscribe((state, previous) => {
-        if (!hasGainedSpace(state.accounts, previous.accounts)) return;
+        if (!hasGainedSpace(state.accounts, previous.accounts, ({ freeBytes }) => freeBytes))
+          return;
         this.needsFullPass = true;
         this.schedulePass();
       }),

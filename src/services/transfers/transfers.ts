@@ -3,6 +3,8 @@ import { AbortError, onAbort } from '../../utils/async';
 import { forEachBatch } from '../../utils/batches';
 import { sumSizes } from '../../utils/bytes';
 import { Emitter } from '../../utils/emitter';
+import { createThrottle } from '../../utils/throttle';
+import { getUnusedBytes, hasGainedSpace } from '../accounts/space';
 import type { BatchedWriter } from '../common/batched-writer';
 import { EngineError } from '../common/errors';
 import { MAX_FILE_BYTES, MAX_FILE_COUNT } from '../common/limits';
@@ -28,6 +30,8 @@ import { findUnmetCondition } from './wait-reason';
 /** A transfer that was running at this many crashes in a row, the last ones alone, is failed. */
 const MAX_CRASH_COUNT = 4;
 const CANCEL_BATCH_SIZE = 100;
+/** Space that is freed within this delay causes one retry of the blocked transfers. */
+const SPACE_RETRY_DELAY_MS = 10_000;
 
 const controlsSchema = z.object({ isPausedAll: z.boolean().catch(false) });
 
@@ -42,6 +46,10 @@ export class Transfers {
   private readonly dispatcher: Dispatcher;
   /** Transfers that may not start, because they are about to be discarded. */
   private readonly cancellingIds = new Set<string>();
+  private readonly spaceRetry = createThrottle(
+    () => this.dispatcher.unblockTransfers(),
+    SPACE_RETRY_DELAY_MS,
+  );
   private isSuspended = true;
   private usableAccountCount = 0;
 
@@ -84,6 +92,10 @@ export class Transfers {
     // An active upload would otherwise go on sending plaintext, or using a superseded key.
     keyring.store.subscribe(() => this.dispatcher.restartUploads());
     accounts.availabilityChanges.subscribe(() => this.handleAvailabilityChange());
+    accounts.store.subscribe((state, previous) => {
+      if (hasGainedSpace(state.accounts, previous.accounts, getUnusedBytes))
+        this.spaceRetry.schedule();
+    });
     ports.device.subscribe(() => {
       this.dispatcher.applyConditions();
       void abandonedUploads.deleteWaitingReplicas();
@@ -102,6 +114,7 @@ export class Transfers {
     this.setSuspended(true);
     this.context.abandonedUploads.stop();
     await this.waitUntilIdle();
+    this.spaceRetry.cancel();
     this.context.throughput.stop();
     this.list.stop();
   }

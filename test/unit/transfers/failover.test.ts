@@ -93,3 +93,16 @@ test('an upload whose stored chunk was disconnected fails if no other account ha
 
   expect(device.getTransfer(id)).toMatchObject({ state: 'failed', error: { code: 'poolFull' } });
 });
+
+test('an upload that waits for a signed-out account starts once another has room', async () => {
+  const { device, providers } = await createTestPool([{}, { quotaBytes: MIB }]);
+  providers[0].fault = 'auth';
+  const { id } = await device.enqueueUpload('a.bin', createBytes(MIB));
+  await sleep(MINUTE_MS);
+
+  providers[1].quotaBytes = 2 * MIB;
+  await device.engine.accountMonitor.refreshAccounts();
+  await sleep(MINUTE_MS);
+
+  expect(device.getTransfer(id).state).toBe('done');
+});
