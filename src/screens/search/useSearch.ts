@@ -1,47 +1,53 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { useEngine } from '../../hooks/useEngine';
-import { useShowError } from '../../hooks/useShowError';
+import { ignoreExpectedError } from '../../services/common/errors';
 import type { SearchQuery } from '../../services/search/match-files';
 import type { SearchResults } from '../../services/search/search';
+import type { TextIndexStatus } from '../../services/search/text-index/text-index';
+import { CoalescedTask } from '../../utils/coalesced-task';
 
-/** Scans the texts that do not fit the index in memory. Most pools have none. */
-function useOverflowScan(terms: readonly string[], areTextsLoaded: boolean) {
-  const { textIndex } = useEngine().search;
-  const showError = useShowError();
-  const [scan, setScan] = useState<{ terms: readonly string[]; words?: Map<string, string> }>();
-  const isNeeded = areTextsLoaded && terms.length > 0 && textIndex.isFull();
-  useEffect(() => {
-    if (!isNeeded) return;
-    const controller = new AbortController();
-    void textIndex
-      .scanOverflow(terms, controller.signal)
-      .catch((error: unknown) => void showError(error))
-      .then((words) => !controller.signal.aborted && setScan({ terms, words }));
-    return () => controller.abort();
-  }, [textIndex, terms, isNeeded, showError]);
-  const isCurrent = scan?.terms === terms;
-  return { overflowWords: isCurrent ? scan.words : undefined, isScanning: isNeeded && !isCurrent };
+/** A shorter query is not announced, so that the status does not flicker during typing. */
+const SLOW_QUERY_MS = 300;
+
+interface QueryState {
+  results: SearchResults | null;
+  /** `loading` while `results` may lack matches by text, or belong to the previous query. */
+  status: TextIndexStatus;
 }
 
+const INITIAL_STATE: QueryState = { results: null, status: 'loading' };
+
 /** The previous results stay until the next ones arrive. `query` is null if there is none to run. */
-function useResults(query: SearchQuery | null, overflowWords: Map<string, string> | undefined) {
+function useQueryState(query: SearchQuery | null): QueryState {
   const { ports, search } = useEngine();
-  const { revision } = useStore(search.store);
-  const [results, setResults] = useState<SearchResults | null>(null);
-  if (!query && results) setResults(null);
+  const [state, setState] = useState(INITIAL_STATE);
+  if (!query && state.results) setState(INITIAL_STATE);
   useEffect(() => {
-    if (!query || revision === 0) return;
-    let isCurrent = true;
-    search
-      .findItems(query, overflowWords)
-      .then((nextResults) => isCurrent && setResults(nextResults), ports.reportCrash);
+    if (!query) return;
+    const controller = new AbortController();
+    const slowQueryTimer = setTimeout(
+      () => setState(({ results }) => ({ results, status: 'loading' })),
+      SLOW_QUERY_MS,
+    );
+    // A new revision waits for the current run. Aborting it would starve a slow query during uploads.
+    const task = new CoalescedTask(async () => {
+      const { revision, textStatus } = search.store.getState();
+      if (revision === 0) return;
+      const results = await search.findItems(query, controller.signal);
+      clearTimeout(slowQueryTimer);
+      if (!controller.signal.aborted) setState({ results, status: textStatus });
+    });
+    const runQuery = () => void task.requestRun().catch(ignoreExpectedError(ports));
+    const unsubscribe = search.store.subscribe(runQuery);
+    runQuery();
     return () => {
-      isCurrent = false;
+      unsubscribe();
+      clearTimeout(slowQueryTimer);
+      controller.abort();
     };
-  }, [ports, search, query, overflowWords, revision]);
-  return results;
+  }, [ports, search, query]);
+  return state;
 }
 
 /** `results` is null for an empty query, and until names are indexed. */
@@ -53,16 +59,14 @@ export function useSearch(query: SearchQuery) {
       return () => search.stopUpdates();
     }, [search]),
   );
-  const { status } = useStore(search.textIndex.store);
-  const { overflowWords, isScanning } = useOverflowScan(query.terms, status !== 'loading');
   const hasTerms = query.terms.length > 0;
   const hasFilters = query.kinds !== undefined || query.timeRange !== undefined;
-  const results = useResults(hasTerms || hasFilters ? query : null, overflowWords);
+  const { results, status } = useQueryState(hasTerms || hasFilters ? query : null);
   return {
     results,
     hasTerms,
     hasFilters,
-    isSearching: hasTerms && (status === 'loading' || isScanning),
+    isSearching: hasTerms && status === 'loading',
     areTextsMissing: hasTerms && status === 'incomplete',
   };
 }

@@ -34,6 +34,13 @@ interface PackStoreOptions {
   maxCacheBytes: number;
 }
 
+/** A pack, or a value that is in no pack yet. */
+export interface ValueSource {
+  /** The pack's id, or the value's hash and length, since a longer value can replace it. */
+  id: string;
+  readValues(): Promise<PackValues>;
+}
+
 /**
  * Small values that are derived from file content, keyed by the content's SHA-256. They travel with
  * the pool in packs: immutable system files, so that two devices never write the same one.
@@ -135,9 +142,22 @@ export class PackStore implements Service {
     return this.index.listPackIds();
   }
 
-  /** True if reading the pack needs no download. */
-  hasLocalPack(packId: string): boolean {
-    return this.cache.touchFile(packId);
+  /** What can be read without a download, the latest first. Leaves out empty pending values. */
+  listLocalSources(): ValueSource[] {
+    const packSources = this.listPackIds()
+      .filter((id) => this.cache.touchFile(id))
+      .map((id) => ({ id, readValues: () => this.packTransfers.fetchPack(id, {}) }));
+    const pendingSources = this.pendingValues
+      .listHashes()
+      .filter((sha256) => this.pendingValues.getSize(sha256) > 0)
+      .map((sha256) => ({
+        id: `${sha256}-${this.pendingValues.getSize(sha256)}`,
+        readValues: async (): Promise<PackValues> => {
+          const value = await this.readValue(sha256);
+          return new Map(value && [[sha256, value]]);
+        },
+      }));
+    return packSources.concat(pendingSources).reverse();
   }
 
   /** Deletes the decrypted local copies. They are downloaded again when they are next read. */
@@ -145,27 +165,19 @@ export class PackStore implements Service {
     return this.cache.deleteFiles((packId) => this.core.catalog.getFile(packId)?.encrypted ?? true);
   }
 
-  readPack(packId: string, options: ReadOptions = {}): Promise<PackValues> {
-    return this.packTransfers.fetchPack(packId, options);
+  /** Does nothing if the device has the pack. */
+  async downloadPack(packId: string, options: ReadOptions): Promise<void> {
+    await this.packTransfers.fetchPackUri(packId, options);
   }
 
   /** Downloads, on Wi-Fi, the packs that this device lacks. One that fails is left out. */
   async prefetchPacks(signal?: AbortSignal): Promise<void> {
     for (const packId of this.listPackIds()) {
       throwIfAborted(signal);
-      await this.packTransfers
-        .fetchPackUri(packId, { origin: 'system', signal })
-        .catch(ignoreExpectedError(this.core.ports));
+      await this.downloadPack(packId, { origin: 'system', signal }).catch(
+        ignoreExpectedError(this.core.ports),
+      );
     }
-  }
-
-  async readPendingValues(): Promise<PackValues> {
-    const values: PackValues = new Map();
-    for (const sha256 of this.pendingValues.listHashes()) {
-      const value = await this.pendingValues.readValue(sha256);
-      if (value) values.set(sha256, value);
-    }
-    return values;
   }
 
   /** Resolves once the values put so far are in stored packs, which takes Wi-Fi. */

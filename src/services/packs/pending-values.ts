@@ -29,6 +29,10 @@ export class PendingValues {
     return [...this.sizesByHash.keys()];
   }
 
+  getSize(sha256: string): number {
+    return this.sizesByHash.get(sha256) ?? 0;
+  }
+
   hasValue(sha256: string): boolean {
     return this.sizesByHash.has(sha256);
   }

@@ -19,8 +19,8 @@ export interface FileBlock {
   foldedNames: string;
   /** The offset of each name in `foldedNames`, and then the offset that a further one would have. */
   nameOffsets: number[];
-  /** From `TextIndex`, for the files that have any. Kept here to spare a lookup for each file. */
-  texts: { fileIndex: number; foldedName: string; words: string }[];
+  /** The files that have a text. Kept here to spare each query a lookup for each file. */
+  texts: { fileIndex: number; textId: number }[];
 }
 
 /** Builds lists of blocks, newest first, without blocking the event loop. */
@@ -29,7 +29,7 @@ export class BlockBuilder {
 
   constructor(
     clock: Clock,
-    private readonly getWords: (sha256: string) => string,
+    private readonly getTextId: (sha256: string) => number | undefined,
   ) {
     this.yieldIfDue = createTimeSlicer(clock);
   }
@@ -69,12 +69,12 @@ export class BlockBuilder {
     return newBlocks;
   }
 
-  /** Returns `blocks` with the words that `getWords` gives now. */
+  /** Returns `blocks` with the ids that `getTextId` gives now. */
   async replaceTexts(blocks: readonly FileBlock[]): Promise<FileBlock[]> {
     const newBlocks: FileBlock[] = [];
     for (const block of blocks) {
       await this.yieldIfDue();
-      newBlocks.push({ ...block, texts: this.listTexts(block) });
+      newBlocks.push({ ...block, texts: this.listTexts(block.files) });
     }
     return newBlocks;
   }
@@ -84,21 +84,15 @@ export class BlockBuilder {
     let offset = 0;
     const nameOffsets = [0].concat(names.map(({ length }) => (offset += length + 1)));
     const kinds = files.map(({ mime }) => getFileKind(mime));
-    const block = { files, kinds, foldedNames: names.join(' '), nameOffsets };
-    return { ...block, texts: this.listTexts(block) };
+    const texts = this.listTexts(files);
+    return { files, kinds, foldedNames: names.join(' '), nameOffsets, texts };
   }
 
-  private listTexts({
-    files,
-    foldedNames,
-    nameOffsets,
-  }: Omit<FileBlock, 'texts'>): FileBlock['texts'] {
+  private listTexts(files: readonly FileItem[]): FileBlock['texts'] {
     const texts: FileBlock['texts'] = [];
     files.forEach(({ sha256 }, fileIndex) => {
-      const words = this.getWords(sha256);
-      if (words === '') return;
-      const foldedName = foldedNames.slice(nameOffsets[fileIndex], nameOffsets[fileIndex + 1]);
-      texts.push({ fileIndex, foldedName, words });
+      const textId = this.getTextId(sha256);
+      if (textId !== undefined) texts.push({ fileIndex, textId });
     });
     return texts;
   }

@@ -65,45 +65,62 @@ function findCandidateOffset(text: string, terms: readonly string[], start: numb
 }
 
 /** The files that have every term in their name or their text, but not all in their name. */
-function matchTexts(block: FileBlock, query: SearchQuery): FileItem[] {
-  const { terms } = query;
-  const [longestTerm = ''] = terms;
+function matchTexts(block: FileBlock, query: SearchQuery, termMasks: Uint8Array): FileItem[] {
+  const { foldedNames, nameOffsets } = block;
   const matches: FileItem[] = [];
-  for (const { fileIndex, foldedName, words } of block.texts) {
-    if (!words.includes(longestTerm) && !foldedName.includes(longestTerm)) continue;
+  for (const { fileIndex, textId } of block.texts) {
+    const termMask = termMasks[textId];
+    if (!termMask) continue;
+    const foldedName = foldedNames.slice(nameOffsets[fileIndex], nameOffsets[fileIndex + 1]);
+    if (!isTextMatch(foldedName, termMask, query.terms)) continue;
     const file = getFilteredFile(block, fileIndex, query);
-    if (file && isTextMatch(foldedName, words, terms)) matches.push(file);
+    if (file) matches.push(file);
   }
   return matches;
 }
 
-function isTextMatch(foldedName: string, words: string, terms: readonly string[]): boolean {
-  let needsText = false;
-  for (const term of terms) {
-    if (foldedName.includes(term)) continue;
-    if (!words.includes(term)) return false;
-    needsText = true;
-  }
-  return needsText;
+function isTextMatch(foldedName: string, termMask: number, terms: readonly string[]): boolean {
+  return (
+    terms.every((term, index) => termMask & (1 << index) || foldedName.includes(term)) &&
+    !terms.every((term) => foldedName.includes(term))
+  );
 }
 
-/** Runs for each keystroke. Returns up to `MAX_MATCH_COUNT` files, preferring matches by name. */
-export async function matchFiles(
+async function collectMatches(
   clock: Clock,
   blocks: readonly FileBlock[],
-  query: SearchQuery,
-): Promise<FileMatches> {
-  const nameMatches: FileItem[] = [];
-  const textMatches: FileItem[] = [];
+  maxCount: number,
+  matchBlock: (block: FileBlock) => FileItem[],
+): Promise<FileItem[]> {
+  const matches: FileItem[] = [];
   await forEachInSlices(clock, blocks, (block) => {
-    if (nameMatches.length >= MAX_MATCH_COUNT) return;
-    if (query.kinds?.every((kind) => !block.kinds.includes(kind))) return;
-    nameMatches.push(...matchNames(block, query));
-    if (query.terms.length === 0 || nameMatches.length + textMatches.length >= MAX_MATCH_COUNT)
-      return;
-    textMatches.push(...matchTexts(block, query));
+    if (matches.length < maxCount) matches.push(...matchBlock(block));
   });
-  nameMatches.splice(MAX_MATCH_COUNT);
-  textMatches.splice(MAX_MATCH_COUNT - nameMatches.length);
+  return matches.slice(0, maxCount);
+}
+
+/**
+ * Runs for each keystroke. Returns up to `MAX_MATCH_COUNT` files, preferring matches by name.
+ * `getTermMasks` returns the result of `SegmentStore.matchTerms` for `query.terms`.
+ */
+export async function matchFiles(
+  clock: Clock,
+  allBlocks: readonly FileBlock[],
+  query: SearchQuery,
+  getTermMasks: () => Promise<Uint8Array>,
+): Promise<FileMatches> {
+  const blocks = allBlocks.filter(
+    (block) => query.kinds?.some((kind) => block.kinds.includes(kind)) ?? true,
+  );
+  const nameMatches = await collectMatches(clock, blocks, MAX_MATCH_COUNT, (block) =>
+    matchNames(block, query),
+  );
+  const remainingCount = MAX_MATCH_COUNT - nameMatches.length;
+  if (remainingCount === 0 || query.terms.length === 0) return { nameMatches, textMatches: [] };
+
+  const termMasks = await getTermMasks();
+  const textMatches = await collectMatches(clock, blocks, remainingCount, (block) =>
+    matchTexts(block, query, termMasks),
+  );
   return { nameMatches, textMatches };
 }

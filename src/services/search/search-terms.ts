@@ -1,6 +1,6 @@
 import { foldText, isAsciiText } from '../catalog/sorting';
 
-/** Each term costs one scan of the index. */
+/** Each term costs one scan of the index, and one bit of each text's 8-bit term mask. */
 const MAX_TERM_COUNT = 8;
 /** Variants that keyboards and writers use interchangeably. */
 const CANONICAL_CHARACTERS: Record<string, string> = {
@@ -26,7 +26,10 @@ const VARIANT_PATTERN = new RegExp(
   'g',
 );
 
-/** Folds each character independently of its neighbours, which `findMatchRanges` relies on. */
+/**
+ * Folds each character independently of its neighbours, which `findMatchRanges` and the text index
+ * rely on. Segment files store the result, so a change needs a new `FORMAT_VERSION` for them.
+ */
 export function foldSearchText(text: string): string {
   if (isAsciiText(text)) return text.toLowerCase();
   return foldText(text).replace(VARIANT_PATTERN, (variant) => CANONICAL_CHARACTERS[variant] ?? '');

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import type { Emitter } from '../../utils/emitter';
@@ -14,10 +15,11 @@ import { BlockBuilder, type FileBlock } from './file-blocks';
 import { matchFiles, type FileMatches, type SearchQuery } from './match-files';
 import { foldSearchText } from './search-terms';
 import { createSnippet, type Snippet } from './snippets';
-import { TextIndex } from './text-index';
+import { TextIndex, type TextIndexStatus } from './text-index/text-index';
 import { decodeTextValue } from './text-value';
 
 const UPDATE_INTERVAL_MS = 400;
+const CLEANUP_DELAY_MS = millisecondsInMinute;
 /** Looking up more changed files than this would exceed a time slice. */
 const MAX_REPLACED_COUNT = 2000;
 
@@ -26,16 +28,23 @@ interface FolderEntry {
   foldedName: string;
 }
 
+interface SearchState {
+  /** 0 until names can be searched, and then changes whenever results may have. */
+  revision: number;
+  /** The status of the texts that this revision searches. */
+  textStatus: TextIndexStatus;
+}
+
 export interface SearchResults extends FileMatches {
   folders: Folder[];
 }
 
 /** Finds files by name and recognised text. The index is built on first use, not at launch. */
 export class Search implements Service {
-  /** `revision` is 0 until names can be searched, and then changes whenever results may have. */
-  readonly store = createStore(() => ({ revision: 0 }));
+  readonly store = createStore<SearchState>(() => ({ revision: 0, textStatus: 'loading' }));
   readonly textIndex: TextIndex;
 
+  private readonly blockBuilder: BlockBuilder;
   private blocks: FileBlock[] = [];
   private folderEntries: FolderEntry[] = [];
   /** Null when every entry must be rebuilt. */
@@ -45,10 +54,15 @@ export class Search implements Service {
   private session: AbortController | null = null;
   private readonly entriesTask = new CoalescedTask(() => this.updateEntries());
   private readonly textsTask = new CoalescedTask(() =>
-    this.textIndex.loadTexts(this.session?.signal),
+    this.textIndex.updateSegments(this.session?.signal),
   );
   private readonly entriesTimer = this.createTimer(this.entriesTask);
   private readonly textsTimer = this.createTimer(this.textsTask);
+  /** Also runs without a session, so that a deleted file's words do not wait for the next search. */
+  private readonly cleanupTimer = createThrottle(
+    () => void this.textIndex.deleteStaleSegments().catch(ignoreExpectedError(this.core.ports)),
+    CLEANUP_DELAY_MS,
+  );
 
   constructor(
     private readonly core: Core,
@@ -56,19 +70,27 @@ export class Search implements Service {
     recognizedTexts: Emitter<string>,
   ) {
     this.textIndex = new TextIndex(core.ports, packs);
+    const { segments } = this.textIndex;
+    this.blockBuilder = new BlockBuilder(core.ports.clock, (sha256) => segments.getTextId(sha256));
     core.catalog.changes.subscribe((change) => this.handleCatalogChange(change));
-    this.textIndex.changes.subscribe(() => {
+    segments.changes.subscribe(() => {
       this.hasChangedTexts = true;
       if (this.session) this.entriesTimer.schedule();
     });
-    packs.changes.subscribe(() => this.session && this.textsTimer.schedule());
-    recognizedTexts.subscribe((sha256) => {
-      if (this.session) this.textIndex.loadText(sha256).catch(ignoreExpectedError(core.ports));
-    });
+    this.textIndex.store.subscribe(() => this.session && this.entriesTimer.schedule());
+    const scheduleTextsUpdate = () => this.session && this.textsTimer.schedule();
+    packs.changes.subscribe(scheduleTextsUpdate);
+    recognizedTexts.subscribe(scheduleTextsUpdate);
+    segments.losses.subscribe(scheduleTextsUpdate);
+  }
+
+  start(): void {
+    this.cleanupTimer.schedule();
   }
 
   stop(): void {
     this.stopUpdates();
+    this.cleanupTimer.cancel();
   }
 
   /** Brings the index up to date, and keeps it so until `stopUpdates`. */
@@ -91,19 +113,16 @@ export class Search implements Service {
     await this.entriesTask.requestRun();
   }
 
-  /** `overflowWords` is the result of `textIndex.scanOverflow` for the same terms. */
-  async findItems(
-    query: SearchQuery,
-    overflowWords?: ReadonlyMap<string, string>,
-  ): Promise<SearchResults> {
+  async findItems(query: SearchQuery, signal?: AbortSignal): Promise<SearchResults> {
     const { terms, kinds, timeRange } = query;
     const folders = (kinds || timeRange ? [] : this.folderEntries)
       .filter(({ foldedName }) => terms.every((term) => foldedName.includes(term)))
       .map(({ folder }) => folder);
-    const blocks = overflowWords
-      ? await this.createBuilder(overflowWords).replaceTexts(this.blocks)
-      : this.blocks;
-    return { folders, ...(await matchFiles(this.core.ports.clock, blocks, query)) };
+    const getTermMasks = () => this.textIndex.segments.matchTerms(terms, signal);
+    return {
+      folders,
+      ...(await matchFiles(this.core.ports.clock, this.blocks, query, getTermMasks)),
+    };
   }
 
   /** Shows a term that the file's name lacks, since that explains why the file was found. */
@@ -131,37 +150,31 @@ export class Search implements Service {
     if (folderIds.length > 0) this.changedFileIds = null;
     for (const fileId of fileIds) this.changedFileIds?.add(fileId);
     if (this.session) this.entriesTimer.schedule();
-  }
-
-  private createBuilder(overflowWords?: ReadonlyMap<string, string>): BlockBuilder {
-    return new BlockBuilder(
-      this.core.ports.clock,
-      (sha256) => overflowWords?.get(sha256) ?? this.textIndex.getWords(sha256),
-    );
+    this.cleanupTimer.schedule();
   }
 
   private async updateEntries(): Promise<void> {
     const { changedFileIds, hasChangedTexts } = this;
+    const textStatus = this.textIndex.store.getState().status;
     this.changedFileIds = new Set();
     this.hasChangedTexts = false;
     if (!changedFileIds || changedFileIds.size > MAX_REPLACED_COUNT) {
       await this.rebuildEntries();
     } else {
       if (changedFileIds.size > 0) await this.replaceFiles(changedFileIds);
-      if (hasChangedTexts) this.blocks = await this.createBuilder().replaceTexts(this.blocks);
+      if (hasChangedTexts) this.blocks = await this.blockBuilder.replaceTexts(this.blocks);
     }
-    this.store.setState(({ revision }) => ({ revision: revision + 1 }));
+    this.store.setState(({ revision }) => ({ revision: revision + 1, textStatus }));
   }
 
   private async rebuildEntries(): Promise<void> {
     const { catalog, ports } = this.core;
-    const builder = this.createBuilder();
     const folderEntries: FolderEntry[] = [];
     await forEachInSlices(ports.clock, listFolderTree(catalog, ROOT_FOLDER_ID), (folder) => {
       if (folder.id === ROOT_FOLDER_ID) return;
       folderEntries.push({ folder, foldedName: foldSearchText(folder.name) });
     });
-    this.blocks = await builder.createBlocks(listLiveFiles(catalog));
+    this.blocks = await this.blockBuilder.createBlocks(listLiveFiles(catalog));
     this.folderEntries = folderEntries;
   }
 
@@ -170,6 +183,6 @@ export class Search implements Service {
     const liveFiles = [...fileIds]
       .flatMap((fileId) => catalog.getFile(fileId) ?? [])
       .filter((file) => catalog.isFileLive(file));
-    this.blocks = await this.createBuilder().replaceFiles(this.blocks, fileIds, liveFiles);
+    this.blocks = await this.blockBuilder.replaceFiles(this.blocks, fileIds, liveFiles);
   }
 }
