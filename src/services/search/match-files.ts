@@ -80,10 +80,13 @@ function matchTexts(block: FileBlock, query: SearchQuery, termMasks: Uint8Array)
 }
 
 function isTextMatch(foldedName: string, termMask: number, terms: readonly string[]): boolean {
-  return (
-    terms.every((term, index) => termMask & (1 << index) || foldedName.includes(term)) &&
-    !terms.every((term) => foldedName.includes(term))
-  );
+  let needsText = false;
+  for (let termIndex = 0; termIndex < terms.length; termIndex++) {
+    if (foldedName.includes(terms[termIndex] as string)) continue;
+    if (!(termMask & (1 << termIndex))) return false;
+    needsText = true;
+  }
+  return needsText;
 }
 
 async function collectMatches(
@@ -101,7 +104,7 @@ async function collectMatches(
 
 /**
  * Runs for each keystroke. Returns up to `MAX_MATCH_COUNT` files, preferring matches by name.
- * `getTermMasks` returns the result of `SegmentStore.matchTerms` for `query.terms`.
+ * `getTermMasks` returns the result of `TermMatcher.matchTerms` for `query.terms`.
  */
 export async function matchFiles(
   clock: Clock,

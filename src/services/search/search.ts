@@ -15,6 +15,7 @@ import { BlockBuilder, type FileBlock } from './file-blocks';
 import { matchFiles, type FileMatches, type SearchQuery } from './match-files';
 import { foldSearchText } from './search-terms';
 import { createSnippet, type Snippet } from './snippets';
+import { TermMatcher } from './text-index/term-matcher';
 import { TextIndex, type TextIndexStatus } from './text-index/text-index';
 import { decodeTextValue } from './text-value';
 
@@ -44,6 +45,7 @@ export class Search implements Service {
   readonly store = createStore<SearchState>(() => ({ revision: 0, textStatus: 'loading' }));
   readonly textIndex: TextIndex;
 
+  private readonly termMatcher: TermMatcher;
   private readonly blockBuilder: BlockBuilder;
   private blocks: FileBlock[] = [];
   private folderEntries: FolderEntry[] = [];
@@ -71,6 +73,7 @@ export class Search implements Service {
   ) {
     this.textIndex = new TextIndex(core.ports, packs);
     const { segments } = this.textIndex;
+    this.termMatcher = new TermMatcher(core.ports.clock, segments);
     this.blockBuilder = new BlockBuilder(core.ports.clock, (sha256) => segments.getTextId(sha256));
     core.catalog.changes.subscribe((change) => this.handleCatalogChange(change));
     segments.changes.subscribe(() => {
@@ -118,7 +121,7 @@ export class Search implements Service {
     const folders = (kinds || timeRange ? [] : this.folderEntries)
       .filter(({ foldedName }) => terms.every((term) => foldedName.includes(term)))
       .map(({ folder }) => folder);
-    const getTermMasks = () => this.textIndex.segments.matchTerms(terms, signal);
+    const getTermMasks = () => this.termMatcher.matchTerms(terms, signal);
     return {
       folders,
       ...(await matchFiles(this.core.ports.clock, this.blocks, query, getTermMasks)),

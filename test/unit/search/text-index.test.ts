@@ -1,9 +1,10 @@
 import { expect, test, vi } from 'vitest';
 import { purgeItems } from '../../../src/services/catalog/trash-bin';
 import { parseTerms } from '../../../src/services/search/search-terms';
+import { TermMatcher } from '../../../src/services/search/text-index/term-matcher';
 import { TextIndex } from '../../../src/services/search/text-index/text-index';
 import { encodeTextValue, MAX_TEXT_LENGTH } from '../../../src/services/search/text-value';
-import { sleep } from '../../../src/utils/async';
+import { AbortError, sleep } from '../../../src/utils/async';
 import { sumSizes } from '../../../src/utils/bytes';
 import { createTestPool } from '../../support/test-pool';
 import { addFile, toFileRef } from '../catalog/catalog-harness';
@@ -32,7 +33,7 @@ async function createHarness() {
       return index;
     },
     async findNames({ segments }: TextIndex, word) {
-      const termMasks = await segments.matchTerms(parseTerms(word));
+      const termMasks = await new TermMatcher(ports.clock, segments).matchTerms(parseTerms(word));
       return textFiles
         .filter(({ sha256 }) => termMasks[segments.getTextId(sha256)])
         .map(({ name }) => name);
@@ -76,6 +77,24 @@ test('finds a text whose segment does not fit in memory', async () => {
   await addTextFile('a.txt', 'telescope');
   await addTextFile('b.txt', 'the marmot');
   expect(await findNames(await openIndex(0), 'marmot')).toEqual(['b.txt']);
+});
+
+test('a repeated query reads no segment', async () => {
+  const { device, files, addTextFile, openIndex } = await createHarness();
+  await addTextFile('a.txt', 'the marmot');
+  const matcher = new TermMatcher(device.ports.clock, (await openIndex(0)).segments);
+  await matcher.matchTerms(['marmot', 'fox']);
+  files.bytesRead = 0;
+  expect(await matcher.matchTerms(['fox', 'marmot'])).toEqual(Uint8Array.of(0b10));
+  expect(files.bytesRead).toBe(0);
+});
+
+test('does not cache the partial result of an aborted query', async () => {
+  const { device, addTextFile, openIndex } = await createHarness();
+  await addTextFile('a.txt', 'the marmot');
+  const matcher = new TermMatcher(device.ports.clock, (await openIndex()).segments);
+  await expect(matcher.matchTerms(['marmot'], AbortSignal.abort())).rejects.toThrow(AbortError);
+  expect(await matcher.matchTerms(['marmot'])).toEqual(Uint8Array.of(1));
 });
 
 test('finds each text of a pack that has more distinct words than the builder buffers', async () => {

@@ -6,8 +6,8 @@ import { createWordBlock, ENTRY_TERMINATOR, type WordBlock, type WordEntry } fro
 
 /** A Map blocks Hermes for 65 ms when it grows past 98,304 keys, and one text adds up to 25,000. */
 const MAX_WORD_COUNT = 70_000;
-/** Bounds the builder's memory when words are long, as in Chinese, or when few are distinct. */
-const MAX_BUFFERED_LENGTH = 4_000_000;
+/** Characters plus postings. Bounds a segment whose words are few, or long as in Chinese. */
+const MAX_BUFFERED_LENGTH = 1_500_000;
 /** A posting has 16 bits. */
 const MAX_TEXT_COUNT = 10_000;
 /** Characters plus postings. A block exceeds this by at most one entry. */
@@ -20,7 +20,6 @@ export class SegmentBuilder {
   private readonly blocks: WordBlock[] = [];
   /** The words that are not in `blocks` yet. Folding is slow, so it waits until they are distinct. */
   private readonly postingsByWord = new Map<string, number[]>();
-  /** The total length of the texts behind `postingsByWord`. */
   private bufferedLength = 0;
 
   constructor(private readonly yieldIfDue: () => Promise<void>) {}
@@ -54,12 +53,18 @@ export class SegmentBuilder {
   private addText(textKey: string, text: string): void {
     const { postingsByWord } = this;
     const textIndex = this.textKeys.push(textKey) - 1;
+    let addedLength = 0;
     for (const word of text.replaceAll(ENTRY_TERMINATOR, ' ').split(' ')) {
       const postings = postingsByWord.get(word);
-      if (!postings) postingsByWord.set(word, [textIndex]);
-      else if (postings[postings.length - 1] !== textIndex) postings.push(textIndex);
+      if (!postings) {
+        postingsByWord.set(word, [textIndex]);
+        addedLength += word.length + 1;
+      } else if (postings[postings.length - 1] !== textIndex) {
+        postings.push(textIndex);
+        addedLength++;
+      }
     }
-    this.bufferedLength += text.length;
+    this.bufferedLength += addedLength;
   }
 
   private async flushWords(): Promise<void> {

@@ -16,7 +16,7 @@ import {
   type Segment,
   type SegmentHeader,
 } from './segment-format';
-import { markMatchingTexts, type WordBlock } from './word-block';
+import type { WordBlock } from './word-block';
 
 export interface StoredSegment {
   /** A random id, and then the SHA-256 of the file. */
@@ -56,6 +56,11 @@ export class SegmentStore {
 
   listSegments(): StoredSegment[] {
     return [...this.segments];
+  }
+
+  /** Text ids are the integers below this. */
+  getTextCount(): number {
+    return this.textCount;
   }
 
   /** Undefined if no segment that was opened has a text for this content. */
@@ -105,23 +110,9 @@ export class SegmentStore {
     await this.ports.files.deleteEntry(this.getUri(stored.fileName));
   }
 
-  /** Returns a mask for each text id, in which bit `i` is set if the text contains `terms[i]`. */
-  async matchTerms(terms: readonly string[], signal?: AbortSignal): Promise<Uint8Array> {
-    const termMasks = new Uint8Array(this.textCount);
-    for (const stored of this.listSegments()) {
-      const { textIds } = stored;
-      if (!textIds) continue;
-      const segmentMasks = new Uint8Array(textIds.length);
-      for (const block of stored.blocks ?? (await this.readSegment(stored))?.blocks ?? []) {
-        await this.yieldIfDue();
-        throwIfAborted(signal);
-        terms.forEach((term, index) => markMatchingTexts(block, term, 1 << index, segmentMasks));
-      }
-      textIds.forEach((textId, textIndex) => {
-        (termMasks[textId] as number) |= segmentMasks[textIndex] as number;
-      });
-    }
-    return termMasks;
+  /** Empty if the segment is not in memory and its file is lost. */
+  async readBlocks(stored: StoredSegment): Promise<WordBlock[]> {
+    return stored.blocks ?? (await this.readSegment(stored))?.blocks ?? [];
   }
 
   private async openSegment(stored: StoredSegment, { textKeys, blocks }: Segment): Promise<void> {

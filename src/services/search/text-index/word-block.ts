@@ -56,12 +56,11 @@ export function createWordBlock(wordEntries: readonly WordEntry[]): WordBlock {
   return { vocabulary, vocabularyEnds, postings, postingEnds };
 }
 
-/** Sets `termBit` in the element of `termMasks` of each text that has a word containing `term`. */
-export function markMatchingTexts(
+/** Sets `textFlags` to 1 for each text that has a word containing `term`. */
+export function flagMatchingTexts(
   { vocabulary, vocabularyEnds, postings, postingEnds }: WordBlock,
   term: string,
-  termBit: number,
-  termMasks: Uint8Array,
+  textFlags: Uint8Array,
 ): void {
   let entryIndex = 0;
   let matchOffset = vocabulary.indexOf(term);
@@ -70,7 +69,7 @@ export function markMatchingTexts(
     const start = entryIndex === 0 ? 0 : (postingEnds[entryIndex - 1] as number);
     const end = postingEnds[entryIndex] as number;
     for (let offset = start; offset < end; offset++) {
-      (termMasks[postings[offset] as number] as number) |= termBit;
+      textFlags[postings[offset] as number] = 1;
     }
     matchOffset = vocabulary.indexOf(term, vocabularyEnds[entryIndex]);
   }
