@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import type { Emitter } from '../../utils/emitter';
@@ -20,7 +19,6 @@ import { TextIndex, type TextIndexStatus } from './text-index/text-index';
 import { decodeTextValue } from './text-value';
 
 const UPDATE_INTERVAL_MS = 400;
-const CLEANUP_DELAY_MS = millisecondsInMinute;
 /** Looking up more changed files than this would exceed a time slice. */
 const MAX_REPLACED_COUNT = 2000;
 
@@ -60,11 +58,6 @@ export class Search implements Service {
   );
   private readonly entriesTimer = this.createTimer(this.entriesTask);
   private readonly textsTimer = this.createTimer(this.textsTask);
-  /** Also runs without a session, so that a deleted file's words do not wait for the next search. */
-  private readonly cleanupTimer = createThrottle(
-    () => void this.textIndex.deleteStaleSegments().catch(ignoreExpectedError(this.core.ports)),
-    CLEANUP_DELAY_MS,
-  );
 
   constructor(
     private readonly core: Core,
@@ -87,13 +80,8 @@ export class Search implements Service {
     segments.losses.subscribe(scheduleTextsUpdate);
   }
 
-  start(): void {
-    this.cleanupTimer.schedule();
-  }
-
   stop(): void {
     this.stopUpdates();
-    this.cleanupTimer.cancel();
   }
 
   /** Brings the index up to date, and keeps it so until `stopUpdates`. */
@@ -153,7 +141,6 @@ export class Search implements Service {
     if (folderIds.length > 0) this.changedFileIds = null;
     for (const fileId of fileIds) this.changedFileIds?.add(fileId);
     if (this.session) this.entriesTimer.schedule();
-    this.cleanupTimer.schedule();
   }
 
   private async updateEntries(): Promise<void> {

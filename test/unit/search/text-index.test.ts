@@ -79,6 +79,19 @@ test('finds a text whose segment does not fit in memory', async () => {
   expect(await findNames(await openIndex(0), 'marmot')).toEqual(['b.txt']);
 });
 
+test('a segment takes over the memory of the one that it replaces', async () => {
+  const { files, textPacks, addTextFile, openIndex, findNames } = await createHarness();
+  await addTextFile('a.txt', createNoise(0));
+  const segmentBytes = sumSizes((await openIndex()).segments.listSegments());
+  const index = await openIndex(1.5 * segmentBytes);
+  await textPacks.flush();
+  await index.updateSegments();
+  await findNames(index, ':3zz');
+  files.bytesRead = 0;
+  expect(await findNames(index, ':2zz')).toEqual(['a.txt']);
+  expect(files.bytesRead).toBe(0);
+});
+
 test('a repeated query reads no segment', async () => {
   const { device, files, addTextFile, openIndex } = await createHarness();
   await addTextFile('a.txt', 'the marmot');

@@ -112,7 +112,11 @@ export class SegmentStore {
 
   /** Empty if the segment is not in memory and its file is lost. */
   async readBlocks(stored: StoredSegment): Promise<WordBlock[]> {
-    return stored.blocks ?? (await this.readSegment(stored))?.blocks ?? [];
+    if (stored.blocks) return stored.blocks;
+    const blocks = (await this.readSegment(stored))?.blocks ?? [];
+    // The segments that this one replaced may have freed memory since it was opened.
+    if (this.hasMemoryFor(stored.sizeBytes)) stored.blocks = blocks;
+    return blocks;
   }
 
   private async openSegment(stored: StoredSegment, { textKeys, blocks }: Segment): Promise<void> {

@@ -46,7 +46,7 @@ export class TextIndex {
     });
   }
 
-  /** Removes the words of deleted texts from the device. Reads only the segments' headers. */
+  /** Reads only the segments' headers, and opens none. */
   deleteStaleSegments(): Promise<void> {
     return this.queue.add(async () => {
       await this.segments.loadHeaders();
