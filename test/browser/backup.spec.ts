@@ -99,6 +99,43 @@ test('denied and limited photo access are explained, and granting more in settin
   await expect(page.getByText('Access to some photos only')).toBeVisible();
 });
 
+test('with access to 3 photos of 10, those are stored and a notice outlasts a restart', async ({
+  app,
+  page,
+}) => {
+  await app.open({ accounts: ['webdav-1'] });
+  for (let index = 0; index < 10; index++) await app.device.takePhoto({ name: `${index}.jpg` });
+  await addCameraRule(app, 'Limit access');
+  await expect(getButton(page, 'Backed up 3')).toBeVisible();
+
+  await app.restart();
+  await app.navigateTo('Backup');
+
+  await expect(page.getByText('Access to some photos only')).toBeVisible();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+});
+
+test('with only photo access, a Downloads rule asks for all files and then stores a PDF too', async ({
+  app,
+  page,
+}) => {
+  await app.open({ accounts: ['webdav-1'] });
+  await app.device.setPermission('media', 'granted');
+  for (const name of ['a.jpg', 'b.pdf'])
+    await app.device.writeFile('Download', { name, text: name });
+  await openRuleEditor(app);
+  await getButton(page, /What to back up/).click();
+  await page.getByRole('radio', { name: 'Downloads' }).click();
+  await getButton(page, 'Start backup').click();
+  await app.answerSystemDialog('Deny');
+  await expect(getRuleCard(page, 'Downloads')).toContainText('Permission needed');
+
+  await getButton(page, 'Open settings').click();
+  await app.answerSystemDialog('Allow');
+
+  await expect(getButton(page, 'Backed up 2')).toBeVisible();
+});
+
 test('a folder rule names a skipped file with its reason, and can be removed', async ({
   app,
   page,

@@ -1,9 +1,31 @@
+import type { Locator } from '@playwright/test';
 import { FilesPage } from './support/files-page';
 import { expect, test } from './support/fixtures';
 import { dragPointer } from './support/pointer';
 
 const getPageColor = (page) =>
   page.locator('div[lang]').evaluate((root) => getComputedStyle(root).backgroundColor);
+
+/** The visible characters of `locator` as they are drawn, from left to right. */
+function readVisualOrder(locator: Locator): Promise<string> {
+  return locator.filter({ visible: true }).evaluate((element) => {
+    const glyphs: { character: string; x: number }[] = [];
+    const range = document.createRange();
+    const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      for (let index = 0; index < walker.currentNode.textContent.length; index++) {
+        range.setStart(walker.currentNode, index);
+        range.setEnd(walker.currentNode, index + 1);
+        const { x, width } = range.getBoundingClientRect();
+        if (width > 1) glyphs.push({ character: range.toString(), x });
+      }
+    }
+    return glyphs
+      .sort((left, right) => left.x - right.x)
+      .map(({ character }) => character)
+      .join('');
+  });
+}
 
 test.describe('theme', () => {
   test('follows the device until a theme is chosen', async ({ app, page }) => {
@@ -51,6 +73,24 @@ test.describe('on a Hebrew device', () => {
     await app.open({});
     await app.navigateTo('AddAccount');
     await expect(page.getByText(/^Amazon/)).toHaveCSS('direction', 'rtl');
+  });
+
+  test('"Wi-Fi" keeps its order at the end of a right-to-left label', async ({ app, page }) => {
+    await app.open({ accounts: ['webdav-1'] });
+    await app.navigateTo('Backup');
+    await page.getByRole('button', { name: 'הוספת כלל גיבוי' }).click();
+
+    expect(await readVisualOrder(page.getByText('Wi-Fi'))).toMatch(/^Wi-Fi-\p{Script=Hebrew}/u);
+  });
+
+  test('a file name and a copies badge keep their order', async ({ app, page }) => {
+    await app.open({ accounts: ['webdav-1'], settings: { copies: 2 } });
+    await app.uploadFile({ name: 'IMG_1.jpg', text: 'photo' });
+    await app.navigateTo('Files');
+    const list = new FilesPage(page).getList();
+
+    expect(await readVisualOrder(list.getByText('IMG_1.jpg'))).toBe('IMG_1.jpg');
+    expect(await readVisualOrder(list.getByText('1/2'))).toBe('1/2');
   });
 
   test('the app loads only the Hebrew fonts', async ({ app, page }) => {
