@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonAction } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
-import type { Tone } from './theme';
+import type { Tint, Tone } from './theme';
 import { radii, spacing } from './tokens';
 
 interface EmptyStateProps {
   icon?: LucideIcon;
-  tone?: Tone;
+  tone?: Tone | Tint;
   title: string;
   message: string;
   action?: ButtonAction & { icon?: LucideIcon; isPending?: boolean };

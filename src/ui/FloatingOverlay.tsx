@@ -33,10 +33,10 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   layer: { justifyContent: 'flex-end', paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
   card: {
     maxHeight: '50%',
-    borderRadius: radii.control,
+    borderRadius: radii.row,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
-    boxShadow: shadows.sheet,
+    boxShadow: shadows.overlay,
   },
 }));

@@ -14,23 +14,17 @@ interface IconProps {
   size?: number;
   /** Defaults to the main text colour. */
   color?: string;
-  isFilled?: boolean;
+  fill?: string;
   strokeWidth?: number;
 }
 
 /** A decorative glyph. Horizontal arrows and chevrons are mirrored in right-to-left languages. */
-export function Icon({ icon: Glyph, size = 20, color, isFilled, strokeWidth = 2 }: IconProps) {
+export function Icon({ icon: Glyph, size = 20, color, fill = 'none', strokeWidth = 2 }: IconProps) {
   const { colors, direction } = useTheme();
-  const stroke = color ?? colors.text;
   const isMirrored = direction === 'rtl' && DIRECTIONAL_ICONS.has(Glyph);
   return (
     <View aria-hidden style={isMirrored && layoutStyles.mirrored}>
-      <Glyph
-        size={size}
-        color={stroke}
-        fill={isFilled ? stroke : 'none'}
-        strokeWidth={strokeWidth}
-      />
+      <Glyph size={size} color={color ?? colors.text} fill={fill} strokeWidth={strokeWidth} />
     </View>
   );
 }

@@ -15,7 +15,7 @@ interface IconButtonProps {
   /** Overrides the icon's colour, for use on media or the gradient. */
   color?: string;
   iconSize?: number;
-  isIconFilled?: boolean;
+  iconFill?: string;
   disabled?: boolean;
 }
 
@@ -27,7 +27,7 @@ export function IconButton({
   tone,
   color,
   iconSize = 22,
-  isIconFilled,
+  iconFill,
   disabled,
 }: IconButtonProps) {
   const { colors, tones } = useTheme();
@@ -47,7 +47,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, variant === 'card' && styles.raised, { backgroundColor }]}
     >
-      <Icon icon={icon} size={iconSize} color={color ?? iconColor} isFilled={isIconFilled} />
+      <Icon icon={icon} size={iconSize} color={color ?? iconColor} fill={iconFill} />
     </Touchable>
   );
 }

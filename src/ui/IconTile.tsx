@@ -29,7 +29,7 @@ export function IconTile({
         { width: size, height: size, borderRadius: radius, backgroundColor: wash },
       ]}
     >
-      <Icon icon={icon} size={iconSize} color={color} isFilled={isFilled} />
+      <Icon icon={icon} size={iconSize} color={color} fill={isFilled ? color : undefined} />
     </View>
   );
 }

@@ -7,13 +7,25 @@ import { radii, spacing } from './tokens';
 interface LegendItemProps {
   color: string;
   label: string;
+  /** Outlines a dot whose `color` is too faint by itself. */
+  outlineColor?: string;
   textColor?: ColorName;
 }
 
-export function LegendItem({ color, label, textColor = 'secondary' }: LegendItemProps) {
+export function LegendItem({
+  color,
+  label,
+  outlineColor,
+  textColor = 'secondary',
+}: LegendItemProps) {
   return (
     <View style={styles.legendItem}>
-      <View style={[styles.dot, { backgroundColor: color }]} />
+      <View
+        style={[
+          styles.dot,
+          { backgroundColor: color, borderColor: outlineColor, borderWidth: outlineColor ? 1 : 0 },
+        ]}
+      />
       <Text variant="badge" color={textColor} numberOfLines={2} style={layoutStyles.shrink}>
         {label}
       </Text>
@@ -25,8 +37,8 @@ export function LegendItem({ color, label, textColor = 'secondary' }: LegendItem
 export function Legend({ items }: { items: LegendItemProps[] }) {
   return (
     <View style={styles.legend}>
-      {items.map(({ color, label }) => (
-        <LegendItem key={label} color={color} label={label} />
+      {items.map(({ color, outlineColor, label }) => (
+        <LegendItem key={label} color={color} outlineColor={outlineColor} label={label} />
       ))}
     </View>
   );

@@ -35,7 +35,13 @@ export function StepDots({ index, count }: Step) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   dots: { flexDirection: 'row', alignSelf: 'center', gap: 6 },
-  dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.line },
-  reachedDot: { backgroundColor: colors.accent },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+  },
+  reachedDot: { borderWidth: 0, backgroundColor: colors.accent },
   currentDot: { width: 24 },
 }));

@@ -25,6 +25,15 @@ export const TEXT_COLORS = {
 /** The boundary of an unchecked control: 3:1 on every surface. */
 export const OUTLINE = { light: '#808A9D', dark: '#6B7A99' };
 
+/** State colours for bars and rings. They need a contrast of only 3:1, so they can be brighter. */
+export const GRAPHIC_COLORS = {
+  danger: { light: '#DC2626', dark: TEXT_COLORS.danger.dark },
+  success: { light: '#059669', dark: TEXT_COLORS.success.dark },
+  warning: { light: '#CF7006', dark: TEXT_COLORS.warning.dark },
+};
+
+export const STAR_COLOR = '#FBBF24';
+
 export const ACCENTS = {
   blue: { light: '#1D5BDB', dark: '#60A5FA', gradientStops: ['#4F46E5', '#6D28D9'] },
   violet: { light: '#6D28D9', dark: '#B79CFB', gradientStops: ['#86198F'] },
@@ -42,6 +51,7 @@ export const TYPE_COLORS = {
   audio: { light: '#166534', dark: '#22C55E', pastel: '#DCFCE7' },
   pdf: { light: '#B91C1C', dark: '#FF7A7A', pastel: '#FEE2E2' },
   archive: { light: '#C2410C', dark: '#FB923C', pastel: '#FFEDD5' },
+  other: { ...TEXT_COLORS.secondary, pastel: '#E9ECF4' },
 };
 
 export const FOLDER_TINT_COLORS = ['#3B82F6', '#10B981', '#F59E0B', '#F43F5E', '#8B5CF6'];

@@ -4,7 +4,9 @@ import {
   BLACK,
   CATEGORY_COLORS,
   FOLDER_TINT_COLORS,
+  GRAPHIC_COLORS,
   OUTLINE,
+  STAR_COLOR,
   SURFACES,
   TEXT_COLORS,
   TYPE_COLORS,
@@ -36,7 +38,6 @@ export function createTheme({ mode, accent: accentName, trueBlack }: ThemeOption
   const surfaces = SURFACES[isDark && trueBlack ? 'black' : mode];
   const accent = ACCENTS[accentName];
   const shadowColor = isDark ? BLACK : TEXT_COLORS.text.light;
-  const neutral: Tint = { color: TEXT_COLORS.secondary[mode], wash: surfaces.inset };
 
   const createTint = (color: string, washColor = color): Tint => ({
     color,
@@ -44,6 +45,7 @@ export function createTheme({ mode, accent: accentName, trueBlack }: ThemeOption
   });
   const createTypeTint = (colors: ColorPair & { pastel: string }): Tint =>
     isDark ? createTint(colors.dark) : { color: colors.light, wash: colors.pastel };
+  const neutral = createTypeTint(TYPE_COLORS.other);
 
   return {
     isDark,
@@ -62,18 +64,30 @@ export function createTheme({ mode, accent: accentName, trueBlack }: ThemeOption
       outline: OUTLINE[mode],
       /** The edge of a card-coloured control, which must stay visible on a card. */
       border: blendColors(OUTLINE[mode], surfaces.card, isDark ? 0.45 : 0.28),
+      /** The fill of a star, whose outline in `warning` provides the contrast. */
+      star: STAR_COLOR,
       media: BLACK,
       scrim: applyAlpha(BLACK, isDark ? 0.7 : 0.4),
     },
     gradient: getAccentGradient(accentName),
     tones: {
       accent: createTint(accent[mode]),
-      danger: createTint(TEXT_COLORS.danger[mode]),
-      // A wash of the deep green or brown of the light theme would look grey.
+      // A wash of the light theme's deep text colours would look grey.
+      danger: createTint(TEXT_COLORS.danger[mode], GRAPHIC_COLORS.danger[mode]),
       success: createTint(TEXT_COLORS.success[mode], TEXT_COLORS.success.dark),
       warning: createTint(TEXT_COLORS.warning[mode], TEXT_COLORS.warning.dark),
       neutral,
     },
+    /** The colour of each tone in a bar or a ring. Not for text. */
+    graphicColors: {
+      accent: accent[mode],
+      danger: GRAPHIC_COLORS.danger[mode],
+      success: GRAPHIC_COLORS.success[mode],
+      warning: GRAPHIC_COLORS.warning[mode],
+      neutral: OUTLINE[mode],
+    },
+    /** For an icon tile or a track on the gradient. */
+    heroTint: { color: WHITE, wash: applyAlpha(WHITE, 0.2) },
     typeTints: {
       image: createTypeTint(TYPE_COLORS.image),
       video: createTypeTint(TYPE_COLORS.video),
@@ -93,6 +107,7 @@ export function createTheme({ mode, accent: accentName, trueBlack }: ThemeOption
     shadows: {
       card: `0 4px 10px ${applyAlpha(shadowColor, isDark ? 0.15 : 0.06)}`,
       sheet: `0 12px 24px ${applyAlpha(shadowColor, isDark ? 0.25 : 0.1)}`,
+      overlay: `0 4px 28px ${applyAlpha(shadowColor, isDark ? 0.6 : 0.2)}`,
       bottomBar: `0 -4px 20px ${applyAlpha(shadowColor, isDark ? 0.25 : 0.07)}`,
       hero: `0 10px 20px ${applyAlpha(accent.light, 0.25)}`,
       createButton: `0 8px 24px ${applyAlpha(accent.light, 0.42)}`,

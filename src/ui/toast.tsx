@@ -47,7 +47,7 @@ interface ToastPillProps extends ToastOptions {
 }
 
 function ToastPill({ message, tone, action, isVisible }: ToastPillProps) {
-  const { colors, tones } = useTheme();
+  const { colors, graphicColors } = useTheme();
   const styles = useStyles();
 
   const shouldAnnounce = !use(InertContext) && isVisible;
@@ -67,7 +67,7 @@ function ToastPill({ message, tone, action, isVisible }: ToastPillProps) {
     <View role="status" style={styles.pill}>
       <IconTile
         icon={TONE_ICONS[tone]}
-        tone={{ color: colors.onAccent, wash: tones[tone].color }}
+        tone={{ color: colors.onAccent, wash: graphicColors[tone] }}
         size={32}
         radius={radii.pill}
         iconSize={18}

@@ -15,6 +15,7 @@ import { CopiesBadge } from './CopiesBadge';
 /** The copies badge, then the encryption, offline and star marks. Render it inside a row. */
 export function FileIndicators({ file }: { file: FileItem }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const offlineStatus = useOfflineStatus(file.id);
   return (
     <>
@@ -27,7 +28,7 @@ export function FileIndicators({ file }: { file: FileItem }) {
         <Indicator icon={CircleDashed} label={t('files.offline.pending')} />
       )}
       {file.starred && (
-        <Indicator icon={Star} color="warning" isFilled label={t('files.starred')} />
+        <Indicator icon={Star} color="warning" fill={colors.star} label={t('files.starred')} />
       )}
     </>
   );
@@ -37,14 +38,20 @@ interface IndicatorProps {
   icon: LucideIcon;
   label: string;
   color?: ColorName;
-  isFilled?: boolean;
+  fill?: string;
 }
 
-function Indicator({ icon, label, color = 'secondary', isFilled }: IndicatorProps) {
+function Indicator({ icon, label, color = 'secondary', fill }: IndicatorProps) {
   const { colors } = useTheme();
   return (
     <View role="img" aria-label={label}>
-      <Icon icon={icon} size={14} strokeWidth={2.25} color={colors[color]} isFilled={isFilled} />
+      <Icon
+        icon={icon}
+        size={14}
+        strokeWidth={fill ? 1.5 : 2.25}
+        color={colors[color]}
+        fill={fill}
+      />
     </View>
   );
 }

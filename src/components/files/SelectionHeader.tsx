@@ -10,12 +10,14 @@ import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../hooks/useEngine';
 import { isFile } from '../../services/catalog/items';
 import { IconButton } from '../../ui/IconButton';
+import { useTheme } from '../../ui/useTheme';
 import { SelectionBar, type SelectionProps } from './SelectionBar';
 import { useFileActions } from './useFileActions';
 
 /** Replaces a screen's header during a selection. An action that takes effect ends the selection. */
 export function SelectionHeader({ selection, items }: SelectionProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { offlineFiles } = useEngine().localCopies;
   const actions = useFileActions(selection.endSelection);
   const selectedItems = useMemo(
@@ -51,7 +53,7 @@ export function SelectionHeader({ selection, items }: SelectionProps) {
       <IconButton
         icon={Star}
         tone="warning"
-        isIconFilled={areStarred}
+        iconFill={areStarred ? colors.star : undefined}
         label={areStarred ? t('files.actions.unstar') : t('files.actions.star')}
         disabled={!hasOnlyFiles}
         onPress={() => actions.toggleStar(files)}

@@ -17,7 +17,7 @@ export function MediaLabel({ text, icon, style }: MediaLabelProps) {
   const { colors } = useTheme();
   return (
     <View style={[useStyles().label, style]}>
-      {icon && <Icon icon={icon} size={10} color={colors.onGradient} isFilled />}
+      {icon && <Icon icon={icon} size={10} color={colors.onGradient} fill={colors.onGradient} />}
       {text ? (
         <Text variant="badge" color="onGradient" maxFontSizeMultiplier={1.5}>
           {text}

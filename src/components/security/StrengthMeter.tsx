@@ -6,7 +6,6 @@ import {
   estimatePasswordStrength,
   type PasswordStrength,
 } from '../../services/encryption/password-rules';
-import { layoutStyles } from '../../ui/layout-styles';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
@@ -14,16 +13,16 @@ import { createThemedStyles, useTheme } from '../../ui/useTheme';
 const DEBOUNCE_MS = 150;
 const SEGMENT_COUNT = 4;
 const APPEARANCES = {
-  empty: { filledCount: 0, color: 'secondary', labelKey: 'encryption.strength.empty' },
-  weak: { filledCount: 1, color: 'danger', labelKey: 'encryption.strength.weak' },
-  fair: { filledCount: 2, color: 'warning', labelKey: 'encryption.strength.fair' },
-  good: { filledCount: 3, color: 'success', labelKey: 'encryption.strength.good' },
-  strong: { filledCount: 4, color: 'success', labelKey: 'encryption.strength.strong' },
+  empty: { filledCount: 0, tone: 'neutral', labelKey: 'encryption.strength.empty' },
+  weak: { filledCount: 1, tone: 'danger', labelKey: 'encryption.strength.weak' },
+  fair: { filledCount: 2, tone: 'warning', labelKey: 'encryption.strength.fair' },
+  good: { filledCount: 3, tone: 'success', labelKey: 'encryption.strength.good' },
+  strong: { filledCount: 4, tone: 'success', labelKey: 'encryption.strength.strong' },
 } as const;
 
 export function StrengthMeter({ password }: { password: string }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { graphicColors, tones } = useTheme();
   const styles = useStyles();
   const { ports } = useEngine();
   const [strength, setStrength] = useState<PasswordStrength>('weak');
@@ -35,18 +34,21 @@ export function StrengthMeter({ password }: { password: string }) {
     return () => clearTimeout(timer);
   }, [password, ports]);
 
-  const { filledCount, color, labelKey } = APPEARANCES[password === '' ? 'empty' : strength];
+  const { filledCount, tone, labelKey } = APPEARANCES[password === '' ? 'empty' : strength];
   return (
     <View style={styles.meter}>
       <View aria-hidden style={styles.segments}>
         {Array.from({ length: SEGMENT_COUNT }, (_, index) => (
           <View
             key={index}
-            style={[styles.segment, index < filledCount && { backgroundColor: colors[color] }]}
+            style={[
+              styles.segment,
+              index < filledCount && { backgroundColor: graphicColors[tone] },
+            ]}
           />
         ))}
       </View>
-      <Text aria-live="polite" variant="detail" color={color} style={layoutStyles.shrink}>
+      <Text aria-live="polite" variant="detail" style={{ color: tones[tone].color }}>
         {t(labelKey)}
       </Text>
     </View>

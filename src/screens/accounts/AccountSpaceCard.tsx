@@ -77,7 +77,12 @@ function SpaceBreakdown({ account, color }: { account: Account; color: string })
       value: Math.min(reservedBytes, unusedBytes),
       color: applyAlpha(color, 0.4),
     },
-    { labelKey: 'accounts.detail.freeShare', value: freeBytes ?? 0, color: colors.line },
+    {
+      labelKey: 'accounts.detail.freeShare',
+      value: freeBytes ?? 0,
+      color: colors.line,
+      outlineColor: colors.outline,
+    },
   ] as const;
   const segments = allSegments
     .filter(({ value }) => value > 0)

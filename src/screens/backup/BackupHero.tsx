@@ -4,7 +4,6 @@ import { formatLastSuccess, RULE_STATE_STYLES } from '../../components/backup/ru
 import { useEngine } from '../../hooks/useEngine';
 import { formatPercent } from '../../i18n/format';
 import type { BackupSummary } from '../../services/backup/rule-state';
-import { applyAlpha } from '../../ui/color';
 import { HeroCard } from '../../ui/HeroCard';
 import { IconTile } from '../../ui/IconTile';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -15,7 +14,7 @@ import { useTheme } from '../../ui/useTheme';
 
 export function BackupHero({ summary }: { summary: BackupSummary }) {
   const { t } = useTranslation();
-  const { onGradient } = useTheme().colors;
+  const { heroTint } = useTheme();
   const { clock } = useEngine().ports;
   const { state, counts, expectedCount, lastSuccessAt } = summary;
   const { icon, labelKey } = RULE_STATE_STYLES[state];
@@ -27,7 +26,6 @@ export function BackupHero({ summary }: { summary: BackupSummary }) {
     expectedCount > 0
       ? t('backup.progress', { done: counts.backedUp, count: expectedCount })
       : t('backup.noFiles');
-  const wash = applyAlpha(onGradient, 0.2);
 
   return (
     <HeroCard style={styles.card}>
@@ -40,7 +38,7 @@ export function BackupHero({ summary }: { summary: BackupSummary }) {
             {formatLastSuccess(lastSuccessAt, clock.getTime())}
           </Text>
         </View>
-        <IconTile icon={icon} tone={{ color: onGradient, wash }} />
+        <IconTile icon={icon} tone={heroTint} />
       </View>
       <View style={styles.progress}>
         <Text variant="figure" color="onGradient">
@@ -49,8 +47,8 @@ export function BackupHero({ summary }: { summary: BackupSummary }) {
         <ProgressBar
           label={progressText}
           progress={progress}
-          color={onGradient}
-          trackColor={wash}
+          color={heroTint.color}
+          trackColor={heroTint.wash}
         />
         <Text variant="detail" color="onGradient">
           {progressText}

@@ -14,16 +14,16 @@ import { useGridTileStyle } from '../../ui/useGridTileStyle';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
 
 export const FILE_STATUS_STYLES = [
-  { status: 'backedUp', color: 'success', labelKey: 'backup.status.backedUp' },
-  { status: 'waiting', color: 'accent', labelKey: 'backup.status.waiting' },
-  { status: 'skipped', color: 'outline', labelKey: 'backup.status.skipped' },
-  { status: 'failed', color: 'danger', labelKey: 'backup.status.failed' },
+  { status: 'backedUp', tone: 'success', labelKey: 'backup.status.backedUp' },
+  { status: 'waiting', tone: 'accent', labelKey: 'backup.status.waiting' },
+  { status: 'skipped', tone: 'neutral', labelKey: 'backup.status.skipped' },
+  { status: 'failed', tone: 'danger', labelKey: 'backup.status.failed' },
 ] as const;
 
 /** Accounts for every file that a rule found. Each count opens its files. */
 export function RuleCounts({ rule, counts }: { rule: BackupRule; counts: FileCounts }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { graphicColors } = useTheme();
   const styles = useStyles();
   const tileStyle = useGridTileStyle();
   const navigation = useAppNavigation();
@@ -40,20 +40,20 @@ export function RuleCounts({ rule, counts }: { rule: BackupRule; counts: FileCou
       <StackedBar
         height={8}
         label={t('backup.found', { count: getFoundCount(counts) })}
-        segments={FILE_STATUS_STYLES.map(({ status, color }) => ({
+        segments={FILE_STATUS_STYLES.map(({ status, tone }) => ({
           value: counts[status],
-          color: colors[color],
+          color: graphicColors[tone],
         }))}
       />
       <View style={styles.grid}>
-        {FILE_STATUS_STYLES.map(({ status, color, labelKey }) => (
+        {FILE_STATUS_STYLES.map(({ status, tone, labelKey }) => (
           <Touchable
             key={status}
             onPress={() => openFiles(status)}
             style={[styles.cell, tileStyle]}
           >
             <View style={layoutStyles.shrink}>
-              <LegendItem color={colors[color]} label={t(labelKey)} />
+              <LegendItem color={graphicColors[tone]} label={t(labelKey)} />
             </View>
             <Text variant="small" weight={700} color={counts[status] > 0 ? 'text' : 'secondary'}>
               {formatNumber(counts[status])}

@@ -15,7 +15,7 @@ import { CONDITION_STYLES, PROBLEM_CONDITIONS } from './conditions';
 
 export function HealthOverview({ fileCount }: { fileCount: number }) {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
+  const { graphicColors } = useTheme();
   const navigation = useAppNavigation();
   const { summary, filesByCondition } = useStore(useEngine().redundancy.store);
   if (!summary) {
@@ -34,12 +34,12 @@ export function HealthOverview({ fileCount }: { fileCount: number }) {
   const problemCount = problems.reduce((sum, { count }) => sum + count, 0);
   const healthyCount = Math.max(0, fileCount - problemCount);
   const segments = [
-    { label: t('health.condition.healthy'), value: healthyCount, color: colors.success },
+    { label: t('health.condition.healthy'), value: healthyCount, color: graphicColors.success },
     ...problems
       .map(({ labelKey, count, tone }) => ({
         label: t(labelKey),
         value: count,
-        color: tones[tone].color,
+        color: graphicColors[tone],
       }))
       .reverse(),
   ];
@@ -51,7 +51,7 @@ export function HealthOverview({ fileCount }: { fileCount: number }) {
       detail={t('health.overview.ofFiles', { count: fileCount })}
       progress={healthyCount / fileCount}
       ringLabel={t('health.overview.ring')}
-      ringColor={colors.success}
+      ringColor={graphicColors.success}
     >
       {problems.length === 0 ? (
         <Notice tone="success" message={t('health.status.healthy')} />

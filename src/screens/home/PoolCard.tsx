@@ -7,7 +7,6 @@ import { formatBytes, joinDetails } from '../../i18n/format';
 import { computePoolSpace } from '../../services/accounts/space';
 import { ROOT_FOLDER_ID } from '../../services/catalog/model';
 import { LegendItem } from '../../ui/Legend';
-import { applyAlpha } from '../../ui/color';
 import { HeroCard } from '../../ui/HeroCard';
 import { IconTile } from '../../ui/IconTile';
 import { layoutStyles } from '../../ui/layout-styles';
@@ -18,7 +17,7 @@ import { PoolBar } from './PoolBar';
 
 export function PoolCard() {
   const { t } = useTranslation();
-  const { onGradient } = useTheme().colors;
+  const { heroTint } = useTheme();
   const accounts = useAccounts();
   const fileCount = useCatalogQuery(
     (catalog) => catalog.getFolderStats(ROOT_FOLDER_ID).fileCount,
@@ -42,7 +41,7 @@ export function PoolCard() {
                 )}
           </Text>
         </View>
-        <IconTile icon={Layers} tone={{ color: onGradient, wash: applyAlpha(onGradient, 0.18) }} />
+        <IconTile icon={Layers} tone={heroTint} />
       </View>
       <View style={styles.total}>
         <Text variant="figure" color="onGradient">
@@ -58,13 +57,14 @@ export function PoolCard() {
       {accounts.length > 0 && (
         <View style={styles.legend}>
           <LegendItem
-            color={onGradient}
+            color={heroTint.color}
             textColor="onGradient"
             label={t('home.used', { sizeBytes: space.usedBytes + space.unlimitedUsedBytes })}
           />
           {!isOnlyUnlimited && (
             <LegendItem
-              color={applyAlpha(onGradient, 0.4)}
+              color={heroTint.wash}
+              outlineColor={heroTint.color}
               textColor="onGradient"
               label={t('home.free', { sizeBytes: space.freeBytes })}
             />

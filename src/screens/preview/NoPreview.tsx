@@ -11,7 +11,7 @@ import { PageMessage } from './PageMessage';
 export function NoPreview({ file, isUnreadable }: { file: FileItem; isUnreadable?: boolean }) {
   const { t } = useTranslation();
   const { openFileWith } = useFileActions();
-  const { icon } = getFileGlyph(useTheme(), file.mime);
+  const { icon, tint } = getFileGlyph(useTheme(), file.mime);
   const action = {
     label: t('files.actions.openWith'),
     icon: ExternalLink,
@@ -20,10 +20,16 @@ export function NoPreview({ file, isUnreadable }: { file: FileItem; isUnreadable
 
   function getStateProps() {
     if (file.sizeBytes === 0)
-      return { icon, title: t('preview.emptyTitle'), message: t('preview.emptyMessage') };
+      return {
+        icon,
+        tone: tint,
+        title: t('preview.emptyTitle'),
+        message: t('preview.emptyMessage'),
+      };
     if (!isUnreadable)
       return {
         icon,
+        tone: tint,
         action,
         title: t('preview.unsupportedTitle'),
         message: t('preview.unsupportedMessage'),

@@ -49,7 +49,7 @@ export function PlayerControls({ playback, onEnterFullscreen }: PlayerControlsPr
           onPress={playback.togglePlayback}
           style={styles.playButton}
         >
-          <Icon icon={isPlaying ? Pause : Play} size={24} color={colors.page} isFilled />
+          <Icon icon={isPlaying ? Pause : Play} size={24} color={colors.page} fill={colors.page} />
         </Touchable>
         <IconButton
           icon={RotateCw}

@@ -11,6 +11,7 @@ import { BackButton } from '../../ui/BackButton';
 import { Hint } from '../../ui/Hint';
 import { IconButton } from '../../ui/IconButton';
 import { spacing } from '../../ui/tokens';
+import { useTheme } from '../../ui/useTheme';
 
 interface PreviewHeaderProps {
   file: FileItem;
@@ -20,6 +21,7 @@ interface PreviewHeaderProps {
 
 export function PreviewHeader({ file, index, fileCount }: PreviewHeaderProps) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { toggleStar } = useFileActions();
   return (
@@ -36,7 +38,7 @@ export function PreviewHeader({ file, index, fileCount }: PreviewHeaderProps) {
       <IconButton
         icon={Star}
         tone={file.starred ? 'warning' : undefined}
-        isIconFilled={file.starred}
+        iconFill={file.starred ? colors.star : undefined}
         label={file.starred ? t('files.actions.unstar') : t('files.actions.star')}
         onPress={() => toggleStar([file])}
       />

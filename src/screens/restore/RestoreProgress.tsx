@@ -18,7 +18,7 @@ import { CATEGORY_STYLES, REPORT_CATEGORIES, type ReportCategory } from './repor
 
 export function RestoreProgress({ summary }: { summary: RestoreSummary }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { graphicColors } = useTheme();
   const { restore } = useEngine();
   const navigation = useAppNavigation();
   const { counts, directoryName, fileCount: totalCount } = summary;
@@ -66,7 +66,7 @@ export function RestoreProgress({ summary }: { summary: RestoreSummary }) {
         detail={t('health.overview.ofFiles', { count: totalCount })}
         progress={totalCount > 0 ? restoredCount / totalCount : 1}
         ringLabel={t('restore.progress.ring')}
-        ringColor={restoredCount === totalCount ? colors.success : colors.accent}
+        ringColor={restoredCount === totalCount ? graphicColors.success : graphicColors.accent}
       >
         <RestoreStatus summary={summary} />
       </RingCard>

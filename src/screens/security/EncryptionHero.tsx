@@ -6,7 +6,6 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KeyringState } from '../../services/encryption/keyring';
-import { applyAlpha } from '../../ui/color';
 import { HeroCard } from '../../ui/HeroCard';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
@@ -48,12 +47,11 @@ function getContent({ status, isEnabled }: KeyringState) {
 
 export function EncryptionHero({ keyringState }: { keyringState: KeyringState }) {
   const { t } = useTranslation();
-  const { onGradient } = useTheme().colors;
+  const { heroTint } = useTheme();
   const { icon, titleKey, messageKey } = getContent(keyringState);
-  const tint = { color: onGradient, wash: applyAlpha(onGradient, 0.18) };
   return (
     <HeroCard style={styles.card}>
-      <IconTile icon={icon} tone={tint} size={52} radius={18} iconSize={28} />
+      <IconTile icon={icon} tone={heroTint} size={52} radius={18} iconSize={28} />
       <View style={styles.text}>
         <Text role="heading" variant="title" color="onGradient">
           {t(titleKey)}

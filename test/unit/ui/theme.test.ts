@@ -5,6 +5,7 @@ import { createTheme } from '../../../src/ui/theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_GRAPHIC_CONTRAST = 3;
+const MIN_WASH_CONTRAST = 1.1;
 
 function getLuminance(color) {
   const [red, green, blue] = parseChannels(color)
@@ -34,7 +35,8 @@ const THEME_OPTIONS = Object.keys(ACCENTS).flatMap((accent) => [
 ]);
 
 describe.each(THEME_OPTIONS)('$accent $mode theme, trueBlack $trueBlack', (options) => {
-  const { colors, tones, typeTints, folderTints, categoryTints, gradient } = createTheme(options);
+  const { colors, tones, graphicColors, typeTints, folderTints, categoryTints, gradient } =
+    createTheme(options);
   const surfaces = [colors.page, colors.card, colors.inset];
 
   it('has readable main and secondary text on every surface and wash', () => {
@@ -63,6 +65,14 @@ describe.each(THEME_OPTIONS)('$accent $mode theme, trueBlack $trueBlack', (optio
 
   it('has a readable glyph for each file type', () => {
     for (const { color, wash } of Object.values(typeTints)) expectContrast([color], [wash]);
+  });
+
+  it('has a visible graphic colour for each tone', () => {
+    expectContrast(Object.values(graphicColors), surfaces, MIN_GRAPHIC_CONTRAST);
+  });
+
+  it('has a neutral wash that is visible on the page and on a card', () => {
+    expectContrast([tones.neutral.wash], [colors.page, colors.card], MIN_WASH_CONTRAST);
   });
 
   it('has visible chart colours and control outlines', () => {
