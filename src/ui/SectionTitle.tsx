@@ -4,11 +4,27 @@ import { layoutStyles } from './layout-styles';
 import { Text } from './Text';
 import { sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useTheme } from './useTheme';
 
-export function SectionTitle({ title, action }: { title: string; action?: ButtonAction }) {
+export interface SectionTitleProps {
+  title: string;
+  /** For a `title` that contains a name which the user typed. */
+  preservesCase?: boolean;
+  action?: ButtonAction;
+}
+
+export function SectionTitle({ title, preservesCase, action }: SectionTitleProps) {
+  // Without capitals, the `section` variant is too small for a heading.
+  const isUppercase = useTheme().script === 'latin' && !preservesCase;
   return (
     <View style={styles.row}>
-      <Text role="heading" variant="section" color="secondary" style={layoutStyles.fill}>
+      <Text
+        role="heading"
+        variant={isUppercase ? 'section' : 'small'}
+        weight={700}
+        color="secondary"
+        style={layoutStyles.fill}
+      >
         {title}
       </Text>
       {action && (

@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Hint } from './Hint';
-import { SectionTitle } from './SectionTitle';
+import { Section } from './Section';
 import { spacing } from './tokens';
 import { createThemedStyles } from './useTheme';
 
@@ -17,8 +17,7 @@ export function SettingsGroup({ title, hint, children }: SettingsGroupProps) {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View style={styles.group}>
-      {title ? <SectionTitle title={title} /> : null}
+    <Section title={title}>
       <View style={styles.card}>
         {rows.map((row, index) => (
           <View key={row.key} style={index > 0 && styles.dividedRow}>
@@ -27,12 +26,11 @@ export function SettingsGroup({ title, hint, children }: SettingsGroupProps) {
         ))}
       </View>
       <Hint text={hint} style={styles.hint} />
-    </View>
+    </Section>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  group: { gap: 10, marginBottom: spacing.md },
   card: { borderRadius: 18, backgroundColor: colors.card, boxShadow: shadows.card },
   dividedRow: { borderTopWidth: 1, borderTopColor: colors.line },
   hint: { paddingHorizontal: spacing.xs },

@@ -30,7 +30,7 @@ export function FileDetails({ file }: { file: FileItem }) {
     [file, t],
   );
   return (
-    <View style={styles.sections}>
+    <>
       <ReplicationNotice fileId={file.id} />
       <SettingsGroup title={t('files.info.details')}>
         <DetailRow label={t('files.info.size')} value={formatBytes(file.sizeBytes)} />
@@ -53,7 +53,7 @@ export function FileDetails({ file }: { file: FileItem }) {
       </SettingsGroup>
       {versions[0] && <ReplicaLocations fileId={file.id} version={versions[0]} />}
       <FileVersions file={file} versions={versions} />
-    </View>
+    </>
   );
 }
 
@@ -71,7 +71,6 @@ function DetailRow({ label, value }: { label: string; value: string }) {
 }
 
 const styles = StyleSheet.create({
-  sections: { gap: spacing.lg },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -100,7 +100,7 @@ function SpaceBreakdown({ account, color }: { account: Account; color: string })
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.list, marginBottom: spacing.md, borderRadius: radii.sheet },
+  card: { gap: spacing.list, borderRadius: radii.sheet },
   overview: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   figures: { flexGrow: 1, maxWidth: '100%' },
   status: { flexDirection: 'row', marginTop: spacing.sm },

@@ -19,7 +19,7 @@ import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { SectionTitle } from '../../ui/SectionTitle';
+import { Section } from '../../ui/Section';
 import { showToast } from '../../ui/toast';
 import { sumSizes } from '../../utils/bytes';
 import { BackupHero } from './BackupHero';
@@ -103,10 +103,11 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>) {
         </OfferCard>
       )}
       <ResumeRulesCard />
-      <SectionTitle title={t('backup.rules')} />
-      {statuses.map((status) => (
-        <RuleCard key={status.rule.id} status={status} />
-      ))}
+      <Section title={t('backup.rules')}>
+        {statuses.map((status) => (
+          <RuleCard key={status.rule.id} status={status} />
+        ))}
+      </Section>
       <PermissionNotice kind="backgroundActivity" />
       <PermissionNotice kind="notifications" />
     </Screen>

@@ -65,7 +65,7 @@ export function SpaceChart({ deviceSegments, poolSegments, searchProgress }: Spa
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: spacing.lg, marginBottom: spacing.sm, borderRadius: radii.sheet },
+  card: { gap: spacing.lg, borderRadius: radii.sheet },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,15 +3,13 @@ import FileX from 'lucide-react-native/icons/file-x';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useAccounts } from '../../hooks/useAccounts';
 import { formatList, formatNumber } from '../../i18n/format';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { CheckReport } from '../../services/health/health-check';
 import { CountTile, CountTileGrid } from '../../ui/CountTile';
 import { Notice } from '../../ui/Notice';
-import { SectionTitle } from '../../ui/SectionTitle';
-import { spacing } from '../../ui/tokens';
+import { Section } from '../../ui/Section';
 
 const TILES = [
   { field: 'checkedCount', labelKey: 'health.report.checked', icon: ListChecks, tone: 'accent' },
@@ -27,10 +25,9 @@ export function CheckResults({ report }: { report: CheckReport }) {
     .filter(({ id }) => report.uncheckedAccountIds.includes(id))
     .map(({ label }) => label);
   return (
-    <View style={styles.section}>
-      <SectionTitle
-        title={report.depth === 'deep' ? t('health.report.deepTitle') : t('health.report.title')}
-      />
+    <Section
+      title={report.depth === 'deep' ? t('health.report.deepTitle') : t('health.report.title')}
+    >
       {uncheckedLabels.length > 0 && (
         <Notice
           tone="warning"
@@ -53,10 +50,6 @@ export function CheckResults({ report }: { report: CheckReport }) {
           />
         ))}
       </CountTileGrid>
-    </View>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: 10, marginVertical: spacing.sm },
-});

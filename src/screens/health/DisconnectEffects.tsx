@@ -48,6 +48,7 @@ export function UnavailableFiles({ account, exposure }: { account: Account; expo
       />
       {exposure && (
         <FileSample
+          preservesCase
           title={t('health.list.onlyOn', { name: account.label })}
           files={exposure.files}
           onSeeAll={() => navigation.navigate('ExposedFiles', { accountId: account.id })}

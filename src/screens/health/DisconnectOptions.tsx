@@ -2,7 +2,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AccountSummary } from '../../components/health/AccountSummary';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAsyncQuery } from '../../hooks/useAsyncQuery';
@@ -13,11 +13,11 @@ import type { Engine } from '../../services/engine';
 import { planMigration } from '../../services/health/migration-plan';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { Section } from '../../ui/Section';
 import { showConfirmDialog } from '../../ui/dialogs';
 import { Header } from '../../ui/Header';
 import { OptionList } from '../../ui/OptionRow';
 import { Screen } from '../../ui/Screen';
-import { SectionTitle } from '../../ui/SectionTitle';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { radii, spacing } from '../../ui/tokens';
 import {
@@ -101,8 +101,7 @@ export function DisconnectOptions({ account }: { account: Account }) {
         <AccountSummary account={account} hint={storedText} />
       </Card>
       {storedBytes > 0 && (
-        <View style={styles.section}>
-          <SectionTitle title={t('disconnect.choice')} />
+        <Section title={t('disconnect.choice')}>
           <Card style={styles.optionsCard}>
             <OptionList
               label={t('disconnect.choice')}
@@ -111,7 +110,7 @@ export function DisconnectOptions({ account }: { account: Account }) {
               onChange={setPrefersMigration}
             />
           </Card>
-        </View>
+        </Section>
       )}
       {renderEffects()}
     </Screen>
@@ -120,6 +119,5 @@ export function DisconnectOptions({ account }: { account: Account }) {
 
 const styles = StyleSheet.create({
   accountCard: { padding: spacing.lg },
-  section: { gap: 10, marginTop: spacing.sm },
   optionsCard: { padding: spacing.sm },
 });

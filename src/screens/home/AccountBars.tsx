@@ -8,17 +8,20 @@ import { useAccounts } from '../../hooks/useAccounts';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Card } from '../../ui/Card';
 import { NameText } from '../../ui/NameText';
+import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { HomeSection } from './HomeSection';
 
 export function AccountBars() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const accounts = useAccounts();
   return (
-    <HomeSection title={t('routes.accounts')} onSeeAll={() => navigation.navigate('Accounts')}>
+    <Section
+      title={t('routes.accounts')}
+      action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('Accounts') }}
+    >
       <Card style={styles.card}>
         {accounts.map((account) => (
           <Touchable
@@ -43,7 +46,7 @@ export function AccountBars() {
           </Touchable>
         ))}
       </Card>
-    </HomeSection>
+    </Section>
   );
 }
 

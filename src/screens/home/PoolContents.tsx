@@ -11,11 +11,11 @@ import { Catalog } from '../../services/catalog/catalog';
 import { ROOT_FOLDER_ID, type FileItem, type Folder } from '../../services/catalog/model';
 import { listRecentFiles } from '../../services/catalog/queries';
 import { EmptyState } from '../../ui/EmptyState';
+import { Section } from '../../ui/Section';
 import { layoutStyles } from '../../ui/layout-styles';
 import { SkeletonList } from '../../ui/Skeleton';
 import { spacing } from '../../ui/tokens';
 import { useHasLargeText } from '../../ui/useHasLargeText';
-import { HomeSection } from './HomeSection';
 
 const FOLDER_COUNT = 4;
 const RECENT_FILE_COUNT = 5;
@@ -46,7 +46,10 @@ export function PoolContents() {
   return (
     <>
       {folders.length > 0 && (
-        <HomeSection title={t('home.folders')} onSeeAll={openRootFolder}>
+        <Section
+          title={t('home.folders')}
+          action={{ label: t('common.seeAll'), onPress: openRootFolder }}
+        >
           <View style={styles.folders}>
             {folderRows.map((row, rowIndex) => (
               <View key={rowIndex} style={styles.folderRow}>
@@ -57,16 +60,16 @@ export function PoolContents() {
               </View>
             ))}
           </View>
-        </HomeSection>
+        </Section>
       )}
       {recentFiles.length > 0 && (
-        <HomeSection title={t('home.recentFiles')}>
+        <Section title={t('home.recentFiles')}>
           <View style={styles.files}>
             {recentFiles.map((file) => (
               <FileRow key={file.id} file={file} onPress={openPreview} />
             ))}
           </View>
-        </HomeSection>
+        </Section>
       )}
     </>
   );
@@ -86,5 +89,5 @@ function NoFilesState() {
 const styles = StyleSheet.create({
   folders: { gap: spacing.lg },
   folderRow: { flexDirection: 'row', gap: spacing.lg },
-  files: { marginHorizontal: -spacing.list },
+  files: { marginTop: -spacing.sm, marginHorizontal: -spacing.list },
 });

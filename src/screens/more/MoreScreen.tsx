@@ -128,5 +128,5 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginBottom: spacing.md },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

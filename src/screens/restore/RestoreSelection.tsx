@@ -16,11 +16,11 @@ import { ROOT_FOLDER_ID } from '../../services/catalog/model';
 import { isEngineError } from '../../services/common/errors';
 import { listRestoreSources, sumSourceStats } from '../../services/restore/restore-sources';
 import { Button } from '../../ui/Button';
+import { Section } from '../../ui/Section';
 import { showMessageDialog } from '../../ui/dialogs';
 import { IconTile } from '../../ui/IconTile';
 import { Logo } from '../../ui/Logo';
 import { Screen } from '../../ui/Screen';
-import { SectionTitle } from '../../ui/SectionTitle';
 import { spacing } from '../../ui/tokens';
 import { toggleMember } from '../../utils/sets';
 import { AwaitedAccountGroup } from './AwaitedAccounts';
@@ -61,7 +61,7 @@ export function RestoreSelection({ header }: { header: ReactNode }) {
       <View style={styles.intro}>
         <PoolStatusNotice />
         <AwaitedAccountGroup />
-        <SectionTitle title={t('restore.select')} />
+        <Section title={t('restore.select')} />
       </View>
       <SourceRow
         icon={<Logo size={44} />}
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   intro: {
     gap: spacing.lg,
     paddingTop: spacing.sm,
-    paddingBottom: 10,
+    paddingBottom: spacing.md,
     paddingHorizontal: spacing.list,
   },
   listHeader: { paddingBottom: spacing.sm },

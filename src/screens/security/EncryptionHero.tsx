@@ -63,6 +63,6 @@ export function EncryptionHero({ keyringState }: { keyringState: KeyringState })
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, marginBottom: spacing.md },
+  card: { gap: spacing.lg },
   text: { gap: 6 },
 });

@@ -36,7 +36,7 @@ export function ThemePreview() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  hero: { gap: spacing.lg, marginBottom: spacing.md, padding: spacing.gutter },
+  hero: { gap: spacing.lg, padding: spacing.gutter },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
