@@ -1,9 +1,13 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../navigation/useAppNavigation';
-import type { ButtonAction } from '../ui/Button';
 
-export function useAddAccountAction(): ButtonAction {
+export function useAddAccountAction() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  return { label: t('common.addAccount'), onPress: () => navigation.navigate('AddAccount') };
+  return {
+    icon: Plus,
+    label: t('common.addAccount'),
+    onPress: () => navigation.navigate('AddAccount'),
+  };
 }

@@ -10,7 +10,10 @@ import { useIsNarrow } from './useIsNarrow';
 import { useTheme } from './useTheme';
 
 /** A longer title uses a smaller variant, so that it fits beside the actions. */
-const MAX_LARGE_TITLE_LENGTHS = { regular: 14, narrow: 10 };
+const MAX_LARGE_TITLE_LENGTHS = {
+  regular: { withActions: 14, alone: 20 },
+  narrow: { withActions: 10, alone: 14 },
+};
 /** A Chinese, Japanese or Korean character is as wide as this many Latin letters. */
 const CJK_CHARACTER_WIDTH = 1.6;
 
@@ -29,7 +32,8 @@ export function Header({ title, subtitle, leading, onBack, actions }: HeaderProp
   const isInTabs = use(IsInTabsContext);
   const hasBackButton = leading === undefined && (!isInTabs || onBack !== undefined);
   const characterWidth = useTheme().script === 'cjk' ? CJK_CHARACTER_WIDTH : 1;
-  const maxLength = MAX_LARGE_TITLE_LENGTHS[useIsNarrow() && actions ? 'narrow' : 'regular'];
+  const maxLengths = MAX_LARGE_TITLE_LENGTHS[useIsNarrow() ? 'narrow' : 'regular'];
+  const maxLength = actions ? maxLengths.withActions : maxLengths.alone;
   const isLongTitle = title.length * characterWidth > maxLength;
   return (
     <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>

@@ -26,7 +26,7 @@ export function IconButton({
   variant = 'plain',
   tone,
   color,
-  iconSize = 22,
+  iconSize = variant === 'card' ? 20 : 22,
   iconFill,
   disabled,
 }: IconButtonProps) {

@@ -22,6 +22,15 @@ interface RowLabelProps {
   hint?: string;
 }
 
+function RowValue({ value }: { value?: string }) {
+  if (!value) return null;
+  return (
+    <Text variant="small" color="secondary" style={layoutStyles.shrink}>
+      {value}
+    </Text>
+  );
+}
+
 function RowLabel({ icon, tone, label, hint, value }: RowLabelProps & { value?: string }) {
   // In a wrapping row, a control that leaves the label less than this moves below it.
   const flexBasis = useHasLargeText() ? 170 : 104;
@@ -37,11 +46,7 @@ function RowLabel({ icon, tone, label, hint, value }: RowLabelProps & { value?: 
           >
             {label}
           </Text>
-          {value ? (
-            <Text variant="small" color="secondary" style={layoutStyles.shrink}>
-              {value}
-            </Text>
-          ) : null}
+          <RowValue value={value} />
         </View>
         <Hint text={hint} />
       </View>
@@ -60,6 +65,7 @@ interface SettingsRowProps extends RowLabelProps {
 }
 
 export function SettingsRow({
+  value,
   trailing,
   onPress,
   isPending,
@@ -67,9 +73,12 @@ export function SettingsRow({
   ...labelProps
 }: SettingsRowProps) {
   const { colors } = useTheme();
+  // Beside two lines of text, the value lines up with the chevron instead of the label.
+  const isValueCentered = !useIsNarrow() && labelProps.hint !== undefined;
   const content = (
     <>
-      <RowLabel {...labelProps} />
+      <RowLabel {...labelProps} value={isValueCentered ? undefined : value} />
+      {isValueCentered && <RowValue value={value} />}
       {trailing}
     </>
   );

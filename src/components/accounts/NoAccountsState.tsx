@@ -1,5 +1,4 @@
 import Cloud from 'lucide-react-native/icons/cloud';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useAddAccountAction } from '../../hooks/useAddAccountAction';
 import { EmptyState } from '../../ui/EmptyState';
@@ -12,7 +11,7 @@ export function NoAccountsState({ hasIcon = true }: { hasIcon?: boolean }) {
       icon={hasIcon ? Cloud : undefined}
       title={t('home.emptyTitle')}
       message={t('home.emptyMessage')}
-      action={{ ...addAccountAction, icon: Plus }}
+      action={addAccountAction}
     />
   );
 }

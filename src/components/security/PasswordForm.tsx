@@ -98,7 +98,7 @@ export function PasswordForm({ isChange = false, submitLabel, onSubmit }: Passwo
           </View>
         )}
       />
-      <Button size="large" label={submitLabel} isPending={isSubmitting} onPress={submitForm} />
+      <Button label={submitLabel} isPending={isSubmitting} onPress={submitForm} />
     </View>
   );
 }

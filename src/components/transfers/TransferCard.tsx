@@ -10,6 +10,7 @@ import { layoutStyles } from '../../ui/layout-styles';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { useTheme } from '../../ui/useTheme';
 import { FileName } from '../files/FileName';
 import { TransferCancelButton, TransferToggleButton } from './TransferControls';
@@ -23,12 +24,14 @@ export const TransferCard = memo(function TransferCard({ transferId }: { transfe
 
 function CardContent({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
-  const { colors, tones } = useTheme();
+  const { colors, graphicColors, tones } = useTheme();
+  const isNarrow = useIsNarrow();
   const { icon, tone, text } = useTransferStatus(transfer);
   const { name } = transfer;
   const progress = getProgress(transfer);
   const hasProblem = tone === 'danger' || tone === 'warning';
   const hasProgressBar = transfer.state === 'running' || (!isFinished(transfer) && progress > 0);
+  const isStatusBelow = hasProgressBar || (isNarrow && !isFinished(transfer));
   const statusText = (
     <Text variant="detail" style={{ color: hasProblem ? tones[tone].color : colors.secondary }}>
       {text}
@@ -47,25 +50,26 @@ function CardContent({ transfer }: { transfer: Transfer }) {
         <IconTile icon={icon} tone={tone} size={28} iconSize={16} />
         <View style={layoutStyles.fill}>
           <FileName name={name} variant="body" />
-          {!hasProgressBar && statusText}
+          {!isStatusBelow && statusText}
         </View>
-        {hasProgressBar ? (
+        {hasProgressBar && (
           <Text variant="small" weight={700} style={{ color: tones[tone].color }}>
             {formatPercent(progress)}
           </Text>
-        ) : (
-          controls
         )}
+        {!isStatusBelow && controls}
       </View>
-      {hasProgressBar && (
+      {isStatusBelow && (
         <View style={styles.row}>
           <View style={styles.progress}>
-            <ProgressBar
-              progress={progress}
-              height={5}
-              color={tones[tone].color}
-              label={t('transfers.item.progress', { name })}
-            />
+            {hasProgressBar && (
+              <ProgressBar
+                progress={progress}
+                height={5}
+                color={graphicColors[tone]}
+                label={t('transfers.item.progress', { name })}
+              />
+            )}
             {statusText}
           </View>
           {controls}

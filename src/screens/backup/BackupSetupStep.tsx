@@ -122,5 +122,5 @@ export function BackupSetupStep({ onDone, onBack }: { onDone: () => void; onBack
 
 const useStyles = createThemedStyles(({ colors }) => ({
   sources: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  options: { borderRadius: radii.card, backgroundColor: colors.page },
+  options: { marginBottom: spacing.sm, borderRadius: radii.card, backgroundColor: colors.page },
 }));

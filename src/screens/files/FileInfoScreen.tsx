@@ -49,11 +49,13 @@ export function FileInfoScreen({ route, navigation }: ScreenProps<'FileInfo'>) {
   const headerActions = !isTrashed && (
     <>
       <IconButton
+        variant="card"
         icon={Share2}
         label={t('files.actions.shareFile')}
         onPress={() => actions.shareFile(file)}
       />
       <IconButton
+        variant="card"
         icon={Ellipsis}
         label={t('common.moreActions')}
         onPress={() => showItemActions(file)}

@@ -53,7 +53,6 @@ export function FolderView({ folderId, scrollOffsets, onOpenFolder }: FolderView
       <IconButton
         variant="card"
         icon={Search}
-        iconSize={20}
         label={t('common.search')}
         onPress={() => navigation.navigate('Search')}
       />

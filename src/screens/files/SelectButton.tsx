@@ -9,7 +9,6 @@ export function SelectButton({ selection }: { selection: Selection }) {
     <IconButton
       variant="card"
       icon={SquareCheck}
-      iconSize={20}
       label={t('common.select')}
       onPress={selection.startSelection}
     />

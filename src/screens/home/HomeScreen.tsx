@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import UploadIcon from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
@@ -67,7 +66,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           label={t('common.upload')}
           onPress={() => pickAndUploadFiles(ROOT_FOLDER_ID)}
         />
-        <Button variant="secondary" icon={Plus} {...addAccountAction} />
+        <Button variant="secondary" {...addAccountAction} />
       </ButtonRow>
       <PoolNotices />
       <AccountBars />

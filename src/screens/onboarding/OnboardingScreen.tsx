@@ -85,20 +85,25 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
 function ConnectedAccounts() {
   const styles = useStyles();
   const accounts = useAccounts().filter((account) => account.isSignedIn);
-  return accounts.map((account) => (
-    <View key={account.id} accessible style={styles.account}>
-      <AccountIcon account={account} size={32} />
-      <View style={styles.accountText}>
-        <NameText name={account.label} variant="small" weight={600} />
-        <Text variant="detail" color="secondary">
-          {formatFreeSpace(account)}
-        </Text>
-      </View>
+  return (
+    <View style={styles.accounts}>
+      {accounts.map((account) => (
+        <View key={account.id} accessible style={styles.account}>
+          <AccountIcon account={account} size={32} />
+          <View style={styles.accountText}>
+            <NameText name={account.label} variant="small" weight={600} />
+            <Text variant="detail" color="secondary">
+              {formatFreeSpace(account)}
+            </Text>
+          </View>
+        </View>
+      ))}
     </View>
-  ));
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  accounts: { gap: spacing.sm, marginBottom: spacing.md },
   account: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -61,7 +61,6 @@ function PhotosHeader({ days, selection }: { days: PhotoDay[]; selection: Select
         <>
           <IconButton
             icon={Search}
-            iconSize={20}
             variant="card"
             label={t('common.search')}
             onPress={() => navigation.navigate('Search')}

@@ -32,27 +32,14 @@ export function EncryptionScreen() {
   const footersByStatus = {
     none: (
       <Button
-        size="large"
         label={t('encryption.setUp')}
         onPress={() => showSheet((onClose) => <EncryptionSetupSheet onClose={onClose} />)}
       />
     ),
     locked: (
-      <Button
-        size="large"
-        label={t('encryption.enterPassword')}
-        isPending={isUnlocking}
-        onPress={unlockKeys}
-      />
+      <Button label={t('encryption.enterPassword')} isPending={isUnlocking} onPress={unlockKeys} />
     ),
-    unavailable: (
-      <Button
-        size="large"
-        label={t('common.tryAgain')}
-        isPending={isRetrying}
-        onPress={retryKeys}
-      />
-    ),
+    unavailable: <Button label={t('common.tryAgain')} isPending={isRetrying} onPress={retryKeys} />,
     unlocked: undefined,
   };
 

@@ -219,10 +219,7 @@ function StepLayout({
   children,
 }: StepLayoutProps) {
   return (
-    <ConnectLayout
-      connector={connector}
-      footer={<Button {...action} size="large" isPending={isPending} />}
-    >
+    <ConnectLayout connector={connector} footer={<Button {...action} isPending={isPending} />}>
       <ConnectIntro type={connector.target.type} title={title} message={message} />
       {children}
     </ConnectLayout>

@@ -45,12 +45,7 @@ export function FormFlow({ target }: { target: ConnectTarget }) {
   });
 
   const submitButton = (
-    <Button
-      size="large"
-      label={t('connect.submit')}
-      disabled={formState.isSubmitting}
-      onPress={submitForm}
-    />
+    <Button label={t('connect.submit')} disabled={formState.isSubmitting} onPress={submitForm} />
   );
   return (
     <ConnectLayout connector={connector} footer={submitButton}>

@@ -34,7 +34,6 @@ export function OAuthFlow({ target, signIn }: OAuthFlowProps) {
 
   const signInButton = (
     <Button
-      size="large"
       label={t('connect.oauth.signIn')}
       isPending={isAuthorizing}
       onPress={authorizeAccount}
