@@ -144,9 +144,14 @@ export function formatList(items: string[]): string {
 
 /** Fits a line of a list row at a font scale of 200%. */
 const MAX_UNBROKEN_LENGTH = 14;
+/** The year, month or day of a CJK date, which can otherwise break at any character. */
+const CJK_DATE_FIELD = /(\d)([年月日년월일])/g;
 
 function preventLineBreaks(text: string): string {
-  return text.length <= MAX_UNBROKEN_LENGTH ? text.replaceAll(' ', NO_BREAK_SPACE) : text;
+  if (text.length > MAX_UNBROKEN_LENGTH) return text;
+  return text
+    .replaceAll(' ', NO_BREAK_SPACE)
+    .replace(CJK_DATE_FIELD, `$1${WORD_JOINER}$2${WORD_JOINER}`);
 }
 
 /** "4 MB · Jan 7", which wraps between short details. Falsy entries are left out. */

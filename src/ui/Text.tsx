@@ -17,6 +17,11 @@ interface TextProps extends NativeTextProps {
 
 const DISPLAY_FONT_SIZE = 20;
 const PARAGRAPH_LINE_HEIGHT_RATIO = 1.45;
+/** Avoids a single word or CJK character on the last line. */
+const HEADING_WRAP_PROPS = {
+  lineBreakStrategyIOS: 'standard',
+  textBreakStrategy: 'balanced',
+} as const;
 
 function getLetterSpacing(variant: TextVariant): number {
   const { fontSize } = typography[variant];
@@ -61,6 +66,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       style={[textStyle, style]}
+      {...(props.role === 'heading' && HEADING_WRAP_PROPS)}
       {...props}
     />
   );

@@ -92,6 +92,10 @@ describe('formats', () => {
     expect(joinDetails('4\u00a0MB', false, null, 'Jan 7')).toBe('4\u00a0MB · Jan\u00a07');
   });
 
+  it('keeps a Japanese date in the details on one line', () => {
+    expect(joinDetails('1月7日')).toBe('1\u2060月\u20607\u2060日\u2060');
+  });
+
   it('orders a date by the region', () => {
     applyLocale({ language: 'en', formatTag: 'en-GB' });
     expect(formatDate(NOW)).toBe('15 Jun 2026');
