@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gradient } from '../ui/Gradient';
 import { Icon } from '../ui/Icon';
-import { layoutStyles } from '../ui/layout-styles';
 import { Text } from '../ui/Text';
 import { radii, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/Touchable';
@@ -55,7 +54,7 @@ export function TabBar({
   });
 
   return (
-    <View style={[layoutStyles.column, styles.container]}>
+    <View style={styles.container}>
       <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         {tabs.slice(0, 2)}
         <View style={styles.createButtonGap} />
@@ -98,18 +97,26 @@ const useStyles = createThemedStyles(({ colors, gradient, shadows, tones }) => (
   container: {
     position: 'absolute',
     bottom: 0,
+    width: '100%',
     paddingTop: sizes.tabBarOverhang,
     pointerEvents: 'box-none',
   },
   bar: {
     flexDirection: 'row',
+    justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,
     backgroundColor: colors.card,
     boxShadow: shadows.bottomBar,
   },
-  tab: { flex: 1, height: sizes.tabBar, alignItems: 'center', paddingVertical: spacing.sm },
+  tab: {
+    flex: 1,
+    maxWidth: 130,
+    height: sizes.tabBar,
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+  },
   tabContent: {
     flex: 1,
     width: '100%',
@@ -120,7 +127,7 @@ const useStyles = createThemedStyles(({ colors, gradient, shadows, tones }) => (
     borderRadius: radii.card,
   },
   selectedTabContent: { backgroundColor: tones.accent.wash },
-  createButtonGap: { width: CREATE_BUTTON_SIZE + spacing.sm },
+  createButtonGap: { width: '24%', maxWidth: 2 * CREATE_BUTTON_SIZE },
   createButton: {
     position: 'absolute',
     top: 0,

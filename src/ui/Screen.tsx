@@ -1,9 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useId, useState, type ReactNode } from 'react';
+import { use, useCallback, useId, useState, type ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   HasFooterContext,
+  IsInTabsContext,
   useBottomClearance,
   useBottomInset,
   useBottomLayout,
@@ -32,12 +33,22 @@ interface ScreenProps extends ScrollBodyProps {
   footer?: ReactNode;
   /** Set to false for a screen with its own list, which then pads by `useBottomClearance()`. */
   isScrollable?: boolean;
+  /** Spans a tablet instead of keeping to a centred column. A tab always does. */
+  isFullWidth?: boolean;
 }
 
-export function Screen({ header, footer, isScrollable = true, ...bodyProps }: ScreenProps) {
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  isFullWidth,
+  contentStyle,
+  ...bodyProps
+}: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const widthStyle = use(IsInTabsContext) || isFullWidth ? null : layoutStyles.column;
   const [footerHeight, setFooterHeight] = useState(0);
   const [isShort, setIsShort] = useState(false);
   const isFooterScrolled = isShort && isScrollable;
@@ -54,17 +65,15 @@ export function Screen({ header, footer, isScrollable = true, ...bodyProps }: Sc
         { paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) },
       ]}
     >
-      <View style={layoutStyles.column}>{header}</View>
+      <View style={widthStyle}>{header}</View>
       <HasFooterContext value={hasFooter}>
         {isScrollable ? (
-          <ScrollBody {...bodyProps}>
+          <ScrollBody {...bodyProps} contentStyle={[widthStyle, contentStyle]}>
             {bodyProps.children}
             {isFooterScrolled && footer}
           </ScrollBody>
         ) : (
-          <View style={[layoutStyles.fill, layoutStyles.column, bodyProps.contentStyle]}>
-            {bodyProps.children}
-          </View>
+          <View style={[layoutStyles.fill, widthStyle, contentStyle]}>{bodyProps.children}</View>
         )}
       </HasFooterContext>
       {hasFooter && (
@@ -93,7 +102,7 @@ function ScrollBody({ children, onRefresh, isRefreshing = false, contentStyle }:
       refreshControl={refreshControl}
     >
       <FieldScrollContent {...contentProps} style={styles.scrollContent}>
-        <Entrance style={[layoutStyles.column, styles.content, contentStyle]}>{children}</Entrance>
+        <Entrance style={[styles.content, contentStyle]}>{children}</Entrance>
       </FieldScrollContent>
     </ScrollView>
   );

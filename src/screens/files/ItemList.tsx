@@ -14,17 +14,18 @@ import { Button } from '../../ui/Button';
 import { layoutStyles } from '../../ui/layout-styles';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { spacing } from '../../ui/tokens';
+import { useContentWidth } from '../../ui/useContentWidth';
 import { FileTile } from './FileTile';
 import { createListRows, type ListContents, type ListRow } from './list-rows';
 import { ListToolbar } from './ListToolbar';
 
 const MIN_TWO_COLUMN_WIDTH = 280;
-const MIN_THREE_COLUMN_WIDTH = 600;
+const TARGET_COLUMN_WIDTH = 200;
 
 function useColumnCount(): number {
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale >= MIN_THREE_COLUMN_WIDTH) return 3;
-  return width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+  const scaledWidth = useContentWidth() / useWindowDimensions().fontScale;
+  if (scaledWidth < MIN_TWO_COLUMN_WIDTH) return 1;
+  return Math.max(2, Math.floor(scaledWidth / TARGET_COLUMN_WIDTH));
 }
 
 const getRowKey = (row: ListRow) => row.key;

@@ -12,6 +12,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ROOT_FOLDER_ID } from '../../services/catalog/model';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
+import { Column, Columns } from '../../ui/Columns';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Logo } from '../../ui/Logo';
@@ -59,20 +60,26 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   }
   return (
     <Screen header={header} onRefresh={refreshPool} isRefreshing={isRefreshing}>
-      <PoolCard />
-      <ButtonRow>
-        <Button
-          icon={UploadIcon}
-          label={t('common.upload')}
-          onPress={() => pickAndUploadFiles(ROOT_FOLDER_ID)}
-        />
-        <Button variant="secondary" {...addAccountAction} />
-      </ButtonRow>
-      <PoolNotices />
-      <AccountBars />
-      <BackupStatusCard />
-      <AdSlot />
-      <PoolContents />
+      <Columns>
+        <Column>
+          <PoolCard />
+          <ButtonRow>
+            <Button
+              icon={UploadIcon}
+              label={t('common.upload')}
+              onPress={() => pickAndUploadFiles(ROOT_FOLDER_ID)}
+            />
+            <Button variant="secondary" {...addAccountAction} />
+          </ButtonRow>
+          <PoolNotices />
+          <AccountBars />
+          <BackupStatusCard />
+          <AdSlot />
+        </Column>
+        <Column>
+          <PoolContents />
+        </Column>
+      </Columns>
     </Screen>
   );
 }

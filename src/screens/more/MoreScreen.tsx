@@ -15,6 +15,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
+import { Column, Columns } from '../../ui/Columns';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
@@ -67,62 +68,68 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
           onPress={() => navigation.navigate('Cleanup')}
         />
       </View>
-      <SettingsGroup title={t('more.yourFiles')}>
-        <SettingsRow
-          icon={Star}
-          tone={typeTints.image}
-          label={t('routes.starred')}
-          onPress={() => navigation.navigate('Starred')}
-        />
-        <SettingsRow
-          icon={CircleArrowDown}
-          tone={typeTints.audio}
-          label={t('routes.offlineFiles')}
-          onPress={() => navigation.navigate('OfflineFiles')}
-        />
-        <SettingsRow
-          icon={Link}
-          label={t('routes.sharedLinks')}
-          onPress={() => navigation.navigate('SharedLinks')}
-        />
-        <SettingsRow
-          icon={ChartPie}
-          tone={typeTints.video}
-          label={t('routes.largestFiles')}
-          onPress={() => navigation.navigate('LargestFiles')}
-        />
-        <SettingsRow
-          icon={Copy}
-          tone={typeTints.archive}
-          label={t('routes.duplicates')}
-          onPress={() => navigation.navigate('Duplicates')}
-        />
-        <SettingsRow
-          icon={Trash}
-          tone={typeTints.pdf}
-          label={t('routes.trash')}
-          onPress={() => navigation.navigate('Trash')}
-        />
-      </SettingsGroup>
-      <SettingsGroup title={t('more.thisPhone')}>
-        <SettingsRow
-          icon={ArrowDownUp}
-          label={t('routes.transfers')}
-          onPress={() => navigation.navigate('Transfers')}
-        />
-        <SettingsRow
-          icon={CloudDownload}
-          label={t('routes.restore')}
-          onPress={() => navigation.navigate('Restore')}
-        />
-      </SettingsGroup>
-      <SettingsGroup title={t('more.help')}>
-        <SettingsRow
-          icon={BookOpen}
-          label={t('routes.guide')}
-          onPress={() => navigation.navigate('Guide')}
-        />
-      </SettingsGroup>
+      <Columns>
+        <Column>
+          <SettingsGroup title={t('more.yourFiles')}>
+            <SettingsRow
+              icon={Star}
+              tone={typeTints.image}
+              label={t('routes.starred')}
+              onPress={() => navigation.navigate('Starred')}
+            />
+            <SettingsRow
+              icon={CircleArrowDown}
+              tone={typeTints.audio}
+              label={t('routes.offlineFiles')}
+              onPress={() => navigation.navigate('OfflineFiles')}
+            />
+            <SettingsRow
+              icon={Link}
+              label={t('routes.sharedLinks')}
+              onPress={() => navigation.navigate('SharedLinks')}
+            />
+            <SettingsRow
+              icon={ChartPie}
+              tone={typeTints.video}
+              label={t('routes.largestFiles')}
+              onPress={() => navigation.navigate('LargestFiles')}
+            />
+            <SettingsRow
+              icon={Copy}
+              tone={typeTints.archive}
+              label={t('routes.duplicates')}
+              onPress={() => navigation.navigate('Duplicates')}
+            />
+            <SettingsRow
+              icon={Trash}
+              tone={typeTints.pdf}
+              label={t('routes.trash')}
+              onPress={() => navigation.navigate('Trash')}
+            />
+          </SettingsGroup>
+        </Column>
+        <Column>
+          <SettingsGroup title={t('more.thisPhone')}>
+            <SettingsRow
+              icon={ArrowDownUp}
+              label={t('routes.transfers')}
+              onPress={() => navigation.navigate('Transfers')}
+            />
+            <SettingsRow
+              icon={CloudDownload}
+              label={t('routes.restore')}
+              onPress={() => navigation.navigate('Restore')}
+            />
+          </SettingsGroup>
+          <SettingsGroup title={t('more.help')}>
+            <SettingsRow
+              icon={BookOpen}
+              label={t('routes.guide')}
+              onPress={() => navigation.navigate('Guide')}
+            />
+          </SettingsGroup>
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -48,6 +48,7 @@ function FileSequence({ route, navigation }: ScreenProps<'Preview'>) {
   const canPrefetch = loadedFileId === file.id && ports.device.getState().network === 'wifi';
   return (
     <Screen
+      isFullWidth
       isScrollable={false}
       header={<PreviewHeader file={file} index={index} fileCount={fileCount} />}
       footer={
@@ -55,7 +56,7 @@ function FileSequence({ route, navigation }: ScreenProps<'Preview'>) {
           <PreviewFooter file={file} index={index} fileCount={fileCount} onIndexChange={setIndex} />
         )
       }
-      contentStyle={{ maxWidth: '100%', marginBottom: hasFooter ? 0 : bottomInset }}
+      contentStyle={{ marginBottom: hasFooter ? 0 : bottomInset }}
     >
       <Pager
         pageKeys={fileIds}
