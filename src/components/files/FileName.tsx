@@ -51,5 +51,5 @@ export function FileName({ name, variant = 'row', highlights }: FileNameProps) {
 
 const styles = StyleSheet.create({
   name: { alignSelf: 'flex-start', maxWidth: '100%' },
-  tail: { flexShrink: 0, maxWidth: '70%' },
+  tail: { flexShrink: 0, maxWidth: '100%' },
 });
