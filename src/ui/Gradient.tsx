@@ -1,8 +1,12 @@
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { blendColors } from './color';
 import { layoutStyles } from './layout-styles';
+import { radii } from './tokens';
 import { useTheme } from './useTheme';
+
+const TILE_TINT_ALPHA = 0.08;
 
 interface GradientProps {
   /** Two or more opaque colours. Defaults to the accent gradient. */
@@ -36,6 +40,14 @@ export function Gradient({ colors, radius }: GradientProps) {
         <Rect width={100} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
+  );
+}
+
+/** The background of a tile: a faint tint of `color` that fades into the card. */
+export function TileGradient({ color }: { color: string }) {
+  const { card } = useTheme().colors;
+  return (
+    <Gradient colors={[blendColors(color, card, TILE_TINT_ALPHA), card]} radius={radii.card} />
   );
 }
 

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFolderStats } from '../../hooks/useFolderStats';
 import type { Folder } from '../../services/catalog/model';
-import { blendColors } from '../../ui/color';
-import { Gradient } from '../../ui/Gradient';
+import { TileGradient } from '../../ui/Gradient';
 import { layoutStyles } from '../../ui/layout-styles';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { createThemedStyles, useTheme } from '../../ui/useTheme';
+import { createThemedStyles } from '../../ui/useTheme';
 import { formatFolderStats, getFolderName } from './folder-text';
 import { FolderIcon, useFolderTint } from './FolderIcon';
 import { getItemPressProps } from './item-press';
@@ -17,15 +16,12 @@ import { ItemMenuButton } from './ItemMenuButton';
 import { SelectionOutline } from './SelectionOutline';
 import { useItemInteraction, type ItemProps } from './useItemInteraction';
 
-const TINT_ALPHA = 0.08;
-
 export const FolderTile = memo(function FolderTile({
   folder,
   ...itemProps
 }: ItemProps<Folder> & { folder: Folder }) {
   // Re-renders the formatted stats when the language changes.
   useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const tint = useFolderTint(folder.id);
   const stats = useFolderStats(folder.id);
@@ -33,10 +29,7 @@ export const FolderTile = memo(function FolderTile({
   return (
     <View style={layoutStyles.fill}>
       <Touchable {...getItemPressProps(folder.id, interaction)} style={styles.tile}>
-        <Gradient
-          colors={[blendColors(tint.color, colors.card, TINT_ALPHA), colors.card]}
-          radius={radii.card}
-        />
+        <TileGradient color={tint.color} />
         <FolderIcon folderId={folder.id} />
         <View style={styles.text}>
           <Text variant="row" numberOfLines={2}>

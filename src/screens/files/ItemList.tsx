@@ -11,7 +11,7 @@ import type { Selection } from '../../hooks/useSelection';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { FileItem } from '../../services/catalog/model';
 import { Button } from '../../ui/Button';
-import { layoutStyles } from '../../ui/layout-styles';
+import { TileRow } from '../../ui/TileRow';
 import { SectionTitle } from '../../ui/SectionTitle';
 import { spacing } from '../../ui/tokens';
 import { useContentWidth } from '../../ui/useContentWidth';
@@ -96,7 +96,7 @@ export function ItemList({ files, folders, uploads, selection, ...props }: ItemL
         );
       case 'folderTiles':
         return (
-          <TileRow columnCount={columnCount} gap={spacing.lg}>
+          <TileRow columnCount={columnCount} gap={spacing.lg} style={styles.folderTiles}>
             {row.folders.map((folder, column) => (
               <FolderTile key={column} folder={folder} selection={selection} />
             ))}
@@ -104,7 +104,7 @@ export function ItemList({ files, folders, uploads, selection, ...props }: ItemL
         );
       case 'fileTiles':
         return (
-          <TileRow columnCount={columnCount} gap={spacing.md}>
+          <TileRow columnCount={columnCount} gap={spacing.md} style={styles.fileTiles}>
             {row.files.map((file, column) => (
               <FileTile key={column} file={file} selection={selection} onPress={openPreview} />
             ))}
@@ -145,27 +145,11 @@ export function ItemList({ files, folders, uploads, selection, ...props }: ItemL
   );
 }
 
-interface TileRowProps {
-  columnCount: number;
-  gap: number;
-  children: ReactElement[];
-}
-
-function TileRow({ columnCount, gap, children }: TileRowProps) {
-  return (
-    <View style={[styles.tiles, { gap, paddingVertical: gap / 2 }]}>
-      {children}
-      {Array.from({ length: columnCount - children.length }, (_, index) => (
-        <View key={index} style={layoutStyles.fill} />
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.list },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.xs, paddingHorizontal: spacing.list },
   upload: { paddingVertical: spacing.xs, paddingHorizontal: spacing.list },
-  tiles: { flexDirection: 'row', paddingHorizontal: spacing.list },
+  folderTiles: { paddingVertical: spacing.lg / 2, paddingHorizontal: spacing.list },
+  fileTiles: { paddingVertical: spacing.md / 2, paddingHorizontal: spacing.list },
   emptyContent: { flexGrow: 1 },
 });

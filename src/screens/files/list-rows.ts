@@ -1,4 +1,5 @@
 import type { FileItem, Folder } from '../../services/catalog/model';
+import { splitIntoRows } from '../../ui/TileRow';
 import { NO_UPLOADS, type FolderUploads } from './folder-uploads';
 
 export interface ListContents {
@@ -16,12 +17,6 @@ export type ListRow =
   | { type: 'folderTiles'; key: string; folders: Folder[] }
   | { type: 'fileTiles'; key: string; files: FileItem[] }
   | { type: 'file'; key: string; file: FileItem };
-
-function splitIntoRows<T>(items: T[], columnCount: number): T[][] {
-  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
-    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
 
 /** Tiles are grouped into rows here, because FlashList's own columns ignore the app's direction. */
 export function createListRows(

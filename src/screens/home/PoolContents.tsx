@@ -12,7 +12,7 @@ import { ROOT_FOLDER_ID, type FileItem, type Folder } from '../../services/catal
 import { listRecentFiles } from '../../services/catalog/queries';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section } from '../../ui/Section';
-import { layoutStyles } from '../../ui/layout-styles';
+import { splitIntoRows, TileRow } from '../../ui/TileRow';
 import { SkeletonList } from '../../ui/Skeleton';
 import { spacing } from '../../ui/tokens';
 import { useHasLargeText } from '../../ui/useHasLargeText';
@@ -31,7 +31,7 @@ function listMainFolders(catalog: Catalog) {
 export function PoolContents() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const hasLargeText = useHasLargeText();
+  const columnCount = useHasLargeText() ? 1 : 2;
   const folders = useCatalogQuery(listMainFolders, []);
   const recentFiles = useCatalogQuery((catalog) => listRecentFiles(catalog, RECENT_FILE_COUNT), []);
   if (folders.length + recentFiles.length === 0) return <NoFilesState />;
@@ -40,9 +40,6 @@ export function PoolContents() {
     navigation.navigate('Tabs', { screen: 'Files', params: { folderId: ROOT_FOLDER_ID } });
   const openPreview = (file: FileItem) =>
     navigation.navigate('Preview', { fileId: file.id, siblings: recentFiles.map(({ id }) => id) });
-  const folderRows = hasLargeText
-    ? folders.map((folder) => [folder])
-    : [folders.slice(0, 2), folders.slice(2)].filter((row) => row.length > 0);
   return (
     <>
       {folders.length > 0 && (
@@ -51,13 +48,12 @@ export function PoolContents() {
           action={{ label: t('common.seeAll'), onPress: openRootFolder }}
         >
           <View style={styles.folders}>
-            {folderRows.map((row, rowIndex) => (
-              <View key={rowIndex} style={styles.folderRow}>
+            {splitIntoRows(folders, columnCount).map((row, rowIndex) => (
+              <TileRow key={rowIndex} columnCount={columnCount} gap={spacing.lg}>
                 {row.map((folder) => (
                   <FolderTile key={folder.id} folder={folder} />
                 ))}
-                {row.length === 1 && !hasLargeText && <View style={layoutStyles.fill} />}
-              </View>
+              </TileRow>
             ))}
           </View>
         </Section>
@@ -88,6 +84,5 @@ function NoFilesState() {
 
 const styles = StyleSheet.create({
   folders: { gap: spacing.lg },
-  folderRow: { flexDirection: 'row', gap: spacing.lg },
   files: { marginTop: -spacing.sm, marginHorizontal: -spacing.list },
 });

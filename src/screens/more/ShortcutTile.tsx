@@ -1,13 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
-import { blendColors } from '../../ui/color';
-import { Gradient } from '../../ui/Gradient';
+import { TileGradient } from '../../ui/Gradient';
 import { Hint } from '../../ui/Hint';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { selectTint } from '../../ui/theme';
-import { radii, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { useGridTileStyle } from '../../ui/useGridTileStyle';
 import { useTheme } from '../../ui/useTheme';
 
@@ -31,7 +30,7 @@ export function ShortcutTile({ icon, tintIndex, label, hint, onPress }: Shortcut
       onPress={onPress}
       style={[gridTileStyle, styles.tile]}
     >
-      <Gradient colors={[blendColors(color, colors.card, 0.08), colors.card]} radius={radii.card} />
+      <TileGradient color={color} />
       <IconTile icon={icon} tone={{ color: colors.onGradient, wash: color }} />
       <View style={styles.text}>
         <Text variant="row">{label}</Text>
