@@ -7,7 +7,6 @@ import { layoutStyles } from './layout-styles';
 import { Text } from './Text';
 import { spacing } from './tokens';
 import { useIsNarrow } from './useIsNarrow';
-import { useTheme } from './useTheme';
 
 /** A longer title uses a smaller variant, so that it fits beside the actions. */
 const MAX_LARGE_TITLE_LENGTHS = {
@@ -16,6 +15,15 @@ const MAX_LARGE_TITLE_LENGTHS = {
 };
 /** A Chinese, Japanese or Korean character is as wide as this many Latin letters. */
 const CJK_CHARACTER_WIDTH = 1.6;
+const CJK_CHARACTER = /[\u3000-\ud7af]/;
+
+/** In Latin letters. */
+function estimateTextWidth(text: string): number {
+  return [...text].reduce(
+    (width, character) => width + (CJK_CHARACTER.test(character) ? CJK_CHARACTER_WIDTH : 1),
+    0,
+  );
+}
 
 interface HeaderProps {
   title: string;
@@ -31,10 +39,9 @@ export function Header({ title, subtitle, leading, onBack, actions }: HeaderProp
   const navigation = useNavigation();
   const isInTabs = use(IsInTabsContext);
   const hasBackButton = leading === undefined && (!isInTabs || onBack !== undefined);
-  const characterWidth = useTheme().script === 'cjk' ? CJK_CHARACTER_WIDTH : 1;
   const maxLengths = MAX_LARGE_TITLE_LENGTHS[useIsNarrow() ? 'narrow' : 'regular'];
   const maxLength = actions ? maxLengths.withActions : maxLengths.alone;
-  const isLongTitle = title.length * characterWidth > maxLength;
+  const isLongTitle = estimateTextWidth(title) > maxLength;
   return (
     <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
       {hasBackButton ? <BackButton onPress={onBack ?? navigation.goBack} /> : leading}
