@@ -16,9 +16,10 @@ import { splitIntoRows, TileRow } from '../../ui/TileRow';
 import { SkeletonList } from '../../ui/Skeleton';
 import { spacing } from '../../ui/tokens';
 import { useHasLargeText } from '../../ui/useHasLargeText';
+import { useIsWide } from '../../ui/useIsWide';
 
 const FOLDER_COUNT = 4;
-const RECENT_FILE_COUNT = 5;
+const RECENT_FILE_COUNTS = { regular: 5, wide: 10 };
 
 /** The top-level folders that hold the most files. */
 function listMainFolders(catalog: Catalog) {
@@ -33,7 +34,11 @@ export function PoolContents() {
   const navigation = useAppNavigation();
   const columnCount = useHasLargeText() ? 1 : 2;
   const folders = useCatalogQuery(listMainFolders, []);
-  const recentFiles = useCatalogQuery((catalog) => listRecentFiles(catalog, RECENT_FILE_COUNT), []);
+  const recentFileCount = RECENT_FILE_COUNTS[useIsWide() ? 'wide' : 'regular'];
+  const recentFiles = useCatalogQuery(
+    (catalog) => listRecentFiles(catalog, recentFileCount),
+    [recentFileCount],
+  );
   if (folders.length + recentFiles.length === 0) return <NoFilesState />;
 
   const openRootFolder = () =>
