@@ -60,13 +60,17 @@ export async function moveItems(
   }
 
   let movedCount = 0;
+  // Replacing one file many times would push content past the limit on versions.
+  const replacedIds = new Set<string>();
   await catalog.mutateEach(refs, (ref) => {
     const item = catalog.getItem(ref);
     const action = clashes.has(ref) ? policy : 'keepBoth';
     if (!item || getParentId(item) === folderId || action === 'skip') return;
     const replaced = action === 'replace' && catalog.findFileByName(folderId, item.name);
-    if (replaced && 'folderId' in item && canMoveVersions(catalog, item, replaced)) {
+    const canReplace = replaced && !replacedIds.has(replaced.id);
+    if (canReplace && 'folderId' in item && canMoveVersions(catalog, item, replaced)) {
       moveVersions(catalog, item, replaced);
+      replacedIds.add(replaced.id);
     } else {
       const name = catalog.getUniqueName(folderId, item.name, ref.type);
       catalog.writeValues(ref.type, ref.id, {

@@ -130,6 +130,11 @@ export function removeOldVersions(catalog: Catalog, fileId: string, versionIds?:
   dropVersions(catalog, fileId, selected);
 }
 
+/** Includes the dropped versions, which would count again if they alone were left. */
+function listVersionIds({ versions, droppedVersions }: FileView): string[] {
+  return versions.concat(droppedVersions).map(({ version }) => version.id);
+}
+
 /** False after concurrent edits whose void drop or shared version would make the move lose content. */
 export function canMoveVersions(catalog: Catalog, source: FileItem, target: FileItem): boolean {
   const sourceView = catalog.records.readFile(source.id);
@@ -137,13 +142,14 @@ export function canMoveVersions(catalog: Catalog, source: FileItem, target: File
   return (
     !sourceView.reader.hasField(`dropped/${source.currentVersionId}`) &&
     !targetFields.hasField(`dropped/${target.currentVersionId}`) &&
-    sourceView.versions.every(({ version }) => !targetFields.hasField(`version/${version.id}`))
+    listVersionIds(sourceView).every((id) => !targetFields.hasField(`version/${id}`))
   );
 }
 
 /** Moves every version of `source` to `target`, whose current version becomes the previous one. */
 export function moveVersions(catalog: Catalog, source: FileItem, target: FileItem): void {
-  const owners = catalog.getVersions(source.id).map(({ id }) => [`owner/${id}`, target.id]);
+  const versionIds = listVersionIds(catalog.records.readFile(source.id));
+  const owners = versionIds.map((id) => [`owner/${id}`, target.id]);
   catalog.batchChanges(() => {
     catalog.writeValues(FILE_KIND, source.id, { ...Object.fromEntries(owners), name: null });
     restoreVersion(catalog, target.id, target.currentVersionId);

@@ -10,8 +10,10 @@ import {
   restoreItems,
   trashItems,
 } from '../../../src/services/catalog/trash-bin';
+import { removeOldVersions } from '../../../src/services/catalog/versions';
 import {
   addFile,
+  addVersion,
   createVersion,
   listGarbageIds,
   listPaths,
@@ -138,6 +140,24 @@ describe('move', () => {
     );
     await moveItems(catalog, files.map(toFileRef), ROOT_FOLDER_ID, 'replace');
     expect(listPaths(catalog)).toEqual(['a', 'a (2)']);
+  });
+
+  test('only the first of several namesakes replaces an existing file', async () => {
+    addFile(catalog, 'a');
+    const files = ['A', 'B'].map((name) =>
+      addFile(catalog, 'a', { folderId: ensurePath(name).id }),
+    );
+    await moveItems(catalog, files.map(toFileRef), ROOT_FOLDER_ID, 'replace');
+    expect(listPaths(catalog)).toEqual(['a', 'a (2)']);
+  });
+
+  test('replacing does not revive a removed version that awaits deletion', async () => {
+    const source = addFile(catalog, 'a.txt');
+    addVersion(catalog, source);
+    removeOldVersions(catalog, source.id);
+    const target = addFile(catalog, 'a.txt', { folderId: ensurePath('A').id });
+    await moveItems(catalog, [toFileRef(source)], target.folderId, 'replace');
+    expect(listPaths(catalog)).toEqual(['A/a.txt']);
   });
 });
 
