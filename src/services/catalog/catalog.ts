@@ -19,6 +19,7 @@ import {
   type Replica,
   type Version,
 } from './model';
+import { MovedVersions } from './moved-versions';
 import { createUniqueName, sanitizeName } from './names';
 import { PurgedHashes } from './purged-hashes';
 import { FILE_KIND, FOLDER_KIND, type Field } from './record';
@@ -48,6 +49,7 @@ export class Catalog {
   /** The stored form, for this directory and for the services that publish the index. */
   readonly records: RecordStore;
   readonly tree: FolderTree;
+  readonly movedVersions: MovedVersions;
 
   private readonly contents: FolderContents;
   private readonly filesByHash = new FileLookup(
@@ -65,6 +67,7 @@ export class Catalog {
   constructor(readonly ports: Pick<Ports, 'keyValue' | 'clock' | 'crypto' | 'reportCrash'>) {
     this.records = new RecordStore(ports);
     this.tree = new FolderTree(this.records);
+    this.movedVersions = new MovedVersions(this.records);
     this.contents = new FolderContents(this.records, this.tree);
     this.purgedHashes = new PurgedHashes(this.records);
     this.records.changes.subscribe((change) => this.handleRecordChange(change));

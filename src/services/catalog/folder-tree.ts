@@ -26,17 +26,29 @@ const TOP_FOLDERS: Folder[] = [ROOT_FOLDER_ID, SYSTEM_FOLDER_ID].map((id) => ({
   trashedAt: null,
 }));
 
+function isTopFolder(folderId: string): boolean {
+  return TOP_FOLDERS.some(({ id }) => id === folderId);
+}
+
 function getNamesakes(tree: ResolvedTree, { parentId, name }: Folder): Folder[] {
   const children = getOrCreate(tree.childrenByParent, parentId, () => new Map());
   return getOrCreate(children, name, () => []);
 }
 
+function hasSubfolders(tree: ResolvedTree, folderId: string): boolean {
+  const children = tree.childrenByParent.get(folderId);
+  return Array.from(children?.values() ?? []).some((namesakes) => namesakes.length > 0);
+}
+
+function detachFromParent(tree: ResolvedTree, folderId: string): void {
+  const folder = tree.foldersById.get(folderId);
+  if (!folder) return;
+  const namesakes = getNamesakes(tree, folder);
+  namesakes.splice(namesakes.indexOf(folder), 1);
+}
+
 function putFolder(tree: ResolvedTree, folder: Folder): void {
-  const previous = tree.foldersById.get(folder.id);
-  if (previous) {
-    const namesakes = getNamesakes(tree, previous);
-    namesakes.splice(namesakes.indexOf(previous), 1);
-  }
+  detachFromParent(tree, folder.id);
   tree.foldersById.set(folder.id, folder);
   const namesakes = getNamesakes(tree, folder);
   namesakes.push(folder);
@@ -122,23 +134,40 @@ export class FolderTree {
     this.storedFolders.delete(folderId);
     this.livenessByFolder.clear();
     const tree = this.resolvedTree;
-    if (!tree) return;
-    const folder = this.readFolder(folderId)?.folder;
-    const affectsNoOtherFolder =
-      folder !== undefined &&
-      tree.cycleBreakerIds.length === 0 &&
-      !tree.missingParentIds.has(folderId) &&
-      tree.foldersById.has(folder.parentId) &&
-      !this.getPath(folder.parentId).some(({ id }) => id === folderId);
-    if (affectsNoOtherFolder) putFolder(tree, folder);
-    else this.resolvedTree = null;
+    if (!tree || isTopFolder(folderId)) return;
+    const stored = this.readFolder(folderId);
+    if (this.mayMoveOtherFolders(tree, folderId, stored)) {
+      this.resolvedTree = null;
+    } else if (!stored) {
+      detachFromParent(tree, folderId);
+      tree.foldersById.delete(folderId);
+    } else if (tree.foldersById.has(stored.folder.parentId)) {
+      putFolder(tree, stored.folder);
+    } else {
+      tree.missingParentIds.add(stored.folder.parentId);
+      putUnderRoot(tree, stored);
+    }
+  }
+
+  /** True if changing the folder to `stored` may orphan or adopt others, or form or open a cycle. */
+  private mayMoveOtherFolders(
+    tree: ResolvedTree,
+    folderId: string,
+    stored: StoredFolder | null,
+  ): boolean {
+    if (tree.cycleBreakerIds.length > 0) return true;
+    if (!stored) return hasSubfolders(tree, folderId);
+    return (
+      tree.missingParentIds.has(folderId) ||
+      this.getPath(stored.folder.parentId).some(({ id }) => id === folderId)
+    );
   }
 
   private readFolder(id: string): StoredFolder | null {
     return getOrCreate(this.storedFolders, id, () => {
       const reader = new FieldReader(this.records.readFields(FOLDER_KIND, id));
       const name = reader.getValue<string | null>('name', null);
-      if (name === null || TOP_FOLDERS.some((folder) => folder.id === id)) return null;
+      if (name === null || isTopFolder(id)) return null;
       const folder = {
         id,
         parentId: reader.getValue('parent', ROOT_FOLDER_ID),

@@ -40,9 +40,11 @@ function finalizeRemoval(
 
 /** Only a version that was moved can belong to more than one file. */
 function collectReferencedIds(catalog: Catalog, fileIds: string[], accountId: string): Set<string> {
-  const movedFileIds = Array.from(catalog.records.getTaggedEntries('moved'), ({ id }) => id);
+  const relatedFileIds = fileIds
+    .flatMap((fileId) => Array.from(catalog.records.readFile(fileId).ownerIds.keys()))
+    .flatMap((versionId) => catalog.movedVersions.listFileIds(versionId));
   const replicas = fileIds
-    .concat(movedFileIds)
+    .concat(relatedFileIds)
     .flatMap((fileId) => catalog.getVersions(fileId))
     .flatMap((version) => version.chunks)
     .flatMap((chunk) => chunk.replicas);
