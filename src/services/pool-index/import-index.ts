@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Ports } from '../../ports';
 import { MIB } from '../../utils/bytes';
 import { parseJson } from '../../utils/json';
+import { SYSTEM_FOLDER_ID } from '../catalog/model';
 import { FILE_KIND, type IndexRecord } from '../catalog/record';
 import { isValidRecord } from '../catalog/record-schema';
 import { EngineError } from '../common/errors';
@@ -108,8 +109,15 @@ async function readRecords(
   onRecords(batch);
 }
 
-function isUnpurgedFile([kind, , fields]: IndexRecord): boolean {
-  return kind === FILE_KIND && fields.some(([key, , value]) => key === 'name' && value !== null);
+/** False for a purged, trashed or system file, which does not count towards `MAX_FILE_COUNT`. */
+function isCountedFile([kind, , fields]: IndexRecord): boolean {
+  const getValue = (key: string) => fields.find((field) => field[0] === key)?.[2] ?? null;
+  return (
+    kind === FILE_KIND &&
+    getValue('name') !== null &&
+    getValue('trashed') === null &&
+    getValue('parent') !== SYSTEM_FOLDER_ID
+  );
 }
 
 /**
@@ -127,7 +135,7 @@ export async function importIndex(
 
   let fileCount = 0;
   await readRecords(ports, uri, opened?.writeKey, (records) => {
-    fileCount += records.filter(isUnpurgedFile).length;
+    fileCount += records.filter(isCountedFile).length;
     if (fileCount > MAX_FILE_COUNT) throw new EngineError('importTooLarge');
   });
 

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { renameItem } from '../../../src/services/catalog/edits';
-import { purgeItems } from '../../../src/services/catalog/trash-bin';
+import { SYSTEM_FOLDER_ID } from '../../../src/services/catalog/model';
+import { purgeItems, trashItems } from '../../../src/services/catalog/trash-bin';
 import { MAX_INDEX_PAGE_BYTES } from '../../../src/services/common/limits';
 import { exportIndex } from '../../../src/services/pool-index/export-index';
 import { importIndex } from '../../../src/services/pool-index/import-index';
@@ -93,6 +94,12 @@ test('an export of another pool is refused by an app that holds files', async ()
   const other = await createDevice(...createProviders(1));
   await publishFile(other, 'b.txt');
   await expect(importText(other, await exportText())).rejects.toThrow('importOtherPool');
+});
+
+test('the file count of an import leaves out trashed and system files', async () => {
+  addFile(source.catalog, 'pack', { folderId: SYSTEM_FOLDER_ID });
+  await trashItems(source.catalog, [toFileRef(addFile(source.catalog, 'trashed.txt'))]);
+  expect(await importText(target, await exportText())).toEqual({ fileCount: 1 });
 });
 
 test('an oversized export is refused before it is read', async () => {
