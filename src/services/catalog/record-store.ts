@@ -180,11 +180,22 @@ export class RecordStore {
     return decodeFile(fileId, this.readFields(FILE_KIND, fileId));
   }
 
-  /** The only way that a record changes: a local edit is a merge of newly stamped fields. */
+  /** A local edit is a merge of newly stamped fields. */
   mergeRecord([kind, id, incomingFields]: IndexRecord): RecordEntry {
     for (const field of incomingFields) this.clock.observeStamp(field[1]);
     const previousFields = this.readFields(kind, id);
-    const fields = mergeFields(previousFields, incomingFields);
+    return this.writeRecord(
+      [kind, id, mergeFields(previousFields, incomingFields)],
+      previousFields,
+    );
+  }
+
+  /** Discards the record's fields on this device only. Merging the empty record changes nothing. */
+  clearRecord(kind: string, id: string): void {
+    this.writeRecord([kind, id, []], this.readFields(kind, id));
+  }
+
+  private writeRecord([kind, id, fields]: IndexRecord, previousFields: Field[]): RecordEntry {
     const json = serializeRecord([kind, id, fields]);
     const entry = getOrCreate(this.getEntries(kind), id, () => this.createEntry(kind, id));
     const previousJson = getEntryJson(entry);

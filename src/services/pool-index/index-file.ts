@@ -103,7 +103,7 @@ export function decodeIndexFile(
 /** Returns null if the key is unknown or the body is not authentic. */
 export function decryptBody(
   crypto: CryptoPrimitives,
-  keyring: Keyring,
+  keyring: Pick<Keyring, 'findKey'>,
   file: IndexFile,
 ): Uint8Array | null {
   if (file.header.keyId === null) return file.body;

@@ -1,10 +1,13 @@
 import type { RemoteObject } from '../../ports/storage';
+import { forEachConcurrently } from '../../utils/concurrency';
+import { FOLDER_KIND, mergeFields, type Field } from '../catalog/record';
 import { isEngineError } from '../common/errors';
 import type { KeyFile } from '../encryption/keyring-file';
 import type { IndexDependencies } from './index-dependencies';
-import { IndexDirectory } from './index-directory';
-import { getFileType, isPlaintextName } from './index-file';
+import { INDEX_REQUEST_CONCURRENCY, IndexDirectory } from './index-directory';
+import { decryptBody, getFileType, isPlaintextName } from './index-file';
 import { parseKeyFile } from './merge-index';
+import { parseLines } from './record-pages';
 
 export const POOL_ID_PATTERN = /^pool-[a-z2-7]{16}$/;
 
@@ -34,11 +37,11 @@ async function inspectHeaders(directory: IndexDirectory, files: RemoteObject[]) 
   }
 }
 
-/** Describes every pool on the account except `ownPoolId`. Rejects if any request fails. */
+/** Describes every pool on the account except `skippedPoolId`. Rejects if any request fails. */
 export async function discoverPools(
   deps: IndexDependencies,
   accountId: string,
-  ownPoolId: string | null,
+  skippedPoolId: string | null,
   signal: AbortSignal,
 ): Promise<DiscoveredPool[]> {
   const { directoryNames } = await deps.accounts.withConnection(
@@ -48,7 +51,7 @@ export async function discoverPools(
   );
   const pools: DiscoveredPool[] = [];
   for (const poolId of directoryNames) {
-    if (!POOL_ID_PATTERN.test(poolId) || poolId === ownPoolId) continue;
+    if (!POOL_ID_PATTERN.test(poolId) || poolId === skippedPoolId) continue;
     const directory = new IndexDirectory(deps, accountId, poolId, signal);
     const { files } = await directory.listObjects();
     const [newest] = files.sort((left, right) => (right.modifiedAt ?? 0) - (left.modifiedAt ?? 0));
@@ -74,4 +77,29 @@ export async function readKeyFiles(
   const objects = pool.files.filter(({ name }) => getFileType(name) === 'keys');
   const bodies = await Promise.all(objects.map((object) => directory.readBody(object)));
   return bodies.flatMap((body) => (body && parseKeyFile(body)) ?? []);
+}
+
+/** The merged fields of each of the pool's folders, by id. Skips damaged files. */
+export async function readFolderFields(
+  deps: IndexDependencies,
+  pool: DiscoveredPool,
+  keysById: Map<string, Uint8Array> | undefined,
+  signal: AbortSignal,
+): Promise<Map<string, Field[]>> {
+  const { clock, crypto } = deps.ports;
+  const directory = new IndexDirectory(deps, pool.accountId, pool.poolId, signal);
+  const objects = pool.files.filter(
+    ({ name }) => getFileType(name) === 'page' || getFileType(name) === 'changes',
+  );
+  const fieldsById = new Map<string, Field[]>();
+  await forEachConcurrently(objects, INDEX_REQUEST_CONCURRENCY, async (object) => {
+    const file = await directory.readFile(object);
+    const body = file && decryptBody(crypto, { findKey: (id) => keysById?.get(id) }, file);
+    const lines = body && (await parseLines(clock, body));
+    for (const { record } of lines ?? []) {
+      const [kind, id, fields] = record;
+      if (kind === FOLDER_KIND) fieldsById.set(id, mergeFields(fieldsById.get(id) ?? [], fields));
+    }
+  });
+  return fieldsById;
 }

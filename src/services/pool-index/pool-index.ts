@@ -136,6 +136,12 @@ export class PoolIndex {
     return this.getStatus() === 'ready' && outcomes.length > 0 && !outcomes.includes('failed');
   }
 
+  /** Like `isUpToDate`, but also false while any account of the pool is not usable. */
+  hasReadEveryAccount(): boolean {
+    const accountCount = this.deps.accounts.listAccounts().length;
+    return this.isUpToDate() && this.listUsableAccountIds().length === accountCount;
+  }
+
   /** True if, as of the latest sync, each account's index lists the file as it is now. */
   isFilePublished(fileId: string, accountIds: string[]): boolean {
     return accountIds.every(
@@ -205,7 +211,7 @@ export class PoolIndex {
   }
 
   adoptImportedPool(poolId: string): Promise<void> {
-    return this.selection.saved.update({ poolId });
+    return this.selection.switchPool({ poolId });
   }
 
   private listUsableAccountIds(): string[] {

@@ -1,9 +1,15 @@
 import { z } from 'zod';
+import { clearDeletedFolders, resolveFolderCollisions } from '../catalog/folder-collisions';
 import { EngineError } from '../common/errors';
 import { createId } from '../common/ids';
 import { createPersistedStore } from '../common/persisted-store';
 import type { IndexDependencies } from './index-dependencies';
-import { discoverPools, readKeyFiles, type DiscoveredPool } from './pool-discovery';
+import {
+  discoverPools,
+  readFolderFields,
+  readKeyFiles,
+  type DiscoveredPool,
+} from './pool-discovery';
 
 const savedSchema = z.object({
   poolId: z.string().nullable().catch(null),
@@ -53,12 +59,8 @@ export class PoolSelection {
 
   async inspectAccount(accountId: string): Promise<void> {
     const { poolId, isAdopting } = this.saved.getState();
-    const pools = await discoverPools(
-      this.deps,
-      accountId,
-      isAdopting ? null : poolId,
-      this.signal,
-    );
+    const skippedPoolId = isAdopting || !this.deps.catalog.hasFiles() ? null : poolId;
+    const pools = await discoverPools(this.deps, accountId, skippedPoolId, this.signal);
     this.poolsByAccount.set(accountId, pools);
   }
 
@@ -75,9 +77,11 @@ export class PoolSelection {
       if (isAdoptedPoolGone) await this.finishAdoption();
       return;
     }
-    const [best] = pools
+    const untriedPools = pools.filter((pool) => !this.triedPoolIds.has(pool.poolId));
+    // The catalog lacks the files of its own pool after the cache was lost.
+    if (untriedPools.some((pool) => pool.poolId === poolId && pool.hasFiles)) return;
+    const [best] = untriedPools
       .filter((pool) => pool.poolId !== poolId && !ignoredPoolIds.includes(pool.poolId))
-      .filter((pool) => !this.triedPoolIds.has(pool.poolId))
       .sort(comparePools);
 
     if (poolId === null || isAdoptedPoolGone) {
@@ -112,12 +116,9 @@ export class PoolSelection {
   async joinPool(poolId: string, password: string | undefined): Promise<void> {
     const { deps, signal } = this;
     const formerPoolId = this.saved.getState().poolId;
-    const discoveries = deps.accounts
-      .listUsableAccounts()
-      .map(({ id }) => discoverPools(deps, id, null, signal));
-    const pools = (await Promise.all(discoveries)).flat();
-    const targets = pools.filter((pool) => pool.poolId === poolId);
-    if (targets.length === 0) throw new EngineError('poolNotReady');
+    const targets = await this.discoverPool(poolId);
+    const [newestTarget] = targets.sort(comparePools);
+    if (!newestTarget) throw new EngineError('poolNotReady');
     if (targets.some((pool) => pool.needsUpdate)) throw new EngineError('updateNeeded');
 
     const keyFiles = (
@@ -125,16 +126,24 @@ export class PoolSelection {
     ).flat();
     const isEncrypted = targets.some((pool) => pool.isEncrypted);
     const opened = isEncrypted ? await deps.keyring.openKeyFiles(keyFiles, password) : null;
+    const folderFields = await readFolderFields(deps, newestTarget, opened?.keys, signal);
+    await resolveFolderCollisions(deps.catalog, folderFields);
 
     this.approvedNames = targets.flatMap((pool) => pool.files.map(({ name }) => name));
     await this.saved.update({ poolId, isAdopting: false });
     if (opened) await deps.keyring.addKeys(opened);
-    if (formerPoolId !== null && formerPoolId !== poolId) {
-      const times = pools
-        .filter((pool) => pool.poolId === formerPoolId)
-        .map((pool) => pool.modifiedAt);
-      this.formerPools.updateRow(formerPoolId, { modifiedAt: Math.max(0, ...times) });
-    }
+    if (formerPoolId === null || formerPoolId === poolId) return;
+    // This device may have published to the former pool until a moment ago, so it is listed last.
+    const times = (await this.discoverPool(formerPoolId)).map((pool) => pool.modifiedAt);
+    this.formerPools.updateRow(formerPoolId, { modifiedAt: Math.max(0, ...times) });
+  }
+
+  /** Changes to a pool that was found or imported. */
+  async switchPool(state: { poolId: string; isAdopting?: boolean }): Promise<void> {
+    const { catalog } = this.deps;
+    const isOtherPool = state.poolId !== this.saved.getState().poolId;
+    if (isOtherPool && !catalog.hasFiles()) clearDeletedFolders(catalog);
+    await Promise.all([catalog.flush(), this.saved.update(state)]);
   }
 
   /** A former pool is listed again if some device has written to it since it was merged. */
@@ -166,7 +175,15 @@ export class PoolSelection {
   }
 
   private adoptPool({ poolId }: DiscoveredPool): Promise<void> {
-    return this.saved.update({ poolId, isAdopting: true });
+    return this.switchPool({ poolId, isAdopting: true });
+  }
+
+  /** The pool's present index on each usable account that has one. */
+  private async discoverPool(poolId: string): Promise<DiscoveredPool[]> {
+    const discoveries = this.deps.accounts
+      .listUsableAccounts()
+      .map(({ id }) => discoverPools(this.deps, id, null, this.signal));
+    return (await Promise.all(discoveries)).flat().filter((pool) => pool.poolId === poolId);
   }
 
   private listDiscoveredPools(): DiscoveredPool[] {

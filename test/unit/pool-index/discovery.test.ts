@@ -1,5 +1,6 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { StorageError } from '../../../src/ports/storage';
+import { sleep } from '../../../src/utils/async';
 import { listPaths } from '../catalog/catalog-harness';
 import {
   connectProvider,
@@ -92,6 +93,28 @@ describe('two pools that hold files', () => {
       expect(listPaths(member.catalog)).toEqual(['a.txt', 'b.txt']);
       expect(getState(member)).toMatchObject({ poolId, otherPools: [] });
     }
+  });
+
+  test('once merged, a lost cache is rebuilt from the merged pool', async () => {
+    await device.poolIndex.mergePool(poolId);
+    device = await restartDevice(device, () => device.ports.keyValue.values.delete('catalog.root'));
+    await device.poolIndex.sync();
+    expect(listPaths(device.catalog)).toEqual(['a.txt', 'b.txt']);
+  });
+
+  test('a change published during the merge does not list the former pool again', async () => {
+    await original.keyring.setUp('theirs');
+    await original.poolIndex.runMaintenance();
+    const openKeyFiles = device.keyring.openKeyFiles.bind(device.keyring);
+    vi.spyOn(device.keyring, 'openKeyFiles').mockImplementation(async (...args) => {
+      await sleep(1000);
+      await publishFile(device, 'c.txt');
+      return openKeyFiles(...args);
+    });
+    await device.poolIndex.mergePool(poolId, 'theirs');
+    device = await restartDevice(device);
+    await device.poolIndex.sync();
+    expect(getState(device).otherPools).toEqual([]);
   });
 
   test('the choice to keep them separate survives a restart', async () => {
