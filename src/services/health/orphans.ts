@@ -107,9 +107,7 @@ export async function findOrphans(core: Core): Promise<OrphanSearch> {
 export async function deleteOrphans(core: Core, orphans: readonly Orphan[]): Promise<number> {
   const { accounts, accountMonitor, poolIndex } = core;
   await poolIndex.sync();
-  const isEveryAccountUsable =
-    accounts.listUsableAccounts().length === accounts.listAccounts().length;
-  if (!poolIndex.isUpToDate() || !isEveryAccountUsable) throw new EngineError('indexesUnverified');
+  if (!poolIndex.hasReadEveryAccount()) throw new EngineError('indexesUnverified');
 
   const referencedIds = await collectReferencedReplicaIds(core);
   const confirmed = orphans.filter(({ replicaId }) => !referencedIds.has(replicaId));

@@ -119,9 +119,9 @@ export class Trash {
     });
     if (candidates.length === 0) return;
 
-    // Another device may have restored one of them.
+    // Any account may hold a restore that the others lack.
     await poolIndex.sync();
-    if (!poolIndex.isUpToDate() || this.isStopped) return;
+    if (!poolIndex.hasReadEveryAccount() || this.isStopped) return;
     const expiredItems: ItemRef[] = [];
     await forEachBatch(candidates, (batch) => expiredItems.push(...batch.filter(isExpired)));
     await purgeItems(catalog, expiredItems);

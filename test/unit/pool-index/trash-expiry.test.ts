@@ -3,8 +3,10 @@ import { restoreItems, trashItems } from '../../../src/services/catalog/trash-bi
 import { sleep } from '../../../src/utils/async';
 import { toFileRef } from '../catalog/catalog-harness';
 import {
+  connectProvider,
   createDevice,
   createProviders,
+  getAccountId,
   publishFile,
   restartDevice,
   setUpPoolTests,
@@ -78,6 +80,18 @@ test('an item that another device restored does not expire', async () => {
   const other = await createDevice(provider);
   await restoreItems(other.catalog, [ref]);
   await other.poolIndex.sync();
+  expect(await isPurgedAfter(31)).toBe(false);
+});
+
+test('a restored item does not expire on a device that has read only an outdated index', async () => {
+  const [outdatedProvider] = createProviders(1);
+  await connectProvider(device, outdatedProvider);
+  await trashFile();
+  await device.poolIndex.sync();
+  await device.accounts.removeAccount(getAccountId(outdatedProvider));
+  await restoreItems(device.catalog, [ref]);
+  await device.poolIndex.sync();
+  device = await createDevice(outdatedProvider);
   expect(await isPurgedAfter(31)).toBe(false);
 });
 
