@@ -4,6 +4,7 @@ import { deleteLocalCopies } from '../cleanup/delete-local-copies';
 import { isOnlyOnTelegram, matchLocalCopy, type LocalCopy } from '../cleanup/local-copy';
 import type { DeviceFilesContext } from '../device-files/context';
 import { isFavorite, type DeviceFile } from '../device-files/device-file';
+import { listFavorites } from '../device-files/favorites';
 import { getDeviceFileKind } from '../device-files/open-file';
 
 /** Another app may still be writing to a file that changed more recently than this. */
@@ -15,17 +16,23 @@ interface DeletionOutcome {
   shouldRetrySoon: boolean;
 }
 
-async function matchRemovableCopies(
+/** Only the media library knows its favourites, so a file in a directory is matched by name. */
+async function excludeFavorites(
+  { ports }: DeviceFilesContext,
+  files: readonly DeviceFile[],
+): Promise<DeviceFile[]> {
+  const favorites = files.some(({ type }) => type === 'file') ? await listFavorites(ports) : [];
+  const favoriteNames = new Set(favorites.map(({ name }) => name));
+  return files.filter((file) => !isFavorite(file) && !favoriteNames.has(file.name));
+}
+
+async function matchLocalCopies(
   context: DeviceFilesContext,
   files: readonly DeviceFile[],
 ): Promise<LocalCopy[]> {
   const copies: LocalCopy[] = [];
   await forEachBatch(files, (batch) => {
-    copies.push(
-      ...batch
-        .filter((file) => !isFavorite(file))
-        .flatMap((file) => matchLocalCopy(context, file) ?? []),
-    );
+    copies.push(...batch.flatMap((file) => matchLocalCopy(context, file) ?? []));
   });
   return copies;
 }
@@ -51,7 +58,8 @@ export async function deleteAfterUpload(
   backedUpFiles: readonly DeviceFile[],
   signal: AbortSignal,
 ): Promise<DeletionOutcome> {
-  const copies = await matchRemovableCopies(context, backedUpFiles);
+  const removableFiles = await excludeFavorites(context, backedUpFiles);
+  const copies = await matchLocalCopies(context, removableFiles);
   if (signal.aborted) return { remainingCopies: copies, shouldRetrySoon: false };
 
   const unattendedCopies: LocalCopy[] = [];
@@ -65,5 +73,5 @@ export async function deleteAfterUpload(
 
   await deleteLocalCopies(context, dueCopies, { signal });
   // A deleted file has left the ledger, and one that failed verification no longer matches.
-  return { remainingCopies: await matchRemovableCopies(context, backedUpFiles), shouldRetrySoon };
+  return { remainingCopies: await matchLocalCopies(context, removableFiles), shouldRetrySoon };
 }

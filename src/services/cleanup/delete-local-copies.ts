@@ -4,6 +4,7 @@ import type { FileItem } from '../catalog/model';
 import { EngineError } from '../common/errors';
 import { createTimeSlicer } from '../common/time-slicer';
 import type { DeviceFilesContext } from '../device-files/context';
+import { listFavorites } from '../device-files/favorites';
 import {
   hashResources,
   isResourceUnchanged,
@@ -59,6 +60,7 @@ class SafeDeletion {
   async deleteCopies(): Promise<DeletionResult> {
     await this.context.ledger.ensureLoaded();
     try {
+      await this.keepFavoriteAssets();
       for (let start = 0; start < this.copies.length; start += BATCH_SIZE) {
         this.completedStepCount = 2 * start;
         await this.deleteBatch(this.copies.slice(start, start + BATCH_SIZE));
@@ -77,10 +79,20 @@ class SafeDeletion {
     return result;
   }
 
+  /** An asset may have become a favourite after it was listed. */
+  private async keepFavoriteAssets(): Promise<void> {
+    if (!this.copies.some(({ file }) => file.type === 'asset')) return;
+    const favorites = await listFavorites(this.context.ports, this.options.signal);
+    const favoriteKeys = new Set(favorites.map(({ key }) => key));
+    for (const copy of this.copies) {
+      if (favoriteKeys.has(copy.file.key)) this.outcomes.set(copy, 'changed');
+    }
+  }
+
   private async deleteBatch(batch: LocalCopy[]): Promise<void> {
     const verifiedCopies: VerifiedCopy[] = [];
     await forEachConcurrently(batch, VERIFICATION_CONCURRENCY, async (copy) => {
-      const result = await this.verifyReplicas(copy);
+      const result = this.outcomes.get(copy) ?? (await this.verifyReplicas(copy));
       if (typeof result === 'string') this.outcomes.set(copy, result);
       else verifiedCopies.push(result);
       this.completeStep();

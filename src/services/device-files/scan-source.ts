@@ -12,7 +12,7 @@ const FILES_PER_YIELD_CHECK = 100;
 const NON_ASCII = /[^ -~]/;
 
 interface ScanOptions {
-  signal: AbortSignal;
+  signal?: AbortSignal;
   onFile(file: DeviceFile): void;
   /** `path` is relative to the source. */
   onUnreadableDirectory?(path: string): void;

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { expect, test, vi } from 'vitest';
 import { sleep } from '../../../src/utils/async';
 import { KIB } from '../../../src/utils/bytes';
-import { createBackupPool, DOCUMENTS_RULE } from '../../support/backup-harness';
+import { createBackupPool, DIRECTORY_URI, DOCUMENTS_RULE } from '../../support/backup-harness';
 import { createBytes } from '../../support/bytes';
 import { countDataRequests } from '../../support/test-pool';
 
@@ -73,6 +73,19 @@ test.each([
 
   expect(harness.listDeviceNames()).toEqual(['a.jpg']);
   expect(harness.getStatus()).toMatchObject({ counts: { backedUp: 1 }, freeUp: { count: 0 } });
+});
+
+test('a favourite that a directory rule finds is neither deleted nor offered', async () => {
+  const { harness } = await createBackupPool();
+  const uri = harness.writeFile('a.jpg', 'favourite');
+  const resources = [{ role: 'primary' as const, uri, name: 'a.jpg', isTemporary: false }];
+  harness.takePhoto('a.jpg', { isFavorite: true, resources });
+  harness.writeFile('b.jpg', 'other');
+
+  await harness.runNewRule({ ...DOCUMENTS_RULE, ...DELETING_RULE });
+
+  expect(harness.ports.files.listUris(DIRECTORY_URI)).toEqual([uri]);
+  expect(harness.engine.backup.listFreeUpCopies()).toEqual([]);
 });
 
 test('where deletion needs a prompt, files wait for the user, who is told once', async () => {

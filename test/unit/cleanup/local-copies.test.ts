@@ -191,6 +191,13 @@ describe('deleting', () => {
     await expectKept(pool, 'changed');
   });
 
+  test('a photo is kept if it has become a favourite since it was listed', async () => {
+    const pool = await createMatchedPhoto();
+    pool.harness.ports.mediaLibrary.assets.set(pool.asset.id, { ...pool.asset, isFavorite: true });
+
+    await expectKept(pool, 'changed');
+  });
+
   test('a file that only Telegram holds is deleted only with consent', async () => {
     const pool = await createMatchedPhoto([{ type: 'telegram' }]);
     await expectKept(pool, 'onlyOnTelegram');
