@@ -95,11 +95,11 @@ export class BackupUploads {
     const { ledger } = this.context;
     const { key, sha256 }: UploadTag = JSON.parse(upload.tag);
     await ledger.ensureLoaded();
+    ledger.updateEntry(key, { isRequested: undefined });
     if (ledger.getEntry(key)?.contents[0]?.sha256 !== sha256) return;
     ledger.updateEntry(key, {
       upload: { fileId: file.id, sha256: version.sha256 },
       isPinned: undefined,
-      isRequested: undefined,
       // The source changed after it was hashed, so the next run hashes it again.
       ...(version.sha256 !== sha256 && { contents: [] }),
     });

@@ -2,6 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { StorageError } from '../../../src/ports/storage';
 import { getFoundCount } from '../../../src/services/backup/report';
 import { MAX_QUEUED_FILE_COUNT } from '../../../src/services/backup/upload-window';
+import { trashItems } from '../../../src/services/catalog/trash-bin';
 import { sleep } from '../../../src/utils/async';
 import { KIB, MIB } from '../../../src/utils/bytes';
 import { createBackupPool, DIRECTORY_URI, DOCUMENTS_RULE } from '../../support/backup-harness';
@@ -177,6 +178,24 @@ test('both files of a Live Photo are restored', async () => {
   const { files } = harness.ports;
   expect(files.getBytes('file:///saved/a.heic')).toEqual(createBytes(KIB, 'a.heic'));
   expect(files.getBytes('file:///saved/a.mov')).toEqual(createBytes(KIB, 'video'));
+});
+
+test("a request to back up a Live Photo's deleted video applies only once", async () => {
+  const { harness } = await createBackupPool();
+  const { backup, catalog } = harness.engine;
+  const trashVideo = async () => {
+    const { id } = harness.listPoolFiles().find(({ name }) => name === 'a.mov');
+    await trashItems(catalog, [{ type: 'file', id }]);
+    await backup.backUpNow();
+  };
+  takeLivePhoto(harness);
+  const rule = await harness.runNewRule();
+  await trashVideo();
+  await backup.backUpAgain(rule.id, harness.listReportItems('skipped')[0].key);
+
+  await trashVideo();
+
+  expect(harness.listPoolNames()).toEqual(['a.heic']);
 });
 
 test('a Live Photo is not backed up until both its still and its video are stored', async () => {
