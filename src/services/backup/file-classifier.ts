@@ -5,7 +5,9 @@ import type { DeviceFilesContext } from '../device-files/context';
 import type { DeviceFile } from '../device-files/device-file';
 import type { LocalSeen } from '../device-files/ledger';
 import { listRemovedAccountIds } from '../health/chunks';
+import { getReplicaStatus } from '../placement/replica-status';
 import { BACKED_UP, WAITING, type FileOutcome, type SkipReason } from './report';
+import { findUploadedVersion } from './uploaded-version';
 
 /** Trashed and unfinished files, and the markers and caches that systems keep beside real ones. */
 const SYSTEM_FILE_NAME =
@@ -54,22 +56,21 @@ export class FileClassifier {
   }
 
   getContentState({ upload, isRequested }: LocalSeen, sha256: string): ContentState {
-    const { catalog } = this.context;
+    const { accounts, catalog } = this.context;
     const matches = catalog.findFilesByHash(sha256);
     const liveMatches = matches.filter((file) => catalog.isFileLive(file));
     if (liveMatches.length > 0)
       return liveMatches.some((file) => this.isReadable(file)) ? 'stored' : 'absent';
 
     // The uploaded version may since have become an old version of its file, or been dropped.
-    const uploadedFile = upload?.sha256 === sha256 ? catalog.getFile(upload.fileId) : undefined;
-    const isOldVersion =
-      uploadedFile &&
-      catalog.isFileLive(uploadedFile) &&
-      catalog.getVersions(uploadedFile.id).some((version) => version.sha256 === sha256);
-    if (isOldVersion) return 'stored';
+    const oldVersion = findUploadedVersion(catalog, upload, sha256)?.version;
+    if (oldVersion) {
+      const { heldCopies } = getReplicaStatus(oldVersion, accounts.store.getState().accounts);
+      return heldCopies > 0 ? 'stored' : 'absent';
+    }
 
     const isDeleted =
-      uploadedFile !== undefined ||
+      (upload?.sha256 === sha256 && catalog.getFile(upload.fileId) !== undefined) ||
       matches.some((file) => catalog.isFileTrashed(file)) ||
       catalog.hasPurgedContent(sha256);
     return isDeleted && !isRequested ? 'deleted' : 'absent';

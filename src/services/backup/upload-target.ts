@@ -5,14 +5,20 @@ import { getDeviceFileKind } from '../device-files/open-file';
 import type { UploadRequest } from '../transfers/transfer';
 import type { BackupContext } from './context';
 import type { BackupRule } from './rule';
+import { findUploadedVersion } from './uploaded-version';
 
 type UploadTarget = Pick<UploadRequest, 'folderId' | 'fileId' | 'replacesVersionId'>;
 
 /** Cameras and recorders reuse names, and the limit on versions would then erase a recording. */
 function isRevisionOf(file: DeviceFile, previous: LocalSeen): boolean {
   if (previous.isPinned) return false;
+  // After a failed attempt, `previous` has this photo's time but an earlier photo's `upload`.
+  const hasOutdatedUpload =
+    previous.upload !== undefined && previous.upload.sha256 !== previous.contents[0]?.sha256;
   const isLocationRestored =
-    previous.incompleteReason === 'locationRedacted' && previous.modifiedAt === file.modifiedAt;
+    previous.incompleteReason === 'locationRedacted' &&
+    previous.modifiedAt === file.modifiedAt &&
+    !hasOutdatedUpload;
   const isDocument =
     file.type === 'file' && !['image', 'video', 'audio'].includes(getDeviceFileKind(file));
   return isLocationRestored || isDocument;
@@ -31,6 +37,12 @@ export function chooseUploadTarget(
       fileId: lostFile.id,
       replacesVersionId: lostFile.currentVersionId,
     };
+  }
+
+  const lostUpload = findUploadedVersion(catalog, previous?.upload, sha256);
+  if (lostUpload) {
+    const { folderId, id: fileId } = lostUpload.file;
+    return { folderId, fileId, replacesVersionId: lostUpload.version.id };
   }
 
   const revised = previous && isRevisionOf(file, previous) ? previous : undefined;

@@ -133,6 +133,22 @@ test('a different photo at the same path becomes its own file', async () => {
   expect(harness.listPoolNames()).toEqual(['DSC_0001 (2).JPG', 'DSC_0001.JPG']);
 });
 
+test('a redacted photo at a reused path becomes its own file after a failed attempt', async () => {
+  const { harness, providers } = await createBackupPool();
+  harness.ports.permissionStatuses.mediaLocation = 'denied';
+  harness.writeFile('DSC_0001.JPG', 'first');
+  await harness.runNewRule(DOCUMENTS_RULE);
+  harness.writeFile('DSC_0001.JPG', 'second', Date.UTC(2020));
+  beforeDataPiece(providers[0], 1, () => {
+    throw new StorageError('refused', 'Upload failed');
+  });
+  await harness.engine.backup.backUpNow();
+
+  await harness.engine.backup.backUpNow();
+
+  expect(harness.listPoolNames()).toEqual(['DSC_0001 (2).JPG', 'DSC_0001.JPG']);
+});
+
 test('two encodings of one accent name one file', async () => {
   const { harness } = await createBackupPool();
   const uri = harness.writeFile('cafe\u0301.txt', 'first');
@@ -240,6 +256,26 @@ test('a photo whose only account was disconnected is stored again in the same fi
 
   expect(harness.listPoolNames()).toEqual(['a.jpg']);
   expect(computeSha256(await device.downloadFile(file.id))).toBe(file.sha256);
+});
+
+test('a document stored as an old version is stored again when that version is lost', async () => {
+  const { harness, device, accountIds } = await createBackupPool([{}, {}], {
+    uploadRule: 'customOrder',
+  });
+  const { accounts, backup, catalog } = harness.engine;
+  harness.writeFile('a.txt', 'first');
+  await harness.runNewRule(DOCUMENTS_RULE);
+  const [{ id: fileId }] = harness.listPoolFiles();
+  accounts.updateAccount(accountIds[0], { acceptsUploads: false });
+  await device.uploadFile('a.txt', new TextEncoder().encode('second'), { fileId });
+
+  await accounts.removeAccount(accountIds[0]);
+  await backup.backUpNow();
+
+  const contents = await Promise.all(
+    catalog.getVersions(fileId).map(({ id }) => device.downloadFile(fileId, id)),
+  );
+  expect(contents.map((bytes) => new TextDecoder().decode(bytes))).toEqual(['second', 'first']);
 });
 
 test('a trashed target folder is replaced by a new one', async () => {
