@@ -5,7 +5,7 @@ import { isEngineError } from '../../common/errors';
 import { SpaceReservation } from '../../placement/space-reservation';
 import { withGoodReplica } from '../download/read-replica';
 import type { TransferContext } from '../transfer-context';
-import { createPendingReplica, type ReplicaNaming } from '../upload/pending-replica';
+import { createPendingReplica } from '../upload/pending-replica';
 import { isAccountFailure, isWorthResuming, putReplica } from '../upload/put-replica';
 import type { PendingCopy } from './pending-copies';
 import { ReplicaSource, SourceReadError } from './replica-source';
@@ -21,14 +21,15 @@ interface CopyRequest {
   sourceReplica: Replica;
   /** Grows by each target account that fails. */
   excludedAccountIds: string[];
+  /** The target accounts on which a copy failed verification. Each gets one more attempt. */
+  mismatchAccountIds: string[];
   signal: AbortSignal | undefined;
 }
 
-function getNaming({ catalog }: TransferContext, ref: ChunkRef): ReplicaNaming {
+function getReadableName({ catalog }: TransferContext, ref: ChunkRef): string | null {
   const version = catalog.getVersion(ref.fileId, ref.versionId);
   const isReadable = version?.keyId === null && version.chunks.length === 1;
-  const readableName = isReadable ? (catalog.getFile(ref.fileId)?.name ?? null) : null;
-  return { readableName, chunkOffset: 0 };
+  return isReadable ? (catalog.getFile(ref.fileId)?.name ?? null) : null;
 }
 
 function listIneligibleAccountIds({ chunk, sourceReplica, excludedAccountIds }: CopyRequest) {
@@ -54,7 +55,11 @@ function createCopy(context: TransferContext, request: CopyRequest): PendingCopy
     placement.chooseAccountId(chunk.storedBytes, [...ineligibleIds, ...formerHolderIds]) ??
     placement.chooseAccountId(chunk.storedBytes, ineligibleIds);
   if (!accountId) throw placement.createNoRoomError(chunk.storedBytes);
-  const replica = createPendingReplica(context, accountId, getNaming(context, ref));
+  const replica = createPendingReplica(context, accountId, {
+    readableName: getReadableName(context, ref),
+    usesNeutralExtension: request.mismatchAccountIds.includes(accountId),
+    chunkOffset: 0,
+  });
   return { ref, replica, blockDigests: [] };
 }
 
@@ -105,7 +110,12 @@ async function copyFromReplica(context: TransferContext, request: CopyRequest): 
       if (isResumed && isEngineError(error, 'sourceChanged')) continue;
       if (!isAccountFailure(error)) throw error;
       if (await isWorthResuming(context, copy.replica, error, request.signal)) throw error;
-      request.excludedAccountIds.push(copy.replica.accountId);
+      const { accountId } = copy.replica;
+      const isFirstMismatch =
+        isEngineError(error, 'verificationFailed') &&
+        !request.mismatchAccountIds.includes(accountId);
+      if (isFirstMismatch) request.mismatchAccountIds.push(accountId);
+      else request.excludedAccountIds.push(accountId);
     } finally {
       reservation.releaseAll();
     }
@@ -125,6 +135,13 @@ export function copyChunk(
   const { signal } = options;
   const excludedAccountIds = [...(options.excludedAccountIds ?? [])];
   return withGoodReplica(context, ref, (sourceReplica, chunk) =>
-    copyFromReplica(context, { ref, chunk, sourceReplica, excludedAccountIds, signal }),
+    copyFromReplica(context, {
+      ref,
+      chunk,
+      sourceReplica,
+      excludedAccountIds,
+      mismatchAccountIds: [],
+      signal,
+    }),
   );
 }

@@ -118,7 +118,8 @@ export class ChunkUpload {
           return;
         }
         const failedReplica = pending;
-        pending = this.addReplica(accountId);
+        const isRetry = accountId === failedReplica.accountId;
+        pending = this.addReplica(accountId, { usesNeutralExtension: isRetry });
         await this.dropReplica(failedReplica);
       }
     }
@@ -180,10 +181,11 @@ export class ChunkUpload {
     return this.context.placement.chooseAccountId(this.reader.storedBytes, excludedIds);
   }
 
-  private addReplica(accountId: string): PendingReplica {
+  private addReplica(accountId: string, { usesNeutralExtension = false } = {}): PendingReplica {
     const { keyId, chunkCount } = this.run.progress.plan;
     const pending = createPendingReplica(this.context, accountId, {
       readableName: keyId === null && chunkCount === 1 ? this.run.upload.name : null,
+      usesNeutralExtension,
       chunkOffset: this.reader.range.offset,
     });
     this.chunk.replicas.push(pending);

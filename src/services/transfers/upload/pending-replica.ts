@@ -49,13 +49,18 @@ export function getWritablePoolId({ poolIndex }: TransferContext): string {
 export interface ReplicaNaming {
   /** Null for an encrypted or split file, whose objects have random names. */
   readableName: string | null;
+  /**
+   * Set after a failed verification, to end the name in `.bin`. OneDrive for work or school rewrites
+   * the content of files with some extensions.
+   */
+  usesNeutralExtension: boolean;
   chunkOffset: number;
 }
 
 export function createPendingReplica(
   context: TransferContext,
   accountId: string,
-  { readableName, chunkOffset }: ReplicaNaming,
+  { readableName, usesNeutralExtension, chunkOffset }: ReplicaNaming,
 ): PendingReplica {
   const { catalog, ports } = context;
   const id = createId(ports.crypto);
@@ -64,7 +69,8 @@ export function createPendingReplica(
     catalog.getTotals().recordCount +
     (catalog.getStoredBytes(accountId) + chunkOffset) / BYTES_PER_OBJECT;
   const shard = Math.floor(objectCount / OBJECTS_PER_SHARD);
-  const name = readableName === null ? id : createReadableName(readableName, id);
+  const suffix = usesNeutralExtension ? '.bin' : '';
+  const name = readableName === null ? id : createReadableName(readableName + suffix, id);
   const path = `${getWritablePoolId(context)}/data/${shard}/${name}`;
   return { id, accountId, path, checkpoint: null, confirmedBytes: 0, stored: null };
 }
