@@ -4,7 +4,7 @@ import { sleep, throwIfAborted } from '../../utils/async';
 
 export const MAX_RETRIES = 3;
 /** A request waits out a backoff up to this long. After a longer one, its work moves or is requeued. */
-const MAX_INLINE_WAIT_MS = 60_000;
+export const MAX_INLINE_WAIT_MS = 60_000;
 const MAX_THROTTLE_BACKOFF_MS = 3_600_000;
 
 export function getRetryDelayMs(retryIndex: number): number {

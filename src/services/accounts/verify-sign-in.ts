@@ -6,6 +6,7 @@ import { createId } from '../common/ids';
 import type { Account, AccountSession } from './account';
 import { getDescriptor } from './connection-cache';
 import { listMarkerIds, runTestWrite, writeMarker } from './probe';
+import { withThrottleRetry } from './throttle-retry';
 
 export interface ConnectRequest extends SignInResult {
   type: ProviderType;
@@ -59,7 +60,7 @@ export async function verifySignIn(
     },
   );
   try {
-    const { storage } = connection;
+    const storage = withThrottleRetry(connection.storage);
     const markerIds = await listMarkerIds(storage);
     const knownAccount = findKnownAccount(request, markerIds, knownAccounts);
     const accountId = knownAccount?.id ?? markerIds[0] ?? createId(ports.crypto);

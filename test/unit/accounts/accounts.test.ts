@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { StorageError } from '../../../src/ports/storage';
 import { computePoolSpace } from '../../../src/services/accounts/space';
 import { sleep } from '../../../src/utils/async';
 import { GIB, KIB, MIB } from '../../../src/utils/bytes';
@@ -45,6 +46,30 @@ test('rejected credentials are not saved', async () => {
   provider.fault = 'auth';
   await expect(device.connectAccount(provider)).rejects.toMatchObject({ kind: 'auth' });
   expect(device.ports.secrets.values.size).toBe(0);
+});
+
+test('connecting waits for a short rate limit to end', async () => {
+  const provider = new MemoryProvider();
+  const device = await startTestDevice([provider]);
+  provider.fault = 'throttled';
+  setTimeout(() => (provider.fault = null), 3000);
+  await device.connectAccount(provider);
+  expect(getFirstAccount(device).status).toBe('ok');
+});
+
+test('connecting fails under a rate limit that never ends', async () => {
+  const provider = new MemoryProvider();
+  const device = await startTestDevice([provider]);
+  provider.fault = 'throttled';
+  await expect(device.connectAccount(provider)).rejects.toMatchObject({ kind: 'throttled' });
+});
+
+test('connecting fails without a retry when the provider requests a long delay', async () => {
+  const provider = new MemoryProvider();
+  const device = await startTestDevice([provider]);
+  const error = new StorageError('throttled', 'Rate limit exceeded', { retryAfterMs: HOUR_MS });
+  provider.beforeRequest = vi.fn().mockRejectedValueOnce(error);
+  await expect(device.connectAccount(provider)).rejects.toBe(error);
 });
 
 test('one server under a second address is refused', async () => {

@@ -1,7 +1,9 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { TELEGRAM_TEST_ACCOUNT } from '../../../dev/servers/telegram/server';
 import { TELEGRAM_TEST_LOGIN } from '../../../dev/telegram/test-logins';
+import { verifySignIn } from '../../../src/services/accounts/verify-sign-in';
 import { createResumableRequest } from '../../contract/resumable-request';
+import { nativeCrypto } from '../../contract/storage-fixture';
 import { createFixture, createRpcError, listNames, openConnection } from './fixture';
 
 const { phoneNumber, code, password } = TELEGRAM_TEST_LOGIN;
@@ -99,5 +101,21 @@ describe('Telegram sign-in', () => {
     fixture.telegram.setFault('throttled');
     const step = startSession(fixture).submitPhoneNumber(phoneNumber);
     await expect(step).rejects.toMatchObject({ kind: 'throttled', retryAfterMs: 2000 });
+  });
+});
+
+describe('connecting a Telegram account', () => {
+  it('creates one channel although flood waits interrupt the dialog scans', async () => {
+    const fixture = createFixture();
+    let requestCount = 0;
+    fixture.intercept('messages.getDialogs', (forwardRequest) =>
+      ++requestCount % 6 === 0 ? createRpcError(420, 'FLOOD_WAIT_1') : forwardRequest(),
+    );
+    const ports = { providers: [fixture.createDescriptor()], crypto: nativeCrypto };
+    const request = { type: 'telegram', credentials: TELEGRAM_TEST_ACCOUNT.credentials };
+
+    await verifySignIn(ports, request, []);
+
+    expect(fixture.listChannels()).toHaveLength(1);
   });
 });
