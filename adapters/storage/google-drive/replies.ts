@@ -13,6 +13,7 @@ const ERROR_KINDS: Record<string, StorageErrorKind> = {
   authError: 'auth',
   insufficientPermissions: 'auth',
   storageQuotaExceeded: 'full',
+  quotaExceeded: 'full',
   userRateLimitExceeded: 'throttled',
   rateLimitExceeded: 'throttled',
   dailyLimitExceeded: 'throttled',

@@ -31,10 +31,8 @@ export function createChunkReader(api: OneDriveApi): StorageProvider['getChunk']
     if (cachedResponse && isRangeResponse(cachedResponse)) return readRange(cachedResponse, range);
 
     const response = await requestRange(await fetchDownloadUrl(itemId, signal));
-    // The API has just accepted the token and found the item, so these concern only the URL.
-    if (response.status === 401 || response.status === 404) {
-      throw createHttpError(response, { kind: 'unreachable' });
-    }
+    // The API has just found the item, so a 404 concerns only the URL.
+    if (response.status === 404) throw createHttpError(response, { kind: 'unreachable' });
     return readRange(response, range);
   };
 }

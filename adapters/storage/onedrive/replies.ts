@@ -22,7 +22,9 @@ export const { createError, readJson, readRange, assertStatus } = createResponse
   (response) => {
     const error = tryParseJson(response, errorSchema)?.error;
     if (!error) return null;
-    return { providerMessage: error.message || error.code, kind: ERROR_KINDS[error.code] };
+    // Graph also answers 401 during outages. A revoked grant fails earlier, at the token refresh.
+    const kind = response.status === 401 ? 'unreachable' : ERROR_KINDS[error.code];
+    return { providerMessage: error.message || error.code, kind };
   },
 );
 
