@@ -18,6 +18,7 @@ const ERROR_KINDS: Record<string, StorageErrorKind> = {
   SlowDownWrite: 'throttled',
   EntityTooLarge: 'tooLarge',
   QuotaExceeded: 'full',
+  StorageQuotaExceeded: 'full',
   XMinioAdminBucketQuotaExceeded: 'full',
   PermanentRedirect: 'refused',
   NotImplemented: 'refused',
@@ -29,8 +30,11 @@ const ERROR_KINDS: Record<string, StorageErrorKind> = {
   RequestTimeTooSkewed: 'unreachable',
 };
 
-/** Backblaze B2 reports a full account as `AccessDenied` with this text. */
-const STORAGE_CAP_PATTERN = /storage cap exceeded/i;
+/** Backblaze B2 reports its caps as `AccessDenied`. All but the storage cap reset daily. */
+function getCapErrorKind(message: string): StorageErrorKind | undefined {
+  if (/storage cap exceeded/i.test(message)) return 'full';
+  return /cap exceeded/i.test(message) ? 'throttled' : undefined;
+}
 
 class S3Error extends StorageError {
   constructor(
@@ -49,7 +53,7 @@ export function createS3Error(response: HttpResponse): StorageError {
     return isForeign ? createMalformedReplyError(response) : createHttpError(response);
   }
   const { Code: code, Message: message = '' } = reply.Error;
-  const kind = STORAGE_CAP_PATTERN.test(message) ? 'full' : ERROR_KINDS[code];
+  const kind = getCapErrorKind(message) ?? ERROR_KINDS[code];
   return new S3Error(code, createHttpError(response, { providerMessage: message || code, kind }));
 }
 

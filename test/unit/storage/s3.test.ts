@@ -57,6 +57,19 @@ describe('errors', () => {
     await expect(putObject('a.jpg')).rejects.toMatchObject({ kind: 'full' });
   });
 
+  it.each([
+    'Cannot download file, download bandwidth or transaction (Class B) cap exceeded.',
+    'Transaction cap exceeded.',
+  ])("reports Backblaze's daily cap as throttled: %s", async (message) => {
+    const { storage } = openConnection(() => createErrorResponse(403, 'AccessDenied', message));
+    await expect(storage.stat('a.jpg')).rejects.toMatchObject({ kind: 'throttled' });
+  });
+
+  it("reports Wasabi's storage quota as full", async () => {
+    const { putObject } = openConnection(() => createErrorResponse(400, 'StorageQuotaExceeded'));
+    await expect(putObject('a.jpg')).rejects.toMatchObject({ kind: 'full' });
+  });
+
   it("signs with the server's time after a clock skew error", async () => {
     const headers = { date: 'Fri, 01 Jan 2021 12:00:00 GMT' };
     const { storage, requests } = openConnection(() =>
