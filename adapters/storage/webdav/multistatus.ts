@@ -22,6 +22,8 @@ export interface DavResource {
 
 /** Parsing is synchronous, so a long listing yields to the event loop between batches. */
 const RESOURCES_PER_BATCH = 100;
+/** ownCloud Infinite Scale and OpenCloud report 425 while they post-process an upload. */
+const FOUND_STATUS_PATTERN = / (200|425)\b/;
 
 const propertiesSchema = defineXmlElement({
   resourcetype: defineXmlElement({ collection: z.unknown().optional() }).optional(),
@@ -55,7 +57,7 @@ export async function parseMultistatus(response: HttpResponse): Promise<DavResou
 
     for (const { href, status = '', propstat } of reply.multistatus.response) {
       const foundProperties = propstat
-        .filter((entry) => / 200\b/.test(entry.status))
+        .filter((entry) => FOUND_STATUS_PATTERN.test(entry.status))
         .map((entry) => entry.prop);
       const isAbsent = / 404\b/.test(propstat[0]?.status ?? status);
       if (foundProperties.length > 0) {

@@ -17,8 +17,8 @@ import { DirectoryCreator } from './directory-creator';
 import { createNotWebDavError, createWebDavError } from './errors';
 import { MetadataReader } from './metadata-reader';
 
-/** The standard says 409, and some servers answer 403 or 404. */
-const MISSING_PARENT_STATUSES = [403, 404, 409];
+/** The standard says 409. Some servers answer 403 or 404, and nginx answers 500. */
+const MISSING_PARENT_STATUSES = [403, 404, 409, 500];
 const MAX_CONCURRENT_DELETES = 8;
 
 export function createWebDavStore(client: WebDavClient): ObjectStore {

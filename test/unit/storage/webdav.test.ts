@@ -107,6 +107,18 @@ describe('uploads', () => {
     expect(await listStoredPaths()).toEqual(['data/b.jpg']);
   });
 
+  it('recreates a removed directory on a server that reports it with status 500', async () => {
+    const { server, putObject, listStoredPaths } = openConnection(async (request) => {
+      if (request.method !== 'PUT') return;
+      const response = await fetch(request.url, request);
+      return response.ok ? response : new Response(null, { status: 500 });
+    });
+    await putObject('data/a.jpg');
+    await server.reset();
+    await putObject('data/b.jpg');
+    expect(await listStoredPaths()).toEqual(['data/b.jpg']);
+  });
+
   it('reports a locked resource as throttled', async () => {
     const { putObject } = openConnection(() => new Response(null, { status: 423 }));
     await expect(putObject('a.jpg')).rejects.toMatchObject({ kind: 'throttled' });
@@ -158,6 +170,13 @@ describe('listings', () => {
       formatMultistatus([formatResource('/Tarn/a.jpg', '', '404 Not Found')]),
     );
     expect(await storage.stat('a.jpg')).toBeNull();
+  });
+
+  it('reads the size of an object that the server is still processing', async () => {
+    const storage = openWithReply(
+      formatMultistatus([formatResource('/Tarn/a.jpg', FILE, '425 TOO EARLY')]),
+    );
+    expect(await storage.stat('a.jpg')).toMatchObject({ sizeBytes: 5 });
   });
 
   it('does not take a 500 inside the reply as absence', async () => {
