@@ -157,6 +157,8 @@ export class AccountMigration implements Service {
   async disconnectAccount(accountId: string): Promise<void> {
     const { accounts, poolIndex } = this.core;
     if (this.migration?.accountId === accountId) await this.endMigration();
+    // Another device may have created a link since the last sync.
+    await poolIndex.sync();
     await this.links.revokeAccountLinks(accountId);
     // The account keeps an index that lists everything stored on it.
     await poolIndex.sync();

@@ -167,6 +167,15 @@ describe('revocation', () => {
     expect(pool.provider.links.size).toBe(1);
   });
 
+  it('precedes the disconnection of the account by a device that did not know the link', async () => {
+    const pool = await createPoolWithFile();
+    const secondDevice = await startSecondDevice(pool);
+    await pool.device.engine.links.createLink(pool.file.id);
+    await pool.device.engine.poolIndex.sync();
+    await secondDevice.engine.migration.disconnectAccount(pool.accountId);
+    expect(pool.provider.links.size).toBe(0);
+  });
+
   it("ends all of an account's links on request", async () => {
     const { device, provider, accountId } = await createPoolWithLink();
     expect(await device.engine.links.revokeAccountLinks(accountId)).toBe(0);
