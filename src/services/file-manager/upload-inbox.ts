@@ -8,6 +8,7 @@ import { ensureFolderPath } from '../catalog/folders';
 import { ROOT_FOLDER_ID } from '../catalog/model';
 import { deleteLocalCopies } from '../cleanup/delete-local-copies';
 import { isFullyReplicated, isOnlyOnTelegram, type LocalCopy } from '../cleanup/local-copy';
+import { computeReadBackBytes } from '../cleanup/verify-file';
 import { ignoreExpectedError } from '../common/errors';
 import { createPersistedStore } from '../common/persisted-store';
 import type { Service } from '../core';
@@ -159,9 +160,16 @@ export class UploadInbox implements Service {
     return isSafe ? copy : null;
   }
 
+  /** A verification that downloads replicas waits for Wi-Fi. */
+  private async canVerifyNow(copies: LocalCopy[]): Promise<boolean> {
+    if (this.context.ports.device.getState().network === 'wifi') return true;
+    const poolFiles = copies.flatMap((copy) => copy.poolFiles);
+    return (await computeReadBackBytes(this.context, poolFiles)) === 0;
+  }
+
   private async deleteStoredFiles(files: InboxFile[]): Promise<void> {
     const copies = files.flatMap((file) => this.findStoredCopy(file) ?? []);
-    if (copies.length === 0) return;
+    if (copies.length === 0 || !(await this.canVerifyNow(copies))) return;
     const { signal } = this.controller;
     const { deleted, kept } = await deleteLocalCopies(this.context, copies, { signal });
     // A file that is saved again, or edited without a new size or time, needs a new upload.

@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { expect, it } from 'vitest';
 import { listLiveFiles } from '../../../src/services/catalog/queries';
 import { sleep } from '../../../src/utils/async';
-import { createTestPool } from '../../support/test-pool';
+import { countDataRequests, createTestPool } from '../../support/test-pool';
 import { CONTENT } from './link-harness';
 
 const INBOX_NAME = 'Subidas';
@@ -73,6 +73,17 @@ it('keeps a file whose replica was lost after the upload', async () => {
   });
   await inbox.saveFile('lease.txt');
   expect(inbox.countInboxFiles()).toBe(1);
+});
+
+it('waits for Wi-Fi to read a replica back', async () => {
+  const inbox = await createInbox([{ hasHash: false }]);
+  inbox.device.ports.device.setState({ network: 'cellular' });
+  await inbox.saveFile('lease.txt');
+  expect(countDataRequests(inbox.providers[0], 'getChunk')).toBe(0);
+
+  inbox.device.ports.device.setState({ network: 'wifi' });
+  await sleep(millisecondsInMinute);
+  expect(inbox.countInboxFiles()).toBe(0);
 });
 
 it('neither deletes nor queues again a file whose upload was cancelled', async () => {
