@@ -61,7 +61,7 @@ test('a later launch reads no pack', async () => {
 
 test('keeps no more than maxMemoryBytes in memory', async () => {
   const { addTextFile, openIndex } = await createHarness();
-  const maxMemoryBytes = 300_000;
+  const maxMemoryBytes = 150_000;
   const index = await openIndex(maxMemoryBytes);
   for (let textNumber = 0; textNumber < 7; textNumber++) {
     await addTextFile(`${textNumber}.txt`, createNoise(textNumber));
@@ -70,6 +70,13 @@ test('keeps no more than maxMemoryBytes in memory', async () => {
   const segments = index.segments.listSegments();
   expect(sumSizes(segments)).toBeGreaterThan(maxMemoryBytes);
   expect(sumSizes(segments.filter(({ blocks }) => blocks))).toBeLessThanOrEqual(maxMemoryBytes);
+});
+
+test('an ASCII character takes one byte, also in a text with other scripts', async () => {
+  const { addTextFile, openIndex } = await createHarness();
+  const text = `京都 ${createNoise(0)} 東京`;
+  await addTextFile('a.txt', text);
+  expect(sumSizes((await openIndex()).segments.listSegments())).toBeLessThan(1.1 * text.length);
 });
 
 test('finds a text whose segment does not fit in memory', async () => {
@@ -166,7 +173,7 @@ test.each([
   ['empty', () => new Uint8Array()],
   ['truncated', (bytes) => bytes.subarray(0, -3)],
   ['corrupt in its header', (bytes) => bytes.fill(0xff, 0, 8)],
-  ['corrupt in its postings', (bytes) => bytes.fill(0xff, -8, -6)],
+  ['corrupt in a word', (bytes) => bytes.with(Buffer.from(bytes).indexOf('scope'), 0x78)],
 ])('rebuilds a segment whose file is %s', async (_, corruptBytes) => {
   const { files, addTextFile, openIndex, findNames, listSegmentUris } = await createHarness();
   await addTextFile('a.txt', 'telescope');

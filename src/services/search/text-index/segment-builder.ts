@@ -1,3 +1,4 @@
+import { isAsciiText } from '../../catalog/sorting';
 import type { PackValues } from '../../packs/pack-format';
 import { getValueKey } from '../../packs/pack-index';
 import { decodeTextValue } from '../text-value';
@@ -12,6 +13,11 @@ const MAX_BUFFERED_LENGTH = 1_500_000;
 const MAX_TEXT_COUNT = 10_000;
 /** Characters plus postings. A block exceeds this by at most one entry. */
 const MAX_BLOCK_LENGTH = 20_000;
+
+interface EntryBatch {
+  entries: WordEntry[];
+  length: number;
+}
 
 /** Indexes whole words: a term has no space, so it occurs in a text only within one of its words. */
 export class SegmentBuilder {
@@ -67,20 +73,26 @@ export class SegmentBuilder {
     this.bufferedLength += addedLength;
   }
 
+  /** ASCII words get blocks of their own, since one other character doubles a string's memory. */
   private async flushWords(): Promise<void> {
-    let entries: WordEntry[] = [];
-    let blockLength = 0;
+    const asciiBatch: EntryBatch = { entries: [], length: 0 };
+    const unicodeBatch: EntryBatch = { entries: [], length: 0 };
     for (const [words, postings] of this.postingsByWord) {
-      entries.push({ words, postings });
-      blockLength += words.length + postings.length;
-      if (blockLength < MAX_BLOCK_LENGTH) continue;
-      this.blocks.push(createWordBlock(entries));
-      entries = [];
-      blockLength = 0;
-      await this.yieldIfDue();
+      const batch = isAsciiText(words) ? asciiBatch : unicodeBatch;
+      batch.entries.push({ words, postings });
+      batch.length += words.length + postings.length;
+      if (batch.length >= MAX_BLOCK_LENGTH) await this.flushBatch(batch);
     }
-    this.blocks.push(createWordBlock(entries));
+    await this.flushBatch(asciiBatch);
+    await this.flushBatch(unicodeBatch);
     this.postingsByWord.clear();
     this.bufferedLength = 0;
+  }
+
+  private async flushBatch(batch: EntryBatch): Promise<void> {
+    this.blocks.push(createWordBlock(batch.entries));
+    batch.entries = [];
+    batch.length = 0;
+    await this.yieldIfDue();
   }
 }

@@ -2,10 +2,12 @@
  * A segment file is a list of sections, each preceded by its byte length: the header, the text keys,
  * and the four fields of each block. It never leaves the device, so arrays keep their byte order.
  */
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { utf16fromStringLoose, utf16toStringLoose } from '@exodus/bytes/utf16.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import type { ByteSource } from '../../../ports/storage';
+import { isAsciiText } from '../../catalog/sorting';
 import type { WordBlock } from './word-block';
 
 /** Increment it when this layout or `foldSearchText` changes. Other versions are then rebuilt. */
@@ -38,8 +40,10 @@ function encodeSection({ buffer, byteOffset, byteLength }: ArrayBufferView): Uin
   return concatBytes(lengthBytes, new Uint8Array(buffer, byteOffset, byteLength));
 }
 
-function encodeString(text: string): Uint8Array {
-  return encodeSection(utf16fromStringLoose(text));
+/** In ASCII or else UTF-16, as Hermes stores strings, so that a file's size is its size in memory. */
+function encodeJson(value: unknown): Uint8Array {
+  const json = JSON.stringify(value);
+  return encodeSection(isAsciiText(json) ? latin1fromString(json) : utf16fromStringLoose(json));
 }
 
 /** The copy is aligned for any typed array, and does not keep the whole file in memory. */
@@ -53,26 +57,22 @@ function decodeLength(bytes: Uint8Array): number {
   return new Uint32Array(copyToBuffer(bytes.subarray(0, LENGTH_BYTES)))[0] as number;
 }
 
-function decodeString(buffer: ArrayBuffer): string {
-  return utf16toStringLoose(new Uint16Array(buffer));
-}
-
-function decodeHeader(buffer: ArrayBuffer): SegmentHeader {
-  return headerSchema.parse(JSON.parse(decodeString(buffer)));
+/** JSON starts with an ASCII character, which has a zero byte in UTF-16. */
+function decodeJson(buffer: ArrayBuffer): unknown {
+  const bytes = new Uint8Array(buffer);
+  const isUtf16 = bytes.subarray(0, 2).includes(0);
+  return JSON.parse(isUtf16 ? utf16toStringLoose(new Uint16Array(buffer)) : latin1toString(bytes));
 }
 
 export async function encodeSegment(
   { header, textKeys, blocks }: Segment,
   yieldIfDue: () => Promise<void>,
 ): Promise<Uint8Array> {
-  const sections = [
-    encodeString(JSON.stringify({ version: FORMAT_VERSION, ...header })),
-    encodeString(JSON.stringify(textKeys)),
-  ];
+  const sections = [encodeJson({ version: FORMAT_VERSION, ...header }), encodeJson(textKeys)];
   for (const block of blocks) {
     await yieldIfDue();
     sections.push(
-      encodeString(block.vocabulary),
+      encodeJson(block.vocabulary),
       encodeSection(block.vocabularyEnds),
       encodeSection(block.postings),
       encodeSection(block.postingEnds),
@@ -93,13 +93,13 @@ export async function decodeSegment(
     return copyToBuffer(bytes.subarray(start, offset));
   }
 
-  const header = decodeHeader(readSection());
-  const textKeys: string[] = JSON.parse(decodeString(readSection()));
+  const header = headerSchema.parse(decodeJson(readSection()));
+  const textKeys = decodeJson(readSection()) as string[];
   const blocks: WordBlock[] = [];
   while (offset < bytes.length) {
     await yieldIfDue();
     blocks.push({
-      vocabulary: decodeString(readSection()),
+      vocabulary: decodeJson(readSection()) as string,
       vocabularyEnds: new Uint32Array(readSection()),
       postings: new Uint16Array(readSection()),
       postingEnds: new Uint16Array(readSection()),
@@ -112,5 +112,5 @@ export async function decodeSegment(
 export async function readSegmentHeader(file: ByteSource): Promise<SegmentHeader> {
   const headerLength = decodeLength(await file.read({ offset: 0, length: LENGTH_BYTES }));
   const range = { offset: LENGTH_BYTES, length: Math.min(headerLength, file.sizeBytes) };
-  return decodeHeader(copyToBuffer(await file.read(range)));
+  return headerSchema.parse(decodeJson(copyToBuffer(await file.read(range))));
 }
