@@ -11,6 +11,7 @@ import {
   withOpenFile,
   type OpenResource,
 } from '../device-files/open-file';
+import { isFinished } from '../transfers/transfer';
 import { isFullyReplicated, type LocalCopy } from './local-copy';
 import {
   getFileReplicaStatus,
@@ -102,6 +103,7 @@ class SafeDeletion {
     // Publishes the index, and learns what another device has deleted.
     await raceWithAbort(this.context.poolIndex.sync(), this.options.signal);
     await this.pinPoolFiles(verifiedCopies);
+    this.keepCopiesWithQueuedVersions(verifiedCopies);
 
     const assets = new Map<string, HashedCopy>();
     const yieldIfDue = createTimeSlicer(this.context.ports.clock);
@@ -147,11 +149,20 @@ class SafeDeletion {
     const hashes = new Set(
       verifiedCopies.flatMap(({ copy }) => copy.poolFiles.map(({ sha256 }) => sha256)),
     );
-    for (const sha256 of hashes) {
-      for (const { key } of await ledger.findEntriesByHash(sha256))
-        ledger.updateEntry(key, { isPinned: true });
-    }
+    for (const sha256 of hashes) await ledger.pinEntries(sha256);
     await ledger.flush();
+  }
+
+  /** A pin does not stop an upload that is already queued from making the content an old version. */
+  private keepCopiesWithQueuedVersions(verifiedCopies: VerifiedCopy[]): void {
+    const fileIds = new Set<string>();
+    for (const transfer of this.context.transfers.list.listTransfers()) {
+      const addsVersion = transfer.direction === 'up' && !transfer.replacesVersionId;
+      if (addsVersion && !isFinished(transfer)) fileIds.add(transfer.fileId);
+    }
+    for (const { copy } of verifiedCopies) {
+      if (copy.poolFiles.some(({ id }) => fileIds.has(id))) this.outcomes.set(copy, 'unverified');
+    }
   }
 
   /** Returns null unless the device file consists of exactly the bytes that were verified. */

@@ -45,6 +45,11 @@ interface Slot {
   pageIndex: number;
 }
 
+function listHashes({ contents, upload }: LocalSeen): string[] {
+  const hashes = contents.map(({ sha256 }) => sha256);
+  return upload ? [...hashes, upload.sha256] : hashes;
+}
+
 /**
  * A persistent cache of the hashes of the device's files. Only the catalog says what is stored, so
  * a lost entry costs one more read of a file and never a missed or repeated upload.
@@ -97,16 +102,16 @@ export class Ledger implements Service {
   }
 
   async findEntriesByHash(sha256: string): Promise<LocalSeen[]> {
-    // A scan needs no such index, so the loaded entries join it on first use.
-    this.hashIndexing ??= forEachInSlices(
-      this.ports.clock,
-      [...this.slotsByKey.values()],
-      ({ entry }) => this.indexHashes(entry),
+    return (await this.listIndexedEntries(sha256)).filter(({ contents }) =>
+      contents.some((content) => content.sha256 === sha256),
     );
-    await this.hashIndexing;
-    return (this.keysByHash.get(sha256) ?? [])
-      .flatMap((key) => this.getEntry(key) ?? [])
-      .filter(({ contents }) => contents.some((content) => content.sha256 === sha256));
+  }
+
+  /** Pins each file that has this content, or had it at its last backup. */
+  async pinEntries(sha256: string): Promise<void> {
+    for (const entry of await this.listIndexedEntries(sha256)) {
+      if (listHashes(entry).includes(sha256)) this.updateEntry(entry.key, { isPinned: true });
+    }
   }
 
   /** Replaces what is known of the file's content, and keeps its link to the pool. */
@@ -179,8 +184,19 @@ export class Ledger implements Service {
     return slot;
   }
 
+  private async listIndexedEntries(sha256: string): Promise<LocalSeen[]> {
+    // A scan needs no such index, so the loaded entries join it on first use.
+    this.hashIndexing ??= forEachInSlices(
+      this.ports.clock,
+      [...this.slotsByKey.values()],
+      ({ entry }) => this.indexHashes(entry),
+    );
+    await this.hashIndexing;
+    return (this.keysByHash.get(sha256) ?? []).flatMap((key) => this.getEntry(key) ?? []);
+  }
+
   private indexHashes(entry: LocalSeen): void {
-    for (const { sha256 } of entry.contents) {
+    for (const sha256 of listHashes(entry)) {
       const keys = getOrCreate(this.keysByHash, sha256, () => []);
       if (keys.at(-1) !== entry.key) keys.push(entry.key);
     }

@@ -235,23 +235,57 @@ describe('deleting', () => {
 
     await expectKept(pool, 'notDeletable');
   });
+});
 
-  test('editing a document does not replace the content of its deleted twin', async () => {
+describe('a document with the same content as a backed-up one', () => {
+  const EDITED_BYTES = createBytes(KIB, 'edited');
+
+  /** The pool holds the content of both files as `draft.bin`. */
+  async function backUpIdenticalDocuments() {
     const { harness } = await createBackupPool();
     harness.writeFile('draft.bin', PHOTO_BYTES);
     harness.writeFile('signed.bin', PHOTO_BYTES);
     await harness.runNewRule(DOCUMENTS_RULE);
-    const copies = await findCopies(harness);
-    await deleteLocalCopies(
-      harness.engine,
-      copies.filter(({ file }) => file.name === 'signed.bin'),
-    );
+    return harness;
+  }
 
-    harness.writeFile('draft.bin', 'edited');
+  async function deleteSignedDocument(harness) {
+    const copies = (await findCopies(harness)).filter(({ file }) => file.name === 'signed.bin');
+    return deleteLocalCopies(harness.engine, copies);
+  }
+
+  function listPoolHashes(harness) {
+    return harness.listPoolFiles().map(({ sha256 }) => sha256);
+  }
+
+  test('stays a current version if the other is edited after the deletion', async () => {
+    const harness = await backUpIdenticalDocuments();
+    await deleteSignedDocument(harness);
+    harness.writeFile('draft.bin', EDITED_BYTES, Date.now());
+
     await harness.engine.backup.backUpNow();
 
-    expect(harness.listPoolFiles().map(({ sha256 }) => sha256)).toContain(
-      computeSha256(PHOTO_BYTES),
-    );
+    expect(listPoolHashes(harness)).toContain(computeSha256(PHOTO_BYTES));
+  });
+
+  test('stays a current version if the other was edited before the deletion', async () => {
+    const harness = await backUpIdenticalDocuments();
+    harness.writeFile('draft.bin', EDITED_BYTES, Date.now());
+    await deleteSignedDocument(harness);
+
+    await harness.engine.backup.backUpNow();
+
+    expect(listPoolHashes(harness)).toContain(computeSha256(PHOTO_BYTES));
+  });
+
+  test('is kept while a new version of its pool file is queued', async () => {
+    const harness = await backUpIdenticalDocuments();
+    const [{ id: fileId }] = harness.listPoolFiles();
+    await harness.engine.transfers.setPausedAll(true);
+    await harness.device.enqueueUpload('draft.bin', EDITED_BYTES, { fileId });
+
+    const result = await deleteSignedDocument(harness);
+
+    expect(result).toMatchObject({ deleted: [], kept: [{ reason: 'unverified' }] });
   });
 });
