@@ -19,14 +19,20 @@ export function clearDeletedFolders(catalog: Catalog): void {
   );
 }
 
+function isCreatedTwice(left: FieldReader, right: FieldReader): boolean {
+  return (
+    left.hasField('created') &&
+    right.hasField('created') &&
+    left.getValue('created', 0) !== right.getValue('created', 0)
+  );
+}
+
 /** True if the two folders were created separately and an edit has made them differ. */
 function isCollision(localFields: Field[], otherFields: Field[]): boolean {
   const local = new FieldReader(localFields);
   const other = new FieldReader(otherFields);
   const isDifferent = (key: string) => local.getValue(key, null) !== other.getValue(key, null);
-  const isCreatedTwice =
-    local.hasField('created') && other.hasField('created') && isDifferent('created');
-  return isCreatedTwice && EDITABLE_KEYS.some(isDifferent);
+  return isCreatedTwice(local, other) && EDITABLE_KEYS.some(isDifferent);
 }
 
 /** By present id. Every device of the pool derives the same ones. */
@@ -89,4 +95,42 @@ export async function resolveFolderCollisions(
     for (const id of [...newIds.keys(), ...collidingIds]) records.clearRecord(FOLDER_KIND, id);
   });
   await catalog.flush();
+}
+
+/** By former id: the ids that `resolveFolderCollisions` has assigned, over any number of merges. */
+async function findAssignedIds(
+  { ports, records }: Catalog,
+  formerFieldsById: Map<string, Field[]>,
+): Promise<Map<string, string>> {
+  const newIds = new Map<string, string>();
+  await forEachInSlices(ports.clock, Array.from(formerFieldsById), ([id, fields]) => {
+    const createdAt = new FieldReader(fields).getValue('created', 0);
+    let newId = deriveId(ports.crypto, id, createdAt);
+    while (records.getEntries(FOLDER_KIND).has(newId)) {
+      newIds.set(id, newId);
+      newId = deriveId(ports.crypto, newId, createdAt);
+    }
+  });
+  return newIds;
+}
+
+/** True if the catalog contains each folder of a former pool as `resolveFolderCollisions` left it. */
+export async function containsFolders(
+  catalog: Catalog,
+  formerFieldsById: Map<string, Field[]>,
+): Promise<boolean> {
+  const { ports, records } = catalog;
+  const newIds = await findAssignedIds(catalog, formerFieldsById);
+  let isContained = true;
+  await forEachInSlices(ports.clock, Array.from(formerFieldsById), ([id, fields]) => {
+    const former = new FieldReader(fields);
+    const stored = new FieldReader(records.readFields(FOLDER_KIND, id));
+    // A purged folder that collides is discarded instead of getting a new id.
+    const isDiscarded = former.getValue('name', null) === null && isCreatedTwice(former, stored);
+    isContained &&=
+      isDiscarded ||
+      records.containsRecord([FOLDER_KIND, id, fields]) ||
+      records.containsRecord([FOLDER_KIND, newIds.get(id) ?? id, replaceParentId(fields, newIds)]);
+  });
+  return isContained;
 }

@@ -180,6 +180,12 @@ export class RecordStore {
     return decodeFile(fileId, this.readFields(FILE_KIND, fileId));
   }
 
+  /** True if merging the record would change nothing. */
+  containsRecord([kind, id, fields]: IndexRecord): boolean {
+    const storedFields = this.readFields(kind, id);
+    return JSON.stringify(mergeFields(storedFields, fields)) === JSON.stringify(storedFields);
+  }
+
   /** A local edit is a merge of newly stamped fields. */
   mergeRecord([kind, id, incomingFields]: IndexRecord): RecordEntry {
     for (const field of incomingFields) this.clock.observeStamp(field[1]);

@@ -1,12 +1,13 @@
 import { isStorageError } from '../../ports/storage';
 import { throwIfAborted } from '../../utils/async';
 import { CoalescedTask } from '../../utils/coalesced-task';
-import { ignoreExpectedError, isEngineError } from '../common/errors';
+import { EngineError, ignoreExpectedError, isEngineError } from '../common/errors';
 import { AccountIndex } from './account-index';
 import { compactIndex } from './compact-index';
 import { DeletionQueue } from './deletion-queue';
 import type { IndexDependencies } from './index-dependencies';
-import { mergeIndex } from './merge-index';
+import { isPlaintextName } from './index-file';
+import { isCompletelyMerged, mergeIndex } from './merge-index';
 import { publishIndex } from './publish-index';
 
 const COMPACTION_RETRY_DELAY_MS = 10 * 60_000;
@@ -17,6 +18,7 @@ export interface SyncCoordinator {
   handleMerge(index: AccountIndex): Promise<void>;
   isWritable(): boolean;
   isConfirmed(fileId: string, accountId: string): boolean;
+  deleteFormerIndexes(sync: AccountSync): Promise<void>;
 }
 
 /** Keeps one account's index of one pool current. Deleting and compacting never delay publishing. */
@@ -57,6 +59,16 @@ export class AccountSync {
   /** Never rejects: whatever is not deleted stays queued. */
   deleteGarbage(): Promise<void> {
     return this.deletionTask.requestRun();
+  }
+
+  /** Rejects with `poolNotReady` unless the account lists every present record in encrypted files. */
+  async confirmEncryptedIndex(): Promise<void> {
+    const { sequence } = this.deps.catalog.records;
+    if (this.index.publishedSequence < sequence) await this.sync();
+    // A sync confirms only what was published before it began.
+    await this.sync();
+    const isConfirmed = this.outcome === 'published' && this.index.confirmedSequence >= sequence;
+    if (!isConfirmed || !this.isCompletelyEncrypted()) throw new EngineError('poolNotReady');
   }
 
   async waitUntilIdle(): Promise<void> {
@@ -118,11 +130,27 @@ export class AccountSync {
     await this.deletionQueue.deleteGarbage().catch(ignoreExpectedError(this.deps.ports));
   }
 
+  private isCompletelyEncrypted(): boolean {
+    const { index } = this;
+    return (
+      this.deps.keyring.getIndexKey() !== null &&
+      isCompletelyMerged(index) &&
+      !Array.from(index.mergedFiles.keys()).some(isPlaintextName)
+    );
+  }
+
+  /** Returns true if it changed this pool's index directory. */
+  private async runCompaction(): Promise<boolean> {
+    if (await compactIndex(this.index)) return true;
+    if (this.isCompletelyEncrypted()) await this.coordinator.deleteFormerIndexes(this);
+    return false;
+  }
+
   private startCompaction(): void {
     const { ports } = this.deps;
     const now = ports.clock.getMonotonicTime();
     if (this.compaction || now - this.compactionFailedAt < COMPACTION_RETRY_DELAY_MS) return;
-    this.compaction = compactIndex(this.index)
+    this.compaction = this.runCompaction()
       .then((hasChanged) => {
         if (!hasChanged) return;
         this.compactionCount++;

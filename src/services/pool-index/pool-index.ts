@@ -52,6 +52,10 @@ export class PoolIndex {
     handleMerge: (index) => this.handleMerge(index),
     isWritable: () => this.getStatus() === 'ready',
     isConfirmed: (fileId, accountId) => this.hasReached(fileId, accountId, 'confirmedSequence'),
+    deleteFormerIndexes: async (sync) => {
+      await this.selection.deleteFormerIndexes(sync);
+      this.updateStore();
+    },
   };
 
   constructor(private readonly deps: IndexDependencies) {

@@ -3,6 +3,8 @@ import { clearDeletedFolders, resolveFolderCollisions } from '../catalog/folder-
 import { EngineError } from '../common/errors';
 import { createId } from '../common/ids';
 import { createPersistedStore } from '../common/persisted-store';
+import type { AccountSync } from './account-sync';
+import { FormerPools } from './former-pools';
 import type { IndexDependencies } from './index-dependencies';
 import {
   discoverPools,
@@ -19,9 +21,6 @@ const savedSchema = z.object({
   /** Pools that the user chose to leave separate. */
   ignoredPoolIds: z.array(z.string()).catch([]),
 });
-
-/** A pool that was merged into this one, with the provider time of its last write before that. */
-const formerPoolSchema = z.object({ modifiedAt: z.number() });
 
 export interface OtherPool {
   poolId: string;
@@ -54,7 +53,7 @@ export class PoolSelection {
     private readonly signal: AbortSignal,
   ) {
     this.saved = createPersistedStore(deps.ports.keyValue, 'pool', savedSchema);
-    this.formerPools = deps.catalog.getTable('formerPools', formerPoolSchema);
+    this.formerPools = new FormerPools(deps);
   }
 
   async inspectAccount(accountId: string): Promise<void> {
@@ -112,7 +111,7 @@ export class PoolSelection {
     return this.saved.update({ ignoredPoolIds: [...this.saved.getState().ignoredPoolIds, poolId] });
   }
 
-  /** Moves this device, with all its records, into another pool. Its former index is left as it is. */
+  /** Moves this device, with all its records, into another pool. */
   async joinPool(poolId: string, password: string | undefined): Promise<void> {
     const { deps, signal } = this;
     const formerPoolId = this.saved.getState().poolId;
@@ -130,12 +129,26 @@ export class PoolSelection {
     await resolveFolderCollisions(deps.catalog, folderFields);
 
     this.approvedNames = targets.flatMap((pool) => pool.files.map(({ name }) => name));
-    await this.saved.update({ poolId, isAdopting: false });
+    const hasFormerPool = formerPoolId !== null && formerPoolId !== poolId;
+    // Recorded before the pool changes, so that a kill cannot leave the former index unknown.
+    if (hasFormerPool) await this.formerPools.recordMerge(formerPoolId, 0);
+    const ignoredPoolIds = this.saved.getState().ignoredPoolIds.filter((id) => id !== formerPoolId);
+    await this.saved.update({ poolId, isAdopting: false, ignoredPoolIds });
     if (opened) await deps.keyring.addKeys(opened);
-    if (formerPoolId === null || formerPoolId === poolId) return;
+    if (!hasFormerPool) return;
     // This device may have published to the former pool until a moment ago, so it is listed last.
     const times = (await this.discoverPool(formerPoolId)).map((pool) => pool.modifiedAt);
-    this.formerPools.updateRow(formerPoolId, { modifiedAt: Math.max(0, ...times) });
+    await this.formerPools.recordMerge(formerPoolId, Math.max(0, ...times));
+  }
+
+  /** Deletes the unencrypted indexes that former pools left on the account of `sync`. */
+  async deleteFormerIndexes(sync: AccountSync): Promise<void> {
+    const { accountId, poolId } = sync.index;
+    for (const pool of this.formerPools.listUncheckedPools(accountId)) {
+      if (pool.id === poolId || this.saved.getState().ignoredPoolIds.includes(pool.id)) continue;
+      await this.formerPools.deletePlainIndex(pool, sync);
+      await this.inspectAccount(accountId);
+    }
   }
 
   /** Changes to a pool that was found or imported. */
@@ -146,14 +159,11 @@ export class PoolSelection {
     await Promise.all([catalog.flush(), this.saved.update(state)]);
   }
 
-  /** A former pool is listed again if some device has written to it since it was merged. */
+  /** A former pool is listed again if it may hold records that the merge did not include. */
   listOtherPools(): OtherPool[] {
     const { poolId: ownPoolId, ignoredPoolIds } = this.saved.getState();
     const pools = this.listDiscoveredPools().filter(
-      ({ poolId, hasFiles, modifiedAt }) =>
-        hasFiles &&
-        poolId !== ownPoolId &&
-        modifiedAt > (this.formerPools.getRow(poolId)?.modifiedAt ?? -1),
+      (pool) => pool.hasFiles && pool.poolId !== ownPoolId && !this.formerPools.isMerged(pool),
     );
     return Array.from(new Set(pools.map((pool) => pool.poolId)), (poolId) => {
       const matches = pools.filter((pool) => pool.poolId === poolId);
