@@ -29,8 +29,8 @@ interface TrashDependencies {
 }
 
 /**
- * Purges what has been in the trash for 30 days. The period starts and ends by the providers' time,
- * so no setting of the device clock can shorten it.
+ * Purges what has been in the trash for 30 days by both the providers' clock and the device's, so
+ * that one wrong clock can only delay a purge.
  */
 export class Trash {
   private readonly expiryTask = new CoalescedTask(() => this.runExpiry());
@@ -67,11 +67,9 @@ export class Trash {
     return this.purgeExpired();
   }
 
-  /** Whole days, rounded up, until a trashed item is purged. */
+  /** Whole days, rounded up, until a trashed item is purged. At most `TRASH_RETENTION_DAYS`. */
   getDaysLeft(ref: ItemRef): number {
-    const { startedAt } = this.readRetention(ref);
-    if (startedAt === null) return TRASH_RETENTION_DAYS;
-    const elapsedMs = Math.max(0, this.deps.ports.clock.getTime() + this.clockOffsetMs - startedAt);
+    const elapsedMs = this.getElapsedMs(ref, this.deps.ports.clock.getTime() + this.clockOffsetMs);
     return Math.max(0, Math.ceil((RETENTION_MS - elapsedMs) / millisecondsInDay));
   }
 
@@ -85,6 +83,15 @@ export class Trash {
     const trashStamp = reader.getStamp('trashed');
     const retention = reader.getValue<Retention | null>('retention', null);
     return { trashStamp, startedAt: retention?.[0] === trashStamp ? retention[1] : null };
+  }
+
+  /** The time in the trash by whichever clock shows less. 0 for an item that is not trashed. */
+  private getElapsedMs(ref: ItemRef, providerTime: number): number {
+    const { catalog, ports } = this.deps;
+    const trashedAt = catalog.getItem(ref)?.trashedAt ?? null;
+    const { startedAt } = this.readRetention(ref);
+    if (trashedAt === null || startedAt === null) return 0;
+    return Math.max(0, Math.min(providerTime - startedAt, ports.clock.getTime() - trashedAt));
   }
 
   private isTrashed(ref: ItemRef): boolean {
@@ -108,8 +115,7 @@ export class Trash {
     if (now === null || this.isStopped) return;
     this.clockOffsetMs = now - ports.clock.getTime();
 
-    const isExpired = (ref: ItemRef) =>
-      this.isTrashed(ref) && now - (this.readRetention(ref).startedAt ?? now) >= RETENTION_MS;
+    const isExpired = (ref: ItemRef) => this.getElapsedMs(ref, now) >= RETENTION_MS;
     const candidates: ItemRef[] = [];
     await catalog.mutateEach(items, (item) => {
       const { trashStamp, startedAt } = this.readRetention(item);
