@@ -9,7 +9,6 @@ import { SYSTEM_FOLDER_ID } from '../catalog/model';
 import { FILE_KIND, type IndexRecord } from '../catalog/record';
 import { isValidRecord } from '../catalog/record-schema';
 import { EngineError } from '../common/errors';
-import { MAX_FILE_COUNT } from '../common/limits';
 import { decryptMessage } from '../encryption/frames';
 import { keyFileSchema } from '../encryption/keyring-file';
 import {
@@ -23,6 +22,7 @@ import { LineReader } from './line-reader';
 import { POOL_ID_PATTERN } from './pool-discovery';
 import { parseLines } from './record-pages';
 
+/** The file count is not limited, because a merge or a restore can exceed `MAX_FILE_COUNT`. */
 const MAX_EXPORT_BYTES = 512 * MIB;
 const SIGNATURE = `{"format":"${EXPORT_FORMAT}"`;
 const RECORDS_PER_MERGE = 25;
@@ -109,7 +109,7 @@ async function readRecords(
   onRecords(batch);
 }
 
-/** False for a purged, trashed or system file, which does not count towards `MAX_FILE_COUNT`. */
+/** False for a purged, trashed or system file. */
 function isCountedFile([kind, , fields]: IndexRecord): boolean {
   const getValue = (key: string) => fields.find((field) => field[0] === key)?.[2] ?? null;
   return (
@@ -136,7 +136,6 @@ export async function importIndex(
   let fileCount = 0;
   await readRecords(ports, uri, opened?.writeKey, (records) => {
     fileCount += records.filter(isCountedFile).length;
-    if (fileCount > MAX_FILE_COUNT) throw new EngineError('importTooLarge');
   });
 
   await poolIndex.adoptImportedPool(poolId);

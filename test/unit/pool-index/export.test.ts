@@ -2,11 +2,17 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { renameItem } from '../../../src/services/catalog/edits';
 import { SYSTEM_FOLDER_ID } from '../../../src/services/catalog/model';
 import { purgeItems, trashItems } from '../../../src/services/catalog/trash-bin';
-import { MAX_INDEX_PAGE_BYTES } from '../../../src/services/common/limits';
+import { MAX_FILE_COUNT, MAX_INDEX_PAGE_BYTES } from '../../../src/services/common/limits';
 import { exportIndex } from '../../../src/services/pool-index/export-index';
 import { importIndex } from '../../../src/services/pool-index/import-index';
 import { GIB, MIB } from '../../../src/utils/bytes';
-import { addFile, listPaths, listRecordLines, toFileRef } from '../catalog/catalog-harness';
+import {
+  addFile,
+  hashText,
+  listPaths,
+  listRecordLines,
+  toFileRef,
+} from '../catalog/catalog-harness';
 import { createDevice, createProviders, publishFile, setUpPoolTests } from './pool-harness';
 
 setUpPoolTests();
@@ -100,6 +106,16 @@ test('the file count of an import leaves out trashed and system files', async ()
   addFile(source.catalog, 'pack', { folderId: SYSTEM_FOLDER_ID });
   await trashItems(source.catalog, [toFileRef(addFile(source.catalog, 'trashed.txt'))]);
   expect(await importText(target, await exportText())).toEqual({ fileCount: 1 });
+});
+
+test('an export with more files than uploads may add is imported', async () => {
+  const fileCount = MAX_FILE_COUNT + 1;
+  const header = { ...JSON.parse((await exportText()).split('\n')[0]), lineCount: fileCount };
+  // One short record, repeated, keeps the merge quick.
+  const recordLine = `${JSON.stringify(['file', file.id, [['name', 0, 'a']]])}\n`;
+  const body = `${JSON.stringify(header)}\n${recordLine.repeat(fileCount)}`;
+  const text = body + JSON.stringify({ sha256: hashText(body) });
+  expect(await importText(target, text)).toEqual({ fileCount });
 });
 
 test('an oversized export is refused before it is read', async () => {
