@@ -34,6 +34,14 @@ export function listFolderTree(catalog: Catalog, folderId: string): Folder[] {
   return folders;
 }
 
+/** Throws if `folderId` and its untrashed descendants would be too deep under `parentId`. */
+export function assertTreeFits(catalog: Catalog, folderId: string, parentId: string): void {
+  const deepest = listFolderTree(catalog, folderId).pop();
+  if (!deepest) return;
+  const height = catalog.tree.getPath(deepest.id).length - catalog.tree.getPath(folderId).length;
+  assertDepthLimit(catalog, parentId, height + 1);
+}
+
 /** The id comes from the parent and the name, so two devices that create a folder create the same one. */
 function insertFolder(catalog: Catalog, parentId: string, name: string): Folder {
   const usedIds = catalog.records.getEntries(FOLDER_KIND);

@@ -1,7 +1,7 @@
 import { EngineError } from '../common/errors';
 import { forEachInSlices } from '../common/time-slicer';
 import type { Catalog } from './catalog';
-import { assertDepthLimit, getParentId, listFolderTree, requireWritableFolder } from './folders';
+import { assertTreeFits, getParentId, requireWritableFolder } from './folders';
 import { ROOT_FOLDER_ID, type ItemRef } from './model';
 import { FOLDER_KIND } from './record';
 import { canMoveVersions, moveVersions } from './versions';
@@ -33,10 +33,7 @@ function assertFolderCanMove(catalog: Catalog, folderId: string, targetId: strin
   if (catalog.tree.getPath(targetId).some(({ id }) => id === folderId)) {
     throw new EngineError('moveIntoItself');
   }
-  const deepest = listFolderTree(catalog, folderId).pop();
-  if (!deepest) return;
-  const height = catalog.tree.getPath(deepest.id).length - catalog.tree.getPath(folderId).length;
-  assertDepthLimit(catalog, targetId, height + 1);
+  assertTreeFits(catalog, folderId, targetId);
 }
 
 /**

@@ -51,17 +51,26 @@ export function sanitizeName(input: string): string {
   return joinWithinLimit(stem, extension);
 }
 
-/** Returns `name`, or else the first of `a (2).jpg`, `a (3).jpg`, ... that is not taken. */
+/**
+ * Returns `name`, or else one of `a (2).jpg`, `a (3).jpg`, ... that is free and follows a taken one.
+ * The exponential search takes O(log n) lookups for n namesakes, and may skip a gap among them.
+ */
 export function createUniqueName(
   name: string,
   type: 'file' | 'folder',
   isTaken: (candidate: string) => boolean,
 ): string {
+  if (!isTaken(name)) return name;
   const { stem, extension } =
     type === 'file' ? splitExtension(name) : { stem: name, extension: '' };
-  let candidate = name;
-  for (let number = 2; isTaken(candidate); number++) {
-    candidate = joinWithinLimit(stem, ` (${number})${extension}`);
+  const formatName = (number: number) => joinWithinLimit(stem, ` (${number})${extension}`);
+  let freeNumber = 2;
+  while (isTaken(formatName(freeNumber))) freeNumber *= 2;
+  let takenNumber = freeNumber / 2;
+  while (freeNumber - takenNumber > 1) {
+    const middleNumber = Math.floor((takenNumber + freeNumber) / 2);
+    if (isTaken(formatName(middleNumber))) takenNumber = middleNumber;
+    else freeNumber = middleNumber;
   }
-  return candidate;
+  return formatName(freeNumber);
 }

@@ -1,6 +1,6 @@
 import type { Catalog } from './catalog';
 import { createTombstone } from './file-fields';
-import { getParentId, listFolderTree } from './folders';
+import { assertTreeFits, getParentId, listFolderTree } from './folders';
 import { sortByKey } from './key-sort';
 import { ROOT_FOLDER_ID, type FileItem, type Folder, type ItemRef } from './model';
 import { FILE_KIND, FOLDER_KIND, INITIAL_STAMP, type Field } from './record';
@@ -39,7 +39,10 @@ function findRestoreFolderId(catalog: Catalog, item: FileItem | Folder): string 
   return ancestors.find(({ id }) => catalog.isFolderWritable(id))?.id ?? ROOT_FOLDER_ID;
 }
 
-/** An item returns to its nearest ancestor that is still live, numbered if its name is taken. */
+/**
+ * An item returns to its nearest ancestor that is still live, numbered if its name is taken.
+ * Rejects with `folderTooDeep` at the first folder that no longer fits; earlier ones stay restored.
+ */
 export function restoreItems(catalog: Catalog, refs: ItemRef[]): Promise<void> {
   // Ancestors come first, so that an item restored along with its folder returns to that folder.
   const getDepth = ({ id }: ItemRef) => catalog.tree.getPath(id).length;
@@ -54,6 +57,7 @@ export function restoreItems(catalog: Catalog, refs: ItemRef[]): Promise<void> {
     const parent = findRestoreFolderId(catalog, item);
     const hasMoved = parent !== getParentId(item);
     if (item.trashedAt === null && !hasMoved) return;
+    if (ref.type === 'folder') assertTreeFits(catalog, ref.id, parent);
     const name = catalog.getUniqueName(parent, item.name, ref.type);
     catalog.writeValues(ref.type, ref.id, {
       trashed: null,

@@ -1,9 +1,9 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { renameItem, setMediaMetadata } from '../../../src/services/catalog/edits';
 import { createFolder, ensureFolderPath } from '../../../src/services/catalog/folders';
 import { ROOT_FOLDER_ID } from '../../../src/services/catalog/model';
 import { listNameClashes, moveItems } from '../../../src/services/catalog/move';
-import { sanitizeName, validateName } from '../../../src/services/catalog/names';
+import { createUniqueName, sanitizeName, validateName } from '../../../src/services/catalog/names';
 import {
   listTrash,
   purgeItems,
@@ -32,6 +32,19 @@ beforeEach(async () => {
 const ensurePath = (...names) => ensureFolderPath(catalog, ROOT_FOLDER_ID, names);
 
 describe('names', () => {
+  test('numbering a name that 5,000 files have takes few lookups', () => {
+    const names = new Set(['image.jpg']);
+    for (let number = 2; number <= 5000; number++) names.add(`image (${number}).jpg`);
+    const isTaken = vi.fn((name) => names.has(name));
+    expect(createUniqueName('image.jpg', 'file', isTaken)).toBe('image (5001).jpg');
+    expect(isTaken.mock.calls.length).toBeLessThan(30);
+  });
+
+  test('files of one name are numbered consecutively', () => {
+    const names = Array.from({ length: 6 }, () => addFile(catalog, 'a').name);
+    expect(names).toEqual(['a', 'a (2)', 'a (3)', 'a (4)', 'a (5)', 'a (6)']);
+  });
+
   test.each([
     ['  ', 'nameEmpty'],
     ['a/b', 'nameInvalid'],
@@ -162,6 +175,15 @@ describe('move', () => {
 });
 
 describe('trash', () => {
+  test('a folder is not restored past the depth limit', async () => {
+    const trashedRef = toFolderRef(ensurePath('A', 'B'));
+    await trashItems(catalog, [trashedRef]);
+    const target = ensurePath(...Array(63).fill('level'));
+    await moveItems(catalog, [toFolderRef(ensurePath('A'))], target.id);
+    await expect(restoreItems(catalog, [trashedRef])).rejects.toThrow('folderTooDeep');
+    expect(listTrash(catalog)).toMatchObject([trashedRef]);
+  });
+
   let file, folder;
   beforeEach(() => {
     folder = ensurePath('A', 'B');
