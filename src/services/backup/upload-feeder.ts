@@ -1,6 +1,6 @@
 import { CoalescedTask } from '../../utils/coalesced-task';
+import { yieldIfDue } from '../../utils/time-slicer';
 import { toErrorInfo } from '../common/errors';
-import { createTimeSlicer } from '../common/time-slicer';
 import type { DeviceFile } from '../device-files/device-file';
 import { waitForResponsiveAccounts } from '../pool-index/responsive-accounts';
 import type { BackupContext } from './context';
@@ -52,9 +52,8 @@ export class UploadFeeder {
 
   private async feedQueue(): Promise<void> {
     if (this.nextIndex === 0 && this.canContinue()) await this.refreshCatalog();
-    const yieldIfDue = createTimeSlicer(this.context.ports.clock);
     for (let file = this.files[this.nextIndex]; file; file = this.files[++this.nextIndex]) {
-      await yieldIfDue();
+      await yieldIfDue(this.context.ports.clock);
       if (!(await this.window.waitForCapacity()) || !this.canContinue()) return;
       await this.startFile(file);
     }

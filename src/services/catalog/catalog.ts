@@ -3,7 +3,7 @@ import type { Ports } from '../../ports';
 import { concatArrays } from '../../utils/arrays';
 import { Emitter } from '../../utils/emitter';
 import { getOrCreate } from '../../utils/maps';
-import { createTimeSlicer } from '../common/time-slicer';
+import { yieldIfDue } from '../../utils/time-slicer';
 import { createFlag, createReplicaFields, encodeReplica, getReplicaPath } from './file-fields';
 import { FileLookup } from './file-lookup';
 import { EMPTY_SUMMARY, type FileSummary, type RecordTag } from './file-summary';
@@ -329,9 +329,8 @@ export class Catalog {
 
   /** Applies `mutate` to any number of items without blocking. The first few are applied at once. */
   async mutateEach<T>(items: readonly T[], mutate: (item: T) => void): Promise<void> {
-    const yieldIfDue = createTimeSlicer(this.ports.clock);
     for (let start = 0; start < items.length; start += MUTATIONS_PER_CHANGE) {
-      if (start > 0) await yieldIfDue();
+      if (start > 0) await yieldIfDue(this.ports.clock);
       this.batchChanges(() => items.slice(start, start + MUTATIONS_PER_CHANGE).forEach(mutate));
     }
   }

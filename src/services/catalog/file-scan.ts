@@ -1,7 +1,7 @@
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { Emitter } from '../../utils/emitter';
 import { getOrCreate } from '../../utils/maps';
-import { forEachInSlices } from '../common/time-slicer';
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { Catalog } from './catalog';
 import type { FileSummary } from './file-summary';
 import type { FileItem, Version } from './model';

@@ -3,7 +3,7 @@
  * pool's records would rename, trash or purge the other's folders. These functions prevent that,
  * and must run before the catalog merges the records of another pool.
  */
-import { forEachInSlices } from '../common/time-slicer';
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { Catalog } from './catalog';
 import { deriveId } from './derived-id';
 import { FieldReader, FILE_KIND, FOLDER_KIND, type Field } from './record';

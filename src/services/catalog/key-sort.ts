@@ -1,4 +1,5 @@
-import { mapInSlices } from '../common/time-slicer';
+import type { Clock } from '../../ports/device';
+import { mapInSlices, yieldIfDue } from '../../utils/time-slicer';
 
 /** Merging as many items takes a few milliseconds on Hermes. */
 const ITEMS_PER_STEP = 4000;
@@ -82,16 +83,16 @@ export function sortByKey<T>(items: readonly T[], order: KeyOrder<T>): T[] {
   return sort.takeResult();
 }
 
-/** Like `sortByKey`, but does not block. `yieldIfDue` comes from `createTimeSlicer`. */
+/** Like `sortByKey`, but does not block. */
 export async function sortByKeyInSlices<T>(
+  clock: Clock,
   items: readonly T[],
   order: KeyOrder<T>,
-  yieldIfDue: () => Promise<void>,
 ): Promise<T[]> {
-  const sort = new MergeSort(items, await mapInSlices(items, order.getKey, yieldIfDue), order);
+  const sort = new MergeSort(items, await mapInSlices(clock, items, order.getKey), order);
   while (!sort.isSorted()) {
     sort.runStep();
-    await yieldIfDue();
+    await yieldIfDue(clock);
   }
   return sort.takeResult();
 }

@@ -1,5 +1,5 @@
+import { forEachInSlices } from '../../utils/time-slicer';
 import { EngineError } from '../common/errors';
-import { forEachInSlices } from '../common/time-slicer';
 import type { Catalog } from './catalog';
 import { assertTreeFits, getParentId, requireWritableFolder } from './folders';
 import { ROOT_FOLDER_ID, type ItemRef } from './model';

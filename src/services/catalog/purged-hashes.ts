@@ -1,5 +1,5 @@
 import type { Clock } from '../../ports/device';
-import { createTimeSlicer } from '../common/time-slicer';
+import { yieldIfDue } from '../../utils/time-slicer';
 import type { RecordEntry } from './record-entry';
 import type { RecordStore } from './record-store';
 
@@ -13,8 +13,7 @@ export class PurgedHashes {
 
   /** Parses the records ahead of `hasHash`, which would otherwise do so in one blocking pass. */
   async buildInSlices(clock: Clock): Promise<void> {
-    const yieldIfDue = createTimeSlicer(clock);
-    while (this.readNextEntry()) await yieldIfDue();
+    while (this.readNextEntry()) await yieldIfDue(clock);
   }
 
   hasHash(sha256: string): boolean {

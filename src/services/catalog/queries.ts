@@ -1,5 +1,5 @@
 import { concatArrays } from '../../utils/arrays';
-import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { Catalog } from './catalog';
 import { listFolderTree } from './folders';
 import { sortByKey, sortByKeyInSlices } from './key-sort';
@@ -80,5 +80,5 @@ export async function listDuplicateGroups(catalog: Catalog): Promise<DuplicateGr
     groups.push({ sha256, files, reclaimableBytes });
   });
   const getKey = ({ reclaimableBytes }: DuplicateGroup) => -reclaimableBytes;
-  return sortByKeyInSlices(groups, { getKey }, createTimeSlicer(catalog.ports.clock));
+  return sortByKeyInSlices(catalog.ports.clock, groups, { getKey });
 }

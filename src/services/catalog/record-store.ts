@@ -4,8 +4,8 @@ import { concatArrays } from '../../utils/arrays';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { Emitter } from '../../utils/emitter';
 import { getOrCreate } from '../../utils/maps';
+import { forEachInSlices, yieldIfDue } from '../../utils/time-slicer';
 import { createId } from '../common/ids';
-import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import { EMPTY_SUMMARY, summarizeFile, type FileSummary, type RecordTag } from './file-summary';
 import { decodeFile, type FileView } from './file-view';
 import { LogicalClock } from './logical-clock';
@@ -134,9 +134,8 @@ export class RecordStore {
 
   /** Does not block the event loop. Misses the pages that are created meanwhile. */
   async forEachPageInSlices(kind: string, visitPage: (page: RecordPage) => void): Promise<void> {
-    const yieldIfDue = createTimeSlicer(this.ports.clock);
     for (const page of this.listPages(kind)) {
-      await yieldIfDue();
+      await yieldIfDue(this.ports.clock);
       visitPage(page);
     }
   }

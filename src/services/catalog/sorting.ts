@@ -1,6 +1,5 @@
 import type { Clock } from '../../ports/device';
 import { MAX_FILE_COUNT } from '../common/limits';
-import { createTimeSlicer } from '../common/time-slicer';
 import type { Catalog } from './catalog';
 import { getFileKind } from './file-kind';
 import type { Item } from './items';
@@ -122,7 +121,7 @@ export function sortFilesInSlices(
   files: readonly FileItem[],
   order: SortOrder,
 ): Promise<FileItem[]> {
-  return sortByKeyInSlices(files, getFileOrder(order), createTimeSlicer(clock));
+  return sortByKeyInSlices(clock, files, getFileOrder(order));
 }
 
 export function listSortedSubfolders(

@@ -1,4 +1,4 @@
-import { forEachInSlices } from '../common/time-slicer';
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { Catalog } from './catalog';
 import { sortByKey } from './key-sort';
 import type { FileItem } from './model';

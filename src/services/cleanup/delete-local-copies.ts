@@ -1,8 +1,8 @@
 import { AbortError, raceWithAbort, throwIfAborted } from '../../utils/async';
 import { forEachConcurrently } from '../../utils/concurrency';
+import { yieldIfDue } from '../../utils/time-slicer';
 import type { FileItem } from '../catalog/model';
 import { EngineError } from '../common/errors';
-import { createTimeSlicer } from '../common/time-slicer';
 import type { DeviceFilesContext } from '../device-files/context';
 import { listFavorites } from '../device-files/favorites';
 import {
@@ -106,9 +106,8 @@ class SafeDeletion {
     this.keepCopiesWithQueuedVersions(verifiedCopies);
 
     const assets = new Map<string, HashedCopy>();
-    const yieldIfDue = createTimeSlicer(this.context.ports.clock);
     for (const verifiedCopy of verifiedCopies) {
-      await yieldIfDue();
+      await yieldIfDue(this.context.ports.clock);
       const { file } = verifiedCopy.copy;
       const hashedCopy = await this.hashLocalBytes(verifiedCopy);
       if (!hashedCopy) this.outcomes.set(verifiedCopy.copy, 'changed');

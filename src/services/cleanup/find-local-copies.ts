@@ -1,7 +1,7 @@
 import { throwIfAborted } from '../../utils/async';
+import { yieldIfDue } from '../../utils/time-slicer';
 import { collectFileSizes } from '../catalog/queries';
 import { ignoreExpectedError } from '../common/errors';
-import { createTimeSlicer } from '../common/time-slicer';
 import type { DeviceFilesContext } from '../device-files/context';
 import type { DeviceFile, DeviceSource } from '../device-files/device-file';
 import { hashResources, withOpenFile } from '../device-files/open-file';
@@ -74,9 +74,8 @@ export async function findLocalCopies(
   const copies: LocalCopy[] = [];
   // Sources overlap. The library comes first, because only it knows which files are favourites.
   const listedIdentities = new Set<string>();
-  const yieldIfDue = createTimeSlicer(ports.clock);
   for (const [index, file] of files.entries()) {
-    await yieldIfDue();
+    await yieldIfDue(ports.clock);
     throwIfAborted(signal);
     await hashIfPossibleMatch(context, file, poolSizes, signal).catch(ignoreExpectedError(ports));
     const copy = matchLocalCopy(context, file);

@@ -1,6 +1,6 @@
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { FileItem } from '../catalog/model';
 import { removeOldVersions } from '../catalog/versions';
-import { forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { getVersionStoredBytes } from './stored-bytes';
 import { isFileUnchanged, verifyFile, verifyItemsAndSync, type TaskOptions } from './verify-file';

@@ -1,4 +1,4 @@
-import { createTimeSlicer } from '../common/time-slicer';
+import { yieldIfDue } from '../../utils/time-slicer';
 import { listLiveFiles } from '../catalog/queries';
 import { listTrash, purgeItems, type TrashItem } from '../catalog/trash-bin';
 import type { Core } from '../core';
@@ -12,12 +12,11 @@ export interface SizedTrashItem extends TrashItem {
 /** The largest first. */
 export async function listSizedTrash({ catalog, ports }: Core): Promise<SizedTrashItem[]> {
   const items: SizedTrashItem[] = [];
-  const yieldIfDue = createTimeSlicer(ports.clock);
   for (const item of listTrash(catalog)) {
     let storedBytes = 0;
     for (const { id } of item.type === 'file' ? [item] : listLiveFiles(catalog, item.id)) {
       storedBytes += getVersionStoredBytes(catalog.getVersions(id));
-      await yieldIfDue();
+      await yieldIfDue(ports.clock);
     }
     items.push({ ...item, storedBytes });
   }

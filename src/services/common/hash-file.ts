@@ -4,7 +4,7 @@ import type { Hasher } from '../../ports/crypto';
 import type { ByteRange } from '../../ports/storage';
 import { throwIfAborted } from '../../utils/async';
 import { MIB, splitRange } from '../../utils/bytes';
-import { createTimeSlicer } from './time-slicer';
+import { yieldIfDue } from '../../utils/time-slicer';
 
 type HashPorts = Pick<Ports, 'files' | 'crypto' | 'clock'>;
 
@@ -16,9 +16,8 @@ export async function hashFileRange(
   signal?: AbortSignal,
 ): Promise<Hasher> {
   const hasher = ports.crypto.createHasher('sha256');
-  const yieldIfDue = createTimeSlicer(ports.clock);
   for (const block of splitRange(range.offset, range.offset + range.length, MIB)) {
-    await yieldIfDue();
+    await yieldIfDue(ports.clock);
     throwIfAborted(signal);
     hasher.update(await ports.files.readBytes(uri, block));
   }

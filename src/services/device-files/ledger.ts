@@ -3,9 +3,9 @@ import type { IncompleteReason } from '../../ports/media-library';
 import { getOrCreate } from '../../utils/maps';
 import { parseJson } from '../../utils/json';
 import { createThrottle } from '../../utils/throttle';
+import { forEachInSlices, yieldIfDue } from '../../utils/time-slicer';
 import { BatchedWriter } from '../common/batched-writer';
 import type { ErrorInfo } from '../common/errors';
-import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Service } from '../core';
 import { getKeyPrefix, type DeviceFile, type DeviceSource } from './device-file';
 import type { Content } from './open-file';
@@ -209,7 +209,6 @@ export class Ledger implements Service {
 
   private async loadPages(): Promise<void> {
     const { keyValue, clock } = this.ports;
-    const yieldIfDue = createTimeSlicer(clock);
     const pageIndexes = (await keyValue.listKeys())
       .filter((key) => key.startsWith(KEY_PREFIX))
       .map((key) => Number(key.slice(KEY_PREFIX.length)))
@@ -222,7 +221,7 @@ export class Ledger implements Service {
       for (const [batchIndex, pageIndex] of batch.entries()) {
         const entries = (parseJson(values[batchIndex] ?? '[]') ?? []) as LocalSeen[];
         for (const entry of entries) this.addSlot(entry, pageIndex);
-        await yieldIfDue();
+        await yieldIfDue(clock);
       }
     }
   }

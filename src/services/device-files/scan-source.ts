@@ -2,9 +2,9 @@ import type { Ports } from '../../ports';
 import type { DirectoryEntry } from '../../ports/file-system';
 import type { MediaCollection } from '../../ports/media-library';
 import { throwIfAborted } from '../../utils/async';
+import { yieldIfDue } from '../../utils/time-slicer';
 import { EngineError } from '../common/errors';
 import { MAX_FOLDER_DEPTH } from '../common/limits';
-import { createTimeSlicer } from '../common/time-slicer';
 import { getKeyPrefix, type DeviceFile, type DeviceSource } from './device-file';
 
 const ASSET_PAGE_SIZE = 1000;
@@ -94,7 +94,6 @@ export async function scanSource(
   options: ScanOptions,
 ): Promise<Set<string>> {
   const keys = new Set<string>();
-  const yieldIfDue = createTimeSlicer(ports.clock);
   const handlePage: PageHandler = async (files) => {
     throwIfAborted(options.signal);
     for (const file of files) {
@@ -102,7 +101,7 @@ export async function scanSource(
       if (keys.has(file.key)) continue;
       keys.add(file.key);
       options.onFile(file);
-      if (keys.size % FILES_PER_YIELD_CHECK === 0) await yieldIfDue();
+      if (keys.size % FILES_PER_YIELD_CHECK === 0) await yieldIfDue(ports.clock);
     }
   };
   if (source.type === 'media') await scanCollection(ports, source.collection, handlePage);

@@ -4,10 +4,10 @@ import { throwIfAborted, waitForAbort } from '../../utils/async';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { createThrottle } from '../../utils/throttle';
+import { yieldIfDue } from '../../utils/time-slicer';
 import type { FileItem } from '../catalog/model';
 import { ignoreExpectedError, isEngineError, toErrorInfo, type ErrorInfo } from '../common/errors';
 import { createPersistedStore } from '../common/persisted-store';
-import { createTimeSlicer } from '../common/time-slicer';
 import type { Core, Service } from '../core';
 import type { LocalCopies } from '../local-copies/local-copies';
 import { isFinished, type Transfer } from '../transfers/transfer';
@@ -162,12 +162,11 @@ export class EncryptionMigration implements Service {
   /** Repeats while files succeed, since deleting their plain objects can make room for the rest. */
   private async encryptPlainFiles(signal: AbortSignal): Promise<MigrationFailure[]> {
     const { catalog, poolIndex, ports } = this.core;
-    const yieldIfDue = createTimeSlicer(ports.clock);
     let files = await listPlainFiles(catalog);
     for (;;) {
       const failures: MigrationFailure[] = [];
       await forEachConcurrently(files, FILE_CONCURRENCY, async (file) => {
-        await yieldIfDue();
+        await yieldIfDue(ports.clock);
         const error = await this.encryptFile(file, signal);
         if (error) failures.push({ file, error });
       });

@@ -1,5 +1,5 @@
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { Account } from '../accounts/account';
-import { forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { chooseAccount, FREE_SPACE_MARGIN } from '../placement/choose-account';
 

@@ -1,8 +1,8 @@
 import { raceWithAbort, throwIfAborted } from '../../utils/async';
 import { forEachConcurrently } from '../../utils/concurrency';
+import { forEachInSlices, yieldIfDue } from '../../utils/time-slicer';
 import type { ChunkRef } from '../catalog/model';
 import { ignoreExpectedError, isEngineError } from '../common/errors';
-import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { getChunkKey } from './chunks';
 
@@ -22,12 +22,11 @@ export class ChunkRunner {
     signal: AbortSignal,
     processChunk: (chunk: T) => Promise<void>,
   ): Promise<unknown[]> {
-    const yieldIfDue = createTimeSlicer(this.core.ports.clock);
     const errors: unknown[] = [];
     let consecutiveFailureCount = 0;
     const orderedChunks = await this.moveInterruptedFirst(chunks);
     await forEachConcurrently(orderedChunks, CHUNK_CONCURRENCY, async (chunk) => {
-      await yieldIfDue();
+      await yieldIfDue(this.core.ports.clock);
       if (consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURES) return;
       try {
         await this.runWithLock(chunk.ref, signal, () => processChunk(chunk));

@@ -1,9 +1,9 @@
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { Accounts } from '../accounts/accounts';
 import type { Catalog } from '../catalog/catalog';
 import { isStored } from '../catalog/file-view';
 import type { Chunk, ChunkRef, Version } from '../catalog/model';
 import { FILE_KIND } from '../catalog/record';
-import { forEachInSlices } from '../common/time-slicer';
 
 export function listRemovedAccountIds(accounts: Accounts): string[] {
   return accounts

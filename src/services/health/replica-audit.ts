@@ -2,11 +2,11 @@ import { isStorageError, type RemoteObject } from '../../ports/storage';
 import { throwIfAborted } from '../../utils/async';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { getOrCreate } from '../../utils/maps';
+import { forEachInSlices, yieldIfDue } from '../../utils/time-slicer';
 import { isAccountUsable } from '../accounts/account';
 import { isStored } from '../catalog/file-view';
 import type { ChunkRef, Replica, ReplicaState } from '../catalog/model';
 import { EngineError, ignoreExpectedError } from '../common/errors';
-import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { POOL_ID_PATTERN } from '../pool-index/pool-discovery';
 import { isMatchingObject } from '../transfers/replica-metadata';
@@ -45,14 +45,11 @@ export class ReplicaAudit {
   /** The accounts on which some replica got no definite answer. */
   readonly uncheckedAccountIds = new Set<string>();
   private readonly findings = new Map<string, Finding>();
-  private readonly yieldIfDue: () => Promise<void>;
 
   constructor(
     private readonly core: Core,
     private readonly options: { depth: CheckDepth; signal: AbortSignal; onProgress(): void },
-  ) {
-    this.yieldIfDue = createTimeSlicer(core.ports.clock);
-  }
+  ) {}
 
   get checkedCount(): number {
     return this.counts.stored + this.counts.missing + this.counts.damaged;
@@ -102,7 +99,7 @@ export class ReplicaAudit {
     }
     const listing = this.options.depth === 'light' ? await this.listObjects(accountId) : null;
     await forEachConcurrently(replicas, REQUESTS_PER_ACCOUNT, async (replica) => {
-      await this.yieldIfDue();
+      await yieldIfDue(this.core.ports.clock);
       throwIfAborted(this.options.signal);
       try {
         await this.checkReplica(replica, listing);

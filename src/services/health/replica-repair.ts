@@ -1,9 +1,9 @@
 import type { Unsubscribe } from '../../ports/device';
 import { raceWithAbort } from '../../utils/async';
 import { createThrottle } from '../../utils/throttle';
+import { forEachInSlices } from '../../utils/time-slicer';
 import { isAccountWritable } from '../accounts/account';
 import { hasGainedSpace } from '../accounts/space';
-import { forEachInSlices } from '../common/time-slicer';
 import type { Core, Service } from '../core';
 import { hasRoomForReplica } from './capacity';
 import type { ChunkRunner } from './chunk-runner';

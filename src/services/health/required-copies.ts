@@ -1,8 +1,8 @@
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { FileGroup } from '../catalog/file-scan';
 import type { FileItem } from '../catalog/model';
 import { listLiveFiles } from '../catalog/queries';
 import { EngineError } from '../common/errors';
-import { forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { computeShortfallBytes, listTargetAccounts, type PlannedReplica } from './capacity';
 import { listHolderIds, listRemovedAccountIds } from './chunks';

@@ -2,10 +2,10 @@ import PQueue from 'p-queue';
 import type { Unsubscribe } from '../../ports/device';
 import { forEachConcurrently } from '../../utils/concurrency';
 import { Emitter } from '../../utils/emitter';
+import { yieldIfDue } from '../../utils/time-slicer';
 import type { CatalogChange } from '../catalog/catalog';
 import type { FileItem } from '../catalog/model';
 import { ignoreExpectedError } from '../common/errors';
-import { createTimeSlicer } from '../common/time-slicer';
 import { createTemporaryUri } from '../common/write-file';
 import type { Core, Service } from '../core';
 import { getSharedDirectoryNames } from '../file-manager/shared-directories';
@@ -159,10 +159,9 @@ export class OfflineFiles implements Service {
 
   private async reconcileFiles(fileIds: string[], conditions: { wifiOnly?: boolean } = {}) {
     const { catalog, transfers, ports } = this.core;
-    const yieldIfDue = createTimeSlicer(ports.clock);
     const missingIds: string[] = [];
     for (const fileId of fileIds.filter((id) => this.records.hasFile(id))) {
-      await yieldIfDue();
+      await yieldIfDue(ports.clock);
       // A file that is neither known nor purged may return with the next index, so its copy stays.
       const file = catalog.getFile(fileId);
       if (catalog.isPurged(fileId)) await this.removeFile(fileId);

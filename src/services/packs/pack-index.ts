@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { CoalescedTask } from '../../utils/coalesced-task';
+import { yieldIfDue } from '../../utils/time-slicer';
 import type { Catalog } from '../catalog/catalog';
 import { purgeItems } from '../catalog/trash-bin';
-import { createTimeSlicer } from '../common/time-slicer';
 import { PackNumbers } from './pack-numbers';
 
 /** 64 bits keep the index small and make a collision among 250,000 files negligible. */
@@ -143,8 +143,7 @@ export class PackIndex {
   }
 
   private async readPacksInSlices(): Promise<void> {
-    const yieldIfDue = createTimeSlicer(this.catalog.ports.clock);
-    while (this.readNextPack()) await yieldIfDue();
+    while (this.readNextPack()) await yieldIfDue(this.catalog.ports.clock);
   }
 
   /** Returns false if every pack has been read. */

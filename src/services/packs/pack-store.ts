@@ -5,9 +5,9 @@ import type { ByteRange } from '../../ports/storage';
 import { sleep, throwIfAborted } from '../../utils/async';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { createThrottle } from '../../utils/throttle';
+import { yieldIfDue } from '../../utils/time-slicer';
 import { ignoreExpectedError } from '../common/errors';
 import { FileCache } from '../common/file-cache';
-import { createTimeSlicer } from '../common/time-slicer';
 import type { Core, Service } from '../core';
 import { compactPacks } from './compact-packs';
 import {
@@ -225,20 +225,19 @@ export class PackStore implements Service {
       this.resumedUploadIds.splice(0).map((id) => transfers.waitForTransfer(id)),
     );
 
-    const yieldIfDue = createTimeSlicer(this.core.ports.clock);
     const batch: PackValues = new Map();
     let batchBytes = 0;
     const uploadBatch = async () => {
       if (batch.size > 0) await this.packTransfers.uploadPack(batch);
       for (const [sha256, value] of batch) {
-        await yieldIfDue();
+        await yieldIfDue(this.core.ports.clock);
         await this.pendingValues.removeValue(sha256, value);
       }
       batch.clear();
       batchBytes = 0;
     };
     for (const sha256 of this.pendingValues.listHashes()) {
-      await yieldIfDue();
+      await yieldIfDue(this.core.ports.clock);
       const value = await this.pendingValues.readValue(sha256);
       if (!value) continue;
       if (!(await this.needsUpload(sha256, value))) {

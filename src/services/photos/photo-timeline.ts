@@ -2,11 +2,11 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 import { CoalescedTask } from '../../utils/coalesced-task';
 import { getOrCreate } from '../../utils/maps';
+import { forEachInSlices, yieldIfDue } from '../../utils/time-slicer';
 import { getFileTime } from '../catalog/file-time';
 import { sortByKeyInSlices, type KeyOrder } from '../catalog/key-sort';
 import type { FileItem } from '../catalog/model';
 import { listLiveFiles } from '../catalog/queries';
-import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Core, Service } from '../core';
 import { getMediaKind } from './media-kind';
 
@@ -68,7 +68,6 @@ export class PhotoTimeline implements Service {
     const { catalog, ports } = this.core;
     const { changedFileIds } = this;
     this.changedFileIds = new Set();
-    const yieldIfDue = createTimeSlicer(ports.clock);
     /** Has an entry for each day that gains or loses a file. */
     const addedFilesByDate = new Map<number, FileItem[]>();
     const addFile = (file: FileItem) => {
@@ -94,18 +93,20 @@ export class PhotoTimeline implements Service {
     }
 
     for (const [date, addedFiles] of addedFilesByDate) {
-      await yieldIfDue();
+      await yieldIfDue(ports.clock);
       const previousFiles = this.daysByDate.get(date)?.files ?? [];
       const keptFiles = previousFiles.filter(({ id }) => !changedFileIds?.has(id));
-      const files = await sortByKeyInSlices(keptFiles.concat(addedFiles), LATEST_FIRST, yieldIfDue);
+      const files = await sortByKeyInSlices(
+        ports.clock,
+        keptFiles.concat(addedFiles),
+        LATEST_FIRST,
+      );
       if (files.length > 0) this.daysByDate.set(date, createDay(date, files));
       else this.daysByDate.delete(date);
     }
-    const days = await sortByKeyInSlices(
-      [...this.daysByDate.values()],
-      { getKey: ({ date }) => -date },
-      yieldIfDue,
-    );
+    const days = await sortByKeyInSlices(ports.clock, [...this.daysByDate.values()], {
+      getKey: ({ date }) => -date,
+    });
     this.store.setState({ days });
   }
 }

@@ -2,9 +2,9 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { lightFormat } from 'date-fns/lightFormat';
 import { KIB } from '../../utils/bytes';
+import { yieldIfDue } from '../../utils/time-slicer';
 import { EngineError } from '../common/errors';
 import { createId } from '../common/ids';
-import { createTimeSlicer } from '../common/time-slicer';
 import { encryptMessage } from '../encryption/frames';
 import type { IndexDependencies } from './index-dependencies';
 import { FORMAT_VERSION } from './index-file';
@@ -32,10 +32,9 @@ export async function exportIndex({
   const { keyFile } = keyring.store.getState();
   const texts = catalog.records.captureTexts();
   const iteratePages = () => splitIntoPages(iterateLines(texts), PAGE_LENGTH);
-  const yieldIfDue = createTimeSlicer(ports.clock);
   let lineCount = 0;
   for (const lines of iteratePages()) {
-    await yieldIfDue();
+    await yieldIfDue(ports.clock);
     lineCount += key ? 1 : lines.length;
   }
   const exportId = createId(ports.crypto);
@@ -70,7 +69,7 @@ export async function exportIndex({
   hasher.update(await appendLines([headerLine]));
   let pageIndex = 0;
   for (const lines of iteratePages()) {
-    await yieldIfDue();
+    await yieldIfDue(ports.clock);
     const context = getLineContext(headerLine, pageIndex++);
     const message =
       key && encryptMessage(ports.crypto, key.key, context, await encodeLines(ports.clock, lines));

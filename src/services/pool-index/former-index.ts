@@ -1,7 +1,7 @@
 import type { RemoteObject } from '../../ports/storage';
+import { forEachInSlices } from '../../utils/time-slicer';
 import { containsFolders } from '../catalog/folder-collisions';
 import { FOLDER_KIND, mergeFields, type Field } from '../catalog/record';
-import { forEachInSlices } from '../common/time-slicer';
 import type { IndexDependencies } from './index-dependencies';
 import type { IndexDirectory } from './index-directory';
 import { getFileType } from './index-file';

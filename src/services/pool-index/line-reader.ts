@@ -2,9 +2,9 @@ import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Ports } from '../../ports';
 import { KIB } from '../../utils/bytes';
+import { yieldIfDue } from '../../utils/time-slicer';
 import { EngineError } from '../common/errors';
 import { MAX_INDEX_PAGE_BYTES } from '../common/limits';
-import { yieldIfDue } from '../common/time-slicer';
 import { LINE_FEED } from './index-file';
 
 /** Merging the records of one block takes about one time slice on Hermes. */

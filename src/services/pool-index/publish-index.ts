@@ -2,7 +2,6 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { isStorageError } from '../../ports/storage';
 import { sortByKeyInSlices } from '../catalog/key-sort';
 import { readJson, type PageText } from '../catalog/record-entry';
-import { createTimeSlicer } from '../common/time-slicer';
 import type { AccountIndex } from './account-index';
 import { encodeLines, splitIntoPages } from './record-pages';
 
@@ -44,11 +43,7 @@ async function captureUnpublishedRecords(index: AccountIndex): Promise<CapturedR
     if (index.receivedSequences.get(entry) === entry.sequence) return;
     records.push({ pageText: entry.page.text, indexInPage: entry.index, sequence: entry.sequence });
   });
-  return sortByKeyInSlices(
-    records,
-    { getKey: ({ sequence }) => sequence },
-    createTimeSlicer(ports.clock),
-  );
+  return sortByKeyInSlices(ports.clock, records, { getKey: ({ sequence }) => sequence });
 }
 
 function* iterateCapturedLines(records: CapturedRecord[]): Generator<string> {

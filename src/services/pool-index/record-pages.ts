@@ -3,10 +3,10 @@ import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { Clock } from '../../ports/device';
 import { KIB } from '../../utils/bytes';
 import { parseJson } from '../../utils/json';
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { IndexRecord } from '../catalog/record';
 import { splitPageText, type PageText } from '../catalog/record-entry';
 import { isValidRecord } from '../catalog/record-schema';
-import { forEachInSlices } from '../common/time-slicer';
 import { LINE_FEED } from './index-file';
 
 const PAGE_LENGTH = 512 * KIB;

@@ -1,8 +1,8 @@
 import type { DirectoryEntry } from '../../ports/file-system';
+import { forEachInSlices, yieldIfDue } from '../../utils/time-slicer';
 import { isFile, type Item } from '../catalog/items';
 import type { FileItem, Folder } from '../catalog/model';
 import { assertDeviceSpace } from '../common/device-space';
-import { createTimeSlicer, forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { throwDestinationError } from '../transfers/download/downloader';
 import { getLocalNameKey, toSafeLocalName } from '../transfers/download/local-names';
@@ -42,16 +42,13 @@ function chooseDirectoryName(folder: Folder, isTaken: (nameKey: string) => boole
 /** Mirrors pool folders as directories on the device. */
 class DirectoryTreeBuilder {
   readonly tree: DirectoryTree = { downloads: [], renamedFolders: [] };
-  private readonly yieldIfDue: () => Promise<void>;
 
-  constructor(private readonly core: Core) {
-    this.yieldIfDue = createTimeSlicer(core.ports.clock);
-  }
+  constructor(private readonly core: Core) {}
 
   /** Only reads. `existingUri` is undefined for a directory that does not exist yet. */
   async planDirectory(items: Item[], existingUri: string | undefined): Promise<DirectoryPlan> {
     const { catalog, ports } = this.core;
-    await this.yieldIfDue();
+    await yieldIfDue(this.core.ports.clock);
     const entries = await this.listEntriesByNameKey(existingUri);
     const plan: DirectoryPlan = {
       files: items.filter(isFile),
@@ -81,7 +78,7 @@ class DirectoryTreeBuilder {
 
   async createDirectories(plan: DirectoryPlan, directoryUri: string): Promise<void> {
     const { files } = this.core.ports;
-    await this.yieldIfDue();
+    await yieldIfDue(this.core.ports.clock);
     const destination = { kind: 'directory', directoryUri } as const;
     plan.files.forEach((file) => this.tree.downloads.push({ file, destination }));
     for (const { folder, name, existingUri, plan: childPlan } of plan.subdirectories) {

@@ -1,11 +1,11 @@
 import type { PickedDirectory } from '../../ports/sharing';
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { Catalog } from '../catalog/catalog';
 import { isFile, type Item } from '../catalog/items';
 import type { FileItem } from '../catalog/model';
 import { listLiveFiles } from '../catalog/queries';
 import { assertDeviceSpace } from '../common/device-space';
 import { EngineError } from '../common/errors';
-import { forEachInSlices } from '../common/time-slicer';
 import type { Core } from '../core';
 import { getMediaKind } from '../photos/media-kind';
 import { LibraryContents } from '../transfers/download/library-contents';

@@ -1,12 +1,12 @@
 import type { Unsubscribe } from '../../ports/device';
 import { throwIfAborted } from '../../utils/async';
 import { CoalescedTask } from '../../utils/coalesced-task';
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { Account } from '../accounts/account';
 import { groupLiveFilesBySummary } from '../catalog/file-scan';
 import type { Item } from '../catalog/items';
 import { EngineError, ignoreExpectedError, isEngineError } from '../common/errors';
 import { createId } from '../common/ids';
-import { forEachInSlices } from '../common/time-slicer';
 import type { Core, Service } from '../core';
 import { LibraryContents } from '../transfers/download/library-contents';
 import { getLocalNameKey } from '../transfers/download/local-names';

@@ -1,10 +1,10 @@
 import type { Clock } from '../../ports/device';
 import { splitRange } from '../../utils/bytes';
+import { yieldIfDue } from '../../utils/time-slicer';
 import { getFileKind, type FileKind } from '../catalog/file-kind';
 import { getFileTime } from '../catalog/file-time';
 import { sortByKeyInSlices } from '../catalog/key-sort';
 import type { FileItem } from '../catalog/model';
-import { createTimeSlicer } from '../common/time-slicer';
 import { foldSearchText } from './search-terms';
 
 const MAX_BLOCK_LENGTH = 128;
@@ -25,22 +25,18 @@ export interface FileBlock {
 
 /** Builds lists of blocks, newest first, without blocking the event loop. */
 export class BlockBuilder {
-  private readonly yieldIfDue;
-
   constructor(
-    clock: Clock,
+    private readonly clock: Clock,
     private readonly getTextId: (sha256: string) => number | undefined,
-  ) {
-    this.yieldIfDue = createTimeSlicer(clock);
-  }
+  ) {}
 
   async createBlocks(files: readonly FileItem[]): Promise<FileBlock[]> {
-    const sortedFiles = await sortByKeyInSlices(files, NEWEST_FIRST, this.yieldIfDue);
+    const sortedFiles = await sortByKeyInSlices(this.clock, files, NEWEST_FIRST);
     // Equal lengths, so that a block that overflows again and again leaves no tiny ones behind.
     const blockLength = Math.ceil(files.length / Math.ceil(files.length / MAX_BLOCK_LENGTH));
     const blocks: FileBlock[] = [];
     for (const { offset, length } of splitRange(0, files.length, blockLength)) {
-      await this.yieldIfDue();
+      await yieldIfDue(this.clock);
       blocks.push(this.createBlock(sortedFiles.slice(offset, offset + length)));
     }
     return blocks;
@@ -53,10 +49,10 @@ export class BlockBuilder {
     addedFiles: readonly FileItem[],
   ): Promise<FileBlock[]> {
     if (blocks.length === 0) return this.createBlocks(addedFiles);
-    const unplacedFiles = await sortByKeyInSlices(addedFiles, NEWEST_FIRST, this.yieldIfDue);
+    const unplacedFiles = await sortByKeyInSlices(this.clock, addedFiles, NEWEST_FIRST);
     const newBlocks: FileBlock[] = [];
     for (const [index, block] of blocks.entries()) {
-      await this.yieldIfDue();
+      await yieldIfDue(this.clock);
       const nextFile = blocks[index + 1]?.files[0];
       const minTime = nextFile ? getFileTime(nextFile) : -Infinity;
       const olderIndex = unplacedFiles.findIndex((file) => getFileTime(file) < minTime);
@@ -73,7 +69,7 @@ export class BlockBuilder {
   async replaceTexts(blocks: readonly FileBlock[]): Promise<FileBlock[]> {
     const newBlocks: FileBlock[] = [];
     for (const block of blocks) {
-      await this.yieldIfDue();
+      await yieldIfDue(this.clock);
       newBlocks.push({ ...block, texts: this.listTexts(block.files) });
     }
     return newBlocks;

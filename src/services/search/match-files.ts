@@ -1,8 +1,8 @@
 import type { Clock } from '../../ports/device';
+import { forEachInSlices } from '../../utils/time-slicer';
 import type { FileKind } from '../catalog/file-kind';
 import { getFileTime } from '../catalog/file-time';
 import type { FileItem } from '../catalog/model';
-import { forEachInSlices } from '../common/time-slicer';
 import type { TimeRange } from './date-filter';
 import type { FileBlock } from './file-blocks';
 

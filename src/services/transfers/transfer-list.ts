@@ -2,9 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import type { Ports } from '../../ports';
 import { Emitter } from '../../utils/emitter';
 import { createThrottle } from '../../utils/throttle';
+import { yieldIfDue } from '../../utils/time-slicer';
 import { readTextByPrefix, type BatchedWriter } from '../common/batched-writer';
 import { recordCorruptKeys } from '../common/corrupt-keys';
-import { createTimeSlicer } from '../common/time-slicer';
 import { StateIndex } from './state-index';
 import {
   isFinished,
@@ -74,11 +74,10 @@ export class TransferList {
    */
   async load(startedUploads: Upload[]): Promise<void> {
     const { keyValue, clock } = this.ports;
-    const yieldIfDue = createTimeSlicer(clock);
     const transfers: Transfer[] = [];
     const corruptPageIndexes: number[] = [];
     for (const [suffix, text] of await readTextByPrefix(keyValue, KEY_PREFIX)) {
-      await yieldIfDue();
+      await yieldIfDue(clock);
       const page = parsePage(text);
       transfers.push(...page.transfers);
       if (page.isCorrupt) corruptPageIndexes.push(Number(suffix));

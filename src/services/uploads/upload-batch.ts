@@ -1,11 +1,11 @@
 import type { DirectoryEntry } from '../../ports/file-system';
 import type { PickedDirectory, PickedFile } from '../../ports/sharing';
 import { forEachBatch } from '../../utils/batches';
+import { yieldIfDue } from '../../utils/time-slicer';
 import { assertDepthLimit, ensureFolderPath } from '../catalog/folders';
 import type { ClashPolicy } from '../catalog/move';
 import { sanitizeName } from '../catalog/names';
 import { EngineError } from '../common/errors';
-import { createTimeSlicer } from '../common/time-slicer';
 import type { Core } from '../core';
 import { isFinished, type Upload, type UploadRequest } from '../transfers/transfer';
 
@@ -32,14 +32,13 @@ async function scanDirectoryTree(
   top: PickedDirectory,
   parentId: string,
 ): Promise<{ path: string[]; files: DirectoryEntry[] }[]> {
-  const yieldIfDue = createTimeSlicer(ports.clock);
   const findFolder = (folderId: string, name: string) =>
     catalog.findFolderByName(folderId, sanitizeName(name));
   const directories = [{ ...top, path: [top.name], folder: findFolder(parentId, top.name) }];
   const listings = [];
   let newFileCount = 0;
   for (const { uri, name, path, folder } of directories) {
-    await yieldIfDue();
+    await yieldIfDue(ports.clock);
     assertDepthLimit(catalog, parentId, path.length);
     const entries = await ports.files.listDirectory(uri).catch(() => {
       throw new EngineError('pickedDirectoryUnreadable', { name });
@@ -65,10 +64,9 @@ export async function importDirectoryTree(
   parentId: string,
 ): Promise<UploadSource[]> {
   const listings = await scanDirectoryTree(core, directory, parentId);
-  const yieldIfDue = createTimeSlicer(core.ports.clock);
   const sources: UploadSource[] = [];
   for (const { path, files } of listings) {
-    await yieldIfDue();
+    await yieldIfDue(core.ports.clock);
     const folderId = ensureFolderPath(core.catalog, parentId, path).id;
     for (const { uri, name, sizeBytes } of files) {
       sources.push({ uri, name, sizeBytes, folderId, isCopy: false });

@@ -18,7 +18,8 @@ test('a sort by key equals a stable native sort', () => {
 
 test('a sliced sort resumes in the middle of a merge', async () => {
   const items = createItems(Array.from({ length: 9001 }, (_, index) => (index * 577) % 1201));
-  const sorted = await sortByKeyInSlices(items, { getKey }, async () => {});
+  const clock = { getTime: Date.now, getMonotonicTime: Date.now };
+  const sorted = await sortByKeyInSlices(clock, items, { getKey });
   expect(sorted).toEqual(sortNatively(items));
 });
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { yieldIfDue } from '../../../src/services/common/time-slicer';
 import { yieldToEventLoop } from '../../../src/utils/async';
+import { yieldIfDue } from '../../../src/utils/time-slicer';
 
 /** Time passes only through `runSteps` and `advanceTime`. */
 function createHarness() {

@@ -3,7 +3,7 @@ import { Parser } from 'htmlparser2';
 import type { Clock } from '../../../ports/device';
 import type { ByteSource } from '../../../ports/storage';
 import { KIB, MIB, splitRange } from '../../../utils/bytes';
-import { createTimeSlicer } from '../../common/time-slicer';
+import { yieldIfDue } from '../../../utils/time-slicer';
 import { MAX_TEXT_LENGTH } from '../text-value';
 import { listZipEntries, readZipEntry, type ZipEntry } from './zip-reader';
 
@@ -60,7 +60,6 @@ function createTextParser(appendText: (text: string) => void): Parser {
 
 /** The leading text of a docx, xlsx or pptx file. Rejects when the archive is malformed. */
 export async function readOfficeText(source: ByteSource, clock: Clock): Promise<string> {
-  const yieldIfDue = createTimeSlicer(clock);
   let text = '';
   let xmlBytes = 0;
   for (const entry of listTextParts(await listZipEntries(source))) {
@@ -68,7 +67,7 @@ export async function readOfficeText(source: ByteSource, clock: Clock): Promise<
     const parser = createTextParser((addition) => (text += addition));
     for await (const piece of readZipEntry(source, entry)) {
       for (const { offset, length } of splitRange(0, piece.length, PARSE_STEP_BYTES)) {
-        await yieldIfDue();
+        await yieldIfDue(clock);
         parser.write(decoder.decode(piece.subarray(offset, offset + length), { stream: true }));
         xmlBytes += length;
         if (xmlBytes >= MAX_XML_BYTES || text.length >= MAX_TEXT_LENGTH) return text;

@@ -5,9 +5,9 @@ import { onAbort, sleep } from '../../../utils/async';
 import { CoalescedTask } from '../../../utils/coalesced-task';
 import { Emitter } from '../../../utils/emitter';
 import { createThrottle } from '../../../utils/throttle';
+import { forEachInSlices, yieldIfDue } from '../../../utils/time-slicer';
 import type { FileItem } from '../../catalog/model';
 import { ignoreExpectedError } from '../../common/errors';
-import { createTimeSlicer, forEachInSlices } from '../../common/time-slicer';
 import type { Core, Service } from '../../core';
 import type { PackStore } from '../../packs/pack-store';
 import type { ContentSource } from './content-source';
@@ -181,7 +181,6 @@ export class TextRecognition implements Service {
 
   private async processQueue(): Promise<void> {
     const { catalog, ports } = this.core;
-    const yieldIfDue = createTimeSlicer(ports.clock);
     this.runController = new AbortController();
     const { signal } = this.runController;
     try {
@@ -192,7 +191,7 @@ export class TextRecognition implements Service {
         if (fileId === undefined) break;
         const file = catalog.getFile(fileId);
         if (file && this.recognizer.needsRecognition(file)) await this.processFile(file, signal);
-        await yieldIfDue();
+        await yieldIfDue(ports.clock);
       }
     } finally {
       this.publishProgress();

@@ -1,3 +1,5 @@
+import type { Clock } from '../../../ports/device';
+import { yieldIfDue } from '../../../utils/time-slicer';
 import { isAsciiText } from '../../catalog/sorting';
 import type { PackValues } from '../../packs/pack-format';
 import { getValueKey } from '../../packs/pack-index';
@@ -28,7 +30,7 @@ export class SegmentBuilder {
   private readonly postingsByWord = new Map<string, number[]>();
   private bufferedLength = 0;
 
-  constructor(private readonly yieldIfDue: () => Promise<void>) {}
+  constructor(private readonly clock: Clock) {}
 
   isEmpty(): boolean {
     return this.sourceIds.length === 0;
@@ -43,7 +45,7 @@ export class SegmentBuilder {
     this.sourceIds.push(sourceId);
     for (const [sha256, value] of values) {
       if (value.length === 0) continue;
-      await this.yieldIfDue();
+      await yieldIfDue(this.clock);
       this.addText(getValueKey(sha256), decodeTextValue(value));
       if (this.postingsByWord.size >= MAX_WORD_COUNT || this.bufferedLength >= MAX_BUFFERED_LENGTH)
         await this.flushWords();
@@ -93,6 +95,6 @@ export class SegmentBuilder {
     this.blocks.push(createWordBlock(batch.entries));
     batch.entries = [];
     batch.length = 0;
-    await this.yieldIfDue();
+    await yieldIfDue(this.clock);
   }
 }

@@ -6,7 +6,9 @@ import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { utf16fromStringLoose, utf16toStringLoose } from '@exodus/bytes/utf16.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
+import type { Clock } from '../../../ports/device';
 import type { ByteSource } from '../../../ports/storage';
+import { yieldIfDue } from '../../../utils/time-slicer';
 import { isAsciiText } from '../../catalog/sorting';
 import type { WordBlock } from './word-block';
 
@@ -66,11 +68,11 @@ function decodeJson(buffer: ArrayBuffer): unknown {
 
 export async function encodeSegment(
   { header, textKeys, blocks }: Segment,
-  yieldIfDue: () => Promise<void>,
+  clock: Clock,
 ): Promise<Uint8Array> {
   const sections = [encodeJson({ version: FORMAT_VERSION, ...header }), encodeJson(textKeys)];
   for (const block of blocks) {
-    await yieldIfDue();
+    await yieldIfDue(clock);
     sections.push(
       encodeJson(block.vocabulary),
       encodeSection(block.vocabularyEnds),
@@ -82,10 +84,7 @@ export async function encodeSegment(
 }
 
 /** `bytes` must be an intact result of `encodeSegment`. */
-export async function decodeSegment(
-  bytes: Uint8Array,
-  yieldIfDue: () => Promise<void>,
-): Promise<Segment> {
+export async function decodeSegment(bytes: Uint8Array, clock: Clock): Promise<Segment> {
   let offset = 0;
   function readSection(): ArrayBuffer {
     const start = offset + LENGTH_BYTES;
@@ -97,7 +96,7 @@ export async function decodeSegment(
   const textKeys = decodeJson(readSection()) as string[];
   const blocks: WordBlock[] = [];
   while (offset < bytes.length) {
-    await yieldIfDue();
+    await yieldIfDue(clock);
     blocks.push({
       vocabulary: decodeJson(readSection()) as string,
       vocabularyEnds: new Uint32Array(readSection()),

@@ -5,8 +5,8 @@ import { throwIfAborted } from '../../../utils/async';
 import { sumSizes } from '../../../utils/bytes';
 import { Emitter } from '../../../utils/emitter';
 import { ShardedMap } from '../../../utils/sharded-map';
+import { mapInSlices, yieldIfDue } from '../../../utils/time-slicer';
 import { createId } from '../../common/ids';
-import { createTimeSlicer, mapInSlices } from '../../common/time-slicer';
 import { writeFileAtomically } from '../../common/write-file';
 import { getValueKey } from '../../packs/pack-index';
 import {
@@ -45,14 +45,11 @@ export class SegmentStore {
   private readonly textIdsByKey = new ShardedMap<number>();
   private textCount = 0;
   private areHeadersLoaded = false;
-  private readonly yieldIfDue;
 
   constructor(
     private readonly ports: Ports,
     private readonly maxMemoryBytes: number,
-  ) {
-    this.yieldIfDue = createTimeSlicer(ports.clock);
-  }
+  ) {}
 
   listSegments(): StoredSegment[] {
     return [...this.segments];
@@ -79,7 +76,7 @@ export class SegmentStore {
       const header = await readSegmentHeader({ sizeBytes, read }).catch(() => null);
       if (header) this.segments.add({ fileName: name, sizeBytes, header });
       else await files.deleteEntry(uri);
-      await this.yieldIfDue();
+      await yieldIfDue(this.ports.clock);
     }
   }
 
@@ -93,7 +90,7 @@ export class SegmentStore {
   }
 
   async addSegment(segment: Segment): Promise<void> {
-    const bytes = await encodeSegment(segment, this.yieldIfDue);
+    const bytes = await encodeSegment(segment, this.ports.clock);
     const fileName = `${createId(this.ports.crypto)}-${this.computeSha256(bytes)}`;
     try {
       await writeFileAtomically(this.ports, this.getUri(fileName), bytes);
@@ -120,7 +117,7 @@ export class SegmentStore {
   }
 
   private async openSegment(stored: StoredSegment, { textKeys, blocks }: Segment): Promise<void> {
-    stored.textIds = await mapInSlices(textKeys, (key) => this.assignTextId(key), this.yieldIfDue);
+    stored.textIds = await mapInSlices(this.ports.clock, textKeys, (key) => this.assignTextId(key));
     if (this.hasMemoryFor(stored.sizeBytes)) stored.blocks = blocks;
     this.segments.add(stored);
     this.changes.emit();
@@ -133,7 +130,7 @@ export class SegmentStore {
       .readBytes(this.getUri(fileName), { offset: 0, length: sizeBytes })
       .catch(() => null);
     if (bytes && fileName.endsWith(this.computeSha256(bytes)))
-      return decodeSegment(bytes, this.yieldIfDue);
+      return decodeSegment(bytes, this.ports.clock);
     await this.deleteSegment(stored);
     this.losses.emit();
     return null;

@@ -1,6 +1,6 @@
 import type { Clock } from '../../../ports/device';
 import { throwIfAborted } from '../../../utils/async';
-import { createTimeSlicer } from '../../common/time-slicer';
+import { yieldIfDue } from '../../../utils/time-slicer';
 import type { SegmentStore, StoredSegment } from './segment-store';
 import { flagMatchingTexts } from './word-block';
 
@@ -14,14 +14,11 @@ interface TermMatches {
 export class TermMatcher {
   /** The results of the last query. A keystroke changes one term, and a segment never changes. */
   private readonly cache = new WeakMap<StoredSegment, TermMatches[]>();
-  private readonly yieldIfDue;
 
   constructor(
-    clock: Clock,
+    private readonly clock: Clock,
     private readonly segments: SegmentStore,
-  ) {
-    this.yieldIfDue = createTimeSlicer(clock);
-  }
+  ) {}
 
   /** Returns a mask for each text id, in which bit `i` is set if the text contains `terms[i]`. */
   async matchTerms(terms: readonly string[], signal?: AbortSignal): Promise<Uint8Array> {
@@ -35,7 +32,7 @@ export class TermMatcher {
           if (textFlags[index]) (termMasks[textIds[index] as number] as number) |= 1 << termIndex;
         }
       });
-      await this.yieldIfDue();
+      await yieldIfDue(this.clock);
     }
     return termMasks;
   }
@@ -57,7 +54,7 @@ export class TermMatcher {
     const newMatches = matches.filter((termMatches) => !cachedMatches.includes(termMatches));
     if (newMatches.length === 0) return matches;
     for (const block of await this.segments.readBlocks(segment)) {
-      await this.yieldIfDue();
+      await yieldIfDue(this.clock);
       throwIfAborted(signal);
       for (const { term, textFlags } of newMatches) flagMatchingTexts(block, term, textFlags);
     }

@@ -4,8 +4,8 @@ import type { Ports } from '../../../ports';
 import { throwIfAborted } from '../../../utils/async';
 import { MIB, splitRange } from '../../../utils/bytes';
 import { forEachConcurrently } from '../../../utils/concurrency';
+import { yieldIfDue } from '../../../utils/time-slicer';
 import { ignoreExpectedError } from '../../common/errors';
-import { createTimeSlicer } from '../../common/time-slicer';
 import type { PackStore } from '../../packs/pack-store';
 import { SegmentBuilder } from './segment-builder';
 import { SegmentStore } from './segment-store';
@@ -80,17 +80,16 @@ export class TextIndex {
       sources.map(({ id }) => id),
     );
     const sourcesToIndex = sources.filter(({ id }) => sourceIdsToIndex.has(id));
-    const yieldIfDue = createTimeSlicer(this.ports.clock);
-    let builder = new SegmentBuilder(yieldIfDue);
+    let builder = new SegmentBuilder(this.ports.clock);
     for (const source of sourcesToIndex) {
-      await yieldIfDue();
+      await yieldIfDue(this.ports.clock);
       throwIfAborted(signal);
       const values = await source.readValues().catch(ignoreExpectedError(this.ports));
       if (values) await builder.addSource(source.id, values);
       const isLastSource = source === sourcesToIndex.at(-1);
       if (builder.isFull() || (isLastSource && !builder.isEmpty())) {
         await this.segments.addSegment(await builder.buildSegment());
-        builder = new SegmentBuilder(yieldIfDue);
+        builder = new SegmentBuilder(this.ports.clock);
       }
     }
     for (const segment of replacedSegments) await this.segments.deleteSegment(segment);

@@ -1,9 +1,9 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { ByteRange } from '../../../ports/storage';
 import { splitRange } from '../../../utils/bytes';
+import { yieldIfDue } from '../../../utils/time-slicer';
 import type { Chunk, Replica } from '../../catalog/model';
 import { EngineError } from '../../common/errors';
-import { createTimeSlicer } from '../../common/time-slicer';
 import { FRAME_BYTES } from '../../encryption/frames';
 import { createChunkDecoder } from '../download/chunk-decoder';
 import { DamagedReplicaError, readReplicaRange } from '../download/read-replica';
@@ -60,9 +60,8 @@ export class ReplicaSource implements AbortableSource {
       },
     );
 
-    const yieldIfDue = createTimeSlicer(this.context.ports.clock);
     for (const { offset, length } of splitRange(0, bytes.length, FRAME_BYTES)) {
-      await yieldIfDue();
+      await yieldIfDue(this.context.ports.clock);
       this.checkBlock((start + offset) / FRAME_BYTES, bytes.subarray(offset, offset + length));
     }
     await this.digests.ensureSaved(endBlockIndex);

@@ -3,8 +3,8 @@ import type { Ports } from '../../../ports';
 import { isSameStat, type FileStat } from '../../../ports/file-system';
 import type { ByteRange } from '../../../ports/storage';
 import { throwIfAborted } from '../../../utils/async';
+import { yieldIfDue } from '../../../utils/time-slicer';
 import { EngineError } from '../../common/errors';
-import { createTimeSlicer } from '../../common/time-slicer';
 import { encryptFrame, FRAME_BYTES, FRAME_PLAINTEXT_BYTES } from '../../encryption/frames';
 import { getChunkRange, getStoredSize } from '../../placement/plan-chunks';
 import { getFrameStream } from '../frame-stream';
@@ -31,7 +31,6 @@ export class ChunkReader {
   readonly storedBytes: number;
   private readonly frameStream;
   private readonly blockBytes: number;
-  private readonly yieldIfDue;
   private readonly digests: BlockDigests;
 
   constructor(
@@ -45,7 +44,6 @@ export class ChunkReader {
     this.storedBytes = getStoredSize(this.range.length, keyId !== null);
     this.frameStream = getFrameStream(context, keyId, { ...chunk, sizeBytes: this.range.length });
     this.blockBytes = keyId === null ? FRAME_BYTES : FRAME_PLAINTEXT_BYTES;
-    this.yieldIfDue = createTimeSlicer(context.ports.clock);
     this.digests = new BlockDigests(context.ports.crypto, {
       id: chunk.id,
       digests: chunk.blockDigests,
@@ -95,7 +93,7 @@ export class ChunkReader {
 
   private async readBlock(blockIndex: number, signal: AbortSignal): Promise<Uint8Array> {
     const { files } = this.context.ports;
-    if (blockIndex > 0) await this.yieldIfDue();
+    if (blockIndex > 0) await yieldIfDue(this.context.ports.clock);
     throwIfAborted(signal);
 
     const start = blockIndex * this.blockBytes;

@@ -1,5 +1,5 @@
-import type { Clock } from '../../ports/device';
-import { yieldToEventLoop } from '../../utils/async';
+import type { Clock } from '../ports/device';
+import { yieldToEventLoop } from './async';
 
 const SLICE_MS = 15;
 const ITEMS_PER_CLOCK_READ = 50;
@@ -29,32 +29,27 @@ export async function yieldIfDue(clock: Clock): Promise<void> {
   startSlice(clock);
 }
 
-export function createTimeSlicer(clock: Clock): () => Promise<void> {
-  return () => yieldIfDue(clock);
-}
-
 /** A synchronous loop over any number of items that yields whenever its time slice is used up. */
 export async function forEachInSlices<T>(
   clock: Clock,
   items: readonly T[],
   processItem: (item: T) => void,
 ): Promise<void> {
-  const yieldIfDue = createTimeSlicer(clock);
   for (let start = 0; start < items.length; start += ITEMS_PER_CLOCK_READ) {
-    await yieldIfDue();
+    await yieldIfDue(clock);
     items.slice(start, start + ITEMS_PER_CLOCK_READ).forEach((item) => processItem(item));
   }
 }
 
-/** For a cheap `mapItem`. The steps of one computation share `yieldIfDue`. */
+/** For a cheap `mapItem`. */
 export async function mapInSlices<T, Result>(
+  clock: Clock,
   items: readonly T[],
   mapItem: (item: T, index: number) => Result,
-  yieldIfDue: () => Promise<void>,
 ): Promise<Result[]> {
   const results: Result[] = [];
   for (let index = 0; index < items.length; index++) {
-    if (index % MAPPED_ITEMS_PER_CLOCK_READ === 0) await yieldIfDue();
+    if (index % MAPPED_ITEMS_PER_CLOCK_READ === 0) await yieldIfDue(clock);
     results[index] = mapItem(items[index] as T, index);
   }
   return results;
