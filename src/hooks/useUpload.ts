@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { showClashDialog } from '../components/files/item-dialogs';
+import { showConflictDialog } from '../components/files/item-dialogs';
 import type { PickedFile } from '../ports/sharing';
 import { EngineError } from '../services/common/errors';
 import {
@@ -15,7 +15,7 @@ function throwSourceError(): never {
   throw new EngineError('sourceUnreadable');
 }
 
-/** Queues uploads, and asks about name clashes first. A failure becomes a toast. */
+/** Queues uploads, and asks about name conflicts first. A failure becomes a toast. */
 export function useUpload() {
   const { t } = useTranslation();
   const engine = useEngine();
@@ -25,7 +25,7 @@ export function useUpload() {
   /** Resolves to false if nothing was queued. The caller then still owns the picked copies. */
   function uploadFiles(files: PickedFile[], folderId: string): Promise<boolean> {
     const sources = files.map((file) => ({ ...file, folderId }));
-    return enqueueSources(engine, sources, showClashDialog).catch((error: unknown) => {
+    return enqueueSources(engine, sources, showConflictDialog).catch((error: unknown) => {
       showError(error);
       return false;
     });
@@ -41,7 +41,7 @@ export function useUpload() {
     const directory = await pickers.pickDirectory();
     if (!directory) return;
     const sources = await importDirectoryTree(engine, directory, folderId);
-    if (sources.length > 0) await enqueueSources(engine, sources, showClashDialog);
+    if (sources.length > 0) await enqueueSources(engine, sources, showConflictDialog);
     else showToast(t('files.upload.emptyDirectory', { name: directory.name }), { tone: 'accent' });
   }
 

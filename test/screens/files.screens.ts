@@ -74,7 +74,7 @@ test('uploads', async ({ app, page, servers, captureScreen }) => {
     { name: 'Floor plans.zip', sizeBytes: 24 * MIB },
   ]);
   await expect(files.getDialogButton('Keep both')).toBeVisible();
-  await captureScreen('name-clash');
+  await captureScreen('name-conflict');
   await servers.setLinkSpeed(2 * MIB);
   await files.getDialogButton('Keep both').click();
   const progressBar = files.getList().getByRole('progressbar', { name: 'Floor plans.zip' });

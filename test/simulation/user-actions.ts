@@ -17,7 +17,7 @@ import type { World } from './world';
 
 export type Action = (world: World, device: TestDevice) => unknown;
 
-/** Few names, so that they clash. */
+/** Few names, so that they conflict. */
 const NAMES = ['a.bin', 'b.bin', 'c.bin'];
 const FOLDER_PATHS = [[], ['A'], ['B'], ['A', 'B']];
 

@@ -5,7 +5,7 @@ import { renameItem } from '../../services/catalog/edits';
 import { createFolder } from '../../services/catalog/folders';
 import { isFile, toItemRef, type Item } from '../../services/catalog/items';
 import type { Folder } from '../../services/catalog/model';
-import type { ClashPolicy } from '../../services/catalog/move';
+import type { ConflictPolicy } from '../../services/catalog/move';
 import { keepExtension } from '../../services/catalog/names';
 import { showChoiceDialog, showPromptDialog } from '../../ui/dialogs';
 
@@ -40,20 +40,23 @@ export async function showRenameDialog(catalog: Catalog, item: Item): Promise<vo
   });
 }
 
-/** `canReplace` is false when only folders clash, since a folder has no versions. */
-export function showClashDialog(names: string[], canReplace = true): Promise<ClashPolicy | null> {
+/** `canReplace` is false when only folders conflict, since a folder has no versions. */
+export function showConflictDialog(
+  names: string[],
+  canReplace = true,
+): Promise<ConflictPolicy | null> {
   const choices = [
-    { value: 'keepBoth', label: t('files.clash.keepBoth') },
-    { value: 'replace', label: t('files.clash.replace') },
+    { value: 'keepBoth', label: t('files.conflict.keepBoth') },
+    { value: 'replace', label: t('files.conflict.replace') },
     { value: 'skip', label: t('common.skip') },
   ] as const;
-  return showChoiceDialog<ClashPolicy>({
+  return showChoiceDialog<ConflictPolicy>({
     icon: Copy,
     title:
       names.length === 1
-        ? t('files.clash.singleTitle', { name: names[0] })
-        : t('files.clash.title', { count: names.length }),
-    message: canReplace ? t('files.clash.message') : t('files.clash.folderMessage'),
+        ? t('files.conflict.singleTitle', { name: names[0] })
+        : t('files.conflict.title', { count: names.length }),
+    message: canReplace ? t('files.conflict.message') : t('files.conflict.folderMessage'),
     choices: choices.filter(({ value }) => canReplace || value !== 'replace'),
   });
 }

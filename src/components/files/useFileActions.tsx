@@ -5,13 +5,13 @@ import { setStarred } from '../../services/catalog/edits';
 import { getParentId } from '../../services/catalog/folders';
 import { isFile, toItemRef, type Item } from '../../services/catalog/items';
 import type { FileItem } from '../../services/catalog/model';
-import { listNameClashes, moveItems } from '../../services/catalog/move';
+import { listNameConflicts, moveItems } from '../../services/catalog/move';
 import { restoreItems, trashItems } from '../../services/catalog/trash-bin';
 import { showSheet } from '../../ui/sheets';
 import { showToast } from '../../ui/toast';
 import { fetchWithDialog } from './DownloadDialog';
 import { FolderPicker } from './FolderPicker';
-import { showClashDialog, showRenameDialog } from './item-dialogs';
+import { showConflictDialog, showRenameDialog } from './item-dialogs';
 import { saveToDevice } from './save-to-device';
 
 /**
@@ -60,10 +60,10 @@ export function useFileActions(onApplied?: () => void) {
 
   async function moveToFolder(items: Item[], folderId: string) {
     const refs = items.map(toItemRef);
-    const clashes = await listNameClashes(catalog, refs, folderId);
-    const names = clashes.flatMap((ref) => catalog.getItem(ref)?.name ?? []);
-    const canReplace = clashes.some(({ type }) => type === 'file');
-    const policy = names.length > 0 ? await showClashDialog(names, canReplace) : 'keepBoth';
+    const conflicts = await listNameConflicts(catalog, refs, folderId);
+    const names = conflicts.flatMap((ref) => catalog.getItem(ref)?.name ?? []);
+    const canReplace = conflicts.some(({ type }) => type === 'file');
+    const policy = names.length > 0 ? await showConflictDialog(names, canReplace) : 'keepBoth';
     if (!policy) return;
     onApplied?.();
     const { movedCount } = await moveItems(catalog, refs, folderId, policy);

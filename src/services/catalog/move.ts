@@ -7,7 +7,7 @@ import { FOLDER_KIND } from './record';
 import { canMoveVersions, moveVersions } from './versions';
 
 /** `replace` makes a file the newest version of its namesake. Folders are then kept both. */
-export type ClashPolicy = 'keepBoth' | 'replace' | 'skip';
+export type ConflictPolicy = 'keepBoth' | 'replace' | 'skip';
 
 export interface MoveResult {
   movedCount: number;
@@ -15,18 +15,18 @@ export interface MoveResult {
 }
 
 /** The items whose names are already taken in `folderId`, for which the user chooses a policy. */
-export async function listNameClashes(
+export async function listNameConflicts(
   catalog: Catalog,
   refs: ItemRef[],
   folderId: string,
 ): Promise<ItemRef[]> {
-  const clashes: ItemRef[] = [];
+  const conflicts: ItemRef[] = [];
   await forEachInSlices(catalog.ports.clock, refs, (ref) => {
     const item = catalog.getItem(ref);
     if (!item || getParentId(item) === folderId) return;
-    if (catalog.isNameTaken(folderId, item.name)) clashes.push(ref);
+    if (catalog.isNameTaken(folderId, item.name)) conflicts.push(ref);
   });
-  return clashes;
+  return conflicts;
 }
 
 function assertFolderCanMove(catalog: Catalog, folderId: string, targetId: string): void {
@@ -38,15 +38,15 @@ function assertFolderCanMove(catalog: Catalog, folderId: string, targetId: strin
 
 /**
  * Rejects with an EngineError, before anything moves, if the target is gone, is inside a moved
- * folder or is too deep. `policy` applies to `listNameClashes`; namesakes within `refs` are all kept.
+ * folder or is too deep. `policy` applies to `listNameConflicts`; namesakes within `refs` are all kept.
  */
 export async function moveItems(
   catalog: Catalog,
   refs: ItemRef[],
   folderId: string,
-  policy: ClashPolicy = 'keepBoth',
+  policy: ConflictPolicy = 'keepBoth',
 ): Promise<MoveResult> {
-  const clashes = new Set(await listNameClashes(catalog, refs, folderId));
+  const conflicts = new Set(await listNameConflicts(catalog, refs, folderId));
   requireWritableFolder(catalog, folderId);
   for (const { type, id } of refs) {
     if (type === 'folder') assertFolderCanMove(catalog, id, folderId);
@@ -61,7 +61,7 @@ export async function moveItems(
   const replacedIds = new Set<string>();
   await catalog.mutateEach(refs, (ref) => {
     const item = catalog.getItem(ref);
-    const action = clashes.has(ref) ? policy : 'keepBoth';
+    const action = conflicts.has(ref) ? policy : 'keepBoth';
     if (!item || getParentId(item) === folderId || action === 'skip') return;
     const replaced = action === 'replace' && catalog.findFileByName(folderId, item.name);
     const canReplace = replaced && !replacedIds.has(replaced.id);

@@ -33,7 +33,7 @@ export interface DuplicateChoice {
   removed: Duplicate[];
 }
 
-/** As in `Lease (2).pdf`, which a name clash or a repeated download produces. */
+/** As in `Lease (2).pdf`, which a name conflict or a repeated download produces. */
 function hasNumberedName({ name }: FileItem): boolean {
   return /\(\d{1,3}\)$/.test(splitExtension(name).stem);
 }

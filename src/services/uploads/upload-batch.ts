@@ -3,7 +3,7 @@ import type { PickedDirectory, PickedFile } from '../../ports/sharing';
 import { forEachBatch } from '../../utils/batches';
 import { yieldIfDue } from '../../utils/time-slicer';
 import { assertDepthLimit, ensureFolderPath } from '../catalog/folders';
-import type { ClashPolicy } from '../catalog/move';
+import type { ConflictPolicy } from '../catalog/move';
 import { sanitizeName } from '../catalog/names';
 import { EngineError } from '../common/errors';
 import type { Core } from '../core';
@@ -14,13 +14,13 @@ export interface UploadSource extends PickedFile {
 }
 
 /** What already has a source's name in its folder: a stored file, or an unfinished upload. */
-interface NameClash {
+interface NameConflict {
   fileId: string;
   transferId?: string;
 }
 
 /** Resolves to the user's choice for the sources with these names, or to null to upload nothing. */
-export type ClashResolver = (names: string[]) => Promise<ClashPolicy | null>;
+export type ConflictResolver = (names: string[]) => Promise<ConflictPolicy | null>;
 
 function getPathKey({ folderId, name }: { folderId: string; name: string }): string {
   return `${folderId}/${sanitizeName(name)}`;
@@ -75,14 +75,14 @@ export async function importDirectoryTree(
   return sources;
 }
 
-/** Only the first of several sources with one name clashes: the others are always kept. */
-async function findNameClashes({ catalog, transfers }: Core, sources: UploadSource[]) {
+/** Only the first of several sources with one name conflicts: the others are always kept. */
+async function findNameConflicts({ catalog, transfers }: Core, sources: UploadSource[]) {
   const uploadsByPath = new Map<string, Upload>();
   for (const transfer of transfers.list.listTransfers()) {
     if (transfer.direction === 'up' && transfer.origin === 'user' && !isFinished(transfer))
       uploadsByPath.set(getPathKey(transfer), transfer);
   }
-  const clashes = new Map<UploadSource, NameClash>();
+  const conflicts = new Map<UploadSource, NameConflict>();
   const visitedPaths = new Set<string>();
   await forEachBatch(sources, (batch) => {
     for (const source of batch) {
@@ -90,11 +90,11 @@ async function findNameClashes({ catalog, transfers }: Core, sources: UploadSour
       const upload = uploadsByPath.get(path);
       const fileId = catalog.findFileByName(source.folderId, source.name)?.id ?? upload?.fileId;
       const transferId = upload?.fileId === fileId ? upload?.id : undefined;
-      if (fileId && !visitedPaths.has(path)) clashes.set(source, { fileId, transferId });
+      if (fileId && !visitedPaths.has(path)) conflicts.set(source, { fileId, transferId });
       visitedPaths.add(path);
     }
   });
-  return clashes;
+  return conflicts;
 }
 
 export async function deletePickedCopies({ ports }: Core, files: PickedFile[]): Promise<void> {
@@ -106,33 +106,35 @@ function createRequest(source: UploadSource, fileId?: string): UploadRequest {
   return { sourceUri: uri, ownsSource: isCopy, name, folderId, sizeBytes, fileId };
 }
 
-/** Resolves to false, with nothing queued or deleted, if `resolveClashes` resolves to null. */
+/** Resolves to false, with nothing queued or deleted, if `resolveConflicts` resolves to null. */
 export async function enqueueSources(
   core: Core,
   sources: UploadSource[],
-  resolveClashes: ClashResolver,
+  resolveConflicts: ConflictResolver,
 ): Promise<boolean> {
   const { catalog, transfers } = core;
-  // Rejects a batch that must exceed the file limit before the slow search for clashes.
-  const maxClashCount = catalog.getTotals().fileCount + transfers.list.unfinishedUploadCount;
-  transfers.assertFileLimit(sources.length - maxClashCount);
-  const clashes = await findNameClashes(core, sources);
-  transfers.assertFileLimit(sources.length - clashes.size);
-  const clashingSources = [...clashes.keys()];
+  // Rejects a batch that must exceed the file limit before the slow search for conflicts.
+  const maxConflictCount = catalog.getTotals().fileCount + transfers.list.unfinishedUploadCount;
+  transfers.assertFileLimit(sources.length - maxConflictCount);
+  const conflicts = await findNameConflicts(core, sources);
+  transfers.assertFileLimit(sources.length - conflicts.size);
+  const conflictingSources = [...conflicts.keys()];
   const policy =
-    clashes.size > 0 ? await resolveClashes(clashingSources.map(({ name }) => name)) : 'keepBoth';
+    conflicts.size > 0
+      ? await resolveConflicts(conflictingSources.map(({ name }) => name))
+      : 'keepBoth';
   if (policy === null) return false;
 
-  if (policy === 'skip') await deletePickedCopies(core, clashingSources);
+  if (policy === 'skip') await deletePickedCopies(core, conflictingSources);
   if (policy === 'replace') {
     // An older upload that finished later would become the current version.
-    const transferIds = [...clashes.values()].flatMap(({ transferId }) => transferId ?? []);
+    const transferIds = [...conflicts.values()].flatMap(({ transferId }) => transferId ?? []);
     await transfers.cancelTransfers(transferIds);
   }
   const requests = sources
-    .filter((source) => policy !== 'skip' || !clashes.has(source))
+    .filter((source) => policy !== 'skip' || !conflicts.has(source))
     .map((source) =>
-      createRequest(source, policy === 'replace' ? clashes.get(source)?.fileId : undefined),
+      createRequest(source, policy === 'replace' ? conflicts.get(source)?.fileId : undefined),
     );
   await transfers.enqueueUploads(requests);
   return true;

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { renameItem, setMediaMetadata } from '../../../src/services/catalog/edits';
 import { createFolder, ensureFolderPath } from '../../../src/services/catalog/folders';
 import { ROOT_FOLDER_ID } from '../../../src/services/catalog/model';
-import { listNameClashes, moveItems } from '../../../src/services/catalog/move';
+import { listNameConflicts, moveItems } from '../../../src/services/catalog/move';
 import { createUniqueName, sanitizeName, validateName } from '../../../src/services/catalog/names';
 import {
   listTrash,
@@ -129,11 +129,11 @@ describe('move', () => {
     ['keepBoth', ['A/a (2).txt', 'A/a.txt']],
     ['skip', ['A/a.txt', 'a.txt']],
     ['replace', ['A/a.txt']],
-  ])('a clash is resolved by %s', async (policy, expectedPaths) => {
+  ])('a conflict is resolved by %s', async (policy, expectedPaths) => {
     const folderId = ensurePath('A').id;
     addFile(catalog, 'a.txt', { folderId });
     const refs = [toFileRef(addFile(catalog, 'a.txt'))];
-    expect(await listNameClashes(catalog, refs, folderId)).toEqual(refs);
+    expect(await listNameConflicts(catalog, refs, folderId)).toEqual(refs);
     await moveItems(catalog, refs, folderId, policy);
     expect(listPaths(catalog)).toEqual(expectedPaths);
   });

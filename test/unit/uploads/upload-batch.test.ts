@@ -23,7 +23,7 @@ async function getVersionSizesByName({ engine: { catalog, transfers } }) {
   );
 }
 
-describe('a name clash', () => {
+describe('a name conflict', () => {
   test.each([
     ['keepBoth', { 'a.txt': [1], 'a (2).txt': [2] }],
     ['replace', { 'a.txt': [2, 1] }],
@@ -87,7 +87,7 @@ test('a paused upload counts towards the file limit', async () => {
   expect(() => transfers.assertFileLimit(250_000)).toThrow('tooManyFiles');
 });
 
-test('a batch past the file limit is refused before the question about clashes', async () => {
+test('a batch past the file limit is refused before the question about conflicts', async () => {
   const { device } = await createTestPool();
   await device.uploadFile('a.txt', OLD_CONTENT);
   const sources = Array(250_001).fill(pickFile(device, NEW_CONTENT));
