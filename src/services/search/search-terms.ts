@@ -25,6 +25,8 @@ const VARIANT_PATTERN = new RegExp(
   `[${IGNORED_CHARACTERS}${Object.keys(CANONICAL_CHARACTERS).join('')}]`,
   'g',
 );
+/** Keyboards and dictation add it. Includes the Arabic, Devanagari and ideographic marks. */
+const TRAILING_PUNCTUATION = /[.,;:!?\u060c\u061f\u0964\u3001\u3002]+$/;
 
 /**
  * Folds each character independently of its neighbours, which `findMatchRanges` and the text index
@@ -37,6 +39,7 @@ export function foldSearchText(text: string): string {
 
 /** The folded words of `queryText`, longest first, because a long term rules out the most files. */
 export function parseTerms(queryText: string): string[] {
-  const terms = new Set(foldSearchText(queryText).match(/[^\s"]+/g));
+  const words = foldSearchText(queryText).match(/[^\s"*]+/g) ?? [];
+  const terms = new Set(words.map((word) => word.replace(TRAILING_PUNCTUATION, '') || word));
   return [...terms].sort((left, right) => right.length - left.length).slice(0, MAX_TERM_COUNT);
 }
