@@ -55,6 +55,17 @@ test('acceptance 5: with three copies and two accounts, a file is flagged', asyn
   await expect(page.getByText('Each copy needs its own account')).toBeVisible();
 });
 
+test('a short name is shown whole', async ({ app }) => {
+  const files = await openFilesTab(app, ['2026.txt']);
+
+  const hiddenWidth = await files
+    .getList()
+    .getByText('2026.txt')
+    .evaluate((text) => text.scrollWidth - text.clientWidth);
+
+  expect(hiddenWidth).toBe(0);
+});
+
 test('an upload appears in the open folder before it is stored', async ({ app, page }) => {
   const files = await openFilesTab(app, ['Docs/a.txt']);
   await files.getItem('Docs').click();
