@@ -265,24 +265,49 @@ test('an export that fails on a nearly full device names the lack of space', asy
   expect(harness.listReportItems('failed')[0].outcome.error.code).toBe('deviceFull');
 });
 
+/** Makes each page of the library take half a second, and counts the assets listed so far. */
+function delayAssetPages({ mediaLibrary }) {
+  const listAssets = mediaLibrary.listAssets.bind(mediaLibrary);
+  const scan = { listedCount: 0 };
+  mediaLibrary.listAssets = async (...args) => {
+    await sleep(500);
+    const page = await listAssets(...args);
+    scan.listedCount += page.assets.length;
+    return page;
+  };
+  return scan;
+}
+
+test('a scan reports the files that it has found so far', async () => {
+  const { harness } = await createBackupPool();
+  harness.ports.device.setState({ network: 'cellular' });
+  harness.takePhotos(3000);
+  const scan = delayAssetPages(harness.ports);
+
+  await harness.saveRule();
+  while (scan.listedCount < 1500) await sleep(100);
+
+  const foundCount = getFoundCount(harness.getStatus().counts);
+  expect(foundCount).toBeGreaterThan(0);
+  expect(foundCount).toBeLessThan(3000);
+});
+
 test('20,000 tiny files start uploading during the scan, through a bounded queue', async () => {
   const { harness, providers } = await createBackupPool();
-  const { mediaLibrary } = harness.ports;
   for (let index = 0; index < 20_000; index++)
     harness.takePhoto(`${index}.jpg`, {}, new TextEncoder().encode(`${index}`));
-  const listAssets = mediaLibrary.listAssets.bind(mediaLibrary);
-  mediaLibrary.listAssets = async (...args) => sleep(500).then(() => listAssets(...args));
-  let foundCountAtFirstUpload;
+  const scan = delayAssetPages(harness.ports);
+  let listedCountAtFirstUpload;
   providers[0].beforeRequest = ({ path }) => {
     if (!path.includes('/data/')) return;
-    foundCountAtFirstUpload ??= getFoundCount(harness.getStatus().counts);
+    listedCountAtFirstUpload ??= scan.listedCount;
     return new Promise(() => {});
   };
 
   await harness.saveRule();
   while (harness.getStatus().phase !== 'uploading') await sleep(1000);
 
-  expect(foundCountAtFirstUpload).toBeLessThan(5000);
+  expect(listedCountAtFirstUpload).toBeLessThan(5000);
   expect(harness.getStatus().counts.waiting).toBe(20_000);
   expect(harness.engine.transfers.list.listTransfers()).toHaveLength(MAX_QUEUED_FILE_COUNT);
 });

@@ -193,13 +193,13 @@ test('after a reinstall, assets with new ids are matched by hash and none is sen
   await harness.engine.poolIndex.sync();
   const reinstalled = await reinstallApp(providers);
   harness.listPoolNames().forEach((name) => reinstalled.takePhoto(name, { id: `new-${name}` }));
+  providers[0].requests.length = 0;
 
   await reinstalled.runNewRule();
 
   expect(reinstalled.getStatus().counts.backedUp).toBe(20);
-  expect(
-    reinstalled.engine.transfers.list.listTransfers().filter(({ origin }) => origin === 'backup'),
-  ).toEqual([]);
+  const writes = providers[0].requests.filter(({ operation }) => operation === 'putChunk');
+  expect(writes.filter(({ path }) => path.endsWith('.jpg'))).toEqual([]);
 });
 
 test('a document edited after a reinstall becomes a version', async () => {

@@ -28,7 +28,7 @@ test('an under-replicated file is kept', async () => {
 });
 
 test('files that the provider stored empty stay on the device and are retried', async () => {
-  const { harness, providers } = await createBackupPool();
+  const { harness, device, providers } = await createBackupPool();
   harness.takePhotos(3);
   providers[0].afterWrite = ({ operation, path }) => {
     if (operation === 'putChunk' && /IMG_[01]/.test(path))
@@ -41,6 +41,8 @@ test('files that the provider stored empty stay on the device and are retried', 
   providers[0].afterWrite = undefined;
   await harness.fireSchedule();
   expect(harness.listPoolFiles()).toHaveLength(3);
+  for (const { id, name } of harness.listPoolFiles())
+    expect(await device.downloadFile(id)).toEqual(createBytes(KIB, name));
 });
 
 test.each(['DSC_0001.JPG', 'scan.pdf'])(
@@ -52,11 +54,25 @@ test.each(['DSC_0001.JPG', 'scan.pdf'])(
     for (let index = 0; index < 11; index++) {
       harness.writeFile(name, createBytes(KIB, index));
       await harness.engine.backup.backUpNow();
+      expect(harness.listDeviceNames()).toEqual([]);
     }
 
     expect(harness.listPoolFiles()).toHaveLength(11);
   },
 );
+
+test('11 photos that reuse one name and asset id, each freed in turn, stay 11 files', async () => {
+  const { harness } = await createBackupPool();
+  await harness.runNewRule(DELETING_RULE);
+
+  for (let index = 0; index < 11; index++) {
+    harness.takePhoto('DSC_0001.JPG', { id: 'reused' }, createBytes(KIB, index));
+    await harness.engine.backup.backUpNow();
+    expect(harness.listDeviceNames()).toEqual([]);
+  }
+
+  expect(harness.listPoolFiles()).toHaveLength(11);
+});
 
 test.each([
   { kind: 'a favourite', overrides: { isFavorite: true } },
