@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useEngine } from '../../hooks/useEngine';
 import { useShowError } from '../../hooks/useShowError';
+import { retryTransfers } from '../../services/transfers/retry-transfers';
 import type { Transfer } from '../../services/transfers/transfer';
 import { IconButton } from '../../ui/IconButton';
 import { confirmCancellation } from './transfer-dialogs';
@@ -12,7 +13,7 @@ import { confirmCancellation } from './transfer-dialogs';
 /** Pauses, resumes or retries an unfinished transfer. */
 export function TransferToggleButton({ transfer: { id, name, state } }: { transfer: Transfer }) {
   const { t } = useTranslation();
-  const { transfers } = useEngine();
+  const engine = useEngine();
   const showError = useShowError();
   const isStopped = state === 'paused' || state === 'failed';
   const restartAction =
@@ -23,7 +24,7 @@ export function TransferToggleButton({ transfer: { id, name, state } }: { transf
     ? restartAction
     : { icon: Pause, label: t('transfers.item.pause', { name }) };
   const toggleTransfer = () =>
-    isStopped ? transfers.resumeTransfers([id]) : transfers.pauseTransfers([id]);
+    isStopped ? retryTransfers(engine, [id]) : engine.transfers.pauseTransfers([id]);
   return (
     <IconButton
       {...action}

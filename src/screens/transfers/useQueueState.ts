@@ -8,6 +8,7 @@ import { useQueueValue } from '../../hooks/useQueueValue';
 import { useShowError } from '../../hooks/useShowError';
 import { needsMobileDataConsent } from '../../services/transfers/batch-prompts';
 import { countPending, countUnfinished } from '../../services/transfers/queue-counts';
+import { retryTransfers } from '../../services/transfers/retry-transfers';
 
 export type QueueState = ReturnType<typeof useQueueState>;
 
@@ -34,7 +35,7 @@ export function useQueueState() {
 
   async function togglePause() {
     await transfers.setPausedAll(!isPaused);
-    if (isPaused) await transfers.resumeTransfers(list.listIds('paused'));
+    if (isPaused) await retryTransfers(engine, list.listIds('paused'));
   }
 
   function cancelUnfinished() {
@@ -58,7 +59,7 @@ export function useQueueState() {
     canUseMobileData,
     timeLeftMs,
     togglePause: () => togglePause().catch(showError),
-    retryFailed: () => transfers.resumeTransfers(list.listIds('failed')).catch(showError),
+    retryFailed: () => retryTransfers(engine, list.listIds('failed')).catch(showError),
     cancelUnfinished: () => cancelUnfinished().catch(showError),
     requestMobileData: () => confirmMobileData(engine).catch(showError),
   };

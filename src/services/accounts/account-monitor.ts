@@ -51,6 +51,11 @@ export class AccountMonitor {
     this.scheduleProbes();
   }
 
+  /** For a user's retry, which must not wait for the next scheduled probe. Never rejects. */
+  probeUnreachableAccounts(): Promise<void> {
+    return this.refreshAccounts(({ status }) => status === 'unreachable');
+  }
+
   private async refreshQuota(accountId: string): Promise<void> {
     const { signal } = this.controller;
     await this.accounts

@@ -111,6 +111,7 @@ export class Backup implements Service {
 
   /** Runs the rules now, or as soon as their conditions are met. Resolves when the runs have ended. */
   async backUpNow(ruleIds = this.rules.listRules().map(({ id }) => id)): Promise<void> {
+    void this.context.accountMonitor.probeUnreachableAccounts();
     for (const rule of ruleIds.flatMap((id) => this.rules.getRule(id) ?? [])) {
       await this.context.histories.updateHistory(rule.id, { nextRunAt: 0 });
       this.getRunner(rule.id).startRun(findRuleWaitReason(this.context, rule) ? 'count' : 'manual');
