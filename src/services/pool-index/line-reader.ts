@@ -1,7 +1,7 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { Ports } from '../../ports';
-import { KIB } from '../../utils/bytes';
+import { KIB, MIB } from '../../utils/bytes';
 import { yieldIfDue } from '../../utils/time-slicer';
 import { EngineError } from '../common/errors';
 import { MAX_INDEX_PAGE_BYTES } from '../common/limits';
@@ -9,9 +9,12 @@ import { LINE_FEED } from './index-file';
 
 /** Merging the records of one block takes about one time slice on Hermes. */
 const BLOCK_BYTES = 32 * KIB;
+/** A multiple of `BLOCK_BYTES`. Each read of the file has a high fixed cost. */
+const BUFFER_BYTES = MIB;
 
-/** Reads a text file line by line, holding one block at a time. A loop over its lines does not block. */
+/** Reads a text file line by line, holding one buffer at a time. A loop over its lines does not block. */
 export class LineReader {
+  private buffer: Uint8Array = new Uint8Array();
   private lines: string[] = [];
   /** The bytes after the last line feed that was read. */
   private partialLine: Uint8Array[] = [];
@@ -26,19 +29,26 @@ export class LineReader {
 
   /** The next non-blank line, trimmed of any byte order mark and carriage return, or null at the end. */
   async readLine(): Promise<string | null> {
-    while (this.lines.length === 0 && this.offset < this.sizeBytes) await this.readBlock();
+    while (this.lines.length === 0 && this.offset < this.sizeBytes) await this.decodeBlock();
     return this.lines.shift() ?? null;
   }
 
-  private async readBlock(): Promise<void> {
+  private async readBlock(): Promise<Uint8Array> {
+    const startIndex = this.offset % BUFFER_BYTES;
+    if (startIndex === 0) {
+      const range = { offset: this.offset, length: BUFFER_BYTES };
+      this.buffer = await this.ports.files.readBytes(this.uri, range);
+    }
+    this.offset += BLOCK_BYTES;
+    return this.buffer.subarray(startIndex, startIndex + BLOCK_BYTES);
+  }
+
+  private async decodeBlock(): Promise<void> {
     if (this.partialLine.length * BLOCK_BYTES > MAX_INDEX_PAGE_BYTES) {
       throw new EngineError('importTooLarge');
     }
     await yieldIfDue(this.ports.clock);
-    const range = { offset: this.offset, length: BLOCK_BYTES };
-    const block = await this.ports.files.readBytes(this.uri, range);
-    this.offset += BLOCK_BYTES;
-
+    const block = await this.readBlock();
     const endIndex = this.offset < this.sizeBytes ? block.lastIndexOf(LINE_FEED) : block.length;
     if (endIndex === -1) {
       this.partialLine.push(block);
