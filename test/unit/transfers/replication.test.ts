@@ -61,3 +61,15 @@ test('one short response does not mark a replica damaged', async () => {
   vi.spyOn(providers[0], 'getChunk').mockResolvedValueOnce(new Uint8Array(1));
   expect(await verifyReplica(engine, ref, replica, { depth: 'bytes' })).toBe('stored');
 });
+
+test.each(['unreachable', 'auth', 'refused'])(
+  'a verification that fails as %s does not mark the replica missing',
+  async (kind) => {
+    const { engine, ref, replica, providers } = await storeOneChunk();
+    providers[0].fault = kind;
+    await expect(verifyReplica(engine, ref, replica, { depth: 'hash' })).rejects.toMatchObject({
+      kind,
+    });
+    expect(engine.catalog.getChunk(ref).replicas[0].state).toBe('stored');
+  },
+);
