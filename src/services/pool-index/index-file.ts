@@ -1,9 +1,10 @@
 import { bytesToUtf8 } from '@noble/ciphers/utils.js';
-import { bytesToHex, concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import type { CryptoPrimitives } from '../../ports/crypto';
 import { parseJson } from '../../utils/json';
 import { EngineError } from '../common/errors';
+import { hashBytes } from '../common/hash-bytes';
 import { createId } from '../common/ids';
 import { decryptMessage, encryptMessage } from '../encryption/frames';
 import type { Keyring, PoolKey } from '../encryption/keyring';
@@ -60,7 +61,7 @@ export function assertSupportedFormat(header: unknown): void {
 }
 
 function createChecksumLine(crypto: CryptoPrimitives, content: Uint8Array): string {
-  return `tarn-index ${bytesToHex(crypto.createHasher('sha256').update(content).digest())}`;
+  return `tarn-index ${hashBytes(crypto, content)}`;
 }
 
 function splitFirstLine(bytes: Uint8Array): [line: string, rest: Uint8Array] {

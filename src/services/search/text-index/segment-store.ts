@@ -1,4 +1,3 @@
-import { toHex } from '@exodus/bytes/hex.js';
 import type { Ports } from '../../../ports';
 import type { ByteRange } from '../../../ports/storage';
 import { throwIfAborted } from '../../../utils/async';
@@ -6,6 +5,7 @@ import { sumSizes } from '../../../utils/bytes';
 import { Emitter } from '../../../utils/emitter';
 import { ShardedMap } from '../../../utils/sharded-map';
 import { mapInSlices, yieldIfDue } from '../../../utils/time-slicer';
+import { hashBytes } from '../../common/hash-bytes';
 import { createId } from '../../common/ids';
 import { writeFileAtomically } from '../../common/write-file';
 import { getValueKey } from '../../packs/pack-index';
@@ -91,7 +91,7 @@ export class SegmentStore {
 
   async addSegment(segment: Segment): Promise<void> {
     const bytes = await encodeSegment(segment, this.ports.clock);
-    const fileName = `${createId(this.ports.crypto)}-${this.computeSha256(bytes)}`;
+    const fileName = `${createId(this.ports.crypto)}-${hashBytes(this.ports.crypto, bytes)}`;
     try {
       await writeFileAtomically(this.ports, this.getUri(fileName), bytes);
     } catch (error) {
@@ -129,7 +129,7 @@ export class SegmentStore {
     const bytes = await this.ports.files
       .readBytes(this.getUri(fileName), { offset: 0, length: sizeBytes })
       .catch(() => null);
-    if (bytes && fileName.endsWith(this.computeSha256(bytes)))
+    if (bytes && fileName.endsWith(hashBytes(this.ports.crypto, bytes)))
       return decodeSegment(bytes, this.ports.clock);
     await this.deleteSegment(stored);
     this.losses.emit();
@@ -145,10 +145,6 @@ export class SegmentStore {
   private hasMemoryFor(sizeBytes: number): boolean {
     const usedBytes = sumSizes(this.listSegments().filter(({ blocks }) => blocks));
     return usedBytes + sizeBytes <= this.maxMemoryBytes;
-  }
-
-  private computeSha256(bytes: Uint8Array): string {
-    return toHex(this.ports.crypto.createHasher('sha256').update(bytes).digest());
   }
 
   private getUri(...pathSegments: string[]): string {
