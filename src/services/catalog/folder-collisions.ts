@@ -6,9 +6,24 @@
 import { forEachInSlices } from '../../utils/time-slicer';
 import type { Catalog } from './catalog';
 import { deriveId } from './derived-id';
-import { FieldReader, FILE_KIND, FOLDER_KIND, type Field } from './record';
+import {
+  FieldReader,
+  FILE_KIND,
+  FOLDER_KIND,
+  mergeFields,
+  type Field,
+  type IndexRecord,
+} from './record';
 
 const EDITABLE_KEYS = ['parent', 'name', 'trashed'];
+
+/** Merges another pool's record into `fieldsById` if it is a folder's. */
+export function collectFolderFields(
+  fieldsById: Map<string, Field[]>,
+  [kind, id, fields]: IndexRecord,
+): void {
+  if (kind === FOLDER_KIND) fieldsById.set(id, mergeFields(fieldsById.get(id) ?? [], fields));
+}
 
 /** For a catalog without files, whose trashed and purged folders hold nothing. */
 export function clearDeletedFolders(catalog: Catalog): void {

@@ -1,7 +1,7 @@
 import type { RemoteObject } from '../../ports/storage';
 import { forEachInSlices } from '../../utils/time-slicer';
-import { containsFolders } from '../catalog/folder-collisions';
-import { FOLDER_KIND, mergeFields, type Field } from '../catalog/record';
+import { collectFolderFields, containsFolders } from '../catalog/folder-collisions';
+import { FOLDER_KIND, type Field } from '../catalog/record';
 import type { IndexDependencies } from './index-dependencies';
 import type { IndexDirectory } from './index-directory';
 import { getFileType } from './index-file';
@@ -25,9 +25,8 @@ export async function findRedundantFiles(
     const lines = getFileType(file.name) === 'snapshot' ? [] : await parseLines(ports.clock, body);
     if (!lines) continue;
     await forEachInSlices(ports.clock, lines, ({ record }) => {
-      const [kind, id, fields] = record;
-      if (kind === FOLDER_KIND)
-        folderFields.set(id, mergeFields(folderFields.get(id) ?? [], fields));
+      const [kind] = record;
+      if (kind === FOLDER_KIND) collectFolderFields(folderFields, record);
       else hasUnmergedRecord ||= !catalog.records.containsRecord(record);
     });
     if (hasUnmergedRecord) return null;

@@ -1,6 +1,7 @@
 import type { RemoteObject } from '../../ports/storage';
 import { forEachConcurrently } from '../../utils/concurrency';
-import { FOLDER_KIND, mergeFields, type Field } from '../catalog/record';
+import { collectFolderFields } from '../catalog/folder-collisions';
+import type { Field } from '../catalog/record';
 import { isEngineError } from '../common/errors';
 import type { KeyFile } from '../encryption/keyring-file';
 import type { IndexDependencies } from './index-dependencies';
@@ -96,10 +97,7 @@ export async function readFolderFields(
     const file = await directory.readFile(object);
     const body = file && decryptBody(crypto, { findKey: (id) => keysById?.get(id) }, file);
     const lines = body && (await parseLines(clock, body));
-    for (const { record } of lines ?? []) {
-      const [kind, id, fields] = record;
-      if (kind === FOLDER_KIND) fieldsById.set(id, mergeFields(fieldsById.get(id) ?? [], fields));
-    }
+    for (const { record } of lines ?? []) collectFolderFields(fieldsById, record);
   });
   return fieldsById;
 }
