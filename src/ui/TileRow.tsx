@@ -2,12 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { layoutStyles } from './layout-styles';
 
-export function splitIntoRows<T>(items: T[], columnCount: number): T[][] {
-  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
-    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
-
 interface TileRowProps {
   columnCount: number;
   gap: number;

@@ -20,3 +20,10 @@ export function removeItems<T>(items: readonly T[], removedItems: ReadonlySet<T>
   keptItems.length = keptCount;
   return keptItems;
 }
+
+/** The last group may be shorter than `groupLength`. */
+export function splitArray<T>(items: readonly T[], groupLength: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / groupLength) }, (_, groupIndex) =>
+    items.slice(groupIndex * groupLength, (groupIndex + 1) * groupLength),
+  );
+}

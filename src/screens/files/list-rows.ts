@@ -1,5 +1,5 @@
 import type { FileItem, Folder } from '../../services/catalog/model';
-import { splitIntoRows } from '../../ui/TileRow';
+import { splitArray } from '../../utils/arrays';
 import { NO_UPLOADS, type FolderUploads } from './folder-uploads';
 
 export interface ListContents {
@@ -31,13 +31,13 @@ export function createListRows(
 
   if (folders.length > 0 && rows.length > 0)
     rows.push({ type: 'heading', key: 'files.sections.folders' });
-  splitIntoRows(folders, columnCount).forEach((rowFolders, index) =>
+  splitArray(folders, columnCount).forEach((rowFolders, index) =>
     rows.push({ type: 'folderTiles', key: `folders-${index}`, folders: rowFolders }),
   );
 
   if (files.length > 0 && rows.length > 0) rows.push({ type: 'heading', key: 'routes.files' });
   if (isGrid) {
-    splitIntoRows(files, columnCount).forEach((rowFiles, index) =>
+    splitArray(files, columnCount).forEach((rowFiles, index) =>
       rows.push({ type: 'fileTiles', key: `files-${index}`, files: rowFiles }),
     );
   } else {

@@ -12,11 +12,12 @@ import { ROOT_FOLDER_ID, type FileItem, type Folder } from '../../services/catal
 import { listRecentFiles } from '../../services/catalog/queries';
 import { EmptyState } from '../../ui/EmptyState';
 import { Section } from '../../ui/Section';
-import { splitIntoRows, TileRow } from '../../ui/TileRow';
+import { TileRow } from '../../ui/TileRow';
 import { SkeletonList } from '../../ui/Skeleton';
 import { spacing } from '../../ui/tokens';
 import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useIsWide } from '../../ui/useIsWide';
+import { splitArray } from '../../utils/arrays';
 
 const FOLDER_COUNT = 4;
 const RECENT_FILE_COUNTS = { regular: 5, wide: 10 };
@@ -53,7 +54,7 @@ export function PoolContents() {
           action={{ label: t('common.seeAll'), onPress: openRootFolder }}
         >
           <View style={styles.folders}>
-            {splitIntoRows(folders, columnCount).map((row, rowIndex) => (
+            {splitArray(folders, columnCount).map((row, rowIndex) => (
               <TileRow key={rowIndex} columnCount={columnCount} gap={spacing.lg}>
                 {row.map((folder) => (
                   <FolderTile key={folder.id} folder={folder} />

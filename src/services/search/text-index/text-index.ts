@@ -1,8 +1,9 @@
 import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 import type { Ports } from '../../../ports';
+import { splitArray } from '../../../utils/arrays';
 import { throwIfAborted } from '../../../utils/async';
-import { MIB, splitRange } from '../../../utils/bytes';
+import { MIB } from '../../../utils/bytes';
 import { forEachConcurrently } from '../../../utils/concurrency';
 import { yieldIfDue } from '../../../utils/time-slicer';
 import { ignoreExpectedError } from '../../common/errors';
@@ -101,8 +102,7 @@ export class TextIndex {
       if (this.ports.device.getState().network === 'offline') return;
       await this.packs.downloadPack(packId, { signal }).catch(ignoreExpectedError(this.ports));
     };
-    for (const { offset, length } of splitRange(0, packIds.length, DOWNLOAD_BATCH_SIZE)) {
-      const batchIds = packIds.slice(offset, offset + length);
+    for (const batchIds of splitArray(packIds, DOWNLOAD_BATCH_SIZE)) {
       await forEachConcurrently(batchIds, DOWNLOAD_CONCURRENCY, downloadPack);
       await this.indexLocalSources(signal);
     }
